@@ -1,0 +1,2 @@
+// Babel, for Metro and for Jest.
+module.exports = { presets: ['babel-preset-expo'] };
