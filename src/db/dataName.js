@@ -1,0 +1,3 @@
+// The name under which the database, files and settings are kept on the phone.
+
+export const DATA_NAME = 'qalamdan';

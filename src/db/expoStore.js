@@ -1,0 +1,25 @@
+// The store over expo-sqlite, on Android, on iOS and in the browser.
+import { openDatabaseAsync } from 'expo-sqlite';
+
+function bindable(params = []) {
+  if (Array.isArray(params)) return params;
+  return Object.fromEntries(Object.entries(params).map(([name, value]) => [`$${name}`, value]));
+}
+
+/** @returns {import('./store.js').Store} with expo-sqlite's own handle as `database` */
+export function storeOver(database) {
+  const all = (sql, params) => database.getAllAsync(sql, bindable(params));
+  return {
+    database,
+    all,
+    // Stepping to the end lets a write with RETURNING finish, and report any error, before we go on.
+    first: async (sql, params) => (await all(sql, params))[0] ?? null,
+    run: async (sql, params) => void (await database.runAsync(sql, bindable(params))),
+    script: (sql) => database.execAsync(sql),
+    close: () => database.closeAsync(),
+  };
+}
+
+export async function openExpoStore(fileName) {
+  return storeOver(await openDatabaseAsync(fileName));
+}

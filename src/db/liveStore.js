@@ -1,0 +1,17 @@
+// Opens the academy's database. One that cannot be opened is left exactly as it is.
+import { DATA_NAME } from './dataName.js';
+import { openExpoStore } from './expoStore.js';
+import { upgradeSchema } from './migrate.js';
+import { CONNECTION_SETTINGS } from './store.js';
+
+export async function openLiveStore() {
+  const store = await openExpoStore(`${DATA_NAME}.db`);
+  try {
+    await store.script(CONNECTION_SETTINGS);
+    await upgradeSchema(store);
+    return store;
+  } catch (error) {
+    await store.close();
+    throw error;
+  }
+}

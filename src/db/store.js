@@ -1,0 +1,32 @@
+// The store: all that the app asks of SQLite. expoStore.js is the phone's and the browser's.
+
+/**
+ * @typedef {object} Store One connection. Parameters are an array for `?`, or an object for `$name`.
+ * @property {(sql: string, params?: object) => Promise<object[]>} all
+ * @property {(sql: string, params?: object) => Promise<object | null>} first
+ * @property {(sql: string, params?: object) => Promise<void>} run
+ * @property {(sql: string) => Promise<void>} script several statements, with no parameters
+ * @property {() => Promise<void>} close
+ */
+
+/** Every connection starts with these. FULL makes a saved payment survive a flat battery. */
+export const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;`;
+
+/** Runs `work` so that either all of it is stored or none. */
+export async function atomically(store, work) {
+  await store.script('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await store.script('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has already rolled back, and objects to being asked again.
+    await store
+      .script('ROLLBACK')
+      .catch((rollbackError) => Object.assign(error, { rollbackError }));
+    throw error;
+  }
+}

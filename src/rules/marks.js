@@ -1,0 +1,66 @@
+// Tests and their marks. Marks are held in hundredths, so that ties and sums are exact.
+import * as v from 'valibot';
+import { readDay } from './days.js';
+import { readBy, requiredText, wholeBetween } from './inputs.js';
+import { sumOf } from './lists.js';
+import { divideHalfUp, plainNumber } from './money.js';
+import { Refusal } from './refusal.js';
+
+/** What a marks sheet holds for an absent student, in place of typed text. */
+export const WAS_ABSENT = null;
+
+export const testEntry = v.object({
+  title: requiredText(80, 'titleMissing'),
+  classId: readBy((classId) => {
+    if (!classId) throw new Refusal('choiceMissing');
+    return classId;
+  }),
+  date: readBy(readDay),
+  maxMarks: wholeBetween(1, 10_000),
+});
+
+/** Typed marks in hundredths, or null for a blank. */
+export function readMarks(typed, maxMarks) {
+  // Some keypads offer a comma as the decimal point.
+  const text = plainNumber(typed)
+    .replace(/,(?=\d{3})/, '')
+    .replace(',', '.');
+  if (text === '') return null;
+  if (!/^-?(\d+\.?\d*|\.\d+)$/.test(text)) throw new Refusal('notNumber');
+  if (text.startsWith('-') || Number(text) > maxMarks)
+    throw new Refusal('outOfRange', { least: 0, most: maxMarks });
+  if (/\.\d{3}/.test(text)) throw new Refusal('twoDecimals');
+  return Math.round(Number(text) * 100);
+}
+
+/** 4050 hundredths is "40.5". */
+export function writtenMarks(marks) {
+  return String(marks / 100);
+}
+
+/** "40/50". */
+export function marksOutOf(marks, maxMarks) {
+  return `${writtenMarks(marks)}/${maxMarks}`;
+}
+
+export function marksPercent(marks, maxMarks) {
+  return divideHalfUp(marks, maxMarks);
+}
+
+/** The mean `marks` and `percent` of those who sat the test; null if no one has marks. */
+export function classAverage(students, maxMarks) {
+  const sat = students.filter(({ marks }) => marks !== null);
+  if (sat.length === 0) return null;
+  const total = sumOf(sat, ({ marks }) => marks);
+  return {
+    marks: divideHalfUp(total, sat.length),
+    percent: marksPercent(total, maxMarks * sat.length),
+  };
+}
+
+/** Ranked students, then blanks, then absentees. Ties keep the order that they came in. */
+export function inRankOrder(students) {
+  const last = students.length + 1;
+  const place = ({ rank, absent }) => rank ?? last + Number(Boolean(absent));
+  return [...students].sort((one, other) => place(one) - place(other));
+}

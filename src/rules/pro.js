@@ -1,0 +1,17 @@
+// The free tier's limit, and how a store can fail.
+
+export const FREE_STUDENTS = 30;
+
+/** How many more active students can be added. */
+export function placesLeft(activeCount, pro) {
+  return pro ? Infinity : Math.max(0, FREE_STUDENTS - activeCount);
+}
+
+export class BillingFailure extends Error {
+  /** @param {'cancelled' | 'refused' | 'unreachable' | 'offline' | 'unavailable'} reason */
+  constructor(reason, options) {
+    super(`Billing: ${reason}`, options);
+    this.name = 'BillingFailure';
+    this.reason = reason;
+  }
+}
