@@ -1,0 +1,17 @@
+// `npm run -s replay -- FILE…`: plays each history and prints its closing books as a line of JSON.
+import { readFileSync } from 'node:fs';
+import { replayHistory } from './history.js';
+
+const files = process.argv.slice(2);
+if (files.length === 0) {
+  console.error('Usage: npm run -s replay -- FILE…');
+  process.exitCode = 1;
+}
+for (const file of files) {
+  try {
+    console.log(JSON.stringify(await replayHistory(JSON.parse(readFileSync(file, 'utf8')))));
+  } catch (error) {
+    console.error(`${file}: ${error.message}`);
+    process.exitCode = 1;
+  }
+}

@@ -1,0 +1,84 @@
+// Turns each step of a written history into the call that the app's own screen would make.
+import { amendAcademy } from '../../src/data/academy.js';
+import { catchUp } from '../../src/data/billing.js';
+import { amendClass, openClass, readEnrolledIds } from '../../src/data/classes.js';
+import { addCharge, addPastDue, editDue, undoWaiver, waiveDue } from '../../src/data/dues.js';
+import { readFamily } from '../../src/data/families.js';
+import { repriceThisMonth } from '../../src/data/feePlans.js';
+import { bringBack, markLeft } from '../../src/data/leaving.js';
+import { readLedger } from '../../src/data/ledger.js';
+import { removePayment, takePayment } from '../../src/data/payments.js';
+import { giveRefund } from '../../src/data/refunds.js';
+import { admitStudent, amendStudent } from '../../src/data/students.js';
+import { stillThere } from '../../src/rules/refusal.js';
+
+const TIMETABLE = { days: [1, 2, 3, 4, 5], startTime: '16:00', endTime: '17:00' };
+
+function given(fields) {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+}
+
+async function idNamed(db, table, name) {
+  return stillThere(await db.first(`SELECT id FROM ${table} WHERE name = ?`, [name])).id;
+}
+
+function studentOf(db, step) {
+  return idNamed(db, 'Student', step.student);
+}
+
+export async function dueOf(db, step) {
+  const dues = await readLedger(db, await studentOf(db, step));
+  return stillThere(
+    dues.find((due) => due.month === step.month && due.name === (step.name ?? null)),
+  ).id;
+}
+
+function discountFields(discount) {
+  if (discount === undefined) return {};
+  const discountValue = String(discount).replace('%', '');
+  const kind = discountValue === String(discount) ? 'flat' : 'percent';
+  return { discountType: discountValue === '0' ? 'none' : kind, discountValue };
+}
+
+async function studentFields(db, step) {
+  const classIds =
+    step.classes &&
+    (await Promise.all(step.classes.map((name) => idNamed(db, 'ClassGroup', name))));
+  return given({ classIds, phone: step.phone, ...discountFields(step.discount) });
+}
+
+export const STEPS = {
+  open: catchUp,
+  settings: (db, { feeDay, graceDays }) => amendAcademy(db, given({ feeDay, graceDays })),
+  addClass: (db, step) => openClass(db, { ...TIMETABLE, name: step.class, monthlyFee: step.fee }),
+  async editClass(db, step) {
+    const classId = await idNamed(db, 'ClassGroup', step.class);
+    await amendClass(db, classId, given({ monthlyFee: step.fee, active: step.active }));
+    if (step.thisMonth) await repriceThisMonth(db, await readEnrolledIds(db, classId));
+  },
+  addStudent: async (db, step) =>
+    admitStudent(db, {
+      ...(await studentFields(db, step)),
+      name: step.student,
+      joinDate: step.joined ?? db.today,
+      billFrom: step.billFrom,
+    }),
+  async editStudent(db, step) {
+    const studentId = await studentOf(db, step);
+    await amendStudent(db, studentId, await studentFields(db, step));
+    if (step.thisMonth) await repriceThisMonth(db, [studentId]);
+  },
+  leave: async (db, step) => markLeft(db, [await studentOf(db, step)]),
+  restore: async (db, step) => bringBack(db, await studentOf(db, step)),
+  async pay(db, step) {
+    const family = (await readFamily(db, await studentOf(db, step))).map(({ id }) => id);
+    return takePayment(db, step.family ? family : family.slice(0, 1), step);
+  },
+  deleteReceipt: (db, step) => removePayment(db, step.receipt),
+  pastDue: async (db, step) => addPastDue(db, await studentOf(db, step), step),
+  editMonth: async (db, step) => editDue(db, await dueOf(db, step), step),
+  waive: async (db, step) => waiveDue(db, await dueOf(db, step), step),
+  unwaive: async (db, step) => undoWaiver(db, await dueOf(db, step)),
+  charge: async (db, step) => addCharge(db, [await studentOf(db, step)], step),
+  refund: async (db, step) => giveRefund(db, await studentOf(db, step), step),
+};

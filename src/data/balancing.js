@@ -1,0 +1,27 @@
+// Checks that the ledger balances. A restore runs this on its staging copy, and so do the tests.
+
+const BROKEN_WHEN = {
+  // A payment is not its allocations, its refunds and its spare money.
+  payments: `SELECT 1 FROM Payment p WHERE spare < 0 OR amount != spare
+    + (SELECT coalesce(sum(amount), 0) FROM Allocation WHERE paymentId = p.id)
+    + (SELECT coalesce(sum(amount), 0) FROM RefundShare WHERE paymentId = p.id)`,
+  // A due's `paid` is out of range, or is not what the same student's payments gave it.
+  dues: `SELECT 1 FROM FeeMonth f WHERE paid NOT BETWEEN 0 AND amount OR paid != (
+    SELECT coalesce(sum(a.amount), 0) FROM Allocation a CROSS JOIN Payment p ON p.id = a.paymentId
+    WHERE a.feeMonthId = f.id AND p.studentId = f.studentId)`,
+  // Some allocation is counted by no due of its own student.
+  allocations: `SELECT 1 WHERE (SELECT total(amount) FROM Allocation) != (SELECT total(paid) FROM FeeMonth)`,
+  refunds: `SELECT 1 FROM Refund r WHERE amount != (
+    SELECT coalesce(sum(s.amount), 0) FROM RefundShare s CROSS JOIN Payment p ON p.id = s.paymentId
+    WHERE s.refundId = r.id AND p.studentId = r.studentId)`,
+  idleCredit: 'SELECT 1 FROM StudentCredit JOIN OpenDue USING (studentId)',
+  billedTwice:
+    'SELECT 1 FROM FeeMonth WHERE name IS NULL GROUP BY studentId, month HAVING count(*) > 1',
+};
+
+/** The names of the checks that fail; empty for a sound ledger. */
+export async function findImbalances(db) {
+  const checks = Object.entries(BROKEN_WHEN).map(([name, sql]) => `EXISTS (${sql}) AS ${name}`);
+  const broken = await db.first(`SELECT ${checks.join(', ')}`);
+  return Object.keys(broken).filter((name) => broken[name]);
+}
