@@ -1,0 +1,2 @@
+// English: backup.
+export default {};

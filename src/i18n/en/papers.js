@@ -1,0 +1,2 @@
+// English: papers.
+export default {};

@@ -1,0 +1,2 @@
+// English: roster.
+export default {};

@@ -1,0 +1,20 @@
+// i18next, with every area's text in both languages.
+import { createInstance } from 'i18next';
+import { ENGLISH } from './en/index.js';
+import { URDU } from './ur/index.js';
+
+export const LANGUAGES = ['en', 'ur'];
+
+export const translator = createInstance();
+
+// Nothing here is HTML; the code that builds documents escapes for itself.
+translator.init({
+  lng: 'en',
+  initAsync: false,
+  resources: {},
+  interpolation: { escapeValue: false },
+});
+
+for (const [language, areas] of Object.entries({ en: ENGLISH, ur: URDU })) {
+  areas.forEach((area) => translator.addResourceBundle(language, 'translation', area, true));
+}

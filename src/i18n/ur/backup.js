@@ -1,0 +1,2 @@
+// Urdu: backup.
+export default {};

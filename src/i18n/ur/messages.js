@@ -1,0 +1,2 @@
+// Urdu: messages.
+export default {};

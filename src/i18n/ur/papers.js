@@ -1,0 +1,2 @@
+// Urdu: papers.
+export default {};

@@ -1,0 +1,2 @@
+// Urdu: roster.
+export default {};

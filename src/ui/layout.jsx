@@ -1,0 +1,97 @@
+// Rows, columns and cards, so that screens need few styles of their own.
+import { Children, Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Ink } from './Ink.jsx';
+import { stylesFrom } from './look.jsx';
+import { CORNER, GAP } from './tokens.js';
+
+/** A row. `even` gives its children equal widths, aligned at the top. */
+export function Across({ gap = 'sm', wrap, spread, even, grow, style, children }) {
+  return (
+    <View
+      style={[
+        plain.row,
+        gaps[gap],
+        wrap && plain.wrap,
+        spread && plain.spread,
+        even && plain.top,
+        grow && plain.grow,
+        style,
+      ]}
+    >
+      {even
+        ? Children.map(children, (child) => child && <View style={plain.grow}>{child}</View>)
+        : children}
+    </View>
+  );
+}
+
+/** A column. `align` is 'start', 'centre' or 'end'; without it, children fill the width. */
+export function Down({ gap, align, grow, style, ...view }) {
+  return <View style={[gaps[gap], plain[align], grow && plain.grow, style]} {...view} />;
+}
+
+/** A flat, bordered card. `today` gives it the gold edge. */
+export function Slab({ today, style, ...view }) {
+  const styles = useStyles();
+  return <View style={[styles.slab, plain.padded, today && styles.today, style]} {...view} />;
+}
+
+/** A card of a few rows with a line between each. A list that can grow long uses `LongList`. */
+export function Ruled({ children, ...view }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.slab} {...view}>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={child.key}>
+          {index > 0 && <Hairline />}
+          {child}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+export function Hairline() {
+  return <View style={useStyles().line} />;
+}
+
+/** A heading over its content. */
+export function Headed({ title, children }) {
+  return (
+    <Down gap="sm">
+      <Ink kind="heading" role="heading" aria-level={2}>
+        {title}
+      </Ink>
+      {children}
+    </Down>
+  );
+}
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(GAP).map(([name, gap]) => [name, { gap }])),
+);
+
+const plain = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  top: { alignItems: 'stretch' },
+  grow: { flex: 1, minWidth: 0 },
+  start: { alignItems: 'flex-start' },
+  centre: { alignItems: 'center' },
+  end: { alignItems: 'flex-end' },
+  padded: { paddingHorizontal: GAP.lg, paddingVertical: GAP.md, gap: GAP.sm },
+});
+
+const useStyles = stylesFrom((palette) => ({
+  slab: {
+    backgroundColor: palette.card,
+    borderColor: palette.border,
+    borderWidth: 1,
+    borderRadius: CORNER.md,
+    overflow: 'hidden',
+  },
+  today: { borderStartWidth: 4, borderStartColor: palette.fill.gold },
+  line: { height: 1, backgroundColor: palette.border },
+}));

@@ -1,0 +1,52 @@
+// What lies over the screens: one sheet, questions in turn, and a passing confirmation.
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+export const useOverlays = create(() => ({ sheet: null, questions: [], flash: null }));
+
+let serial = 0;
+
+/** Shows `Content`, which draws a `SheetFrame`, in place of any sheet that is open. */
+export function raiseSheet(Content, props = {}) {
+  Keyboard.dismiss();
+  useOverlays.setState({ sheet: { key: (serial += 1), Content, props, closing: false } });
+}
+
+export function lowerSheet() {
+  useOverlays.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, closing: true } }));
+}
+
+/**
+ * Asks in a dialog, and gives the `value` of the choice made, or undefined for none. `choices` are
+ * `{ title, value, kind }`. `body` is text, `content` any element, and `dismiss` names the way out.
+ */
+export function askOwner({ choices = [], ...wording }) {
+  Keyboard.dismiss();
+  return new Promise((resolve) => {
+    const key = (serial += 1);
+    function answer(value) {
+      useOverlays.setState(({ questions }) => ({
+        questions: questions.filter((other) => other.key !== key),
+      }));
+      resolve(value);
+    }
+    useOverlays.setState(({ questions }) => ({
+      questions: [...questions, { ...wording, key, choices, answer }],
+    }));
+  });
+}
+
+/** Whether the owner agrees to lose what they typed. */
+export function agreesToDiscard(t) {
+  return askOwner({
+    title: t('common.discardTitle'),
+    body: t('common.discardBody'),
+    choices: [{ title: t('common.discard'), value: true, kind: 'danger' }],
+    dismiss: t('common.keepEditing'),
+  });
+}
+
+/** Confirms, for a moment, that something was done. */
+export function flash(text) {
+  useOverlays.setState({ flash: { key: (serial += 1), text } });
+}
