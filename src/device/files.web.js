@@ -1,0 +1,26 @@
+// Files in a browser: picked with its dialog, and downloaded where a phone would share or save.
+import { getDocumentAsync } from 'expo-document-picker';
+
+const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
+
+export async function chooseFile() {
+  const { canceled, assets } = await getDocumentAsync({ type: '*/*', base64: false });
+  if (canceled) return null;
+  const [{ file }] = assets;
+  return {
+    name: file.name,
+    size: file.size,
+    read: async () => new Uint8Array(await file.arrayBuffer()),
+  };
+}
+
+export async function offerFile({ name, bytes, mimeType }) {
+  const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTS_WITHIN_MS);
+}
+
+export async function saveToFolder(file) {
+  await offerFile(file);
+  return true;
+}

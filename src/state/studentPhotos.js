@@ -1,0 +1,49 @@
+// Keeps a student's photo file in step with their record.
+import { v4 as uuid } from 'uuid';
+import { recoverPicture, takePicture } from '../device/camera.js';
+import { forget, recall, retain } from '../device/memory.js';
+import { discardPhoto, keepPhoto } from '../device/photos';
+
+const INTERRUPTED = 'draft/student';
+
+/** A cheap phone may close the app while its camera is open, so the `form` is put by first. */
+export async function takePictureFor(form, source) {
+  await retain(INTERRUPTED, form);
+  try {
+    return await takePicture(source);
+  } finally {
+    await forget(INTERRUPTED);
+  }
+}
+
+let recovered = null;
+
+/** The form that was put by, or null. Its values, with the picture, wait for the form to open. */
+export async function recoverStudentForm() {
+  const form = await recall(INTERRUPTED);
+  if (!form) return null;
+  await forget(INTERRUPTED);
+  recovered = { ...form.values, picture: (await recoverPicture()) ?? form.values.picture };
+  return form;
+}
+
+export function takeRecoveredValues() {
+  const values = recovered;
+  recovered = null;
+  return values;
+}
+
+/**
+ * Stores a new `picture`, calls `write` with the photo's name, and then deletes whichever file
+ * the record no longer names: the one it had `before`, or the new one if the write failed.
+ */
+export async function writeWithPhoto({ picture, photoUri, before }, write) {
+  const name = picture ? `${uuid()}.jpg` : photoUri;
+  if (picture) await keepPhoto(name, picture);
+  const result = await write(name).catch(async (error) => {
+    if (picture) await discardPhoto(name);
+    throw error;
+  });
+  if (before && before !== name) await discardPhoto(before);
+  return result;
+}
