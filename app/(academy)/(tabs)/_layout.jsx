@@ -1,0 +1,13 @@
+// The five tabs.
+import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabs, TAB_ICONS } from '../../../src/parts/shell/BottomTabs.jsx';
+
+export default function AcademyTabs() {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <BottomTabs {...bar} />}>
+      {Object.keys(TAB_ICONS).map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,140 @@
+// Home: today's collection, the quick jobs, the month's figures and today's classes.
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { readHome } from '../../../src/data/home.js';
+import { AdSlot } from '../../../src/device/AdSlot.jsx';
+import { RegisterLink } from '../../../src/parts/classroom/RegisterLink.jsx';
+import { MonthFigures } from '../../../src/parts/MonthFigures.jsx';
+import { startAdmission } from '../../../src/parts/pro/gates.js';
+import { ClockAdvice } from '../../../src/parts/shell/ClockAdvice.jsx';
+import { WhenRead } from '../../../src/parts/WhenRead.jsx';
+import { useAcademy, useToday } from '../../../src/state/books.js';
+import { usePro } from '../../../src/state/pro.js';
+import { useRead } from '../../../src/state/useRead.js';
+import { useWords } from '../../../src/state/useWords.js';
+import {
+  Across,
+  Down,
+  Glyph,
+  Headed,
+  Ink,
+  ListLine,
+  PageFrame,
+  QuickTile,
+  Ruled,
+  Scrolling,
+  Slab,
+  StatusTag,
+  Touch,
+} from '../../../src/ui/index.js';
+
+export default function FrontDesk() {
+  const { t, weekday, dayAndMonth } = useWords();
+  const today = useToday();
+  const reading = useRead(readHome);
+  return (
+    <PageFrame
+      tab
+      title={useAcademy().name}
+      detail={weekday(today) + t('common.comma') + dayAndMonth(today)}
+    >
+      <Down grow>
+        <WhenRead reading={reading}>
+          {(home) => (
+            <Scrolling>
+              <ClockAdvice futureFees={home.futureFees} />
+              <CollectedToday home={home} />
+              <Across even>
+                <QuickTile
+                  icon="checkmark-done"
+                  title={t('register.take')}
+                  onPress={() => router.push('/attendance')}
+                />
+                <QuickTile
+                  icon="cash-outline"
+                  title={t('payment.add')}
+                  onPress={() => router.push('/pay')}
+                />
+                <QuickTile
+                  icon="person-add-outline"
+                  title={t('students.add')}
+                  onPress={startAdmission}
+                />
+              </Across>
+              <ThisMonth home={home} />
+              <ClassesToday home={home} today={today} />
+            </Scrolling>
+          )}
+        </WhenRead>
+      </Down>
+      <AdSlot pro={usePro()} />
+    </PageFrame>
+  );
+}
+
+function CollectedToday({ home }) {
+  const { t, money, dotted } = useWords();
+  return (
+    <Touch onPress={() => router.navigate('/collection?date=')}>
+      <Slab today>
+        <Across>
+          <Down grow>
+            <Ink kind="secondary">
+              {dotted(
+                t('home.collectedToday'),
+                t('collection.payments', { count: home.paymentsToday }),
+              )}
+            </Ink>
+            <Ink kind="hero">{money(home.collectedToday)}</Ink>
+          </Down>
+          <Glyph name="chevron-forward" size={20} />
+        </Across>
+      </Slab>
+    </Touch>
+  );
+}
+
+function ThisMonth({ home: { figures, overdueCount } }) {
+  const { t, monthName } = useWords();
+  return (
+    <Slab style={styles.month}>
+      <Across spread>
+        <Ink kind="heading" role="heading" aria-level={2}>
+          {monthName(figures.month)}
+        </Ink>
+        <Touch onPress={() => router.navigate('/students?chip=overdue')}>
+          <StatusTag tone={overdueCount ? 'bad' : 'good'}>
+            {t('home.overdue', { students: overdueCount })}
+          </StatusTag>
+        </Touch>
+      </Across>
+      <MonthFigures figures={figures} />
+    </Slab>
+  );
+}
+
+function ClassesToday({ home: { classes, hasClasses }, today }) {
+  const { t } = useWords();
+  return (
+    <Headed title={t('home.classesToday')}>
+      <Ruled>
+        {classes.map((group) => (
+          <RegisterLink key={group.id} group={group} date={today} />
+        ))}
+        {hasClasses && classes.length === 0 ? (
+          <ListLine icon="cafe-outline" title={t('home.noClassToday')} />
+        ) : null}
+        {!hasClasses && (
+          <ListLine
+            icon="add-circle-outline"
+            title={t('classes.addFirst')}
+            detail={t('classes.noneHint')}
+            onPress={() => router.push('/class/form')}
+          />
+        )}
+      </Ruled>
+    </Headed>
+  );
+}
+
+const styles = StyleSheet.create({ month: { paddingTop: 0, paddingBottom: 6, gap: 0 } });

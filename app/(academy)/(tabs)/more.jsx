@@ -1,0 +1,54 @@
+// More: the jobs that are not done every day.
+import { router } from 'expo-router';
+import { offerPro } from '../../../src/parts/pro/gates.js';
+import { usePro } from '../../../src/state/pro.js';
+import { useWords } from '../../../src/state/useWords.js';
+import { ListLine, PageFrame, Ruled, Scrolling, StatusTag } from '../../../src/ui/index.js';
+
+const GROUPS = [
+  [
+    { name: 'attendance', route: '/attendance', icon: 'checkmark-done' },
+    { name: 'tests', route: '/tests', icon: 'school-outline' },
+  ],
+  [
+    { name: 'expenses', route: '/expenses', icon: 'receipt-outline' },
+    { name: 'duesList', route: '/dues-list', icon: 'list-outline' },
+    { name: 'reports', route: '/reports', icon: 'bar-chart-outline', needsPro: true },
+  ],
+  [
+    { name: 'reminders', route: '/reminders', icon: 'chatbubbles-outline', needsPro: true },
+    { name: 'templates', route: '/templates', icon: 'chatbox-ellipses-outline' },
+  ],
+  [{ name: 'settings', route: '/settings', icon: 'settings-outline' }],
+];
+
+export default function MoreJobs() {
+  const { t } = useWords();
+  const pro = usePro();
+  return (
+    <PageFrame tab title={t('tabs.more')}>
+      <Scrolling>
+        {GROUPS.map((jobs) => (
+          <Ruled key={jobs[0].name}>
+            {jobs.map(({ name, route, icon, needsPro }) => (
+              <ListLine
+                key={name}
+                icon={icon}
+                title={t(`more.${name}`)}
+                trail={
+                  needsPro && !pro ? <StatusTag tone="warn">{t('pro.tag')}</StatusTag> : undefined
+                }
+                onPress={() => router.push(route)}
+              />
+            ))}
+          </Ruled>
+        ))}
+        {!pro && (
+          <Ruled>
+            <ListLine icon="star-outline" title={t('pro.get')} onPress={offerPro} />
+          </Ruled>
+        )}
+      </Scrolling>
+    </PageFrame>
+  );
+}

@@ -1,0 +1,132 @@
+// Opens a class, or with `id` changes or deletes one.
+import { router, useLocalSearchParams } from 'expo-router';
+import {
+  amendClass,
+  openClass,
+  readClass,
+  readEnrolledIds,
+  removeClass,
+} from '../../../src/data/classes.js';
+import { confirmDeletion, useAttempt } from '../../../src/parts/attempts.js';
+import {
+  BoundAmount,
+  BoundOptions,
+  BoundText,
+  BoundTime,
+  SubmitButton,
+  useBound,
+} from '../../../src/parts/fields.jsx';
+import { offerRepricing } from '../../../src/parts/offerRepricing.jsx';
+import { useEntryForm } from '../../../src/parts/useEntryForm.js';
+import { PageWhenRead } from '../../../src/parts/WhenRead.jsx';
+import { WEEK } from '../../../src/rules/days.js';
+import { classEntry } from '../../../src/rules/entries.js';
+import { groupedAmount } from '../../../src/rules/money.js';
+import { readBooks, writeBooks } from '../../../src/state/books.js';
+import { useRead } from '../../../src/state/useRead.js';
+import { useWords } from '../../../src/state/useWords.js';
+import {
+  Across,
+  PageFrame,
+  PushButton,
+  Scrolling,
+  SwitchLine,
+  askOwner,
+  flash,
+  leavePage,
+} from '../../../src/ui/index.js';
+
+const NEW_CLASS = {
+  name: '',
+  days: [1, 2, 3, 4, 5, 6],
+  startTime: '16:00',
+  endTime: '17:00',
+  monthlyFee: '',
+  active: true,
+};
+
+async function readAsTyped(db, classId) {
+  if (!classId) return NEW_CLASS;
+  const { name, days, startTime, endTime, monthlyFee, active } = await readClass(db, classId);
+  return { name, days, startTime, endTime, monthlyFee: groupedAmount(monthlyFee), active };
+}
+
+export default function ClassDetailsPage() {
+  const { t } = useWords();
+  const classId = Number(useLocalSearchParams().id) || null;
+  const title = t(classId ? 'classes.edit' : 'classes.add');
+  return (
+    <PageWhenRead reading={useRead(readAsTyped, classId)} title={title}>
+      {(initial) => <ClassFields title={title} classId={classId} initial={initial} />}
+    </PageWhenRead>
+  );
+}
+
+function ClassFields({ title, classId, initial }) {
+  const { t, own } = useWords();
+  const form = useEntryForm({
+    schema: classEntry,
+    initial,
+    save: (typed) =>
+      classId ? writeBooks(amendClass, classId, typed) : writeBooks(openClass, typed),
+    async after(repricings) {
+      if (classId) await offerRepricing(repricings);
+      flash(t('common.saved'));
+      leavePage();
+    },
+  });
+  const [active] = useBound({ form, name: 'active' });
+
+  const [remove] = useAttempt(async () => {
+    const { length: count } = await readBooks(readEnrolledIds, classId);
+    if (count === 0) {
+      await confirmDeletion(
+        {
+          title: t('common.deleteNamed', { name: own(initial.name) }),
+          body: t('classes.deleteEffect'),
+        },
+        async () => {
+          await writeBooks(removeClass, classId);
+          form.reset();
+          router.dismissTo('/classes');
+        },
+      );
+      return;
+    }
+    const choices = initial.active ? [{ title: t('classes.makeInactive'), value: true }] : [];
+    if (
+      await askOwner({
+        title: t('classes.cannotDelete'),
+        body: t('refused.classHasStudents', { count }),
+        choices,
+      })
+    ) {
+      active.onChange(false);
+      await form.submit();
+    }
+  });
+
+  const days = WEEK.map((value) => ({ value, label: t(`calendar.shortWeekdays.${value}`) }));
+  return (
+    <PageFrame title={title} unsaved={form.unsaved} footer={<SubmitButton form={form} />}>
+      <Scrolling>
+        <BoundText form={form} name="name" label={t('classes.name')} autoCapitalize="words" />
+        <BoundAmount form={form} name="monthlyFee" label={t('classes.fee')} />
+        <BoundOptions several form={form} name="days" label={t('classes.days')} options={days} />
+        <Across even>
+          <BoundTime form={form} name="startTime" label={t('classes.starts')} />
+          <BoundTime form={form} name="endTime" label={t('classes.ends')} />
+        </Across>
+        <SwitchLine label={t('classes.active')} detail={t('classes.activeHint')} {...active} />
+        {classId ? (
+          <PushButton
+            kind="warning"
+            icon="trash-outline"
+            title={t('classes.delete')}
+            onPress={remove}
+          />
+        ) : null}
+      </Scrolling>
+    </PageFrame>
+  );
+}

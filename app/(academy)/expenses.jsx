@@ -1,0 +1,158 @@
+// A month's expenses, and what is left of its collection after them.
+import { router } from 'expo-router';
+import { keepExpense, readExpenses, removeExpense } from '../../src/data/expenses.js';
+import { confirmDeletion } from '../../src/parts/attempts.js';
+import { BoundAmount, BoundChoice, BoundDay, BoundNote } from '../../src/parts/fields.jsx';
+import { FormSheet } from '../../src/parts/FormSheet.jsx';
+import { MonthStepper } from '../../src/parts/MonthStepper.jsx';
+import { useRouteMonth } from '../../src/parts/useRouteMonth.js';
+import { ReadList } from '../../src/parts/WhenRead.jsx';
+import { monthOf, monthSpan } from '../../src/rules/days.js';
+import { EXPENSE_KINDS, expenseEntry } from '../../src/rules/entries.js';
+import { groupedAmount } from '../../src/rules/money.js';
+import { useToday, writeBooks } from '../../src/state/books.js';
+import { useRead } from '../../src/state/useRead.js';
+import { useWords } from '../../src/state/useWords.js';
+import {
+  Across,
+  Down,
+  FloatingAdd,
+  Hairline,
+  Ink,
+  ListLine,
+  NothingYet,
+  PageFrame,
+  PushButton,
+  Slab,
+  TallyLine,
+  lowerSheet,
+  raiseSheet,
+} from '../../src/ui/index.js';
+
+const ICONS = {
+  rent: 'business-outline',
+  salary: 'people-outline',
+  bills: 'flash-outline',
+  other: 'pricetag-outline',
+};
+
+export default function MonthExpenses() {
+  const { t, money, nearDay, dotted } = useWords();
+  const today = useToday();
+  const [month, setMonth] = useRouteMonth();
+  const reading = useRead(readExpenses, month);
+  const onSaved = ({ date }) => setMonth(monthOf(date || today));
+  const blank = {
+    category: 'rent',
+    amount: '',
+    date: month === monthOf(today) ? '' : monthSpan(month)[1],
+    note: '',
+  };
+  const addExpense = () => raiseSheet(ExpenseSheet, { initial: blank, onSaved });
+
+  function editExpense({ id, category, amount, date, note }) {
+    raiseSheet(ExpenseSheet, {
+      id,
+      initial: { category, amount: groupedAmount(amount), date, note: note ?? '' },
+      onSaved,
+    });
+  }
+
+  return (
+    <PageFrame
+      title={t('figures.expenses')}
+      pinned={<MonthStepper value={month} onChange={setMonth} />}
+    >
+      <ReadList
+        floating
+        reading={reading}
+        itemsOf={({ expenses }) => expenses}
+        header={reading.data && <NetSum figures={reading.data.figures} />}
+        empty={
+          <NothingYet
+            icon="receipt-outline"
+            title={t('expenses.none')}
+            detail={t('expenses.noneHint')}
+          >
+            <PushButton icon="add" title={t('expenses.add')} onPress={addExpense} />
+          </NothingYet>
+        }
+        renderLine={(expense) => (
+          <ListLine
+            icon={ICONS[expense.category]}
+            title={t(`expenses.kinds.${expense.category}`)}
+            detail={dotted(nearDay(expense.date), expense.note)}
+            trail={<Ink kind="strong">{money(expense.amount)}</Ink>}
+            onPress={() => editExpense(expense)}
+          />
+        )}
+      />
+      <FloatingAdd title={t('common.add')} onPress={addExpense} />
+    </PageFrame>
+  );
+}
+
+function NetSum({ figures }) {
+  const { t, money } = useWords();
+  return (
+    <Slab>
+      <Down>
+        <TallyLine
+          label={t('figures.collected')}
+          value={money(figures.collected)}
+          onPress={() => router.push(`/collected?month=${figures.month}`)}
+        />
+        <TallyLine label={t('expenses.less')} value={money(figures.expenses)} />
+      </Down>
+      <Hairline />
+      <TallyLine
+        kind="figure"
+        label={t('figures.net')}
+        value={money(figures.net)}
+        tone={figures.net < 0 ? 'bad' : 'good'}
+      />
+    </Slab>
+  );
+}
+
+function ExpenseSheet({ id, initial, onSaved }) {
+  const { t } = useWords();
+  const kinds = EXPENSE_KINDS.map((value) => ({ value, label: t(`expenses.kinds.${value}`) }));
+  const remove = () =>
+    confirmDeletion({ title: t('expenses.deleteTitle') }, () =>
+      writeBooks(removeExpense, id).then(lowerSheet),
+    );
+  return (
+    <FormSheet
+      title={t(id ? 'expenses.edit' : 'expenses.add')}
+      schema={expenseEntry(useToday())}
+      initial={initial}
+      save={(typed) => writeBooks(keepExpense, typed, id)}
+      onSaved={onSaved}
+    >
+      {(form) => (
+        <>
+          <BoundAmount form={form} large />
+          <Across even>
+            <BoundChoice
+              form={form}
+              name="category"
+              label={t('expenses.category')}
+              options={kinds}
+            />
+            <BoundDay form={form} />
+          </Across>
+          <BoundNote form={form} />
+          {id ? (
+            <PushButton
+              kind="warning"
+              icon="trash-outline"
+              title={t('common.delete')}
+              onPress={remove}
+            />
+          ) : null}
+        </>
+      )}
+    </FormSheet>
+  );
+}

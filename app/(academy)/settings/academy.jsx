@@ -1,0 +1,53 @@
+// The academy's name, fee settings, wallets, country and receipt numbers.
+import { amendAcademy } from '../../../src/data/academy.js';
+import { AcademyFields } from '../../../src/parts/AcademyFields.jsx';
+import { BoundChoice, BoundNumber, BoundText, SubmitButton } from '../../../src/parts/fields.jsx';
+import { useEntryForm } from '../../../src/parts/useEntryForm.js';
+import { academyEntry } from '../../../src/rules/entries.js';
+import { PHONE_COUNTRIES } from '../../../src/rules/phones.js';
+import { useAcademy, writeBooks } from '../../../src/state/books.js';
+import { useWords } from '../../../src/state/useWords.js';
+import { Across, PageFrame, Scrolling, flash, leavePage } from '../../../src/ui/index.js';
+
+export default function AcademyDetails() {
+  const { t } = useWords();
+  const academy = useAcademy();
+  const schema = academyEntry(academy);
+  const form = useEntryForm({
+    schema,
+    initial: Object.fromEntries(
+      Object.keys(schema.entries).map((name) => [name, String(academy[name])]),
+    ),
+    save: (typed) => writeBooks(amendAcademy, typed),
+    after() {
+      flash(t('common.saved'));
+      leavePage();
+    },
+  });
+  const countries = PHONE_COUNTRIES.map((value) => ({
+    value,
+    label: t(`academy.countries.${value}`),
+  }));
+  return (
+    <PageFrame
+      title={t('academy.title')}
+      unsaved={form.unsaved}
+      footer={<SubmitButton form={form} />}
+    >
+      <Scrolling>
+        <AcademyFields form={form} />
+        <Across even>
+          <BoundText form={form} name="walletA" label={t('academy.walletA')} />
+          <BoundText form={form} name="walletB" label={t('academy.walletB')} />
+        </Across>
+        <BoundChoice form={form} name="country" label={t('academy.country')} options={countries} />
+        <BoundNumber
+          form={form}
+          name="nextReceiptNo"
+          label={t('academy.nextReceipt')}
+          hint={t('academy.nextReceiptHint')}
+        />
+      </Scrolling>
+    </PageFrame>
+  );
+}

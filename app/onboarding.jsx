@@ -1,0 +1,65 @@
+// The first run: the language, and the academy's name and fee settings.
+import { Image, KeyboardAvoidingView, ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { foundAcademy } from '../src/data/academy.js';
+import { AcademyFields } from '../src/parts/AcademyFields.jsx';
+import { SubmitButton } from '../src/parts/fields.jsx';
+import { LanguageChoice } from '../src/parts/LanguageChoice.jsx';
+import { useEntryForm } from '../src/parts/useEntryForm.js';
+import { firstRunEntry } from '../src/rules/entries.js';
+import { writeBooks } from '../src/state/books.js';
+import { prefer } from '../src/state/preferences.js';
+import { useWords } from '../src/state/useWords.js';
+import { Down, GAP, Ink, stylesFrom } from '../src/ui/index.js';
+
+export default function FirstRun() {
+  const { t, language, rtl } = useWords();
+  const styles = useStyles();
+  const form = useEntryForm({
+    schema: firstRunEntry,
+    initial: { name: '', currency: 'Rs', feeDay: '1', graceDays: '10' },
+    save: (typed) => writeBooks(foundAcademy, typed),
+    // From here on, the language no longer follows the phone's.
+    after: () => prefer({ language }),
+  });
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <SafeAreaView edges={['top']} style={styles.navy} />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Down align="centre" style={[styles.navy, styles.welcome]}>
+          <Image aria-hidden source={require('../assets/mark.png')} style={styles.mark} />
+          {rtl ? (
+            <Image
+              alt={t('common.appName')}
+              aria-label={t('common.appName')}
+              source={require('../assets/wordmark.png')}
+              style={styles.wordmark}
+            />
+          ) : (
+            <Ink kind="hero" tone="onFill" role="heading">
+              {t('common.appName')}
+            </Ink>
+          )}
+          <Ink tone="onFillSoft" centred>
+            {t('start.promise')}
+          </Ink>
+        </Down>
+        <Down gap="md" style={styles.form}>
+          <LanguageChoice />
+          <AcademyFields form={form} />
+          <SubmitButton form={form} title={t('start.begin')} />
+        </Down>
+      </ScrollView>
+      <SafeAreaView edges={['bottom']} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = stylesFrom((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  navy: { backgroundColor: palette.header },
+  welcome: { padding: GAP.xl, gap: GAP.xs },
+  mark: { width: 80, height: 80 },
+  wordmark: { width: 120, height: 60 },
+  form: { padding: GAP.lg },
+}));

@@ -1,0 +1,19 @@
+// The fields that Onboarding asks for, and that Settings lets the owner change.
+import { useWords } from '../state/useWords.js';
+import { Across, Ink } from '../ui/index.js';
+import { BoundNumber, BoundText } from './fields.jsx';
+
+export function AcademyFields({ form }) {
+  const { t } = useWords();
+  return (
+    <>
+      <BoundText form={form} name="name" label={t('academy.name')} autoCapitalize="words" />
+      <Across even>
+        <BoundText form={form} name="currency" label={t('academy.currency')} />
+        <BoundNumber form={form} name="feeDay" label={t('academy.feeDay')} />
+        <BoundNumber form={form} name="graceDays" label={t('academy.graceDays')} />
+      </Across>
+      <Ink kind="secondary">{t('academy.graceHint')}</Ink>
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+// A student's row in a register or a marks sheet, with its control at the end.
+import { StyleSheet } from 'react-native';
+import { useWords } from '../../state/useWords.js';
+import { Across, Down, GAP, Ink, NothingYet, PushButton, useCramped } from '../../ui/index.js';
+import { Portrait } from '../Portrait.jsx';
+import { startAdmission } from '../pro/gates.js';
+
+export function RollLine({ student, error, children }) {
+  const { t, dotted } = useWords();
+  const detail = dotted(
+    student.status === 'left' && t('status.left'),
+    student.rollNo ?? student.fatherName,
+  );
+  const cramped = useCramped();
+  return (
+    <Down style={styles.line}>
+      <Across>
+        {!cramped && <Portrait student={student} />}
+        <Down grow>
+          <Ink kind="strong" lines={2}>
+            {student.name}
+          </Ink>
+          {detail ? (
+            <Ink kind="secondary" lines={1}>
+              {detail}
+            </Ink>
+          ) : null}
+        </Down>
+        {children}
+      </Across>
+      {error ? (
+        <Ink kind="secondary" tone="bad" role="alert">
+          {error}
+        </Ink>
+      ) : null}
+    </Down>
+  );
+}
+
+export function EmptyRoll({ classId }) {
+  const { t } = useWords();
+  return (
+    <NothingYet icon="people-outline" title={t('classes.noStudents')}>
+      <PushButton
+        icon="person-add-outline"
+        title={t('students.add')}
+        onPress={() => startAdmission(classId)}
+      />
+    </NothingYet>
+  );
+}
+
+const styles = StyleSheet.create({ line: { paddingHorizontal: 10, paddingVertical: GAP.sm } });

@@ -1,0 +1,20 @@
+// The header that a test's marks sheet and its ranking share.
+import { router } from 'expo-router';
+
+export function testHeading(test, { t, dotted, nearDay }) {
+  return {
+    title: test.title,
+    detail: dotted(
+      test.className,
+      nearDay(test.date),
+      t('tests.outOf', { maxMarks: test.maxMarks }),
+    ),
+    actions: [
+      {
+        icon: 'create-outline',
+        label: t('tests.edit'),
+        onPress: () => router.push(`/tests/form?id=${test.id}`),
+      },
+    ],
+  };
+}

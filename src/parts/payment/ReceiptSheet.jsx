@@ -1,0 +1,121 @@
+// A receipt as it was issued, with what can be done to it.
+import { correctPayment, removePayment } from '../../data/payments.js';
+import { readReceipt, readWaivedDuesPaidBy } from '../../data/receipts.js';
+import { paymentCorrectionEntry } from '../../rules/entries.js';
+import { useToday, writeBooks } from '../../state/books.js';
+import { useRead } from '../../state/useRead.js';
+import { useWords } from '../../state/useWords.js';
+import {
+  Across,
+  Advice,
+  Glyph,
+  Ink,
+  PushButton,
+  SheetFrame,
+  lowerSheet,
+  raiseSheet,
+} from '../../ui/index.js';
+import { BoundMoneyDetails, BoundReason } from '../fields.jsx';
+import { FormSheet } from '../FormSheet.jsx';
+import { DeletionSheet } from '../ledger/DeletionSheet.jsx';
+import { WhenRead } from '../WhenRead.jsx';
+import { PaidLines } from './PaidLines.jsx';
+
+export function ReceiptSheet({ receiptNo, justSaved }) {
+  return (
+    <WhenRead reading={useRead(readReceipt, receiptNo)}>
+      {(receipt) => <IssuedReceipt receipt={receipt} justSaved={justSaved} />}
+    </WhenRead>
+  );
+}
+
+function IssuedReceipt({ receipt, justSaved }) {
+  const { t, money, method, nearDay, dotted, list } = useWords();
+  const students = receipt.parts.map((part) => part.student);
+  const number = t('payment.receipt', { number: receipt.receiptNo });
+  const corrections = (
+    <Across even>
+      <PushButton
+        kind="outline"
+        icon="create-outline"
+        title={t('payment.correct')}
+        onPress={() => raiseSheet(CorrectionSheet, { receipt })}
+      />
+      <PushButton
+        kind="warning"
+        icon="trash-outline"
+        title={t('common.delete')}
+        onPress={() => raiseSheet(ReceiptDeletionSheet, { receipt })}
+      />
+    </Across>
+  );
+  return (
+    <SheetFrame
+      title={justSaved ? t('payment.saved') : number}
+      detail={list(students.map(({ name }) => name))}
+      lead={
+        <Glyph
+          name={justSaved ? 'checkmark-circle' : 'receipt-outline'}
+          tone={justSaved ? 'good' : 'brand'}
+          size={36}
+        />
+      }
+      footer={
+        justSaved ? (
+          <PushButton kind="outline" title={t('common.done')} onPress={lowerSheet} />
+        ) : (
+          corrections
+        )
+      }
+    >
+      <Across spread wrap>
+        <Ink kind="hero">{money(receipt.amount)}</Ink>
+        <Ink kind="secondary">
+          {dotted(justSaved && number, method(receipt.method), nearDay(receipt.date))}
+        </Ink>
+      </Across>
+      {receipt.note ? <Ink>{receipt.note}</Ink> : null}
+      <PaidLines label={t('payment.itPaid')} parts={receipt.parts} students={students} />
+    </SheetFrame>
+  );
+}
+
+function CorrectionSheet({ receipt: { receiptNo, method, date, note } }) {
+  const { t } = useWords();
+  return (
+    <FormSheet
+      title={t('payment.correctTitle', { number: receiptNo })}
+      detail={t('payment.correctHint')}
+      schema={paymentCorrectionEntry(useToday())}
+      initial={{ method, date, note: note ?? '', reason: '' }}
+      save={(typed) => writeBooks(correctPayment, receiptNo, typed)}
+    >
+      {(form) => (
+        <>
+          <BoundMoneyDetails form={form} />
+          <BoundReason form={form} />
+        </>
+      )}
+    </FormSheet>
+  );
+}
+
+function ReceiptDeletionSheet({ receipt: { receiptNo, amount, parts } }) {
+  const { t, money, list, dueName } = useWords();
+  const { data: waived = [] } = useRead(readWaivedDuesPaidBy, receiptNo);
+  return (
+    <DeletionSheet
+      title={t('payment.deleteTitle', { number: receiptNo })}
+      effect={t(parts.length > 1 ? 'payment.deleteFamilyEffect' : 'payment.deleteEffect', {
+        amount: money(amount),
+      })}
+      remove={(typed) => writeBooks(removePayment, receiptNo, typed)}
+    >
+      {waived.length > 0 && (
+        <Advice tone="warn">
+          {t('payment.staysWaived', { months: list(waived.map(dueName)) })}
+        </Advice>
+      )}
+    </DeletionSheet>
+  );
+}

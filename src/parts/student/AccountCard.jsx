@@ -1,0 +1,66 @@
+// The top of the student's page: who they are, what they owe or have in advance, and the main actions.
+import { standingOf } from '../../rules/fees.js';
+import { useWords } from '../../state/useWords.js';
+import { Across, Down, Hairline, Ink, PushButton, Slab, StatusTag, Tally } from '../../ui/index.js';
+import { startPayment } from '../payment/PaymentSheet.jsx';
+import { Portrait } from '../Portrait.jsx';
+import { STATUS_TONES } from '../StudentLine.jsx';
+
+export function AccountCard({ student }) {
+  const { t, money, date, dotted, ltr } = useWords();
+  const { owes, overdue, credit, monthlyFee, rollNo, phone } = student;
+  const lines = [
+    dotted(student.fatherName, phone && ltr(phone)),
+    dotted(
+      rollNo && t('student.roll', { rollNo }),
+      monthlyFee !== null && t('classes.feeAMonth', { amount: money(monthlyFee) }),
+    ),
+    student.notes,
+  ];
+  return (
+    <Slab>
+      <Across gap="md">
+        <Portrait student={student} size="large" />
+        <Down grow align="start">
+          <Ink kind="heading">{student.name}</Ink>
+          {lines.filter(Boolean).map((line) => (
+            <Ink key={line} kind="secondary">
+              {line}
+            </Ink>
+          ))}
+          {student.status === 'left' && (
+            <StatusTag tone="secondary">
+              {t('student.leftOn', { date: date(student.leftDate) })}
+            </StatusTag>
+          )}
+        </Down>
+      </Across>
+      <Hairline />
+      <Across even>
+        <Tally
+          kind="figure"
+          label={t('ledger.owed')}
+          value={money(owes)}
+          tone={owes ? STATUS_TONES[standingOf(student)] : 'text'}
+        />
+        {overdue > 0 ? (
+          <Tally kind="figure" label={t('status.overdue')} value={money(overdue)} tone="bad" />
+        ) : (
+          <Tally
+            kind="figure"
+            label={t('status.advance')}
+            value={money(credit)}
+            tone={credit ? 'good' : 'secondary'}
+          />
+        )}
+      </Across>
+      <Across even>
+        <PushButton
+          icon="cash-outline"
+          title={t('payment.add')}
+          onPress={() => startPayment(student.id)}
+        />
+      </Across>
+    </Slab>
+  );
+}

@@ -1,0 +1,72 @@
+// The student's siblings and what the family owes, with a sheet to visit or take out each one.
+import { setNotSibling } from '../../data/families.js';
+import { sumOf } from '../../rules/lists.js';
+import { writeBooks } from '../../state/books.js';
+import { useWords } from '../../state/useWords.js';
+import {
+  Down,
+  ListLine,
+  PushButton,
+  Ruled,
+  SheetFrame,
+  flash,
+  lowerSheet,
+  raiseSheet,
+} from '../../ui/index.js';
+import { useAttempt } from '../attempts.js';
+import { StudentLine, visitStudent } from '../StudentLine.jsx';
+
+function familyOwes(family, { t, money }) {
+  const owes = sumOf(family, (child) => child.owes);
+  return owes ? t('family.owes', { amount: money(owes) }) : t('family.owesNothing');
+}
+
+export function FamilyLine({ family }) {
+  const words = useWords();
+  if (family.length < 2) return null;
+  return (
+    <Ruled>
+      <ListLine
+        icon="people-outline"
+        title={familyOwes(family, words)}
+        detail={words.t('family.with', {
+          names: words.list(family.slice(1).map(({ name }) => name)),
+        })}
+        onPress={() => raiseSheet(FamilySheet, { family })}
+      />
+    </Ruled>
+  );
+}
+
+function FamilySheet({ family }) {
+  const words = useWords();
+  const { t } = words;
+  const [takeOut] = useAttempt(async (child) => {
+    await writeBooks(setNotSibling, child.id, true);
+    lowerSheet();
+    flash(t('family.takenOut', { name: words.own(child.name) }));
+  });
+
+  function visitChild(child) {
+    lowerSheet();
+    if (child !== family[0]) visitStudent(child.id);
+  }
+
+  return (
+    <SheetFrame title={familyOwes(family, words)} detail={t('family.why')}>
+      {family.map((child) => (
+        <Ruled key={child.id}>
+          <StudentLine student={child} onPress={() => visitChild(child)} />
+          <Down align="end">
+            <PushButton
+              kind="quiet"
+              title={t('family.notSibling')}
+              label={`${t('family.notSibling')}: ${child.name}`}
+              onPress={() => takeOut(child)}
+            />
+          </Down>
+        </Ruled>
+      ))}
+    </SheetFrame>
+  );
+}
