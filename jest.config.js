@@ -1,0 +1,58 @@
+// Jest: the rules and the data under Node, and the real routes once for each phone.
+const fs = require('node:fs');
+const path = require('node:path');
+const wiring = require('./dev/wiring.json');
+
+// Packages that ship only as ES modules or as untranspiled source.
+const TRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'uuid',
+  '@exodus/bytes',
+  '(read|write)-excel-file',
+];
+
+// Each file in test/phone/modules stands in for the phone module that it is named after.
+const PHONE_MODULES = fs
+  .readdirSync(path.join(__dirname, 'test/phone/modules'))
+  .map((file) => [`^(@[^/]+/)?${path.parse(file).name}$`, `<rootDir>/test/phone/modules/${file}`]);
+
+const LOCAL_VERSIONS = Object.entries(wiring.local).map(([own, local]) => [
+  `/${path.posix.relative('src', own)}$`,
+  `<rootDir>/${local}`,
+]);
+
+const common = {
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSPILED.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+};
+
+function phone(platform) {
+  return {
+    ...common,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/screens/**/*.test.js?(x)'],
+    moduleNameMapper: Object.fromEntries([...PHONE_MODULES, ...LOCAL_VERSIONS]),
+    setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/{rules,data,project}/**/*.test.js'],
+    },
+    phone('android'),
+    phone('ios'),
+  ],
+};

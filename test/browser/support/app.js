@@ -1,0 +1,67 @@
+// Opening the app in Chromium, and finding things on it the way an owner would: by their words.
+import { expect, test as plainTest } from '@playwright/test';
+import { prepareProfile } from '../../../dev/prepared/profile.js';
+import { TODAY } from '../../support/books.js';
+
+export { expect };
+
+/** Any uncaught error or `console.error` in the page fails the test. */
+export const test = plainTest.extend({
+  faults: [
+    async ({ page }, run) => {
+      const faults = [];
+      page.on('pageerror', (error) => faults.push(error.message));
+      page.on('console', (line) => line.type() === 'error' && faults.push(line.text()));
+      await run(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export function setDay(page, day) {
+  return page.clock.setSystemTime(new Date(`${day}T15:00:00+05:00`));
+}
+
+/** `books` is a desk to start from. It also takes `language`, `theme` and `pro`. */
+export async function openApp(
+  page,
+  { books, today = books?.today ?? TODAY, path = '/', ...profile } = {},
+) {
+  const database = books && '/prepared.db';
+  if (books)
+    await page.route(`**${database}`, (route) =>
+      route.fulfill({ body: books.store.database.serialize() }),
+    );
+  await prepareProfile(page, { database, ...profile });
+  await setDay(page, today);
+  await page.goto(path);
+  await expect(page.getByRole('main')).toBeVisible();
+}
+
+/** What is behind a sheet, a dialog or another screen has no role, so it is never found. */
+export function control(page, name, role = 'button') {
+  return page.getByRole(role, { name, exact: true });
+}
+
+export function tap(page, name, role) {
+  return control(page, name, role).tap();
+}
+
+/** Types into, or picks a value for, the fields with these labels. */
+export async function fill(page, fields) {
+  for (const [label, value] of Object.entries(fields)) {
+    const reachable = page.locator(
+      ':is(input, textarea, select):not([inert] *, [aria-hidden=true] *)',
+    );
+    const field = page.getByLabel(label, { exact: true }).and(reachable);
+    if (await field.evaluate((element) => element.tagName === 'SELECT'))
+      await field.selectOption({ label: value });
+    else await field.fill(value);
+  }
+}
+
+/** A labelled figure, such as "Outstanding Rs 2,000". */
+export function expectFigure(page, name) {
+  return expect(control(page, name, 'group').or(control(page, name))).toBeVisible();
+}

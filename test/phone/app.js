@@ -1,0 +1,108 @@
+// Starts the real routes on the pretend phone, and works them the way an owner would.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+import { getDocumentAsync } from 'expo-document-picker';
+import { renderRouter } from 'expo-router/testing-library';
+import fs from 'node:fs';
+import { I18nManager, Platform } from 'react-native';
+import { keptOnPhone } from '../../dev/prepared/profile.js';
+import { closeBooks, useBooks } from '../../src/state/books.js';
+import { useOverlays } from '../../src/ui/overlays.js';
+import { TODAY } from '../support/books.js';
+import { onDisk } from './disk.js';
+
+const REAL_TIMERS = [
+  'hrtime',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'setImmediate',
+  'clearImmediate',
+  'setInterval',
+  'clearInterval',
+  'setTimeout',
+  'clearTimeout',
+];
+
+/** Moves the phone's calendar. Timers keep running in real time. */
+export function setDay(day) {
+  jest.useFakeTimers({
+    now: dayjs(`${day} 15:00`).valueOf(),
+    advanceTimers: true,
+    doNotFake: REAL_TIMERS,
+  });
+}
+
+/** `books` is a desk to start from. Without it, or a `language`, the phone keeps what it has. */
+export async function openApp({
+  books,
+  today = books?.today ?? TODAY,
+  path = '/',
+  ...profile
+} = {}) {
+  if (books)
+    fs.writeFileSync(onDisk('document', 'SQLite', 'qalamdan.db'), books.store.database.serialize());
+  if (books || profile.language) await AsyncStorage.multiSet(keptOnPhone(profile));
+  I18nManager.isRTL = profile.language === 'ur';
+  renderRouter('./app', { initialUrl: path });
+  // renderRouter fakes every timer, but SQLite and the archives need real ones.
+  jest.useRealTimers();
+  setDay(today);
+  await waitFor(() => expect(screen.queryAllByText(/./)).not.toEqual([]));
+}
+
+/** As if the phone had closed the app: only the disk and AsyncStorage remain. */
+export async function closeApp() {
+  cleanup();
+  await closeBooks();
+  for (const store of [useBooks, useOverlays]) store.setState(store.getInitialState());
+  jest.useRealTimers();
+}
+
+export function find(name, role = 'button') {
+  return screen.findByRole(role, { name });
+}
+
+export async function tap(name, role = 'button') {
+  const target = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => void fireEvent.press(target));
+}
+
+export async function fill(fields) {
+  for (const [label, text] of Object.entries(fields)) {
+    const field = await screen.findByLabelText(label);
+    await act(async () => void fireEvent.changeText(field, text));
+  }
+}
+
+/** Picks 'YYYY-MM-DD', or 'YYYY-MM-DD HH:mm', in this phone's own picker. */
+export async function pickMoment(label, moment) {
+  await tap(label);
+  const picker =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : (await screen.findByTestId('wheel')).props;
+  await act(async () => void picker.onValueChange({}, dayjs(moment).toDate()));
+  if (Platform.OS === 'ios') await tap('Done');
+}
+
+export function willPickFile(name, bytes) {
+  fs.writeFileSync(onDisk('cache', 'picked'), bytes);
+  getDocumentAsync.mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ name, uri: `file://${onDisk('cache', 'picked')}` }],
+  });
+}
+
+export async function expectText(text) {
+  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+}
+
+/** A labelled figure, such as "Outstanding Rs 2,000". */
+export async function expectFigure(name) {
+  expect(await screen.findByLabelText(name)).toBeOnTheScreen();
+}

@@ -1,0 +1,2 @@
+// The phone's language.
+export const getLocales = jest.fn(() => [{ languageCode: 'en' }]);

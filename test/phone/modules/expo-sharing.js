@@ -1,0 +1,2 @@
+// The share sheet, which closes at once.
+export const shareAsync = jest.fn(async () => {});

@@ -1,0 +1,36 @@
+// Gives each test a new phone, and fails it on any error that the app logs.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+import { closeApp } from './app.js';
+import { freshDisk, removeDisk } from './disk.js';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+// The router's test library installs Reanimated's own mock, whose values lack the listeners that
+// the sheet uses.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useSharedValue: (value) =>
+    require('react').useRef({ value, addListener() {}, removeListener() {} }).current,
+}));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(async () => {
+  freshDisk();
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+afterEach(async () => {
+  await closeApp();
+  // The database answers between a test's steps, as it does between an owner's taps.
+  expect(console.error.mock.calls.filter(([text]) => !/\bact\(/.test(text))).toEqual([]);
+});
+
+afterAll(removeDisk);
