@@ -3,6 +3,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { readRanking } from '../../../src/data/tests.js';
 import { RankBadge, ScoreTrail } from '../../../src/parts/classroom/scores.jsx';
 import { testHeading } from '../../../src/parts/classroom/testHeading.js';
+import { LineAction } from '../../../src/parts/messages/LineAction.jsx';
+import { MessageTick, useOpenedIds } from '../../../src/parts/messages/MessageTick.jsx';
+import { PhoneHint } from '../../../src/parts/messages/PhoneHint.jsx';
+import { usePaperButton } from '../../../src/parts/papers/usePaperButton.js';
 import { visitStudent } from '../../../src/parts/StudentLine.jsx';
 import { PageWhenRead } from '../../../src/parts/WhenRead.jsx';
 import { marksOutOf } from '../../../src/rules/marks.js';
@@ -20,27 +24,48 @@ import {
 } from '../../../src/ui/index.js';
 
 export default function TestRanking() {
-  const words = useWords();
+  const { t } = useWords();
   return (
     <PageWhenRead
       reading={useRead(readRanking, Number(useLocalSearchParams().id))}
-      title={words.t('tests.ranking')}
+      title={t('tests.ranking')}
     >
-      {({ test, students, average }) => (
-        <PageFrame {...testHeading(test, words)}>
-          <LongList
-            items={students}
-            header={<AverageCard test={test} average={average} />}
-            renderLine={(student) => <RankedLine student={student} test={test} />}
-          />
-        </PageFrame>
-      )}
+      {(ranking) => <RankedClass {...ranking} />}
     </PageWhenRead>
   );
 }
 
-function AverageCard({ test, average }) {
+function RankedClass({ test, students, average }) {
+  const topic = { kind: 'result', testId: test.id };
+  const openedIds = useOpenedIds(topic, students);
+  return (
+    <PageFrame {...testHeading(test, useWords())}>
+      <LongList
+        items={students}
+        header={<AverageCard test={test} students={students} average={average} />}
+        renderLine={(student) => (
+          <>
+            <RankedLine student={student} test={test} />
+            {student.absent !== null && (
+              <ResultSharing
+                student={student}
+                topic={topic}
+                opened={openedIds.includes(student.id)}
+              />
+            )}
+          </>
+        )}
+      />
+    </PageFrame>
+  );
+}
+
+function AverageCard({ test, students, average }) {
   const { t, ltr, percent, dotted } = useWords();
+  const cards = usePaperButton('resultCards', {
+    testId: test.id,
+    studentIds: students.map(({ id }) => id),
+  });
   const shown = average
     ? dotted(ltr(marksOutOf(average.marks, test.maxMarks)), percent(average.percent))
     : percent(null);
@@ -53,6 +78,12 @@ function AverageCard({ test, average }) {
           kind="outline"
           title={t('tests.editMarks')}
           onPress={() => router.push(`/tests/marks?id=${test.id}`)}
+        />
+        <PushButton
+          title={t('cards.wholeClass')}
+          busy={cards.busy}
+          disabled={test.entered === 0}
+          onPress={cards.onPress}
         />
       </Across>
     </Slab>
@@ -73,5 +104,24 @@ function RankedLine({ student, test }) {
       trail={<ScoreTrail result={student} maxMarks={test.maxMarks} />}
       onPress={() => visitStudent(student.id)}
     />
+  );
+}
+
+function ResultSharing({ student, topic, opened }) {
+  const { t } = useWords();
+  const card = usePaperButton('resultCards', { testId: topic.testId, studentIds: [student.id] });
+  return (
+    <>
+      <Across even gap="none">
+        <MessageTick
+          title={t('messages.sendResult')}
+          topic={topic}
+          student={student}
+          opened={opened}
+        />
+        <LineAction {...card} title={t('cards.one')} about={student.name} />
+      </Across>
+      <PhoneHint student={student} />
+    </>
   );
 }

@@ -18,6 +18,7 @@ import {
 import { BoundMoneyDetails, BoundReason } from '../fields.jsx';
 import { FormSheet } from '../FormSheet.jsx';
 import { DeletionSheet } from '../ledger/DeletionSheet.jsx';
+import { ReceiptSharing } from '../papers/ReceiptSharing.jsx';
 import { WhenRead } from '../WhenRead.jsx';
 import { PaidLines } from './PaidLines.jsx';
 
@@ -61,11 +62,14 @@ function IssuedReceipt({ receipt, justSaved }) {
         />
       }
       footer={
-        justSaved ? (
-          <PushButton kind="outline" title={t('common.done')} onPress={lowerSheet} />
-        ) : (
-          corrections
-        )
+        <>
+          <ReceiptSharing receiptNo={receipt.receiptNo} students={students} />
+          {justSaved ? (
+            <PushButton kind="outline" title={t('common.done')} onPress={lowerSheet} />
+          ) : (
+            corrections
+          )}
+        </>
       }
     >
       <Across spread wrap>

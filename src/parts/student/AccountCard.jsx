@@ -2,6 +2,11 @@
 import { standingOf } from '../../rules/fees.js';
 import { useWords } from '../../state/useWords.js';
 import { Across, Down, Hairline, Ink, PushButton, Slab, StatusTag, Tally } from '../../ui/index.js';
+import { LatestOpening } from '../messages/LatestOpening.jsx';
+import { LineAction } from '../messages/LineAction.jsx';
+import { PhoneHint } from '../messages/PhoneHint.jsx';
+import { useReminderButton } from '../messages/useMessageButton.js';
+import { usePaperButton } from '../papers/usePaperButton.js';
 import { startPayment } from '../payment/PaymentSheet.jsx';
 import { Portrait } from '../Portrait.jsx';
 import { STATUS_TONES } from '../StudentLine.jsx';
@@ -54,13 +59,34 @@ export function AccountCard({ student }) {
           />
         )}
       </Across>
-      <Across even>
-        <PushButton
-          icon="cash-outline"
-          title={t('payment.add')}
-          onPress={() => startPayment(student.id)}
+      <PushButton
+        icon="cash-outline"
+        title={t('payment.add')}
+        onPress={() => startPayment(student.id)}
+      />
+      <ForTheParent student={student} />
+    </Slab>
+  );
+}
+
+function ForTheParent({ student }) {
+  const { t } = useWords();
+  return (
+    <Down>
+      <Across even gap="none">
+        <LineAction {...useReminderButton([student])} title={t('messages.remind')} />
+        <LineAction
+          {...usePaperButton('statement', student.id)}
+          title={t('papers.shareStatement')}
         />
       </Across>
-    </Slab>
+      <PhoneHint student={student} />
+      {student.owes === 0 && (
+        <Ink kind="secondary" centred>
+          {t('refused.nothingToRemind')}
+        </Ink>
+      )}
+      <LatestOpening studentId={student.id} />
+    </Down>
   );
 }

@@ -14,6 +14,7 @@ import {
   raiseSheet,
 } from '../../ui/index.js';
 import { useAttempt } from '../attempts.js';
+import { useReminderButton } from '../messages/useMessageButton.js';
 import { StudentLine, visitStudent } from '../StudentLine.jsx';
 
 function familyOwes(family, { t, money }) {
@@ -41,6 +42,7 @@ export function FamilyLine({ family }) {
 function FamilySheet({ family }) {
   const words = useWords();
   const { t } = words;
+  const remind = useReminderButton(family);
   const [takeOut] = useAttempt(async (child) => {
     await writeBooks(setNotSibling, child.id, true);
     lowerSheet();
@@ -53,7 +55,11 @@ function FamilySheet({ family }) {
   }
 
   return (
-    <SheetFrame title={familyOwes(family, words)} detail={t('family.why')}>
+    <SheetFrame
+      title={familyOwes(family, words)}
+      detail={t('family.why')}
+      footer={<PushButton {...remind} title={t('messages.remindFamily')} />}
+    >
       {family.map((child) => (
         <Ruled key={child.id}>
           <StudentLine student={child} onPress={() => visitChild(child)} />

@@ -5,15 +5,29 @@ import { useRead } from '../../state/useRead.js';
 import { useWords } from '../../state/useWords.js';
 import { ListLine, NothingYet, PushButton } from '../../ui/index.js';
 import { RankBadge, ScoreTrail } from '../classroom/scores.jsx';
+import { startResultCard } from '../papers/CardPeriodSheet.jsx';
 import { ReadList } from '../WhenRead.jsx';
 
 export function MarksTab({ student, header }) {
   const { t, dotted, nearDay } = useWords();
+  const reading = useRead(readResults, [student.id]);
   return (
     <ReadList
-      reading={useRead(readResults, [student.id])}
+      reading={reading}
       keyOf={(result) => result.testId}
-      header={header}
+      header={
+        <>
+          {header}
+          {reading.data?.length > 0 && (
+            <PushButton
+              kind="outline"
+              icon="ribbon-outline"
+              title={t('cards.share')}
+              onPress={() => startResultCard(student)}
+            />
+          )}
+        </>
+      }
       empty={
         <NothingYet icon="school-outline" title={t('tests.noResults')}>
           <PushButton

@@ -5,6 +5,7 @@ import { writeBooks } from '../../state/books.js';
 import { useWords } from '../../state/useWords.js';
 import { ActionList, SheetFrame, flash, lowerSheet, raiseSheet } from '../../ui/index.js';
 import { useAttempt } from '../attempts.js';
+import { startResultCard } from '../papers/CardPeriodSheet.jsx';
 import { RefundSheet } from '../payment/RefundSheet.jsx';
 import { ErasureSheet } from './ErasureSheet.jsx';
 import { LeavingSheet } from './LeavingSheet.jsx';
@@ -21,6 +22,11 @@ export function StudentMenu({ student }) {
     <SheetFrame title={student.name} detail={balance(student)}>
       <ActionList
         actions={[
+          {
+            icon: 'ribbon-outline',
+            title: t('cards.share'),
+            onPress: () => startResultCard(student),
+          },
           student.credit > 0 && {
             icon: 'return-down-back-outline',
             title: t('refund.give'),

@@ -4,35 +4,28 @@ import { View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 import { useWords } from '../../state/useWords.js';
 import { CardSlice, Glyph, Ink, Touch, stylesFrom, useListProps } from '../../ui/index.js';
+import { mendPhone } from '../messages/PhoneHint.jsx';
+import { useReminderButton } from '../messages/useMessageButton.js';
 import { startPayment } from '../payment/PaymentSheet.jsx';
 import { StudentLine, visitStudent } from '../StudentLine.jsx';
 
-const ACTION_WIDTH = 84;
-
-const QUICK_ACTIONS = [
-  {
-    title: 'students.pay',
-    icon: 'cash-outline',
-    fill: 'good',
-    act: (student) => startPayment(student.id),
-  },
-];
+const ACTION_WIDTH = 96;
+const REACH = 2 * ACTION_WIDTH;
 
 /** Takes LongList's props. */
 export function SwipeableStudents(list) {
   const { rtl } = useWords();
   // Only the row being swiped has its actions drawn, which keeps the others cheap.
   const [swiped, setSwiped] = useState(null);
-  const reach = QUICK_ACTIONS.length * ACTION_WIDTH;
   const count = list.items.length;
   return (
     <SwipeListView
       {...useListProps(list)}
       // The library knows only left and right, so Urdu asks for the other side.
-      leftOpenValue={reach}
-      rightOpenValue={-reach}
-      stopLeftSwipe={reach}
-      stopRightSwipe={-reach}
+      leftOpenValue={REACH}
+      rightOpenValue={-REACH}
+      stopLeftSwipe={REACH}
+      stopRightSwipe={-REACH}
       disableLeftSwipe={rtl}
       disableRightSwipe={!rtl}
       disableHiddenLayoutCalculation
@@ -71,22 +64,58 @@ function Uncovered({ student, onUsed }) {
   if (!student) return null;
   return (
     <View style={styles.actions}>
-      {QUICK_ACTIONS.map(({ title, icon, fill, act }) => (
-        <Touch
-          key={title}
-          style={[styles.action, styles[fill]]}
-          onPress={() => {
-            onUsed();
-            act(student);
-          }}
-        >
-          <Glyph name={icon} tone="onFill" />
-          <Ink kind="label" tone="onFill" centred>
-            {t(title)}
-          </Ink>
-        </Touch>
-      ))}
+      <SwipeReminder student={student} onUsed={onUsed} />
+      <SwipeButton
+        title={t('students.pay')}
+        icon="cash-outline"
+        fill="good"
+        onUsed={onUsed}
+        onPress={() => startPayment(student.id)}
+      />
     </View>
+  );
+}
+
+/** Where no reminder can go, the button's title says why. */
+function SwipeReminder({ student, onUsed }) {
+  const { t } = useWords();
+  const { icon, disabled, onPress } = useReminderButton([student]);
+  if (student.owes > 0 && !student.phoneKey)
+    return (
+      <SwipeButton
+        title={t('messages.addPhone')}
+        icon="call-outline"
+        onUsed={onUsed}
+        onPress={() => mendPhone(student)}
+      />
+    );
+  return (
+    <SwipeButton
+      title={t(disabled ? 'ledger.nothingOwed' : 'messages.remind')}
+      icon={icon}
+      disabled={disabled}
+      onUsed={onUsed}
+      onPress={onPress}
+    />
+  );
+}
+
+function SwipeButton({ title, icon, fill = 'brand', disabled, onUsed, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touch
+      disabled={disabled}
+      style={[styles.action, styles[fill]]}
+      onPress={() => {
+        onUsed();
+        onPress();
+      }}
+    >
+      <Glyph name={icon} tone="onFill" />
+      <Ink kind="label" tone="onFill" centred>
+        {title}
+      </Ink>
+    </Touch>
   );
 }
 

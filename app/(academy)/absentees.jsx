@@ -1,0 +1,62 @@
+// Those absent from a saved register, each with a message for their parent.
+import { useLocalSearchParams } from 'expo-router';
+import { readRegister } from '../../src/data/attendance.js';
+import { useRouteDay } from '../../src/parts/DayStepper.jsx';
+import { MessageTick, useOpenedIds } from '../../src/parts/messages/MessageTick.jsx';
+import { PhoneHint } from '../../src/parts/messages/PhoneHint.jsx';
+import { StudentLine } from '../../src/parts/StudentLine.jsx';
+import { PageWhenRead } from '../../src/parts/WhenRead.jsx';
+import { useRead } from '../../src/state/useRead.js';
+import { useWords } from '../../src/state/useWords.js';
+import { Ink, LongList, NothingYet, PageFrame, PushButton, leavePage } from '../../src/ui/index.js';
+
+export default function Absentees() {
+  const { t } = useWords();
+  const [date] = useRouteDay();
+  const reading = useRead(readRegister, Number(useLocalSearchParams().classId), date);
+  return (
+    <PageWhenRead reading={reading} title={t('absentees.title')}>
+      {(register) => <AbsenteeList {...register} />}
+    </PageWhenRead>
+  );
+}
+
+function AbsenteeList({ group, date, students }) {
+  const { t, dotted, namedDay } = useWords();
+  const absentees = students.filter(({ mark }) => mark === 'absent');
+  const topic = { kind: 'absence', classId: group.id, date };
+  const openedIds = useOpenedIds(topic, absentees);
+  const progress = t('absentees.progress', {
+    opened: openedIds.length,
+    students: absentees.length,
+  });
+  return (
+    <PageFrame
+      title={t('absentees.title')}
+      detail={dotted(group.name, namedDay(date))}
+      footer={<PushButton title={t('common.done')} onPress={leavePage} />}
+    >
+      <LongList
+        items={absentees}
+        header={absentees.length > 0 && <Ink kind="secondary">{progress}</Ink>}
+        empty={<NothingYet icon="checkmark-done" title={t('absentees.none')} />}
+        renderLine={(student) => (
+          <>
+            <StudentLine
+              student={student}
+              trail={
+                <MessageTick
+                  title={t('messages.notify')}
+                  topic={topic}
+                  student={student}
+                  opened={openedIds.includes(student.id)}
+                />
+              }
+            />
+            <PhoneHint student={student} />
+          </>
+        )}
+      />
+    </PageFrame>
+  );
+}

@@ -1,0 +1,94 @@
+// Reports: a month's money, the six-month trend and each class's attendance.
+import { router } from 'expo-router';
+import { readMonthReport } from '../../src/data/monthReport.js';
+import { MonthFigures } from '../../src/parts/MonthFigures.jsx';
+import { MonthStepper } from '../../src/parts/MonthStepper.jsx';
+import { NoClasses } from '../../src/parts/group/NoClasses.jsx';
+import { usePaperButton } from '../../src/parts/papers/usePaperButton.js';
+import { ProOnly } from '../../src/parts/pro/ProOnly.jsx';
+import { ClassPresence } from '../../src/parts/reports/ClassPresence.jsx';
+import { TrendChart } from '../../src/parts/reports/TrendChart.jsx';
+import { useRouteMonth } from '../../src/parts/useRouteMonth.js';
+import { ReadList } from '../../src/parts/WhenRead.jsx';
+import { useRead } from '../../src/state/useRead.js';
+import { useWords } from '../../src/state/useWords.js';
+import { Across, Ink, PageFrame, PushButton, Slab, Tally } from '../../src/ui/index.js';
+
+export default function MonthlyReports() {
+  return (
+    <ProOnly feature="reports">
+      <MonthReport />
+    </ProOnly>
+  );
+}
+
+function MonthReport() {
+  const { t } = useWords();
+  const [month, setMonth] = useRouteMonth();
+  const reading = useRead(readMonthReport, month);
+  return (
+    <PageFrame
+      title={t('more.reports')}
+      pinned={<MonthStepper value={month} onChange={setMonth} />}
+      footer={<PushButton {...usePaperButton('report', month)} title={t('papers.share')} />}
+    >
+      <ReadList
+        reading={reading}
+        itemsOf={({ classes }) => classes}
+        header={reading.data && <MonthsMoney {...reading.data} onMonth={setMonth} />}
+        empty={<NoClasses />}
+        renderLine={(group) => <ClassPresence group={group} month={month} />}
+      />
+    </PageFrame>
+  );
+}
+
+function MonthsMoney({ figures, adjustments, trend, onMonth }) {
+  const { t, money } = useWords();
+  const { month, expenses, net } = figures;
+  const visitExpenses = () => router.push(`/expenses?month=${month}`);
+  return (
+    <>
+      <Slab>
+        <Ink kind="heading" role="heading" aria-level={2}>
+          {t('report.fees')}
+        </Ink>
+        <MonthFigures figures={figures} />
+      </Slab>
+      <Slab>
+        <Across even>
+          <Tally
+            kind="figure"
+            label={t('figures.expenses')}
+            value={money(expenses)}
+            onPress={visitExpenses}
+          />
+          <Tally
+            kind="figure"
+            label={t('figures.net')}
+            value={money(net)}
+            tone={net < 0 ? 'bad' : 'good'}
+            onPress={visitExpenses}
+          />
+        </Across>
+      </Slab>
+      <TrendChart trend={trend} onMonth={onMonth} />
+      <Slab>
+        <Across even>
+          {Object.entries(adjustments).map(([kind, amount]) => (
+            <Tally
+              key={kind}
+              label={t(`report.${kind}`)}
+              value={money(amount)}
+              onPress={() => router.push({ pathname: '/adjustments', params: { kind, month } })}
+            />
+          ))}
+        </Across>
+        <Ink kind="secondary">{t('report.adjustmentsHint')}</Ink>
+      </Slab>
+      <Ink kind="heading" role="heading" aria-level={2}>
+        {t('report.attendance')}
+      </Ink>
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+// Message templates: the four kinds in each language, and which language and app messages use.
+import { useState } from 'react';
+import {
+  chooseMessageChannel,
+  chooseMessageLanguage,
+  readOwnWording,
+} from '../../src/data/templates.js';
+import { standardWording } from '../../src/i18n/messageText.js';
+import { tryAndTell } from '../../src/parts/attempts.js';
+import { LANGUAGE_OPTIONS } from '../../src/parts/LanguageChoice.jsx';
+import { InLanguage, useMessageLanguage } from '../../src/parts/messages/InLanguage.jsx';
+import { WordingSheet } from '../../src/parts/messages/WordingSheet.jsx';
+import { WhenRead } from '../../src/parts/WhenRead.jsx';
+import { MESSAGE_CHANNELS, MESSAGE_KINDS } from '../../src/rules/templates.js';
+import { useAcademy, writeBooks } from '../../src/state/books.js';
+import { useRead } from '../../src/state/useRead.js';
+import { useWords, wordsNow } from '../../src/state/useWords.js';
+import {
+  Across,
+  Glyph,
+  Ink,
+  Labelled,
+  PageFrame,
+  Scrolling,
+  Segments,
+  Slab,
+  StatusTag,
+  Touch,
+  UnderlinedTabs,
+  flash,
+  raiseSheet,
+} from '../../src/ui/index.js';
+
+export default function MessageWording() {
+  const { t } = useWords();
+  const inUse = useMessageLanguage();
+  const [lookedAt, setLookedAt] = useState(null);
+  const language = lookedAt ?? inUse;
+  return (
+    <PageFrame title={t('more.templates')}>
+      <Scrolling>
+        <Slab>
+          <MessageChoice
+            label={t('wording.language')}
+            options={[{ value: null, label: t('wording.likeApp') }, ...LANGUAGE_OPTIONS]}
+            setting="messageLanguage"
+            write={chooseMessageLanguage}
+          />
+          <MessageChoice
+            label={t('wording.channel')}
+            hint={t('wording.channelHint')}
+            options={MESSAGE_CHANNELS.map((value) => ({
+              value,
+              label: t(`messages.channels.${value}`),
+            }))}
+            setting="messageChannel"
+            write={chooseMessageChannel}
+          />
+        </Slab>
+        <UnderlinedTabs options={LANGUAGE_OPTIONS} value={language} onChange={setLookedAt} />
+        <WordingCards key={language} language={language} />
+      </Scrolling>
+    </PageFrame>
+  );
+}
+
+function MessageChoice({ label, hint, options, setting, write }) {
+  const { t } = useWords();
+  const choose = (value) =>
+    tryAndTell(async () => {
+      await writeBooks(write, value);
+      flash(t('common.saved'));
+    });
+  return (
+    <Labelled label={label} hint={hint}>
+      <Segments label={label} options={options} value={useAcademy()[setting]} onChange={choose} />
+    </Labelled>
+  );
+}
+
+function WordingCards({ language }) {
+  return (
+    <WhenRead reading={useRead(readOwnWording, language)}>
+      {(own) =>
+        MESSAGE_KINDS.map((kind) => (
+          <WordingCard key={kind} kind={kind} language={language} ownBody={own[kind]} />
+        ))
+      }
+    </WhenRead>
+  );
+}
+
+function WordingCard({ kind, language, ownBody }) {
+  const { t } = useWords();
+  const title = t(`wording.kinds.${kind}`);
+  const body = ownBody ?? standardWording(kind, wordsNow(language));
+  return (
+    <Touch
+      label={t('wording.edit', { kind: title })}
+      onPress={() => raiseSheet(WordingSheet, { kind, language, body })}
+    >
+      <Slab>
+        <Across>
+          <Ink kind="heading" grow>
+            {title}
+          </Ink>
+          {ownBody ? <StatusTag tone="info">{t('wording.changed')}</StatusTag> : null}
+          <Glyph name="create-outline" tone="brand" />
+        </Across>
+        <InLanguage language={language}>
+          <Ink kind="secondary">{body}</Ink>
+        </InLanguage>
+      </Slab>
+    </Touch>
+  );
+}

@@ -1,0 +1,12 @@
+// Opens WhatsApp's web link or the SMS composer in a new tab, with a message filled in.
+import { Refusal } from '../rules/refusal.js';
+
+export async function openComposer({ channel, phone, text }) {
+  const address =
+    channel === 'sms' ? `sms:${phone}?body=` : `https://wa.me/${phone.slice(1)}?text=`;
+  // With 'noopener' a blocked tab could not be told from an opened one, so the tie is cut after.
+  const tab = window.open(address + encodeURIComponent(text), '_blank');
+  if (!tab) throw new Refusal('tabBlocked');
+  tab.opener = null;
+  return channel;
+}

@@ -1,0 +1,43 @@
+// Turns a document's HTML into a PDF, and hands it to the share sheet under its own name.
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { outgoingFile } from './files.js';
+
+const PRINT_PATIENCE_MS = 60_000;
+
+/** WebKit prints a table's heading only once, however many pages the table takes. */
+export const REPEATS_HEADINGS = Platform.OS !== 'ios';
+
+/** The printer cannot reach the app's files, so a font goes into the HTML as text. */
+export function base64At(uri) {
+  return new File(uri).base64();
+}
+
+function printInTime({ html, page: { width, height, margin } }) {
+  // Android takes its margins from the HTML, and without `textZoom` follows the phone's text size.
+  const margins = { top: margin, right: margin, bottom: margin, left: margin };
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('Printing timed out')), PRINT_PATIENCE_MS);
+    printToFileAsync({ html, width, height, margins, textZoom: 100 })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+let printerFree = Promise.resolve();
+
+/** Documents are printed one at a time. Resolves when the share sheet closes. */
+export async function handOver(paper) {
+  const printing = printerFree.then(() => printInTime(paper));
+  printerFree = Promise.allSettled([printing]);
+  const printed = new File((await printing).uri);
+  const named = outgoingFile(`${paper.name}.pdf`);
+  await printed.move(named);
+  await shareAsync(named.uri, {
+    mimeType: 'application/pdf',
+    UTI: 'com.adobe.pdf',
+    dialogTitle: paper.name,
+  });
+}

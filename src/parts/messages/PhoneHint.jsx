@@ -1,0 +1,25 @@
+// Says why a student cannot be messaged, and leads to the form where that is put right.
+import { router } from 'expo-router';
+import { useWords } from '../../state/useWords.js';
+import { lowerSheet } from '../../ui/index.js';
+import { LineAction } from './LineAction.jsx';
+
+export function mendPhone(student) {
+  lowerSheet();
+  router.push(`/student/form?id=${student.id}`);
+}
+
+/** Draws nothing for a student whose number is usable. */
+export function PhoneHint({ student }) {
+  const { t } = useWords();
+  if (student.phoneKey) return null;
+  return (
+    <LineAction
+      icon="call-outline"
+      tone="warn"
+      title={t(student.phone ? 'messages.phoneUnusable' : 'messages.phoneMissing')}
+      about={student.name}
+      onPress={() => mendPhone(student)}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+// A class's attendance over a month, which opens the registers behind it.
+import { StyleSheet } from 'react-native';
+import { readMonthRegisters } from '../../data/monthReport.js';
+import { ATTENDANCE_MARKS, presenceRate } from '../../rules/attendance.js';
+import { useRead } from '../../state/useRead.js';
+import { useWords } from '../../state/useWords.js';
+import {
+  Across,
+  GAP,
+  Gauge,
+  Ink,
+  ListLine,
+  Ruled,
+  SheetFrame,
+  Touch,
+  lowerSheet,
+  raiseSheet,
+} from '../../ui/index.js';
+import { visitRegister } from '../classroom/RegisterLink.jsx';
+import { WhenRead } from '../WhenRead.jsx';
+
+function countsLine(counts, { t, dotted }) {
+  return dotted(...ATTENDANCE_MARKS.map((mark) => `${t(`register.${mark}`)} ${counts[mark]}`));
+}
+
+export function ClassPresence({ group, month }) {
+  const words = useWords();
+  const rate = presenceRate(group);
+  const shown = <Ink kind="strong">{words.percent(rate)}</Ink>;
+  if (group.registers === 0)
+    return <ListLine title={group.name} detail={words.t('register.notTaken')} trail={shown} />;
+  return (
+    <Touch
+      label={`${group.name} ${words.percent(rate)}`}
+      onPress={() => raiseSheet(MonthRegistersSheet, { group, month })}
+      style={styles.line}
+    >
+      <Across>
+        <Ink kind="strong" grow>
+          {group.name}
+        </Ink>
+        {shown}
+      </Across>
+      <Gauge label={group.name} percent={rate ?? 0} />
+      <Ink kind="secondary">{countsLine(group, words)}</Ink>
+    </Touch>
+  );
+}
+
+function MonthRegistersSheet({ group, month }) {
+  const words = useWords();
+
+  function visitDay(date) {
+    lowerSheet();
+    visitRegister(group.id, date);
+  }
+
+  return (
+    <SheetFrame title={group.name} detail={words.month(month)}>
+      <WhenRead reading={useRead(readMonthRegisters, group.id, month)}>
+        {(days) => (
+          <Ruled>
+            {days.map((day) => (
+              <ListLine
+                key={day.date}
+                title={words.namedDay(day.date)}
+                detail={countsLine(day, words)}
+                trail={<Ink kind="strong">{words.percent(presenceRate(day))}</Ink>}
+                onPress={group.deleted ? undefined : () => visitDay(day.date)}
+              />
+            ))}
+          </Ruled>
+        )}
+      </WhenRead>
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({ line: { padding: GAP.md, gap: 6 } });

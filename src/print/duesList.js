@@ -1,0 +1,50 @@
+// The dues list: who owes what, with a number to ring.
+import { onLetterhead } from './letterhead.js';
+import { markup } from './markup.js';
+import { figureBoxes, ruledTable } from './pieces.js';
+
+/** Takes what `readDuesList` gives. */
+export function duesListPaper({ students, count, owe, overdue, className }, stationery) {
+  const { t, own, ltr, list, dotted, money, date } = stationery.words;
+  const scope = [className ?? t('classes.all'), date(stationery.today)];
+  const figures = [
+    [t('tabs.students'), count],
+    [t('status.overdue'), money(overdue)],
+    [t('duesList.total'), money(owe)],
+  ];
+  const columns = [
+    { title: t('papers.serial'), width: 6.5 },
+    { title: t('student.name') },
+    { title: t('student.father'), width: 17 },
+    { title: t('classes.one'), width: 16 },
+    { title: t('student.phone'), width: 15 },
+    { title: t('status.overdue'), width: 13, figure: true },
+    { title: t('ledger.owed'), width: 13, figure: true },
+  ];
+  const rows = students.map((student, index) => ({
+    cells: [
+      index + 1,
+      dotted(student.name, student.status === 'left' && t('status.left')),
+      dotted(student.fatherName),
+      list(student.classNames),
+      student.phone && ltr(student.phone),
+      student.overdue > 0 && money(student.overdue),
+      markup`<b>${money(student.owes)}</b>`,
+    ],
+  }));
+  const total = {
+    kind: 'total',
+    cells: ['', t('papers.total'), '', '', '', money(overdue), money(owe)],
+  };
+  const body = markup`
+    ${figureBoxes(figures)}
+    ${className && markup`<p class="aside">${t('duesList.wholeBalance', { name: own(className) })}</p>`}
+    <div class="dense">${ruledTable(stationery, columns, [...rows, total])}</div>`;
+  return onLetterhead(stationery, {
+    title: t('more.duesList'),
+    reference: dotted(...scope),
+    named: scope,
+    bodies: [body],
+    numbered: true,
+  });
+}

@@ -1,0 +1,60 @@
+// The pieces from which documents are laid out.
+import { markup } from './markup.js';
+
+// Short enough that two such tables share a page.
+const ROWS_UNDER_A_HEADING = { en: 14, ur: 11 };
+
+function labelledValue([label, value]) {
+  return markup`<dt>${label}</dt><dd>${value}</dd>`;
+}
+
+/** `[label, value]` pairs in two columns. Those with no value are left out. */
+export function factGrid(facts) {
+  return markup`<dl class="facts">${facts.filter(([, value]) => value).map(labelledValue)}</dl>`;
+}
+
+/** Who a document is about, as pairs for `factGrid`. */
+export function studentFacts({ name, fatherName, rollNo, classNames }, { t, own, list }) {
+  return [
+    [t('student.name'), own(name)],
+    [t('student.father'), fatherName && own(fatherName)],
+    [t('classes.one'), list(classNames)],
+    [t('student.rollNo'), rollNo && own(rollNo)],
+  ];
+}
+
+/** `[label, value]` pairs in a row of boxes. The last is the one that matters most. */
+export function figureBoxes(figures) {
+  const boxes = figures.map(
+    (figure) =>
+      markup`<div class="${figure === figures.at(-1) && 'main'}">${labelledValue(figure)}</div>`,
+  );
+  return markup`<dl class="boxes">${boxes}</dl>`;
+}
+
+/**
+ * `columns` are `{ title, width, figure }`, with widths in per cent. `rows` are `{ cells, kind }`,
+ * where a `kind` of 'lead' opens a group and 'total' closes the table.
+ */
+export function ruledTable({ words, repeatsHeadings }, columns, rows) {
+  const alignment = (index) => columns[index].figure && 'figure';
+  const heading = columns.map(
+    ({ title, width }, index) =>
+      markup`<th class="${alignment(index)}" style="width: ${width ? `${width}%` : 'auto'}">${title}</th>`,
+  );
+  const lines = rows.map(({ cells, kind }) => {
+    const line = cells.map((cell, index) => markup`<td class="${alignment(index)}">${cell}</td>`);
+    return markup`<tr class="${kind}">${line}</tr>`;
+  });
+  const tableOf = (body) =>
+    markup`<table><thead><tr>${heading}</tr></thead><tbody>${body}</tbody></table>`;
+  if (repeatsHeadings) return tableOf(lines);
+
+  // A run of short tables that never split also starts every page with a heading.
+  const size = ROWS_UNDER_A_HEADING[words.language];
+  return Array.from(
+    { length: Math.ceil(lines.length / size) },
+    (_, part) =>
+      markup`<div class="whole">${tableOf(lines.slice(part * size, (part + 1) * size))}</div>`,
+  );
+}
