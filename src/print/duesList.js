@@ -1,7 +1,7 @@
 // The dues list: who owes what, with a number to ring.
 import { onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
-import { figureBoxes, ruledTable } from './pieces.js';
+import { MAIN, figureBoxes, ruledTable } from './pieces.js';
 
 /** Takes what `readDuesList` gives. */
 export function duesListPaper({ students, count, owe, overdue, className }, stationery) {
@@ -10,13 +10,13 @@ export function duesListPaper({ students, count, owe, overdue, className }, stat
   const figures = [
     [t('tabs.students'), count],
     [t('status.overdue'), money(overdue)],
-    [t('duesList.total'), money(owe)],
+    [t('duesList.total'), money(owe), MAIN],
   ];
   const columns = [
-    { title: t('papers.serial'), width: 6.5 },
+    { title: t('papers.serial'), width: 6 },
     { title: t('student.name') },
-    { title: t('student.father'), width: 17 },
-    { title: t('classes.one'), width: 16 },
+    { title: t('student.father'), width: 16 },
+    { title: t('classes.one'), width: 19 },
     { title: t('student.phone'), width: 15 },
     { title: t('status.overdue'), width: 13, figure: true },
     { title: t('ledger.owed'), width: 13, figure: true },
@@ -28,7 +28,7 @@ export function duesListPaper({ students, count, owe, overdue, className }, stat
       dotted(student.fatherName),
       list(student.classNames),
       student.phone && ltr(student.phone),
-      student.overdue > 0 && money(student.overdue),
+      student.overdue > 0 ? money(student.overdue) : '—',
       markup`<b>${money(student.owes)}</b>`,
     ],
   }));

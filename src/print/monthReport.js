@@ -4,17 +4,16 @@ import { EXPENSE_KINDS } from '../rules/entries.js';
 import { TREND_SERIES, withBars } from '../rules/trend.js';
 import { onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
-import { figureBoxes, ruledTable } from './pieces.js';
+import { MAIN, figureBoxes, ruledTable } from './pieces.js';
 
 function headline(figures, { t, money }) {
-  const boxes = (...names) =>
-    figureBoxes(names.map((name) => [t(`figures.${name}`), money(figures[name])]));
+  const box = (name) => [t(`figures.${name}`), money(figures[name])];
   const notes = ['forOtherMonths', 'paidInOtherMonths']
     .filter((name) => figures[name] > 0)
     .map((name) => t(`figures.${name}`, { amount: money(figures[name]) }));
   return markup`
-    ${boxes('due', 'arrears', 'outstanding')}
-    ${boxes('collected', 'expenses', 'net')}
+    ${figureBoxes(['due', 'outstanding', 'arrears'].map(box))}
+    ${figureBoxes([box('collected'), box('expenses'), [...box('net'), MAIN]])}
     <p class="aside">${notes.join(' ')}</p>`;
 }
 

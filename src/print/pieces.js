@@ -23,11 +23,13 @@ export function studentFacts({ name, fatherName, rollNo, classNames }, { t, own,
   ];
 }
 
-/** `[label, value]` pairs in a row of boxes. The last is the one that matters most. */
+/** Marks the figure that matters most. */
+export const MAIN = 'main';
+
+/** A row of boxes, each `[label, value]` or `[label, value, MAIN]`. */
 export function figureBoxes(figures) {
   const boxes = figures.map(
-    (figure) =>
-      markup`<div class="${figure === figures.at(-1) && 'main'}">${labelledValue(figure)}</div>`,
+    (figure) => markup`<div class="${figure[2]}">${labelledValue(figure)}</div>`,
   );
   return markup`<dl class="boxes">${boxes}</dl>`;
 }

@@ -21,11 +21,11 @@ function childRows(part, words) {
   return [{ kind: 'lead', cells }, ...paidRows(part, words)];
 }
 
-function familyFacts(students, { t, own, list }) {
+function familyFacts(students, { t, own }) {
   const father = students.find(({ fatherName }) => fatherName)?.fatherName;
   return [
-    [t('tabs.students'), list(students.map(({ name }) => name))],
     [t('student.father'), father && own(father)],
+    [t('tabs.students'), students.length],
   ];
 }
 

@@ -2,10 +2,12 @@
 import { ATTENDANCE_MARKS, presenceRate } from '../rules/attendance.js';
 import { sumOf } from '../rules/lists.js';
 import { marksOutOf, marksPercent } from '../rules/marks.js';
-import { onLetterhead } from './letterhead.js';
+import { A4, onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
-import { factGrid, figureBoxes, ruledTable, studentFacts } from './pieces.js';
+import { MAIN, factGrid, figureBoxes, ruledTable, studentFacts } from './pieces.js';
 
+// One test leaves room for larger type.
+const ROOMY_A4 = { ...A4, fontSize: 13 };
 const SCORE_TITLES = ['tests.marks', 'papers.percentage', 'papers.rank'];
 
 /** The marks, the percentage and the rank. */
@@ -25,7 +27,11 @@ function oneTest({ student, results: [result] }, { words }) {
     [t('papers.test'), own(result.title)],
     [t('common.date'), date(result.date)],
   ];
-  const figures = scoreCells(result, words).map((cell, index) => [t(SCORE_TITLES[index]), cell]);
+  const figures = scoreCells(result, words).map((cell, index) => [
+    t(SCORE_TITLES[index]),
+    cell,
+    MAIN,
+  ]);
   return markup`${factGrid(facts)}<h3>${t('wording.kinds.result')}</h3>${figureBoxes(figures)}`;
 }
 
@@ -62,9 +68,14 @@ function testsOfPeriod({ student, results }, stationery) {
 function recentAttendance(counts, { t, percent }) {
   const figures = [
     ...ATTENDANCE_MARKS.map((mark) => [t(`register.${mark}`), counts[mark]]),
-    [t('more.attendance'), percent(presenceRate(counts))],
+    [t('more.attendance'), percent(presenceRate(counts)), MAIN],
   ];
   return markup`<div class="whole"><h3>${t('papers.recentAttendance')}</h3>${figureBoxes(figures)}</div>`;
+}
+
+function roomForRemarks({ t }) {
+  const blank = markup`<div class="blank"></div>`;
+  return markup`<div class="whole"><h3>${t('papers.remarks')}</h3>${[blank, blank]}</div>`;
 }
 
 /** Takes what `readResultCards` gives. */
@@ -79,7 +90,12 @@ export function resultCardsPaper({ cards, period }, stationery) {
       ? t('calendar.span', { from: date(period.first), to: date(period.last) })
       : own(results[0].title),
     named: [cards.length > 1 ? results[0].className : student.name, !period && results[0].title],
-    bodies: cards.map((card) => [marksOf(card, stationery), recentAttendance(card.counts, words)]),
+    bodies: cards.map((card) => [
+      marksOf(card, stationery),
+      recentAttendance(card.counts, words),
+      roomForRemarks(words),
+    ]),
+    page: period ? A4 : ROOMY_A4,
     signers: ['parent', 'teacher'],
   });
 }

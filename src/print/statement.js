@@ -2,7 +2,7 @@
 import { sumOf } from '../rules/lists.js';
 import { onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
-import { factGrid, figureBoxes, ruledTable, studentFacts } from './pieces.js';
+import { MAIN, factGrid, figureBoxes, ruledTable, studentFacts } from './pieces.js';
 
 function particulars({ kind, due, move }, { t, dotted, dueName, method }) {
   if (kind === 'waiver') return dotted(t('status.waived'), dueName(due));
@@ -27,7 +27,7 @@ export function statementPaper({ student, lines }, stationery) {
     [t('papers.billed'), billed],
     [t('status.paid'), paid],
     [t('status.overdue'), money(overdue)],
-    credit > 0 ? [t('status.advance'), money(credit)] : [t('papers.balance'), money(owes)],
+    [t(credit > 0 ? 'status.advance' : 'papers.balance'), money(credit || owes), MAIN],
   ];
   const columns = [
     { title: t('common.date'), width: 20 },

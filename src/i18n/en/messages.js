@@ -8,8 +8,7 @@ export default {
     notify: 'Notify',
     opened: 'Opened',
     addPhone: 'Add phone',
-    phoneMissing: 'Add a phone number to send messages',
-    phoneUnusable: 'Correct the phone number to send messages',
+    needsPhone: 'Add a valid phone number to send messages',
     noneOpened: 'No message opened yet',
     channels: {
       messaging_app: 'WhatsApp',

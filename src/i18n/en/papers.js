@@ -36,6 +36,7 @@ export default {
     rank: 'Rank',
     rankAmong: '{{rank}} of {{sat}}',
     missedTests: 'A missed test is not counted in the total.',
+    remarks: 'Teacher’s remarks',
     recentAttendance: 'Attendance in the last 30 days',
   },
   cards: {

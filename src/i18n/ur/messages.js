@@ -8,8 +8,7 @@ export default {
     notify: 'اطلاع دیں',
     opened: 'کھولا گیا',
     addPhone: 'فون نمبر لکھیں',
-    phoneMissing: 'پیغام بھیجنے کے لیے فون نمبر لکھیں',
-    phoneUnusable: 'پیغام بھیجنے کے لیے فون نمبر درست کریں',
+    needsPhone: 'پیغام بھیجنے کے لیے درست فون نمبر لکھیں',
     noneOpened: 'ابھی کوئی پیغام نہیں کھولا گیا',
     channels: {
       messaging_app: 'واٹس ایپ',

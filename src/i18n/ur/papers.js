@@ -36,6 +36,7 @@ export default {
     rank: 'پوزیشن',
     rankAmong: '{{sat}} میں سے {{rank}}',
     missedTests: 'جس ٹیسٹ میں غیر حاضری ہو وہ کل نمبروں میں شامل نہیں۔',
+    remarks: 'استاد کی رائے',
     recentAttendance: 'پچھلے 30 دن کی حاضری',
   },
   cards: {

@@ -17,7 +17,7 @@ export function PhoneHint({ student }) {
     <LineAction
       icon="call-outline"
       tone="warn"
-      title={t(student.phone ? 'messages.phoneUnusable' : 'messages.phoneMissing')}
+      title={t('messages.needsPhone')}
       about={student.name}
       onPress={() => mendPhone(student)}
     />

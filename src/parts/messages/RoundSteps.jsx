@@ -1,4 +1,6 @@
 // Bulk reminders under way: one parent's message at a time, and the count at the end.
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import { divideHalfUp } from '../../rules/money.js';
 import { endRound, skipInRound } from '../../state/reminderRound.js';
 import { useWords } from '../../state/useWords.js';
@@ -14,7 +16,7 @@ import {
   Slab,
   leavePage,
 } from '../../ui/index.js';
-import { useAttempt } from '../attempts.js';
+import { tryAndTell, useAttempt } from '../attempts.js';
 import { StudentLine, visitStudent } from '../StudentLine.jsx';
 import { SpeechBubble, useMessageLanguage } from './InLanguage.jsx';
 import { useMessageButton } from './useMessageButton.js';
@@ -72,10 +74,9 @@ export function ParentsTurn({ progress, next: { subject, students, text, channel
 
 export function RoundFinished({ progress }) {
   const { t } = useWords();
-  const [closeRound] = useAttempt(async () => {
-    await endRound();
-    leavePage();
-  });
+  const navigation = useNavigation();
+  // However the owner leaves this screen, the next visit starts a new round.
+  useEffect(() => navigation.addListener('beforeRemove', () => tryAndTell(endRound)), [navigation]);
   return (
     <PageFrame title={t('more.reminders')}>
       <NothingYet
@@ -83,7 +84,7 @@ export function RoundFinished({ progress }) {
         title={t('round.finished')}
         detail={t('round.tally', progress)}
       >
-        <PushButton title={t('common.done')} onPress={closeRound} />
+        <PushButton title={t('common.done')} onPress={leavePage} />
       </NothingYet>
     </PageFrame>
   );

@@ -44,6 +44,7 @@ async function sharePaper({ read, layOut }, which) {
   try {
     await handOver(paper);
   } catch (cause) {
+    console.error(cause);
     throw new Refusal('printFailed', {}, { cause });
   }
 }

@@ -1,0 +1,188 @@
+// Messages to parents, their templates and bulk reminders, in Chromium.
+import { keepMarks, setTest } from '../../src/data/tests.js';
+import { TODAY, aPayment, aStudent } from '../support/books.js';
+import {
+  AWKWARD_NAME,
+  REMINDER_FOR_ALI,
+  aChild,
+  overdueBooks,
+  siblingBooks,
+} from '../support/parents.js';
+import { control, expect, fill, openApp, tap } from './support/app.js';
+import { test } from './support/outbox.js';
+
+async function swipeOpen(page, name) {
+  const { y, height } = await page.getByRole('button', { name }).boundingBox();
+  const finger = await page.context().newCDPSession(page);
+  const touch = (type, x) =>
+    finger.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: x ? [{ x, y: y + height / 2 }] : [],
+    });
+  await touch('touchStart', 320);
+  for (let x = 300; x >= 60; x -= 20) await touch('touchMove', x);
+  await touch('touchEnd');
+}
+
+test('Acceptance 9: a reminder opens with the name and 1500 filled in, and nothing is sent', async ({
+  page,
+  outbox,
+}) => {
+  await openApp(page, { books: await overdueBooks(), path: '/student/1' });
+  await expect(page.getByText('No message opened yet')).toBeVisible();
+  expect(await outbox.waiting('links')).toBe(0);
+  await tap(page, 'Send reminder');
+  expect(await outbox.nextMessage()).toEqual({
+    to: 'https://wa.me/923000000001',
+    text: REMINDER_FOR_ALI,
+  });
+  await expect(page.getByText(/Reminder opened in WhatsApp · Today/)).toBeVisible();
+});
+
+test('Acceptance 11: in Urdu the layout is right to left and the templates are Urdu', async ({
+  page,
+}) => {
+  await openApp(page, { books: await overdueBooks(), path: '/more' });
+  await tap(page, 'Settings');
+  await tap(page, 'اردو', 'radio');
+  await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+  await tap(page, 'واپس');
+  await tap(page, 'پیغامات کے نمونے');
+  await expect(page.getByText(/^السلام علیکم/)).toHaveCount(4);
+  await expect(page.getByText(/Assalam/)).toHaveCount(0);
+  expect((await control(page, 'واپس').boundingBox()).x).toBeGreaterThan(280);
+});
+
+test('a swipe sends a reminder with the name exactly as it was typed', async ({ page, outbox }) => {
+  await openApp(page, { books: await overdueBooks([aChild(AWKWARD_NAME, 1)]), path: '/students' });
+  await swipeOpen(page, AWKWARD_NAME);
+  await tap(page, 'Send reminder');
+  expect((await outbox.nextMessage()).text).toContain(`Rs 1500 is due for ${AWKWARD_NAME} (`);
+});
+
+test('one reminder covers the family, and a child who has paid cannot be reminded', async ({
+  page,
+  outbox,
+}) => {
+  await openApp(page, {
+    books: await siblingBooks([aChild('Omar', 1), aPayment('Omar', 1500)]),
+    path: '/student/3',
+  });
+  await expect(control(page, 'Send reminder')).toBeDisabled();
+  await expect(page.getByText('Nothing is owed, so no reminder is needed.')).toBeVisible();
+  await tap(page, /Family owes/);
+  await tap(page, 'Send one reminder for the family');
+  expect((await outbox.nextMessage()).text).toMatch(/Rs 3000 is due for Ali, Sara .* Rs 6000/);
+});
+
+test('an unusable number leads to the form, and the PDF can still be shared', async ({
+  page,
+  outbox,
+}) => {
+  await openApp(page, {
+    books: await overdueBooks([aStudent('Ali', { phone: '123' })]),
+    path: '/student/1',
+  });
+  await expect(control(page, 'Send reminder')).toBeDisabled();
+  await tap(page, 'Share statement');
+  await expect.poll(() => outbox.waiting('papers')).toBe(1);
+  await tap(page, /Add a valid phone number/);
+  await fill(page, { Phone: '۰۳۰۰۰۰۰۰۰۰۱' });
+  await tap(page, 'Save');
+  await tap(page, 'Send reminder');
+  expect((await outbox.nextMessage()).to).toBe('https://wa.me/923000000001');
+});
+
+test('a blocked tab is owned up to, and nothing is logged', async ({ page }) => {
+  await page.addInitScript(() => (window.open = () => null));
+  await openApp(page, { books: await overdueBooks(), path: '/student/1' });
+  await tap(page, 'Send reminder');
+  await expect(page.getByRole('alertdialog')).toContainText('The browser blocked the message');
+  await tap(page, 'OK');
+  await expect(page.getByText('No message opened yet')).toBeVisible();
+});
+
+test('absentees and results are ticked once their message is opened', async ({ page, outbox }) => {
+  const books = await siblingBooks();
+  await books.write(setTest, { title: 'Algebra', classId: 1, date: TODAY, maxMarks: 50 });
+  await books.write(keepMarks, 1, { 1: '40', 2: '35' });
+  await openApp(page, { books, path: '/register?classId=1' });
+  for (const name of ['Ali', 'Sara'])
+    await tap(control(page, name, 'radiogroup'), 'Absent', 'radio');
+  await tap(page, 'Save');
+  await tap(page, 'Notify: Sara');
+  expect((await outbox.nextMessage()).text).toContain('Sara was absent from A on 10 March 2027.');
+  await expect(control(page, 'Opened: Sara')).toBeVisible();
+  await expect(page.getByText('1 of 2 opened')).toBeVisible();
+
+  await page.goto('/tests/1');
+  await tap(page, 'Send result: Ali');
+  expect((await outbox.nextMessage()).text).toContain(
+    'Test: Algebra (10 March 2027)\nMarks: 40/50',
+  );
+  await expect(control(page, 'Opened: Ali')).toBeVisible();
+  await expect(control(page, 'Send result: Sara')).toBeVisible();
+});
+
+test('bulk reminders open one message a parent, skip, and carry on after a reload', async ({
+  page,
+  outbox,
+}) => {
+  const children = [
+    aChild('Ali', 1),
+    aChild('Bilal', 2),
+    aChild('Hira', 3),
+    aChild('Omar', 4),
+    aChild('Sara', 1),
+    aStudent('Zain'),
+  ];
+  await openApp(page, { books: await overdueBooks(children), path: '/reminders', pro: true });
+  await expect(control(page, /^Zain/, 'checkbox')).toBeDisabled();
+  await tap(page, /^Omar/, 'checkbox');
+  await tap(page, 'Start reminders');
+  await tap(page, 'Open in WhatsApp');
+  expect((await outbox.nextMessage()).text).toContain('Rs 3000 is due for Ali, Sara');
+  await expect(page.getByText('Parent 2 of 3')).toBeVisible();
+  await tap(page, 'Skip');
+  await expect(page.getByText('Parent 3 of 3')).toBeVisible();
+
+  await page.reload();
+  await tap(page, 'Open in WhatsApp');
+  expect((await outbox.nextMessage()).to).toBe('https://wa.me/923000000003');
+  await expect(page.getByText('2 opened, 1 skipped')).toBeVisible();
+  await tap(page, 'Done');
+  await tap(page, 'More', 'tab');
+  await tap(page, 'Bulk reminders');
+  await expect(control(page, /Reminded: Today/, 'checkbox')).toHaveText([/Ali/, /Hira/, /Sara/]);
+});
+
+test('the owner rewords a template, sets messages to Urdu by SMS, and resets it', async ({
+  page,
+  outbox,
+}) => {
+  await openApp(page, { books: await overdueBooks(), path: '/templates' });
+  await tap(page, 'SMS', 'radio');
+  await tap(page, 'اردو', 'radio');
+  await expect(page.getByText(/^السلام علیکم/)).toHaveCount(4);
+  await tap(page, 'Edit: Fee reminder');
+  await fill(page, { Message: 'فیس {fee}' });
+  await tap(page, 'Save');
+  await expect(page.getByRole('alert')).toContainText('{fee} cannot be filled in');
+  for (let letters = '{fee}'.length; letters > 0; letters -= 1)
+    await control(page, 'Message', 'textbox').press('Backspace');
+  await tap(page, 'Insert Amount');
+  await expect(page.getByText('فیس Rs 1500')).toBeVisible();
+  await tap(page, 'Save');
+  await expect(page.getByText('Your wording')).toBeVisible();
+
+  await page.goto('/student/1');
+  await tap(page, 'Send reminder');
+  expect(await outbox.nextMessage()).toEqual({ to: 'sms:+923000000001', text: 'فیس Rs 1500' });
+  await expect(page.getByText(/Reminder opened in SMS/)).toBeVisible();
+
+  await page.goto('/templates');
+  await tap(page, 'Edit: Fee reminder');
+  await tap(page, 'Reset to the standard wording');
+  await tap(page, 'Save');
+  await expect(page.getByText('Your wording')).toBeHidden();
+});

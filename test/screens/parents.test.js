@@ -1,0 +1,131 @@
+// Messages and documents as each phone hands them over: the exact links, and the shared files.
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import fs from 'node:fs';
+import { Linking, Platform } from 'react-native';
+import { readLatestOpening } from '../../src/data/messageLog.js';
+import { chooseMessageChannel } from '../../src/data/templates.js';
+import { readBooks } from '../../src/state/books.js';
+import { closeApp, expectFigure, expectText, fill, openApp, tap } from '../phone/app.js';
+import { onDisk } from '../phone/disk.js';
+import { REMINDER_FOR_ALI, aChild, overdueBooks, wordsOn } from '../support/parents.js';
+
+const TEXT = encodeURIComponent(REMINDER_FOR_ALI);
+const WHATSAPP_LINK = `whatsapp://send?phone=923000000001&text=${TEXT}`;
+const SMS_LINK = {
+  android: `sms:+923000000001?body=${TEXT}`,
+  ios: `sms:+923000000001&body=${TEXT}`,
+}[Platform.OS];
+
+/** As on a phone, a link that no app takes is rejected. */
+function phoneOpens(...schemes) {
+  Linking.openURL.mockImplementation(async (link) => {
+    if (!schemes.includes(link.split(':')[0])) throw new Error(`Unable to open URL: ${link}`);
+    return true;
+  });
+}
+
+function linksTried() {
+  return Linking.openURL.mock.calls.flat();
+}
+
+async function remindAli(books) {
+  await openApp({ books: books ?? (await overdueBooks()), path: '/student/1' });
+  await tap('Send reminder');
+}
+
+test('a reminder opens WhatsApp with the text filled in', async () => {
+  phoneOpens('whatsapp', 'sms');
+  await remindAli();
+  await expectText(/^Reminder opened in WhatsApp · Today, 3:0\d pm$/);
+  expect(linksTried()).toEqual([WHATSAPP_LINK]);
+});
+
+test('without WhatsApp it opens SMS, and with neither it says so and logs nothing', async () => {
+  phoneOpens();
+  await remindAli();
+  await expectText(/Neither WhatsApp nor SMS could be opened/);
+  expect(await readBooks(readLatestOpening, 1)).toBeNull();
+  await tap('OK');
+
+  phoneOpens('sms');
+  await tap('Send reminder');
+  await expectText(/Reminder opened in SMS/);
+  expect(linksTried().slice(2)).toEqual([WHATSAPP_LINK, SMS_LINK]);
+});
+
+test('an owner who chooses SMS is never taken to WhatsApp', async () => {
+  const books = await overdueBooks();
+  await books.write(chooseMessageChannel, 'sms');
+  phoneOpens('whatsapp', 'sms');
+  await remindAli(books);
+  await expectText(/Reminder opened in SMS/);
+  expect(linksTried()).toEqual([SMS_LINK]);
+});
+
+test('bulk reminders carry on after the phone closes the app', async () => {
+  phoneOpens('whatsapp');
+  await openApp({
+    books: await overdueBooks([aChild('Ali', 1), aChild('Bilal', 2)]),
+    path: '/reminders',
+    pro: true,
+  });
+  await tap('Start reminders');
+  await tap('Open in WhatsApp');
+  await expectText('Parent 2 of 2');
+  await closeApp();
+  await openApp({ path: '/reminders', today: '2027-02-20' });
+  await expectText(/is due for Bilal/);
+  expect(linksTried()).toEqual([WHATSAPP_LINK]);
+});
+
+test('a tapped placeholder goes in at the cursor, in an Urdu template too', async () => {
+  await openApp({ books: await overdueBooks(), path: '/templates' });
+  await tap('اردو', 'tab');
+  await tap('Edit: Fee reminder');
+  await fill({ Message: 'محترم  صاحب' });
+  const nativeEvent = { selection: { start: 6, end: 6 } };
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Message'), 'selectionChange', { nativeEvent }),
+  );
+  await tap('Insert Father');
+  await expectText('محترم نور احمد صاحب');
+});
+
+test('a receipt is shared as an A5 file with a plain name, after a failed print is owned up to', async () => {
+  await openApp({ books: await overdueBooks(), path: '/student/1' });
+  await tap('Add payment');
+  await tap('Save Rs 1,500 cash');
+  const fault = new Error('An error occurred while writing PDF data');
+  printToFileAsync.mockRejectedValueOnce(fault);
+  await tap('Share receipt');
+  await expectText(/The PDF could not be made or shared/);
+  expect(shareAsync).not.toHaveBeenCalled();
+  expect(await readBooks(readLatestOpening, 1)).toBeNull();
+  expect(console.error).toHaveBeenCalledWith(fault);
+  console.error.mockClear();
+
+  await tap('OK');
+  await tap('Share receipt');
+  const file = onDisk('cache', 'outgoing', 'Fee receipt - 1 - Ali.pdf');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  expect(shareAsync.mock.lastCall).toMatchObject([
+    `file://${file}`,
+    { mimeType: 'application/pdf' },
+  ]);
+  expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 420, height: 595 });
+  expect(wordsOn(fs.readFileSync(file, 'utf8'))).toMatch('One Thousand Five Hundred Rupees only');
+});
+
+test('an Urdu report is shared on A4 with its font inside', async () => {
+  await openApp({ books: await overdueBooks(), path: '/reports', language: 'ur', pro: true });
+  await expectFigure(/^کل فیس.*1,500/);
+  await tap('پی ڈی ایف بھیجیں');
+  await waitFor(() =>
+    expect(shareAsync.mock.lastCall[0]).toMatch('/ماہانہ رپورٹ - فروری 2027.pdf'),
+  );
+  const [{ html, width, height }] = printToFileAsync.mock.lastCall;
+  expect([width, height]).toEqual([595, 842]);
+  expect(html).toContain(`data:font/ttf;base64,${btoa('bundled')}`);
+});
