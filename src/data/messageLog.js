@@ -34,7 +34,7 @@ export async function readOpenedIds(db, subject) {
 /** Null if none was ever opened for this student. */
 export function readLatestOpening(db, studentId) {
   return db.first(
-    `SELECT kind, channel, substr(openedAt, 1, 10) AS day, substr(openedAt, 12) AS time
+    `SELECT kind, channel, substr(openedAt, 1, 10) AS day
      FROM MessageLog WHERE id = (SELECT max(+id) FROM MessageLog WHERE studentId = ?)`,
     [studentId],
   );

@@ -45,7 +45,8 @@ export function paperStyles({ page, colour, rtl, numbered }) {
 
     table { width: 100%; margin-top: 8pt; border-collapse: collapse; table-layout: fixed; }
     th, td { padding: ${above}pt 6pt ${pad}pt; text-align: start; vertical-align: baseline; }
-    th { border-block: .75pt solid ${colour}; background: #E9EDF4; color: ${colour}; font-size: .92em; }
+    th { padding-top: 5.5pt; border-block: .75pt solid ${colour};
+      background: #E9EDF4; color: ${colour}; font-size: .92em; }
     td { border-bottom: .5pt solid #CBD5E1; }
     tr, .whole { break-inside: avoid; }
     .figure { text-align: right; font-variant-numeric: tabular-nums; }

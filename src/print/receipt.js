@@ -4,6 +4,10 @@ import { markup } from './markup.js';
 import { factGrid, ruledTable, studentFacts } from './pieces.js';
 import { spelledAmount } from './spelledAmount.js';
 
+// Past this many rows, smaller type keeps a family's receipt on one sheet.
+const ROOMY_ROWS = 7;
+const TIGHT_A5 = { ...A5, margin: 20, fontSize: 8 };
+
 function paidRows({ lines, advance }, { t, own, money, dueName }) {
   const rows = lines.map((line) => [
     own(dueName(line)),
@@ -71,6 +75,6 @@ export function receiptPaper(receipt, stationery) {
     reference: t('papers.number', { number: receiptNo }),
     named: [receiptNo, students.map(({ name }) => name).join(t('common.comma'))],
     bodies: [body],
-    page: A5,
+    page: rows.length > ROOMY_ROWS ? TIGHT_A5 : A5,
   });
 }

@@ -40,7 +40,7 @@ const LONG_PAPERS = [
   // Nastaliq's letters come out of a PDF with gaps between them.
   {
     language: 'ur',
-    statement: 'فیس کا حساب بھیجیں',
+    statement: 'حساب بھیجیں',
     list: 'پی ڈی ایف بھیجیں',
     heading: /ب ?ق ?ا ?ی ?ا/,
   },

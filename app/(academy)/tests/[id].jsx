@@ -1,4 +1,5 @@
 // A test's ranking: shared ranks, percentages and the class average, with absentees last.
+// Each row sends its result, or shares its result card.
 import { router, useLocalSearchParams } from 'expo-router';
 import { readRanking } from '../../../src/data/tests.js';
 import { RankBadge, ScoreTrail } from '../../../src/parts/classroom/scores.jsx';

@@ -3,7 +3,7 @@ export default {
   papers: {
     share: 'پی ڈی ایف بھیجیں',
     shareReceipt: 'رسید بھیجیں',
-    shareStatement: 'فیس کا حساب بھیجیں',
+    shareStatement: 'حساب بھیجیں',
     receipt: 'فیس کی رسید',
     statement: 'فیس کا حساب',
     resultCard: 'رزلٹ کارڈ',
@@ -41,7 +41,7 @@ export default {
   },
   cards: {
     one: 'رزلٹ کارڈ',
-    wholeClass: 'سب کے رزلٹ کارڈ',
+    wholeClass: 'تمام رزلٹ کارڈ',
     share: 'رزلٹ کارڈ بھیجیں',
     period: 'مدت',
     thisMonth: 'یہ مہینہ',

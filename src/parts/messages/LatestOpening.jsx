@@ -4,14 +4,14 @@ import { useRead } from '../../state/useRead.js';
 import { useWords } from '../../state/useWords.js';
 import { Ink } from '../../ui/index.js';
 
-function described({ data: opening, error }, { t, dotted, nearDay, time }) {
+function described({ data: opening, error }, { t, dotted, nearDay }) {
   if (error) return t('common.readFailed');
   // The line keeps its height while it is read, so that the page does not jump.
   if (opening === undefined) return '\u00A0';
   if (opening === null) return t('messages.noneOpened');
   return dotted(
     t(`messages.latest.${opening.kind}`, { channel: t(`messages.channels.${opening.channel}`) }),
-    nearDay(opening.day) + t('common.comma') + time(opening.time),
+    nearDay(opening.day),
   );
 }
 

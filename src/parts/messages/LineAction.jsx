@@ -26,5 +26,5 @@ export function LineAction({ title, about, icon, tone = 'brand', busy, disabled,
 }
 
 const styles = StyleSheet.create({
-  action: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: GAP.sm },
+  action: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: GAP.xs },
 });

@@ -63,7 +63,7 @@ function WordingFields({ form, kind, words, standard }) {
             {...box}
             ref={ref}
             multiline
-            rows={7}
+            rows={6}
             invalid={Boolean(error)}
             onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
           />
