@@ -92,17 +92,13 @@ function WordingCards({ language }) {
 
 function WordingCard({ kind, language, ownBody }) {
   const { t } = useWords();
-  const title = t(`wording.kinds.${kind}`);
   const body = ownBody ?? standardWording(kind, wordsNow(language));
   return (
-    <Touch
-      label={t('wording.edit', { kind: title })}
-      onPress={() => raiseSheet(WordingSheet, { kind, language, body })}
-    >
+    <Touch onPress={() => raiseSheet(WordingSheet, { kind, language, body })}>
       <Slab>
         <Across>
           <Ink kind="heading" grow>
-            {title}
+            {t(`wording.kinds.${kind}`)}
           </Ink>
           {ownBody ? <StatusTag tone="info">{t('wording.changed')}</StatusTag> : null}
           <Glyph name="create-outline" tone="brand" />

@@ -1,5 +1,5 @@
 // The dues list: who owes what, with a number to ring.
-import { onLetterhead } from './letterhead.js';
+import { A4, onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
 import { MAIN, figureBoxes, ruledTable } from './pieces.js';
 
@@ -39,12 +39,13 @@ export function duesListPaper({ students, count, owe, overdue, className }, stat
   const body = markup`
     ${figureBoxes(figures)}
     ${className && markup`<p class="aside">${t('duesList.wholeBalance', { name: own(className) })}</p>`}
-    <div class="dense">${ruledTable(stationery, columns, [...rows, total])}</div>`;
+    ${ruledTable(stationery, columns, [...rows, total])}`;
   return onLetterhead(stationery, {
     title: t('more.duesList'),
     reference: dotted(...scope),
     named: scope,
     bodies: [body],
+    page: { ...A4, fontSize: 9 },
     numbered: true,
   });
 }

@@ -54,9 +54,10 @@ export function ruledTable({ words, repeatsHeadings }, columns, rows) {
 
   // A run of short tables that never split also starts every page with a heading.
   const size = ROWS_UNDER_A_HEADING[words.language];
-  return Array.from(
-    { length: Math.ceil(lines.length / size) },
-    (_, part) =>
-      markup`<div class="whole">${tableOf(lines.slice(part * size, (part + 1) * size))}</div>`,
-  );
+  const entries = rows.filter(({ kind }) => kind !== 'total');
+  const length = Math.max(1, Math.ceil(entries.length / size));
+  return Array.from({ length }, (_, part) => {
+    const end = part === length - 1 ? lines.length : (part + 1) * size;
+    return markup`<div class="whole">${tableOf(lines.slice(part * size, end))}</div>`;
+  });
 }

@@ -21,6 +21,8 @@ async function swipeOpen(page, name) {
     });
   await touch('touchStart', 320);
   for (let x = 300; x >= 60; x -= 20) await touch('touchMove', x);
+  // The finger rests before it lifts, or Chromium spends the next tap on stopping a fling.
+  await page.waitForTimeout(200);
   await touch('touchEnd');
 }
 
@@ -164,7 +166,7 @@ test('the owner rewords a template, sets messages to Urdu by SMS, and resets it'
   await tap(page, 'SMS', 'radio');
   await tap(page, 'اردو', 'radio');
   await expect(page.getByText(/^السلام علیکم/)).toHaveCount(4);
-  await tap(page, 'Edit: Fee reminder');
+  await tap(page, /^Fee reminder/);
   await fill(page, { Message: 'فیس {fee}' });
   await tap(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('{fee} cannot be filled in');
@@ -181,7 +183,7 @@ test('the owner rewords a template, sets messages to Urdu by SMS, and resets it'
   await expect(page.getByText(/Reminder opened in SMS/)).toBeVisible();
 
   await page.goto('/templates');
-  await tap(page, 'Edit: Fee reminder');
+  await tap(page, /^Fee reminder/);
   await tap(page, 'Reset to the standard wording');
   await tap(page, 'Save');
   await expect(page.getByText('Your wording')).toBeHidden();

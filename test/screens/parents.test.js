@@ -83,7 +83,7 @@ test('bulk reminders carry on after the phone closes the app', async () => {
 test('a tapped placeholder goes in at the cursor, in an Urdu template too', async () => {
   await openApp({ books: await overdueBooks(), path: '/templates' });
   await tap('اردو', 'tab');
-  await tap('Edit: Fee reminder');
+  await tap(/^Fee reminder/);
   await fill({ Message: 'محترم  صاحب' });
   const nativeEvent = { selection: { start: 6, end: 6 } };
   await act(async () =>

@@ -50,7 +50,6 @@ export default {
       receipt: 'Receipt',
       result: 'Test result',
     },
-    edit: 'Edit: {{kind}}',
     changed: 'Your wording',
     body: 'Message',
     insert: 'Tap to insert',

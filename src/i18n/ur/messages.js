@@ -50,7 +50,6 @@ export default {
       receipt: 'رسید',
       result: 'ٹیسٹ کا نتیجہ',
     },
-    edit: 'بدلیں: {{kind}}',
     changed: 'آپ کی عبارت',
     body: 'پیغام',
     insert: 'شامل کرنے کے لیے دبائیں',

@@ -1,6 +1,6 @@
 // The students list. A swipe uncovers a row's quick actions.
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 import { useWords } from '../../state/useWords.js';
 import { CardSlice, Glyph, Ink, Touch, stylesFrom, useListProps } from '../../ui/index.js';
@@ -21,6 +21,7 @@ export function SwipeableStudents(list) {
   return (
     <SwipeListView
       {...useListProps(list)}
+      style={useStyles().list}
       // The library knows only left and right, so Urdu asks for the other side.
       leftOpenValue={REACH}
       rightOpenValue={-REACH}
@@ -120,6 +121,8 @@ function SwipeButton({ title, icon, fill = 'brand', disabled, onUsed, onPress })
 }
 
 const useStyles = stylesFrom((palette) => ({
+  // A browser would take Urdu's swipe to the right for its own Back.
+  list: Platform.select({ web: { touchAction: 'pan-y' }, default: {} }),
   actions: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   action: { width: ACTION_WIDTH, alignItems: 'center' },
   good: { backgroundColor: palette.fill.good },
