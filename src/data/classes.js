@@ -1,7 +1,7 @@
 // Classes: their days, times and fees.
 import { v4 as uuid } from 'uuid';
 import { insertRows, updateRows } from '../db/bulk.js';
-import { classEntry } from '../rules/entries.js';
+import { classAsTyped, classEntry } from '../rules/entries.js';
 import { accept } from '../rules/inputs.js';
 import { Refusal, stillThere } from '../rules/refusal.js';
 import { foldText } from '../rules/text.js';
@@ -52,7 +52,8 @@ export async function openClass(db, typed) {
 
 /** Changes the fields given. Gives this month's fees that could be repriced too. */
 export async function amendClass(db, classId, typed) {
-  const group = await acceptClass(db, classId, { ...(await readClass(db, classId)), ...typed });
+  const before = classAsTyped(await readClass(db, classId));
+  const group = await acceptClass(db, classId, { ...before, ...typed });
   await catchUp(db);
   await updateRows(db, 'ClassGroup', [{ id: classId, ...group }]);
   return refreshPlans(db, await readEnrolledIds(db, classId));

@@ -13,7 +13,7 @@ import {
   together,
   wholeBetween,
 } from './inputs.js';
-import { LARGEST_AMOUNT, MINOR, readAmount, readWhole } from './money.js';
+import { LARGEST_AMOUNT, MINOR, groupedAmount, readAmount, readWhole } from './money.js';
 import { PHONE_COUNTRIES, looksLikePhone, tidyPhone } from './phones.js';
 import { Refusal } from './refusal.js';
 import { tidy, westernDigits } from './text.js';
@@ -75,6 +75,11 @@ export const classEntry = v.pipe(
   }),
   together(['startTime', 'endTime'], (times) => times.endTime > times.startTime, 'endsBeforeStart'),
 );
+
+/** A stored class, as the form holds one. */
+export function classAsTyped({ name, days, startTime, endTime, monthlyFee, active }) {
+  return { name, days, startTime, endTime, monthlyFee: groupedAmount(monthlyFee), active };
+}
 
 const DISCOUNT = ['discountType', 'discountValue'];
 const DISCOUNT_UNIT = { none: 0, flat: MINOR, percent: 1 };

@@ -20,7 +20,7 @@ import { offerRepricing } from '../../../src/parts/offerRepricing.jsx';
 import { useEntryForm } from '../../../src/parts/useEntryForm.js';
 import { PageWhenRead } from '../../../src/parts/WhenRead.jsx';
 import { WEEK } from '../../../src/rules/days.js';
-import { classEntry } from '../../../src/rules/entries.js';
+import { classAsTyped, classEntry } from '../../../src/rules/entries.js';
 import { groupedAmount } from '../../../src/rules/money.js';
 import { readBooks, writeBooks } from '../../../src/state/books.js';
 import { useRead } from '../../../src/state/useRead.js';
@@ -46,9 +46,7 @@ const NEW_CLASS = {
 };
 
 async function readAsTyped(db, classId) {
-  if (!classId) return NEW_CLASS;
-  const { name, days, startTime, endTime, monthlyFee, active } = await readClass(db, classId);
-  return { name, days, startTime, endTime, monthlyFee: groupedAmount(monthlyFee), active };
+  return classId ? classAsTyped(await readClass(db, classId)) : NEW_CLASS;
 }
 
 export default function ClassDetailsPage() {
