@@ -38,23 +38,18 @@ function trustDate(db) {
 }
 
 async function billThrough(db, month) {
-  // Nearly everyone is behind by the same months, so they come as one row.
+  // Most students are behind by the same months at one of a few prices, so few rows come back.
   const cohorts = await db.all(
-    `SELECT billedThrough, json_group_array(json_array(id, monthlyFee)) AS plans,
+    `SELECT billedThrough, monthlyFee AS amount, json_group_array(id) AS ids,
        iif(billedThrough < billFrom, (SELECT joinDate FROM Student WHERE id = p.id), '') AS joinDate
      FROM FeePlan p WHERE billedThrough < ? AND monthlyFee IS NOT NULL
-     GROUP BY billedThrough, joinDate`,
+     GROUP BY monthlyFee, billedThrough, joinDate`,
     [month],
   );
-  const fees = cohorts.flatMap(({ billedThrough, joinDate, plans }) =>
+  const fees = cohorts.flatMap(({ billedThrough, joinDate, amount, ids }) =>
     monthsFrom(shiftMonth(billedThrough, 1), month).flatMap((billed) => {
       const graceFrom = graceStart(billed, joinDate);
-      return JSON.parse(plans).map(([studentId, amount]) => ({
-        studentId,
-        month: billed,
-        amount,
-        graceFrom,
-      }));
+      return JSON.parse(ids).map((studentId) => ({ studentId, month: billed, amount, graceFrom }));
     }),
   );
   await db.run('UPDATE FeePlan SET billedThrough = $month WHERE billedThrough < $month', { month });
@@ -64,7 +59,7 @@ async function billThrough(db, month) {
 /** Adds rows to the ledger and pays them from any credit. A month never gets a second fee. */
 export async function raiseDues(db, dues) {
   if (dues.length === 0) return;
-  const rows = dues.map((due) => ({ ...due, uuid: uuid() }));
+  const rows = dues.map((due) => ({ uuid: uuid(), ...due }));
   await insertRows(db, 'FeeMonth', rows, 'ON CONFLICT DO NOTHING');
   await applyCredit(
     db,

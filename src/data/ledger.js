@@ -7,7 +7,7 @@ export async function readLedger(db, studentId) {
   const late = await readLateLine(db);
   const dues = await db.all(
     `SELECT id, studentId, month, place, name, carried, source, amount, paid, waived, edited, graceFrom
-     FROM FeeMonth WHERE studentId = ? ORDER BY month, place`,
+     FROM FeeMonth WHERE month IN BilledMonth AND studentId = ? ORDER BY month, place`,
     [studentId],
   );
   return dues.map((due) => assessDue(due, late));

@@ -17,11 +17,10 @@ const TESTS = `
   SELECT t.*, c.name AS className, (SELECT count(*) FROM Mark WHERE testId = t.id) AS entered
   FROM Test t JOIN ClassGroup c ON c.id = t.classId`;
 
-/** The marks of whole tests, each with its `rank`, which ties share, among the `sat` who have one. */
+/** The marks of whole tests, each with its `rank`, which ties share. */
 function rankedMarks(testIds) {
   return `
-    SELECT *, iif(absent, NULL, rank() OVER (PARTITION BY testId ORDER BY marks DESC)) AS rank,
-      count(marks) OVER (PARTITION BY testId) AS sat
+    SELECT *, iif(absent, NULL, rank() OVER (PARTITION BY testId ORDER BY marks DESC)) AS rank
     FROM Mark WHERE testId IN ${testIds}`;
 }
 
@@ -103,11 +102,12 @@ export async function keepMarks(db, testId, typed) {
   );
 }
 
-/** Every result of these students, newest test first. */
+/** Every result of these students, newest test first, with how many `sat` each test. */
 export function readResults(db, studentIds) {
   const theirs = `studentId IN ${listed('$ids')}`;
   return db.all(
-    `SELECT m.*, t.title, t.date, t.maxMarks, t.classId, c.name AS className
+    `SELECT m.*, t.title, t.date, t.maxMarks, t.classId, c.name AS className,
+       (SELECT count(marks) FROM Mark WHERE testId = t.id) AS sat
      FROM (${rankedMarks(`(SELECT testId FROM Mark WHERE ${theirs})`)}) AS m
      CROSS JOIN Test t ON t.id = m.testId CROSS JOIN ClassGroup c ON c.id = t.classId
      WHERE ${theirs} ORDER BY t.date DESC, t.id DESC`,

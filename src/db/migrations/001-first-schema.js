@@ -123,8 +123,15 @@ CREATE TABLE FeeMonth (
   name TEXT, -- a charge's
   uuid TEXT NOT NULL,
   CHECK (paid BETWEEN 0 AND amount),
-  UNIQUE (studentId, month, place)
+  UNIQUE (month, studentId, place) -- month first, so that billing only appends
 ) STRICT;
+-- The months that have dues, found by hopping along that index. One student's dues are read with
+-- "month IN BilledMonth AND studentId = ?".
+CREATE VIEW BilledMonth AS WITH RECURSIVE hop (month) AS (
+  SELECT min(month) FROM FeeMonth
+  UNION ALL
+  SELECT (SELECT min(month) FROM FeeMonth WHERE month > hop.month) FROM hop WHERE month IS NOT NULL
+) SELECT month FROM hop WHERE month IS NOT NULL;
 CREATE INDEX FeeMonth_by_month ON FeeMonth (month, waived, id, amount);
 CREATE INDEX FeeMonth_open ON FeeMonth (studentId, graceFrom, month, amount, paid, waived)
   WHERE paid < amount AND waived = 0;
