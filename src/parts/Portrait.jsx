@@ -2,9 +2,10 @@
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { locatePhoto } from '../device/photos';
+import { atHand } from '../device/artwork';
 import { CARTOONS } from './cartoons.js';
 
-/** `picture` is one just taken and not yet kept. `size` is 'row' or 'large'. */
+/** `picture` is one just taken and not yet kept. `size` is 'small', 'row' or 'large'. */
 export function Portrait({ student: { photoUri, avatarIndex }, picture, size = 'row' }) {
   const [found, setFound] = useState({});
   useEffect(() => {
@@ -14,7 +15,7 @@ export function Portrait({ student: { photoUri, avatarIndex }, picture, size = '
   return (
     <Image
       aria-hidden
-      source={uri ? { uri } : CARTOONS[avatarIndex]}
+      source={uri ? { uri } : atHand(CARTOONS[avatarIndex])}
       onError={() => setFound({})}
       fadeDuration={0}
       style={sizes[size]}
@@ -23,6 +24,7 @@ export function Portrait({ student: { photoUri, avatarIndex }, picture, size = '
 }
 
 const sizes = StyleSheet.create({
+  small: { width: 34, height: 34, borderRadius: 17 },
   row: { width: 42, height: 42, borderRadius: 21 },
   large: { width: 64, height: 64, borderRadius: 32 },
 });

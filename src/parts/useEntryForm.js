@@ -15,7 +15,9 @@ export const NOT_SAVED = Symbol('not saved');
 export function useEntryForm({ schema, initial, save, after }) {
   const form = useForm({
     defaultValues: initial,
-    resolver: valibotResolver(schema, { abortPipeEarly: false }, { raw: true }),
+    resolver: valibotResolver(schema),
+    // So that a rule over several fields is checked even while another field is wrong.
+    criteriaMode: 'all',
   });
 
   async function saveValid(extra) {

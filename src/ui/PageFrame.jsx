@@ -107,7 +107,7 @@ const useStyles = stylesFrom((palette) => ({
     paddingHorizontal: GAP.lg,
     paddingTop: GAP.md,
     paddingBottom: GAP.xs,
-    marginBottom: -GAP.md,
+    marginBottom: -GAP.sm,
     backgroundColor: palette.page,
     zIndex: 1,
   },

@@ -45,10 +45,13 @@ export function ChipLine({ label, options, value, onChange }) {
   );
 }
 
+/** The list with `one` taken out if it was there, and added if not. */
+export function toggled(list, one) {
+  return list.includes(one) ? list.filter((other) => other !== one) : [...list, one];
+}
+
 /** Any of several. `value` is a list. */
 export function ChipSet({ label, options, value, onChange }) {
-  const toggled = (one) =>
-    value.includes(one) ? value.filter((other) => other !== one) : [...value, one];
   return (
     <View role="group" aria-label={label} style={useStyles().chipSet}>
       {options.map((option) => (
@@ -57,7 +60,7 @@ export function ChipSet({ label, options, value, onChange }) {
           role="checkbox"
           label={option.label}
           chosen={value.includes(option.value)}
-          onPress={() => onChange(toggled(option.value))}
+          onPress={() => onChange(toggled(value, option.value))}
         />
       ))}
     </View>

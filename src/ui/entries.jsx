@@ -36,15 +36,26 @@ export function WritingBox({
   onChange,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   style,
   ...input
 }) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
-  const focusing = (now, then) => () => {
-    setFocused(now);
-    then?.();
-  };
+  const browser = Platform.OS === 'web';
+
+  function gainFocus(event) {
+    // react-native-web selects a moment later, by when the first key may have been typed.
+    if (browser && selectTextOnFocus) event.target.select();
+    setFocused(true);
+    onFocus?.();
+  }
+
+  function loseFocus() {
+    setFocused(false);
+    onBlur?.();
+  }
+
   return (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}>
       {lead}
@@ -54,8 +65,9 @@ export function WritingBox({
         autoCorrect={false}
         autoComplete="off"
         onChangeText={onChange}
-        onFocus={focusing(true, onFocus)}
-        onBlur={focusing(false, onBlur)}
+        selectTextOnFocus={selectTextOnFocus && !browser}
+        onFocus={gainFocus}
+        onBlur={loseFocus}
         style={[
           styles.input,
           large && styles.large,

@@ -106,5 +106,10 @@ const useStyles = stylesFrom((palette) => ({
   frame: { flexShrink: 1 },
   heading: { paddingStart: GAP.lg, paddingEnd: GAP.xs, paddingTop: GAP.md, paddingBottom: GAP.xs },
   body: { gap: GAP.md, paddingHorizontal: GAP.lg, paddingTop: GAP.xs, paddingBottom: GAP.md },
-  footer: { paddingHorizontal: GAP.lg, paddingBottom: GAP.md },
+  footer: {
+    paddingHorizontal: GAP.lg,
+    paddingVertical: GAP.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
 }));

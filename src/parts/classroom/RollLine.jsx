@@ -15,7 +15,7 @@ export function RollLine({ student, error, children }) {
   return (
     <Down style={styles.line}>
       <Across>
-        {!cramped && <Portrait student={student} />}
+        {!cramped && <Portrait student={student} size="small" />}
         <Down grow>
           <Ink kind="strong" lines={2}>
             {student.name}

@@ -74,13 +74,6 @@ export function PupilsTab({ group, students, header, tickedIds, onTick }) {
 function TickList({ students, tickedIds, onTick }) {
   const { t } = useWords();
   const everyone = tickedIds.size === students.length;
-
-  function toggleTick(id) {
-    const ids = new Set(tickedIds);
-    if (!ids.delete(id)) ids.add(id);
-    onTick(ids);
-  }
-
   return (
     <LongList
       items={students}
@@ -101,7 +94,7 @@ function TickList({ students, tickedIds, onTick }) {
         <StudentLine
           student={student}
           ticked={tickedIds.has(student.id)}
-          onPress={() => toggleTick(student.id)}
+          onPress={() => onTick(new Set(toggled([...tickedIds], student.id)))}
         />
       )}
     />

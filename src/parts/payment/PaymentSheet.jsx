@@ -11,7 +11,7 @@ import { groupedAmount, readAmount } from '../../rules/money.js';
 import { useToday, writeBooks } from '../../state/books.js';
 import { useRead } from '../../state/useRead.js';
 import { useWords } from '../../state/useWords.js';
-import { Ink, ListLine, Ruled, SheetFrame, raiseSheet } from '../../ui/index.js';
+import { Ink, ListLine, Ruled, SheetFrame, raiseSheet, toggled } from '../../ui/index.js';
 import { BoundAmount, BoundMoneyDetails, SubmitButton } from '../fields.jsx';
 import { Portrait } from '../Portrait.jsx';
 import { useEntryForm } from '../useEntryForm.js';
@@ -103,7 +103,7 @@ function PaymentEntry({ family, dues, onSaved }) {
 /** The student the payment was started from is always in it, and keeps any excess. */
 function FamilyTicks({ family, payerIds, onChange }) {
   const { t, money, list } = useWords();
-  const [student, ...siblings] = family;
+  const [student] = family;
   const together = payerIds.length > 1;
   return (
     <Ruled>
@@ -115,24 +115,16 @@ function FamilyTicks({ family, payerIds, onChange }) {
         onPress={() => onChange(together ? [student.id] : family.map(({ id }) => id))}
       />
       {together &&
-        family.map((child) => {
-          const ticked = payerIds.includes(child.id);
-          return (
-            <ListLine
-              key={child.id}
-              title={child.name}
-              detail={child.status === 'left' && t('status.left')}
-              trail={<Ink tone="secondary">{money(child.owes)}</Ink>}
-              ticked={ticked}
-              disabled={!siblings.includes(child)}
-              onPress={() =>
-                onChange(
-                  ticked ? payerIds.filter((id) => id !== child.id) : [...payerIds, child.id],
-                )
-              }
-            />
-          );
-        })}
+        family.map((child) => (
+          <ListLine
+            key={child.id}
+            title={child.name}
+            detail={child.status === 'left' && t('status.left')}
+            trail={<Ink tone="secondary">{money(child.owes)}</Ink>}
+            ticked={payerIds.includes(child.id)}
+            onPress={child === student ? undefined : () => onChange(toggled(payerIds, child.id))}
+          />
+        ))}
     </Ruled>
   );
 }

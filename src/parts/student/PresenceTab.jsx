@@ -70,7 +70,7 @@ function MarkedMonth({ month, marks }) {
   return (
     <Slab>
       <Down gap="xs">
-        <Across even gap="xs">
+        <Across even gap="none">
           {WEEK.map((day) => (
             <Ink key={day} kind="label" centred lines={1}>
               {t(`calendar.shortWeekdays.${day}`)}

@@ -1,0 +1,7 @@
+// On a phone the app's pictures are installed with it, so they are always at hand.
+
+export async function keepAtHand() {}
+
+export function atHand(picture) {
+  return picture;
+}
