@@ -1,12 +1,13 @@
 // Starts the real routes on the pretend phone, and works them the way an owner would.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Picker } from '@react-native-picker/picker';
+import { act, cleanup, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { renderRouter } from 'expo-router/testing-library';
 import fs from 'node:fs';
-import { I18nManager, Platform } from 'react-native';
+import { AppState, BackHandler, I18nManager, Platform } from 'react-native';
 import { keptOnPhone } from '../../dev/prepared/profile.js';
 import { closeBooks, useBooks } from '../../src/state/books.js';
 import { useOverlays } from '../../src/ui/overlays.js';
@@ -27,6 +28,13 @@ const REAL_TIMERS = [
   'setTimeout',
   'clearTimeout',
 ];
+
+let backListeners = [];
+
+BackHandler.addEventListener = (event, listener) => {
+  backListeners.push(listener);
+  return { remove: () => (backListeners = backListeners.filter((other) => other !== listener)) };
+};
 
 /** Moves the phone's calendar. Timers keep running in real time. */
 export function setDay(day) {
@@ -67,9 +75,14 @@ export function find(name, role = 'button') {
   return screen.findByRole(role, { name });
 }
 
-export async function tap(name, role = 'button') {
-  const target = await screen.findByRole(role, { name, disabled: false });
+export async function tap(name, role = 'button', place = screen) {
+  const target = await place.findByRole(role, { name, disabled: false });
   await act(async () => void fireEvent.press(target));
+}
+
+/** Marks a student in an open register. */
+export async function mark(student, kind) {
+  await tap(kind, 'radio', within(await screen.findByLabelText(student)));
 }
 
 export async function fill(fields) {
@@ -90,6 +103,26 @@ export async function pickMoment(label, moment) {
   if (Platform.OS === 'ios') await tap('Done');
 }
 
+export async function pickOption(label, option) {
+  await screen.findByText(label);
+  const { props } = screen
+    .UNSAFE_getAllByType(Picker)
+    .find((picker) => picker.props['aria-label'] === label);
+  const index = props.children.findIndex((item) => item.props.label === option);
+  await act(async () => props.onValueChange(props.children[index].props.value, index));
+}
+
+/** Android's Back: the listener added last is asked first. */
+export function pressBackKey() {
+  return act(async () => void backListeners.findLast((listener) => listener()));
+}
+
+/** The app comes back to the foreground. */
+export function returnToApp() {
+  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
+  return act(async () => listeners.forEach(([, listener]) => listener('active')));
+}
+
 export function willPickFile(name, bytes) {
   fs.writeFileSync(onDisk('cache', 'picked'), bytes);
   getDocumentAsync.mockResolvedValueOnce({
@@ -100,6 +133,10 @@ export function willPickFile(name, bytes) {
 
 export async function expectText(text) {
   expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+}
+
+export function expectGone(text) {
+  return waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
 }
 
 /** A labelled figure, such as "Outstanding Rs 2,000". */

@@ -18,7 +18,7 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: Number(process.env.WAIT ?? 20_000) });
 
 beforeEach(async () => {
   freshDisk();
@@ -33,4 +33,8 @@ afterEach(async () => {
   expect(console.error.mock.calls.filter(([text]) => !/\bact\(/.test(text))).toEqual([]);
 });
 
-afterAll(removeDisk);
+afterAll(async () => {
+  removeDisk();
+  // A sheet that was closing still has a timer running.
+  await new Promise((resolve) => setTimeout(resolve, 300));
+});

@@ -65,3 +65,31 @@ export async function fill(page, fields) {
 export function expectFigure(page, name) {
   return expect(control(page, name, 'group').or(control(page, name))).toBeVisible();
 }
+
+/** Starts counting the touches that reach the page, and gives a way to read the count. */
+export async function countTaps(page) {
+  await page.evaluate(() => {
+    window.taps = 0;
+    document.addEventListener('touchstart', () => (window.taps += 1), true);
+  });
+  return () => page.evaluate(() => window.taps);
+}
+
+/** Drags a finger sideways from the middle of `target`. */
+export async function swipe(page, target, distance) {
+  const { x, y, width, height } = await target.boundingBox();
+  const device = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) =>
+    device.send('Input.dispatchTouchEvent', { type, touchPoints });
+  for (let step = 0; step <= 10; step += 1) {
+    await touch(step ? 'touchMove' : 'touchStart', [
+      { x: x + width / 2 + (distance * step) / 10, y: y + height / 2 },
+    ]);
+  }
+  await touch('touchEnd', []);
+}
+
+/** Marks a student in an open register. */
+export function mark(page, student, kind) {
+  return tap(control(page, student, 'radiogroup'), kind, 'radio');
+}

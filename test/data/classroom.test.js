@@ -1,0 +1,129 @@
+// Registers, marks and rankings.
+import {
+  keepRegister,
+  readClassRegisters,
+  readPresence,
+  readRegister,
+} from '../../src/data/attendance.js';
+import { removeClass } from '../../src/data/classes.js';
+import { readHome } from '../../src/data/home.js';
+import { markLeft } from '../../src/data/leaving.js';
+import { admitStudent, amendStudent, eraseStudent } from '../../src/data/students.js';
+import { amendTest, keepMarks, readRanking, readResults, setTest } from '../../src/data/tests.js';
+import { moveToClass } from '../../src/data/wholeClass.js';
+import { WAS_ABSENT } from '../../src/rules/marks.js';
+import { TODAY, aClass, aStudent, booksAfter, everyRow } from '../support/books.js';
+
+const EARLIER = '2027-03-05';
+const TEST = { title: 'Algebra', classId: 1, date: TODAY, maxMarks: 50 };
+
+let desk;
+beforeEach(async () => {
+  desk = await booksAfter([
+    aClass(),
+    aClass('B'),
+    ...['Ali', 'Hira', 'Omar', 'Sana'].map((name) => aStudent(name, { joined: '2027-03-01' })),
+  ]);
+  await desk.write(admitStudent, { name: 'Zain', classIds: [1], joinDate: TODAY });
+  await desk.write(setTest, TEST);
+});
+
+async function marksOn(date) {
+  return (await desk.read(readRegister, 1, date)).students.map(
+    ({ name, mark }) => `${name} ${mark}`,
+  );
+}
+
+async function ranks() {
+  return (await desk.read(readRanking, 1)).students.map(({ name, rank }) => `${name} ${rank}`);
+}
+
+describe('a register', () => {
+  test('starts with those enrolled by then present, and later arrivals unmarked', async () => {
+    expect(await marksOn(EARLIER)).toEqual([
+      'Ali present',
+      'Hira present',
+      'Omar present',
+      'Sana present',
+      'Zain null',
+    ]);
+  });
+
+  test('once saved keeps the unmarked unmarked, and those who have since left or moved', async () => {
+    await desk.write(keepRegister, 1, EARLIER, { 1: 'absent', 2: 'leave', 3: null });
+    await desk.write(markLeft, [1, 3]);
+    await desk.write(amendStudent, 2, { classIds: [2] });
+    expect(await marksOn(EARLIER)).toEqual(['Ali absent', 'Hira leave', 'Sana null', 'Zain null']);
+
+    const before = await desk.read(everyRow);
+    await desk.write(keepRegister, 1, EARLIER, { 1: 'absent', 2: 'leave', 4: null, 5: null });
+    expect(await desk.read(everyRow)).toEqual(before);
+  });
+
+  test('is refused for a future day', async () => {
+    await expect(desk.write(keepRegister, 1, '2027-03-11', { 1: 'present' })).rejects.toMatchObject(
+      { code: 'futureDate' },
+    );
+  });
+
+  test('keeps its counts through a correction and a deleted student', async () => {
+    await desk.write(keepRegister, 1, TODAY, {
+      1: 'present',
+      2: 'present',
+      3: 'absent',
+      4: 'present',
+    });
+    await desk.write(keepRegister, 1, TODAY, { 2: 'leave' });
+    await desk.write(eraseStudent, 3);
+    expect(await desk.read(readClassRegisters, { classId: 1, limit: 5 })).toMatchObject([
+      { date: TODAY, present: 2, absent: 0, leave: 1 },
+    ]);
+    expect((await desk.read(readHome)).classes).toMatchObject([
+      { present: 2, headcount: 4 },
+      { present: null, headcount: 0 },
+    ]);
+  });
+});
+
+describe('a ranking', () => {
+  const MARKS = { 1: WAS_ABSENT, 2: '40', 3: '', 4: '۴۰٫۰۰', 5: '0' };
+
+  test('shares ranks, keeps ties in roll order, and puts blanks and then absentees last', async () => {
+    await desk.write(amendStudent, 2, { rollNo: '10' });
+    await desk.write(amendStudent, 4, { rollNo: '9' });
+    await desk.write(keepMarks, 1, MARKS);
+    await desk.write(keepMarks, 1, MARKS);
+    expect(await ranks()).toEqual(['Sana 1', 'Hira 1', 'Zain 3', 'Omar null', 'Ali null']);
+    expect((await desk.read(readRanking, 1)).average).toEqual({ marks: 2667, percent: 53 });
+    expect(await desk.read(readResults, [5])).toMatchObject([
+      { title: 'Algebra', marks: 0, rank: 3, sat: 3 },
+    ]);
+  });
+
+  test('keeps a leaver, and the maximum cannot fall below their marks', async () => {
+    await desk.write(keepMarks, 1, { 1: '40.25' });
+    await desk.write(markLeft, [1, 2, 3, 4]);
+    expect(await ranks()).toEqual(['Ali 1', 'Zain null']);
+    await expect(desk.write(amendTest, 1, { ...TEST, maxMarks: 40 })).rejects.toMatchObject({
+      code: 'belowEnteredMark',
+    });
+  });
+
+  test('takes nothing from a sheet with one bad mark', async () => {
+    await expect(desk.write(keepMarks, 1, { 1: '20', 2: '51' })).rejects.toMatchObject({
+      code: 'outOfRange',
+    });
+    expect(await desk.read(readResults, [1])).toEqual([]);
+  });
+});
+
+test('a deleted class’s attendance and results stay on its students’ pages', async () => {
+  await desk.write(keepRegister, 1, TODAY, { 1: 'present' });
+  await desk.write(keepMarks, 1, { 1: '30' });
+  await desk.write(moveToClass, { classId: 1, toClassId: 2, studentIds: [1, 2, 3, 4, 5] });
+  await desk.write(removeClass, 1);
+  expect((await desk.read(readPresence, 1, '2027-03')).marks).toEqual([
+    { date: TODAY, mark: 'present' },
+  ]);
+  expect(await desk.read(readResults, [1])).toMatchObject([{ className: 'A', marks: 3000 }]);
+});
