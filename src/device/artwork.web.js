@@ -2,11 +2,13 @@
 
 const held = new Map();
 
-export async function keepAtHand(pictures) {
-  for (const picture of pictures.filter((wanted) => !held.has(wanted))) {
-    const response = await fetch(picture.uri, { priority: 'low' });
-    held.set(picture, { uri: URL.createObjectURL(await response.blob()) });
-  }
+async function hold(picture) {
+  const response = await fetch(picture.uri, { priority: 'low' });
+  held.set(picture, { uri: URL.createObjectURL(await response.blob()) });
+}
+
+export function keepAtHand(pictures) {
+  return Promise.all(pictures.filter((picture) => !held.has(picture)).map(hold));
 }
 
 export function atHand(picture) {

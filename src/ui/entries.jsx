@@ -57,7 +57,11 @@ export function WritingBox({
   }
 
   return (
-    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}>
+    // Never flattened: gaining the focus ring must not move the input to another native parent.
+    <View
+      collapsable={false}
+      style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}
+    >
       {lead}
       <TextInput
         aria-label={label}
@@ -144,7 +148,7 @@ export function ChoiceEntry({ label, error, hint, options, value, onChange }) {
           accessibilityLabel={label}
           mode="dropdown"
           selectedValue={value}
-          onValueChange={(picked, index) => onChange(options[index].value)}
+          onValueChange={(picked, index) => index >= 0 && onChange(options[index].value)}
           style={ios ? !wheelOpen && styles.closed : styles.unseen}
           itemStyle={styles.option}
         >

@@ -1,4 +1,5 @@
 // Registers, marks and rankings in Chromium.
+import { CARTOON_COUNT } from '../../src/rules/entries.js';
 import { aClass, aStudent, booksAfter } from '../support/books.js';
 import {
   control,
@@ -56,9 +57,15 @@ test('Acceptance 12: with the network off everything saves, and no other host is
   baseURL,
 }) => {
   const asked = new Set();
+  const cartoons = [];
+  context.on(
+    'requestfinished',
+    (request) => request.url().includes('/cartoons/') && cartoons.push(request),
+  );
   context.on('request', (request) => asked.add(new URL(request.url()).origin));
   await openApp(page, { books: await booksAfter([aClass()]) });
-  await page.waitForLoadState('networkidle');
+  // A phone has the cartoons installed; a browser has to finish fetching them.
+  await expect.poll(() => cartoons.length).toBe(CARTOON_COUNT);
   await context.setOffline(true);
 
   await tap(page, 'Add student');

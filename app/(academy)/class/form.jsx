@@ -21,7 +21,6 @@ import { useEntryForm } from '../../../src/parts/useEntryForm.js';
 import { PageWhenRead } from '../../../src/parts/WhenRead.jsx';
 import { WEEK } from '../../../src/rules/days.js';
 import { classAsTyped, classEntry } from '../../../src/rules/entries.js';
-import { groupedAmount } from '../../../src/rules/money.js';
 import { readBooks, writeBooks } from '../../../src/state/books.js';
 import { useRead } from '../../../src/state/useRead.js';
 import { useWords } from '../../../src/state/useWords.js';

@@ -9,6 +9,7 @@ import {
   NothingYet,
   PushButton,
   raiseSheet,
+  toggled,
 } from '../../ui/index.js';
 import { ChargeSheet } from '../ledger/ChargeSheet.jsx';
 import { startPayment } from '../payment/PaymentSheet.jsx';
