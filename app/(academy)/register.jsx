@@ -14,7 +14,14 @@ import { writeBooks } from '../../src/state/books.js';
 import { drafted, openDraft, useDraftRow } from '../../src/state/drafts.js';
 import { useRead } from '../../src/state/useRead.js';
 import { useWords } from '../../src/state/useWords.js';
-import { Across, LongList, PushButton, Segments, leavePage } from '../../src/ui/index.js';
+import {
+  Across,
+  LongList,
+  PushButton,
+  Segments,
+  leavePage,
+  useCramped,
+} from '../../src/ui/index.js';
 
 const SEGMENTS_WIDTH = 165;
 const FILLS = { present: 'good', absent: 'bad', leave: 'gold' };
@@ -94,7 +101,8 @@ function RunningCounts({ students, draft }) {
 
 function RegisterLine({ student, draft }) {
   const { t } = useWords();
-  const wideEnough = { width: SEGMENTS_WIDTH * Math.min(useWindowDimensions().fontScale, 1.2) };
+  const { fontScale } = useWindowDimensions();
+  const wideEnough = { width: useCramped() ? '100%' : SEGMENTS_WIDTH * fontScale };
   return (
     <RollLine student={student}>
       <Segments

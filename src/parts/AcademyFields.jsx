@@ -8,8 +8,8 @@ export function AcademyFields({ form }) {
   return (
     <>
       <BoundText form={form} name="name" label={t('academy.name')} autoCapitalize="words" />
+      <BoundText form={form} name="currency" label={t('academy.currency')} />
       <Across even>
-        <BoundText form={form} name="currency" label={t('academy.currency')} />
         <BoundNumber form={form} name="feeDay" label={t('academy.feeDay')} />
         <BoundNumber form={form} name="graceDays" label={t('academy.graceDays')} />
       </Across>

@@ -23,7 +23,7 @@ export function ListLine({ title, detail, icon, lead, trail, tone, ticked, onPre
         />
       )}
       {icon ? <Glyph name={icon} tone={tone ?? 'brand'} /> : lead}
-      <Down grow>
+      <Down style={styles.titles}>
         <Ink kind="strong" tone={tone} lines={2}>
           {title}
         </Ink>
@@ -124,12 +124,17 @@ export function LongList({ renderLine, list, ...shared }) {
 const useStyles = stylesFrom((palette) => ({
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: GAP.md,
+    justifyContent: 'flex-end',
+    columnGap: GAP.md,
     minHeight: TARGET + GAP.xs,
     paddingHorizontal: GAP.md,
     paddingVertical: 10,
   },
+  // With less room than this for a name, the row's end drops to a line of its own.
+  titles: { flexGrow: 1, flexBasis: 104, minWidth: 0 },
   slice: {
     backgroundColor: palette.card,
     borderColor: palette.border,

@@ -43,7 +43,7 @@ export function typeface(kind, rtl) {
   return { fontSize: size, fontWeight: weight };
 }
 
-/** True on a narrow phone or with large text, where a row has to give up its extras. */
+/** True on a narrow phone or with large text, where a row's controls go under its name. */
 export function useCramped() {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < 340;

@@ -1,4 +1,4 @@
-// A student's row in a register or a marks sheet, with its control at the end.
+// A student's row in a register or a marks sheet, with its control at the end or underneath.
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../state/useWords.js';
 import { Across, Down, GAP, Ink, NothingYet, PushButton, useCramped } from '../../ui/index.js';
@@ -13,9 +13,9 @@ export function RollLine({ student, error, children }) {
   );
   const cramped = useCramped();
   return (
-    <Down style={styles.line}>
+    <Down gap="xs" style={styles.line}>
       <Across>
-        {!cramped && <Portrait student={student} size="small" />}
+        <Portrait student={student} size="small" />
         <Down grow>
           <Ink kind="strong" lines={2}>
             {student.name}
@@ -26,8 +26,9 @@ export function RollLine({ student, error, children }) {
             </Ink>
           ) : null}
         </Down>
-        {children}
+        {!cramped && children}
       </Across>
+      {cramped && <Across style={styles.under}>{children}</Across>}
       {error ? (
         <Ink kind="secondary" tone="bad" role="alert">
           {error}
@@ -50,4 +51,7 @@ export function EmptyRoll({ classId }) {
   );
 }
 
-const styles = StyleSheet.create({ line: { paddingHorizontal: 10, paddingVertical: GAP.sm } });
+const styles = StyleSheet.create({
+  under: { justifyContent: 'flex-end' },
+  line: { paddingHorizontal: 10, paddingVertical: GAP.sm },
+});
