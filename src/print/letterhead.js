@@ -2,7 +2,7 @@
 import safeFileName from 'sanitize-filename';
 import { tidy } from '../rules/text.js';
 import { markup } from './markup.js';
-import { fontFaces, paperStyles } from './paperStyles.js';
+import { paperStyles } from './paperStyles.js';
 
 /**
  * @typedef {object} Stationery What every document needs besides its own records.
@@ -10,7 +10,6 @@ import { fontFaces, paperStyles } from './paperStyles.js';
  * @property {{ name: string, currency: string }} academy
  * @property {string} today
  * @property {string} colour of the letterhead and the title band
- * @property {{ regular: string, bold: string }} fonts Noto Nastaliq Urdu, in base64
  * @property {boolean} repeatsHeadings whether the printer repeats a table's heading on each page
  */
 
@@ -18,7 +17,6 @@ import { fontFaces, paperStyles } from './paperStyles.js';
 export const A4 = { name: 'A4', width: 595, height: 842, margin: 36, fontSize: 10 };
 export const A5 = { name: 'A5', width: 420, height: 595, margin: 26, fontSize: 9 };
 
-const URDU_SCRIPT = /[\u0600-\u06FF]/;
 // At four bytes each, this many letters still fit the 255 bytes that a file name may have.
 const LONGEST_FILE_NAME = 60;
 
@@ -40,7 +38,7 @@ function fileNameOf(parts) {
  * @returns {{ html: string, name: string, page: object }} `name` has no extension
  */
 export function onLetterhead(
-  { words, academy, today, colour, fonts },
+  { words, academy, today, colour },
   { title, reference, named, bodies, page = A4, numbered = false, signers = ['office'] },
 ) {
   const { t, own, date, language, rtl } = words;
@@ -58,9 +56,8 @@ export function onLetterhead(
       </article>`,
   );
   const { source } = markup`<title>${name}</title></head><body>${sheets}</body>`;
-  const faces = URDU_SCRIPT.test(source) ? fontFaces(fonts) : '';
   const html = `<!doctype html><html lang="${language}" dir="${rtl ? 'rtl' : 'ltr'}">
     <head><meta charset="utf-8">
-    <style>${faces}${paperStyles({ page, colour, rtl, numbered })}</style>${source}</html>`;
+    <style>${paperStyles({ page, colour, rtl, numbered })}</style>${source}</html>`;
   return { html, name, page };
 }

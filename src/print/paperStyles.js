@@ -1,15 +1,6 @@
 // The one style sheet of all documents. Tints are light and lines dark, to survive a mono printer.
 
 const GOLD = '#C9961A';
-const URDU_RANGE = 'U+0600-06FF, U+0750-077F, U+200C-200D, U+FB50-FDFF, U+FE70-FEFC';
-
-/** `fonts` are Nastaliq's `regular` and `bold` in base64. Latin letters and digits stay plain. */
-export function fontFaces({ regular, bold }) {
-  const face = (weight, font) => `
-    @font-face { font-family: Nastaliq; font-weight: ${weight}; unicode-range: ${URDU_RANGE};
-      src: url(data:font/ttf;base64,${font}) format('truetype'); }`;
-  return face(400, regular) + face(700, bold);
-}
 
 export function paperStyles({ page, colour, rtl, numbered }) {
   const pageNumber = `@bottom-center { content: counter(page) ' / ' counter(pages); direction: ltr;
@@ -72,5 +63,10 @@ export function paperStyles({ page, colour, rtl, numbered }) {
 
     footer { display: flex; justify-content: space-between; align-items: baseline; gap: 24pt;
       padding-top: 3em; break-inside: avoid; break-before: avoid; }
+    /* A table holds room for the footer after it, so that no page has a signature and nothing else. */
+    @supports selector(:has(a)) {
+      table:has(+ footer) tbody::after { content: ''; display: table-row; height: 6.5em; break-before: avoid; break-inside: avoid; }
+      table + footer { margin-top: -6.5em; }
+    }
     .signature { width: 11em; padding-top: ${above}pt; border-top: .75pt solid #0F172A; text-align: center; }`;
 }

@@ -8,23 +8,8 @@ import {
   overdueBooks,
   siblingBooks,
 } from '../support/parents.js';
-import { control, expect, fill, openApp, tap } from './support/app.js';
+import { control, expect, fill, mark, openApp, swipe, tap } from './support/app.js';
 import { test } from './support/outbox.js';
-
-async function swipeOpen(page, name) {
-  const { y, height } = await page.getByRole('button', { name }).boundingBox();
-  const finger = await page.context().newCDPSession(page);
-  const touch = (type, x) =>
-    finger.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: x ? [{ x, y: y + height / 2 }] : [],
-    });
-  await touch('touchStart', 320);
-  for (let x = 300; x >= 60; x -= 20) await touch('touchMove', x);
-  // The finger rests before it lifts, or Chromium spends the next tap on stopping a fling.
-  await page.waitForTimeout(200);
-  await touch('touchEnd');
-}
 
 test('Acceptance 9: a reminder opens with the name and 1500 filled in, and nothing is sent', async ({
   page,
@@ -57,7 +42,9 @@ test('Acceptance 11: in Urdu the layout is right to left and the templates are U
 
 test('a swipe sends a reminder with the name exactly as it was typed', async ({ page, outbox }) => {
   await openApp(page, { books: await overdueBooks([aChild(AWKWARD_NAME, 1)]), path: '/students' });
-  await swipeOpen(page, AWKWARD_NAME);
+  await swipe(page, page.getByRole('button', { name: AWKWARD_NAME }), -160);
+  // Chromium spends the first tap after a quick swipe on stopping its fling.
+  await tap(page, 'Students', 'heading');
   await tap(page, 'Send reminder');
   expect((await outbox.nextMessage()).text).toContain(`Rs 1500 is due for ${AWKWARD_NAME} (`);
 });
@@ -109,8 +96,7 @@ test('absentees and results are ticked once their message is opened', async ({ p
   await books.write(setTest, { title: 'Algebra', classId: 1, date: TODAY, maxMarks: 50 });
   await books.write(keepMarks, 1, { 1: '40', 2: '35' });
   await openApp(page, { books, path: '/register?classId=1' });
-  for (const name of ['Ali', 'Sara'])
-    await tap(control(page, name, 'radiogroup'), 'Absent', 'radio');
+  for (const name of ['Ali', 'Sara']) await mark(page, name, 'Absent');
   await tap(page, 'Save');
   await tap(page, 'Notify: Sara');
   expect((await outbox.nextMessage()).text).toContain('Sara was absent from A on 10 March 2027.');

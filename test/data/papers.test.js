@@ -12,6 +12,7 @@ import { keepMarks, setTest } from '../../src/data/tests.js';
 import { wordsFor } from '../../src/i18n/words.js';
 import { duesListPaper } from '../../src/print/duesList.js';
 import { monthReportPaper } from '../../src/print/monthReport.js';
+import { withNastaliq } from '../../src/print/nastaliq.js';
 import { receiptPaper } from '../../src/print/receipt.js';
 import { resultCardsPaper } from '../../src/print/resultCards.js';
 import { spelledAmount } from '../../src/print/spelledAmount.js';
@@ -50,14 +51,14 @@ async function laidOut(
   { language = 'en', repeatsHeadings = true } = {},
 ) {
   const academy = await books.read(readAcademy);
-  const paper = layOut(await books.read(read, which), {
+  const bare = layOut(await books.read(read, which), {
     academy,
     repeatsHeadings,
     today: books.today,
     words: wordsFor(language, academy),
     colour: 'navy',
-    fonts: { regular: 'REGULAR', bold: 'BOLD' },
   });
+  const paper = await withNastaliq(bare, () => ({ regular: 'REGULAR', bold: 'BOLD' }));
   return { ...paper, text: wordsOn(paper.html) };
 }
 

@@ -8,6 +8,7 @@ import { readPaperFonts } from '../../device/paperFonts.js';
 import { REPEATS_HEADINGS, handOver } from '../../device/printer';
 import { duesListPaper } from '../../print/duesList.js';
 import { monthReportPaper } from '../../print/monthReport.js';
+import { withNastaliq } from '../../print/nastaliq.js';
 import { receiptPaper } from '../../print/receipt.js';
 import { resultCardsPaper } from '../../print/resultCards.js';
 import { statementPaper } from '../../print/statement.js';
@@ -27,22 +28,21 @@ const PAPERS = {
   report: { read: readMonthReport, layOut: monthReportPaper, proFeature: 'reports' },
 };
 
-async function readStationery() {
+function stationeryNow() {
   const { academy, today } = useBooks.getState();
   return {
     academy,
     today,
     words: wordsNow(),
     colour: paletteFor('light', usePreferences.getState().accent).header,
-    fonts: await readPaperFonts(),
     repeatsHeadings: REPEATS_HEADINGS,
   };
 }
 
 async function sharePaper({ read, layOut }, which) {
-  const paper = layOut(await readBooks(read, which), await readStationery());
+  const paper = layOut(await readBooks(read, which), stationeryNow());
   try {
-    await handOver(paper);
+    await handOver(await withNastaliq(paper, readPaperFonts));
   } catch (cause) {
     console.error(cause);
     throw new Refusal('printFailed', {}, { cause });
