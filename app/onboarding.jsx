@@ -1,8 +1,9 @@
-// The first run: the language, and the academy's name and fee settings.
+// The first run: the language, and the academy's name and fee settings, or a backup to restore.
 import { Image, KeyboardAvoidingView, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { foundAcademy } from '../src/data/academy.js';
 import { AcademyFields } from '../src/parts/AcademyFields.jsx';
+import { RestoreButton } from '../src/parts/backup/offerRestore.jsx';
 import { SubmitButton } from '../src/parts/fields.jsx';
 import { LanguageChoice } from '../src/parts/LanguageChoice.jsx';
 import { useEntryForm } from '../src/parts/useEntryForm.js';
@@ -48,6 +49,7 @@ export default function FirstRun() {
           <LanguageChoice />
           <AcademyFields form={form} />
           <SubmitButton form={form} title={t('start.begin')} />
+          <RestoreButton />
         </Down>
       </ScrollView>
       <SafeAreaView edges={['bottom']} />

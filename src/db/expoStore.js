@@ -1,5 +1,8 @@
 // The store over expo-sqlite, on Android, on iOS and in the browser.
-import { openDatabaseAsync } from 'expo-sqlite';
+import { backupDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { DATA_NAME } from './dataName.js';
+
+export const LIVE_FILE = `${DATA_NAME}.db`;
 
 function bindable(params = []) {
   if (Array.isArray(params)) return params;
@@ -20,6 +23,12 @@ export function storeOver(database) {
   };
 }
 
-export async function openExpoStore(fileName) {
-  return storeOver(await openDatabaseAsync(fileName));
+/** Without a `directory`, the file is in expo-sqlite's own. */
+export async function openExpoStore(fileName, directory = undefined) {
+  return storeOver(await openDatabaseAsync(fileName, {}, directory));
+}
+
+/** Makes `store` a copy of `source`, in one transaction. */
+export function overwriteStore(store, source) {
+  return backupDatabaseAsync({ sourceDatabase: source.database, destDatabase: store.database });
 }

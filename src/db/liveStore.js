@@ -1,11 +1,10 @@
 // Opens the academy's database. One that cannot be opened is left exactly as it is.
-import { DATA_NAME } from './dataName.js';
-import { openExpoStore } from './expoStore.js';
+import { LIVE_FILE, openExpoStore } from './expoStore.js';
 import { upgradeSchema } from './migrate.js';
 import { CONNECTION_SETTINGS } from './store.js';
 
 export async function openLiveStore() {
-  const store = await openExpoStore(`${DATA_NAME}.db`);
+  const store = await openExpoStore(LIVE_FILE);
   try {
     await store.script(CONNECTION_SETTINGS);
     await upgradeSchema(store);

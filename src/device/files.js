@@ -2,6 +2,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { Refusal } from '../rules/refusal.js';
+import { eachPiece, readBytes, vacated, writePieces } from './disk.js';
+
+// Not every folder that can be picked allows appending, so all but the largest files go in one write.
+const FOLDER_PIECE_BYTES = 32 * 2 ** 20;
 
 /** Gives `{ name, size, read }`, or null if the owner cancels. `read` gives the bytes. */
 export async function chooseFile() {
@@ -9,31 +15,52 @@ export async function chooseFile() {
   const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
   if (canceled) return null;
   const file = new File(assets[0].uri);
-  return { name: assets[0].name, size: file.size, read: () => file.bytes() };
+  return { name: assets[0].name, size: file.size, read: () => readBytes(file) };
 }
 
 /** A free place in the cache for a file that is about to be shared under `name`. */
 export function outgoingFile(name) {
   const folder = new Directory(Paths.cache, 'outgoing');
   folder.create({ idempotent: true });
-  const file = new File(folder, name);
-  if (file.exists) file.delete();
-  return file;
+  return vacated(new File(folder, name));
 }
 
-/** Resolves when the share sheet closes, which it does alike after a share and after a cancel. */
-export async function offerFile({ name, bytes, mimeType }) {
-  const file = outgoingFile(name);
-  file.write(bytes);
-  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+function sourceOf({ name, bytes, file }) {
+  return file ?? writePieces(outgoingFile(name), [bytes]);
 }
 
-/** Asks for a folder and writes there. False if the owner cancels. */
-export async function saveToFolder({ name, bytes, mimeType }) {
+/**
+ * Takes a `name`, a `mimeType`, and either `bytes` or a `file` that the vault has located. Resolves
+ * when the share sheet closes, which it does alike after a share and after a cancel.
+ */
+export async function offerFile(outgoing) {
+  const { name, mimeType } = outgoing;
+  await shareAsync(sourceOf(outgoing).uri, { mimeType, dialogTitle: name });
+}
+
+// Android numbers a second file of the same name by itself. iOS refuses to create it.
+function freeName(folder, name) {
+  let free = name;
+  for (let copy = 1; Platform.OS === 'ios' && new File(folder, free).exists; copy += 1)
+    free = name.replace(/(\.\w+)?$/, ` (${copy})$1`);
+  return free;
+}
+
+/** Asks for a folder, writes there and reads the copy back. False if the owner cancels. */
+export async function saveToFolder(outgoing) {
   const folder = await Directory.pickDirectoryAsync().catch((error) => {
     if (/cancel/i.test(`${error.code} ${error.message}`)) return null;
     throw error;
   });
-  folder?.createFile(name, mimeType).write(bytes);
-  return Boolean(folder);
+  if (!folder) return false;
+  const source = sourceOf(outgoing);
+  const copy = folder.createFile(freeName(folder, outgoing.name), outgoing.mimeType);
+  try {
+    eachPiece(source, (piece, at) => copy.write(piece, { append: at > 0 }), FOLDER_PIECE_BYTES);
+    if (copy.md5 !== source.md5) throw new Error('The copy differs from its source');
+    return true;
+  } catch (cause) {
+    vacated(copy);
+    throw new Refusal('notSavedToFolder', {}, { cause });
+  }
 }

@@ -14,13 +14,13 @@ export async function chooseFile() {
   };
 }
 
-export async function offerFile({ name, bytes, mimeType }) {
-  const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+export async function offerFile({ name, bytes, file, mimeType }) {
+  const href = URL.createObjectURL(new Blob([file ?? bytes], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTS_WITHIN_MS);
 }
 
-export async function saveToFolder(file) {
-  await offerFile(file);
+export async function saveToFolder(outgoing) {
+  await offerFile(outgoing);
   return true;
 }

@@ -1,25 +1,24 @@
-// Students' photos, in the browser's IndexedDB.
-import { createStore, del, get, set } from 'idb-keyval';
-import { DATA_NAME } from '../db/dataName.js';
+// Students' photos, in the browser's vault.
+import { PHOTOS } from '../db/vault.js';
+import { vault } from './vault';
 
-const album = createStore(`${DATA_NAME}-photos`, 'photos');
 const addresses = new Map();
 
 export async function locatePhoto(name) {
   if (!addresses.has(name)) {
-    const bytes = await get(name, album);
-    if (!bytes) return null;
-    addresses.set(name, URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })));
+    const photo = await vault.locate(PHOTOS, name);
+    if (!photo) return null;
+    addresses.set(name, URL.createObjectURL(new Blob([photo], { type: 'image/jpeg' })));
   }
   return addresses.get(name);
 }
 
 export async function keepPhoto(name, uri) {
   const picture = await fetch(uri);
-  await set(name, new Uint8Array(await picture.arrayBuffer()), album);
+  await vault.write(PHOTOS, name, [new Uint8Array(await picture.arrayBuffer())]);
 }
 
 export async function discardPhoto(name) {
   addresses.delete(name);
-  await del(name, album);
+  await vault.remove(PHOTOS, name);
 }

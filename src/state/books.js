@@ -6,6 +6,7 @@ import { catchUp, confirmDate } from '../data/billing.js';
 import { openGate } from '../db/gate.js';
 import { openLiveStore } from '../db/liveStore.js';
 import { NewerSchema } from '../db/migrate.js';
+import { completeSwap } from '../device/swap';
 import { dayOf } from '../rules/days.js';
 import { Refusal } from '../rules/refusal.js';
 import { useEntitlement } from './pro.js';
@@ -41,6 +42,13 @@ export function readBooks(job, ...args) {
 /** Runs a function of `src/data` as one transaction. */
 export function writeBooks(job, ...args) {
   return useBooks.getState().gate.write(job, ...args);
+}
+
+/** Runs a function of `src/data` that replaces the whole database, and waits for the new academy. */
+export async function replaceAllBooks(job, ...args) {
+  const { gate } = useBooks.getState();
+  await gate.replace(job, ...args);
+  await announce(gate);
 }
 
 function explained(cause) {
@@ -79,6 +87,7 @@ async function announce(gate) {
 export async function openBooks() {
   try {
     await closeBooks();
+    await completeSwap();
     const context = () => ({ today: dayNow(), pro: useEntitlement.getState().active });
     const gate = openGate(await openLiveStore(), context);
     gate.onChange(() => announce(gate).catch(fail));

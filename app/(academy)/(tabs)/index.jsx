@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { readHome } from '../../../src/data/home.js';
 import { AdSlot } from '../../../src/device/AdSlot.jsx';
+import { BackupNudge } from '../../../src/parts/backup/lastCopy.jsx';
 import { RegisterLink } from '../../../src/parts/classroom/RegisterLink.jsx';
 import { MonthFigures } from '../../../src/parts/MonthFigures.jsx';
 import { startAdmission } from '../../../src/parts/pro/gates.js';
@@ -61,6 +62,7 @@ export default function FrontDesk() {
                   onPress={startAdmission}
                 />
               </Across>
+              <BackupNudge />
               <ThisMonth home={home} />
               <ClassesToday home={home} today={today} />
             </Scrolling>

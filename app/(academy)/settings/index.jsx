@@ -1,6 +1,8 @@
-// Settings: the academy, the look, the records and Pro.
+// Settings: the academy, backups, the look, reminders, the records and Pro.
 import { router } from 'expo-router';
 import Constants from 'expo-constants';
+import { useLastCopySentence } from '../../../src/parts/backup/lastCopy.jsx';
+import { ReminderChoices } from '../../../src/parts/backup/ReminderChoices.jsx';
 import { LanguageChoice } from '../../../src/parts/LanguageChoice.jsx';
 import { LookChoices } from '../../../src/parts/LookChoices.jsx';
 import { ProStatus } from '../../../src/parts/pro/ProStatus.jsx';
@@ -24,11 +26,18 @@ export default function SettingsHome() {
             )}
             onPress={() => router.push('/settings/academy')}
           />
+          <ListLine
+            icon="cloud-upload-outline"
+            title={t('backup.title')}
+            detail={useLastCopySentence()}
+            onPress={() => router.push('/settings/backup')}
+          />
         </Ruled>
         <Slab>
           <LanguageChoice />
           <LookChoices />
         </Slab>
+        <ReminderChoices />
         <Headed title={t('settings.records')}>
           <Ruled>
             <ListLine

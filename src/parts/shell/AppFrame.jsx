@@ -13,6 +13,7 @@ import { isRightToLeft } from '../../i18n/words.js';
 import { openBooks, turnToToday, useBooks } from '../../state/books.js';
 import { loadPreferences, usePreferences } from '../../state/preferences.js';
 import { loadEntitlement } from '../../state/pro.js';
+import { resumeRestore } from '../../state/restores.js';
 import {
   COLUMN_WIDTH,
   FONTS,
@@ -22,6 +23,7 @@ import {
   useLook,
 } from '../../ui/index.js';
 import { tryAndTell } from '../attempts.js';
+import { WorkCurtain } from '../backup/WorkCurtain.jsx';
 import { BooksWontOpen } from './BooksWontOpen.jsx';
 import { useDirection } from './useDirection.js';
 
@@ -29,6 +31,7 @@ preventAutoHideAsync();
 
 async function startUp() {
   await Promise.all([tryAndTell(loadPreferences), tryAndTell(loadEntitlement), openBooks()]);
+  await tryAndTell(resumeRestore);
   await tryAndTell(turnToToday);
 }
 
@@ -69,7 +72,9 @@ function PhoneColumn({ children }) {
       <StatusBar style="light" />
       <View dir={direction} role="main" style={styles.column}>
         <LocaleProvider direction={direction}>
-          <Overlaid>{children}</Overlaid>
+          <Overlaid>
+            <WorkCurtain>{children}</WorkCurtain>
+          </Overlaid>
         </LocaleProvider>
       </View>
     </GestureHandlerRootView>

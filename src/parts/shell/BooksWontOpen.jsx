@@ -1,20 +1,40 @@
-// Shown in place of the app when its database cannot be opened. Nothing is deleted or replaced.
-import { StyleSheet } from 'react-native';
+// Shown in place of the app when its database cannot be opened. Only a restore replaces it.
+import { reloadAppAsync } from 'expo';
+import { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { openBooks, turnToToday } from '../../state/books.js';
+import { resumeRestore } from '../../state/restores.js';
 import { useWords } from '../../state/useWords.js';
-import { Down, NothingYet, PushButton } from '../../ui/index.js';
+import { NothingYet, PushButton, stylesFrom } from '../../ui/index.js';
 import { useAttempt } from '../attempts.js';
+import { RestoreButton } from '../backup/offerRestore.jsx';
 
 export function BooksWontOpen({ failure }) {
   const { t, problem } = useWords();
-  const [retry, busy] = useAttempt(() => openBooks().then(turnToToday));
+  const styles = useStyles();
+  const elsewhere = failure.code === 'openElsewhere';
+  // Once another tab has refused it the files, the browser's SQLite never asks for them again.
+  const [retry, busy] = useAttempt(() =>
+    elsewhere ? reloadAppAsync() : openBooks().then(resumeRestore).then(turnToToday),
+  );
   return (
-    <Down grow style={styles.middle}>
-      <NothingYet icon="alert-circle-outline" title={t('start.wontOpen')} detail={problem(failure)}>
-        <PushButton title={t('common.tryAgain')} busy={busy} onPress={retry} />
-      </NothingYet>
-    </Down>
+    <>
+      <SafeAreaView edges={['top']} style={styles.statusBar} />
+      <ScrollView contentContainerStyle={styles.middle}>
+        <NothingYet
+          icon="alert-circle-outline"
+          title={t('start.wontOpen')}
+          detail={problem(failure)}
+        >
+          <PushButton title={t('common.tryAgain')} busy={busy} onPress={retry} />
+          {!elsewhere && <RestoreButton />}
+        </NothingYet>
+      </ScrollView>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ middle: { justifyContent: 'center' } });
+const useStyles = stylesFrom((palette) => ({
+  statusBar: { backgroundColor: palette.header },
+  middle: { flexGrow: 1, justifyContent: 'center' },
+}));

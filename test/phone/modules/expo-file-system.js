@@ -1,7 +1,12 @@
 // expo-file-system over the pretend phone's disk.
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { Platform } from 'react-native';
 import { onDisk } from '../disk.js';
+import { beforeChange, beforeWrite } from '../faults.js';
+
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
 class Entry {
   constructor(...parts) {
@@ -17,6 +22,7 @@ class Entry {
     return fs.existsSync(this.path);
   }
   delete() {
+    beforeChange();
     fs.rmSync(this.path, { recursive: true });
   }
 }
@@ -25,8 +31,36 @@ export class File extends Entry {
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
-  write(content) {
-    fs.writeFileSync(this.path, content);
+  get md5() {
+    return this.exists ? createHash('md5').update(fs.readFileSync(this.path)).digest('hex') : null;
+  }
+  create() {
+    beforeWrite();
+    fs.writeFileSync(this.path, '', { flag: 'wx' });
+  }
+  write(content, { append } = {}) {
+    beforeWrite();
+    fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' });
+  }
+  /** As on iOS, the file has to exist. Writing does not empty it first. */
+  open(mode) {
+    const descriptor = fs.openSync(
+      this.path,
+      mode === FileMode.ReadOnly ? 'r' : fs.constants.O_WRONLY,
+    );
+    let pieces = 0;
+    return {
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        return bytes.slice(0, fs.readSync(descriptor, bytes));
+      },
+      writeBytes(bytes) {
+        // One chance to fail half way is enough for a file.
+        if ((pieces += 1) === 2) beforeWrite();
+        fs.writeFileSync(descriptor, bytes);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
   }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
@@ -35,11 +69,14 @@ export class File extends Entry {
     return fs.readFileSync(this.path, 'base64');
   }
   async copy(destination, { overwrite } = {}) {
+    beforeWrite();
     fs.copyFileSync(this.path, destination.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
   }
-  async move(destination, options) {
-    await this.copy(destination, options);
-    this.delete();
+  async move(destination, { overwrite } = {}) {
+    if (destination.exists && !overwrite) throw new Error('Destination already exists');
+    if (destination.exists) destination.delete();
+    beforeChange();
+    fs.renameSync(this.path, destination.path);
     this.path = destination.path;
   }
 }
@@ -50,9 +87,15 @@ export class Directory extends Entry {
     if (!(idempotent && this.exists))
       fs.mkdirSync(this.path, { recursive: Boolean(intermediates) });
   }
+  list() {
+    return fs.readdirSync(this.path).map((name) => new File(this, name));
+  }
+  /** Where the name is taken, Android numbers the new file and iOS throws. */
   createFile(name) {
     const file = new File(this, name);
-    file.write('');
+    if (file.exists && Platform.OS === 'android')
+      return this.createFile(name.replace('.', ' (1).'));
+    file.create();
     return file;
   }
 }

@@ -1,6 +1,11 @@
 // expo-sqlite's native side, played by real SQLite on the pretend phone's disk.
 import Database from 'better-sqlite3';
+import path from 'node:path';
 import { onDisk } from '../disk.js';
+import { beforeWrite } from '../faults.js';
+
+// A string on a phone. Here it has to follow each test's new disk.
+export const defaultDatabaseDirectory = { toString: () => onDisk('document', 'SQLite') };
 
 function bound(params = []) {
   const value = (given) => (typeof given === 'boolean' ? Number(given) : (given ?? null));
@@ -21,14 +26,18 @@ function natively(call) {
   };
 }
 
-export async function openDatabaseAsync(name) {
-  const databasePath = onDisk('document', 'SQLite', name);
+export async function openDatabaseAsync(name, options, directory = defaultDatabaseDirectory) {
+  const databasePath = path.join(String(directory), name);
   const database = new Database(databasePath);
   database.pragma('foreign_keys = OFF');
   return {
     databasePath,
+    nativeDatabase: database,
     execAsync: natively((sql) => void database.exec(sql)),
-    runAsync: natively((sql, params) => database.prepare(sql).run(bound(params))),
+    runAsync: natively((sql, params) => {
+      beforeWrite();
+      return database.prepare(sql).run(bound(params));
+    }),
     getAllAsync: natively((sql, params) => {
       const statement = database.prepare(sql);
       if (statement.reader) return Array.from(statement.all(bound(params)), (row) => ({ ...row }));
@@ -38,3 +47,8 @@ export async function openDatabaseAsync(name) {
     closeAsync: natively(() => void database.close()),
   };
 }
+
+export const backupDatabaseAsync = natively(async ({ sourceDatabase, destDatabase }) => {
+  beforeWrite();
+  await sourceDatabase.nativeDatabase.backup(destDatabase.databasePath);
+});

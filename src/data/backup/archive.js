@@ -1,0 +1,92 @@
+// The backup archive: what it holds, and why a file is not one. See docs/BACKUP_FORMAT.md.
+import { strFromU8, unzipSync } from 'fflate';
+import JSZip from 'jszip';
+import * as v from 'valibot';
+import { refuseOversize } from '../../rules/backups.js';
+import { sumOf } from '../../rules/lists.js';
+import { Refusal } from '../../rules/refusal.js';
+import { zipPieces } from './zip.js';
+
+const FORMAT = 1;
+const MANIFEST = 'qalamdan.json';
+const RECORDS = 'records.db';
+const ALBUM = 'photos/';
+const PHOTO_ENTRY = /^photos\/[\w-]+\.\w+$/;
+
+// Where a zip file has its first entry's name, and how far from the end its closing record starts.
+const FIRST_NAME_AT = 30;
+const CLOSING_LENGTH = 22;
+
+const manifestShape = v.object({
+  format: v.literal(FORMAT),
+  madeAt: v.pipe(v.string(), v.regex(/^\d{4}-\d\d-\d\d \d\d:\d\d$/)),
+  counts: v.record(v.string(), v.number()),
+  preferences: v.looseObject({}),
+});
+
+/** `photos` are `[name, bytes]`. Gives the archive in pieces. */
+export function packArchive({ manifest, records, photos }, report) {
+  const entries = [
+    [MANIFEST, JSON.stringify({ format: FORMAT, ...manifest }, null, 2)],
+    [RECORDS, records],
+    ...photos.map(([name, bytes]) => [ALBUM + name, bytes]),
+  ];
+  return zipPieces(entries, report);
+}
+
+/** Whatever goes wrong while `read` looks at a backup's contents means that they are damaged. */
+export async function unlessDamaged(read) {
+  try {
+    return await read();
+  } catch (cause) {
+    throw cause instanceof Refusal ? cause : new Refusal('backupDamaged', {}, { cause });
+  }
+}
+
+function hasAt(bytes, at, text) {
+  return at >= 0 && strFromU8(bytes.subarray(at, at + text.length), true) === text;
+}
+
+// JSZip tells no sizes, so the zip's directory is read with fflate, which here unpacks nothing.
+function listEntries(bytes) {
+  if (bytes.length === 0) throw new Refusal('backupEmpty');
+  const startsAsOurs = hasAt(bytes, FIRST_NAME_AT, MANIFEST);
+  if (!startsAsOurs && !hasAt(bytes, 0, 'PK')) throw new Refusal('backupNotZip');
+  const entries = [];
+  try {
+    unzipSync(bytes, { filter: (entry) => void entries.push(entry) });
+  } catch (cause) {
+    const closed = hasAt(bytes, bytes.length - CLOSING_LENGTH, 'PK\x05\x06');
+    throw new Refusal(closed ? 'backupDamaged' : 'backupCutOff', {}, { cause });
+  }
+  if (!entries.some(({ name }) => name === MANIFEST))
+    throw new Refusal(startsAsOurs ? 'backupDamaged' : 'backupForeign');
+  return entries;
+}
+
+/**
+ * Checks the archive's size, checksums, format and names. Gives its `manifest`, and JSZip's
+ * entries for its `records` and, as `[name, entry]`, its `photos`.
+ */
+export async function openArchive(bytes) {
+  const entries = listEntries(bytes);
+  refuseOversize(sumOf(entries, (entry) => entry.originalSize));
+  return unlessDamaged(async () => {
+    const zip = await JSZip.loadAsync(bytes, { checkCRC32: true });
+    const manifest = JSON.parse(await zip.file(MANIFEST).async('string'));
+    if (manifest.format > FORMAT) throw new Refusal('backupNewer');
+
+    // No checksum covers a name, but a zip has each twice: fflate read one, and JSZip the other.
+    const names = entries.map(({ name }) => name);
+    const agree =
+      names.length === Object.keys(zip.files).length && new Set(names).size === names.length;
+    const known = (name) => [MANIFEST, RECORDS, ALBUM].includes(name) || PHOTO_ENTRY.test(name);
+    if (!agree || !zip.file(RECORDS) || !names.every((name) => known(name) && zip.files[name]))
+      throw new Refusal('backupDamaged');
+    return {
+      manifest: v.parse(manifestShape, manifest),
+      records: zip.file(RECORDS),
+      photos: zip.file(PHOTO_ENTRY).map((entry) => [entry.name.slice(ALBUM.length), entry]),
+    };
+  });
+}

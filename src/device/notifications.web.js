@@ -1,0 +1,7 @@
+// A closed browser tab cannot be woken without a server, so a browser has no notifications.
+
+export async function scheduleOnly() {
+  return 'unsupported';
+}
+
+export function onNotificationTap() {}

@@ -1,0 +1,49 @@
+// What restores have replaced: the safety copies, and any records that would not open.
+import { useEffect, useState } from 'react';
+import { offerFile } from '../../device/files';
+import { SAFETY_COPIES_KEPT } from '../../rules/backups.js';
+import { useBackupLog } from '../../state/backupLog.js';
+import { hasSetAside, setAsideAsFile } from '../../state/backups.js';
+import { useWords } from '../../state/useWords.js';
+import { Headed, Ink, ListLine, Ruled } from '../../ui/index.js';
+import { tryAndTell } from '../attempts.js';
+import { madeWhen } from './madeWhen.js';
+import { goBackTo } from './offerRestore.jsx';
+
+/** `attempt` runs a job, unless the screen has another at work. */
+export function KeptCopies({ attempt }) {
+  const words = useWords();
+  const { t, dotted } = words;
+  const copies = useBackupLog((log) => log.safetyCopies);
+  const [unreadable, setUnreadable] = useState(false);
+  useEffect(() => void tryAndTell(() => hasSetAside().then(setUnreadable)), []);
+  if (copies.length === 0 && !unreadable) return null;
+  return (
+    <Headed title={t('restoring.safetyCopies')}>
+      <Ink kind="secondary">{t('restoring.safetyHint', { most: SAFETY_COPIES_KEPT })}</Ink>
+      <Ruled>
+        {copies.map((copy) => (
+          <ListLine
+            key={copy.name}
+            icon="arrow-undo-outline"
+            title={t('restoring.backTo', { when: madeWhen(words, copy.madeAt) })}
+            detail={dotted(
+              copy.outline.name,
+              t('students.count', { count: copy.outline.students }),
+              t('collection.payments', { count: copy.outline.payments }),
+            )}
+            onPress={() => attempt(() => goBackTo(copy))}
+          />
+        ))}
+        {unreadable && (
+          <ListLine
+            icon="medkit-outline"
+            title={t('restoring.setAside')}
+            detail={t('restoring.setAsideHint')}
+            onPress={() => attempt(() => setAsideAsFile().then(offerFile))}
+          />
+        )}
+      </Ruled>
+    </Headed>
+  );
+}

@@ -1,0 +1,33 @@
+// Getting a backup off the phone. Only the owner can tell whether it went, so they are asked.
+import { Platform } from 'react-native';
+import { offerFile, saveToFolder } from '../../device/files';
+import { backUp } from '../../state/backups.js';
+import { wordsNow } from '../../state/useWords.js';
+import { askOwner, flash } from '../../ui/index.js';
+
+/** A browser has neither a share sheet nor folders. */
+export const ONLY_DOWNLOADS = Platform.OS === 'web';
+
+async function askIfItLeft({ outgoing, noteItLeft }, how) {
+  const { t, ltr } = wordsNow();
+  const left = await askOwner({
+    title: t('backup.didItLeave'),
+    body: t(`backup.after.${how}`, { file: ltr(outgoing.name) }),
+    choices: [{ title: t('backup.itLeft'), value: true }],
+    dismiss: t('backup.notYet'),
+  });
+  if (!left) return;
+  await noteItLeft();
+  flash(t('backup.done'));
+}
+
+export async function shareBackup() {
+  const backup = await backUp();
+  await offerFile(backup.outgoing);
+  await askIfItLeft(backup, ONLY_DOWNLOADS ? 'download' : 'share');
+}
+
+export async function saveBackupToFolder() {
+  const backup = await backUp();
+  if (await saveToFolder(backup.outgoing)) await askIfItLeft(backup, 'folder');
+}

@@ -1,0 +1,19 @@
+// The owner's own reminders: when each comes, and which screen it opens.
+
+export const BACKUP_WEEKDAY = 0;
+
+export const REMINDERS = {
+  feeDay: { usualTime: '09:00', opens: '/dues' },
+  backup: { usualTime: '19:00', opens: '/settings/backup' },
+};
+
+/** Those that are switched on, each with a `day` of the month or a `weekday` (0 for Sunday). */
+export function planReminders(choices, feeDay) {
+  const days = { feeDay: { day: feeDay }, backup: { weekday: BACKUP_WEEKDAY } };
+  return Object.keys(REMINDERS)
+    .filter((kind) => choices[kind].on)
+    .map((kind) => {
+      const [hour, minute] = choices[kind].time.split(':').map(Number);
+      return { kind, hour, minute, ...days[kind] };
+    });
+}

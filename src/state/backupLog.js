@@ -1,0 +1,29 @@
+// What this phone remembers of backups and restores. It is no part of a backup.
+import { create } from 'zustand';
+import { recall, retain } from '../device/memory.js';
+
+const LOG = 'backupLog';
+
+const BLANK = {
+  // `{ academy, since, fromReceiptNo, left }`: the day and receipt from which the academy with this
+  // uuid has no copy elsewhere. `left` is false until one has left the phone.
+  lastCopy: null,
+  // `{ name, madeAt, outline }` for each, newest first.
+  safetyCopies: [],
+  // A restore under way, with all that is to follow once its database is in place.
+  pendingRestore: null,
+  // `{ newPhone, safetyCopy }`, until the owner has closed the sheet that follows a restore.
+  justRestored: null,
+};
+
+export const useBackupLog = create(() => BLANK);
+
+export async function loadBackupLog() {
+  useBackupLog.setState({ ...BLANK, ...(await recall(LOG)) });
+}
+
+/** Stores all the `changes` in one write. */
+export async function noteInLog(changes) {
+  await retain(LOG, { ...useBackupLog.getState(), ...changes });
+  useBackupLog.setState(changes);
+}

@@ -1,0 +1,28 @@
+// The backup or restore that is under way, for the dialog that shows its progress.
+import { create } from 'zustand';
+
+const DRAW_EVERY_MS = 100;
+
+/** `step` is 'backingUp', 'checking' or 'restoring', or null when there is no work. */
+export const useLongWork = create(() => ({ step: null, percent: 0 }));
+
+function letScreenDraw() {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
+/** Runs `work(report)`. */
+export async function showingProgress(step, work) {
+  let drawnAt = -Infinity;
+  async function report(share) {
+    useLongWork.setState({ step, percent: Math.round(share * 100) });
+    if (performance.now() - drawnAt < DRAW_EVERY_MS) return;
+    await letScreenDraw();
+    drawnAt = performance.now();
+  }
+  try {
+    await report(0);
+    return await work(report);
+  } finally {
+    useLongWork.setState({ step: null });
+  }
+}

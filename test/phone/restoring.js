@@ -1,0 +1,31 @@
+// Steps that the tests of backup, restore and reminders share.
+import { screen, waitFor } from '@testing-library/react-native';
+import { useBackupLog } from '../../src/state/backupLog.js';
+import { filesIn } from '../support/backups.js';
+import { expectText, tap, willPickFile } from './app.js';
+import { onDisk } from './disk.js';
+
+/** The files in one of the vault's folders. */
+export function keptIn(folder) {
+  return filesIn(onDisk('document', `qalamdan-${folder}`));
+}
+
+/** Picks the archive under the kind of name that a messaging app gives it. */
+export async function pickBackup(archive) {
+  willPickFile('DOC-20270310-WA0004', archive);
+  await tap(/Restore a backup/);
+}
+
+export async function agreeToRestore(button = 'Replace my records') {
+  await tap(button);
+  await expectText(/Your records are restored|آپ کا ریکارڈ بحال ہو گیا/);
+}
+
+export async function closeFollowUp(button = 'Done') {
+  await tap(button);
+  await waitFor(() => expect(useBackupLog.getState().justRestored).toBeNull());
+}
+
+export function expectNoText(text) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
