@@ -29,7 +29,7 @@ const preferencesShape = v.object({
   language: v.fallback(v.picklist(LANGUAGES), phoneLanguage),
   theme: v.fallback(v.picklist(THEMES), 'system'),
   accent: v.fallback(v.string(), 'navy'),
-  reminders: v.fallback(reminderChoices, v.getFallbacks(reminderChoices)),
+  reminders: v.fallback(reminderChoices, v.parse(reminderChoices, {})),
 });
 
 export const usePreferences = create(() => v.parse(preferencesShape, {}));

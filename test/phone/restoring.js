@@ -1,9 +1,15 @@
 // Steps that the tests of backup, restore and reminders share.
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useBackupLog } from '../../src/state/backupLog.js';
 import { filesIn } from '../support/backups.js';
-import { expectText, tap, willPickFile } from './app.js';
+import { closeApp, expectText, tap, willPickFile } from './app.js';
 import { onDisk } from './disk.js';
+
+/** Closes an app that has only just drawn a screen, once that screen has asked for its records. */
+export async function quitApp() {
+  await act(async () => {});
+  await closeApp();
+}
 
 /** The files in one of the vault's folders. */
 export function keptIn(folder) {

@@ -13,7 +13,7 @@ import { locatePhoto } from '../../src/device/photos';
 import { readBooks, writeBooks } from '../../src/state/books.js';
 import { openDraft } from '../../src/state/drafts.js';
 import { useEntitlement } from '../../src/state/pro.js';
-import { closeApp, expectFigure, expectText, fill, find, openApp, tap } from '../phone/app.js';
+import { expectFigure, expectText, fill, find, openApp, tap } from '../phone/app.js';
 import { freshDisk, onDisk } from '../phone/disk.js';
 import { endFault, failAfter } from '../phone/faults.js';
 import {
@@ -22,6 +22,7 @@ import {
   expectNoText,
   keptIn,
   pickBackup,
+  quitApp,
 } from '../phone/restoring.js';
 import {
   ALBUM,
@@ -66,7 +67,7 @@ test('Acceptance 10: a backup saved to a folder brings everything back on a wipe
   const { preferences } = (await contentsOf(saved)).manifest;
   expect(Object.keys(preferences)).toEqual(['language', 'theme', 'accent', 'reminders']);
 
-  await closeApp();
+  await quitApp();
   freshDisk();
   await AsyncStorage.clear();
   await openApp();
@@ -94,7 +95,7 @@ describe('getting a copy off the phone', () => {
     await tap('Yes, it is safe elsewhere');
     await expectText('A copy last left this phone today');
 
-    await closeApp();
+    await quitApp();
     await openApp({ today: '2027-03-17' });
     await expectText(NUDGE);
     await goTo('/settings');
@@ -116,7 +117,7 @@ describe('getting a copy off the phone', () => {
   test('an academy that never made a copy is asked after its first 7 days', async () => {
     await openApp({ books });
     await expectFigure('Outstanding Rs 1,000');
-    await closeApp();
+    await quitApp();
     await openApp({ today: '2027-03-17' });
     await expectText(/No copy has left this phone yet\. If the phone is lost/);
   });
@@ -238,14 +239,14 @@ describe('restoring on a new phone', () => {
     await agreeToRestore('Restore');
     expect(await locatePhoto('ali.jpg')).toBeNull();
 
-    await closeApp();
+    await quitApp();
     await openApp();
     await fill({ 'آخری دی گئی رسید کا نمبر': '۹' });
     expect(reloadAppAsync).not.toHaveBeenCalled();
     await closeFollowUp('ہو گیا');
     await waitFor(() => expect(reloadAppAsync).toHaveBeenCalledTimes(1));
 
-    await closeApp();
+    await quitApp();
     await openApp({ language: 'ur' });
     expect(await sanaPays(100)).toBe(10);
     await expectNoText('آپ کا ریکارڈ بحال ہو گیا');

@@ -8,10 +8,10 @@ import { openBooks, readBooks, useBooks } from '../../src/state/books.js';
 import { openDraft } from '../../src/state/drafts.js';
 import { prefer, usePreferences } from '../../src/state/preferences.js';
 import { restoreFromFile, resumeRestore } from '../../src/state/restores.js';
-import { closeApp, openApp, setDay } from '../phone/app.js';
+import { openApp, setDay } from '../phone/app.js';
 import { freshDisk, onDisk } from '../phone/disk.js';
 import { beforeChange, beforeWrite, endFault, failAfter } from '../phone/faults.js';
-import { keptIn } from '../phone/restoring.js';
+import { keptIn, quitApp } from '../phone/restoring.js';
 import { archiveOf, contentsOf, smallAcademy } from '../support/backups.js';
 import { TODAY, aClass, aStudent, booksAfter, everyRow } from '../support/books.js';
 
@@ -50,7 +50,7 @@ async function restoreUntil(changes, fault, startingFrom) {
   failAfter(changes, fault);
   const file = { size: archive.length, read: async () => new Uint8Array(archive) };
   await Promise.allSettled([restoreFromFile(file, () => true)]);
-  await closeApp();
+  await quitApp();
   return endFault();
 }
 
@@ -66,7 +66,7 @@ async function phoneAfterStart() {
     staging: keptIn('staging'),
   };
   expect(useBackupLog.getState().safetyCopies).toHaveLength(phone.canUndo.length);
-  await closeApp();
+  await quitApp();
   return phone;
 }
 

@@ -1,7 +1,7 @@
 // The fee-day and weekly-backup reminders, through the real routes on each phone.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
-import { closeApp, expectText, fill, find, openApp, pickMoment, tap } from '../phone/app.js';
+import { expectText, fill, find, openApp, pickMoment, tap } from '../phone/app.js';
 import {
   AndroidImportance,
   freshTray,
@@ -9,7 +9,7 @@ import {
   tapNotification,
   tray,
 } from '../phone/modules/expo-notifications.js';
-import { agreeToRestore, expectNoText, pickBackup } from '../phone/restoring.js';
+import { agreeToRestore, expectNoText, pickBackup, quitApp } from '../phone/restoring.js';
 import { archiveOf } from '../support/backups.js';
 import { booksAfter } from '../support/books.js';
 
@@ -43,7 +43,7 @@ test('both are on from the start, and opening the app again neither doubles them
   await openSettings();
   await expectScheduled(FEE_DAY, BACKUP);
   expect(tray.scheduled.feeDay.content.title).toBe('Today is fee day');
-  await closeApp();
+  await quitApp();
   await openApp();
   await returnToApp();
   await expectScheduled(FEE_DAY, BACKUP);
@@ -86,12 +86,12 @@ test('a tap opens the right screen on the free plan, also from a closed app, and
   await act(async () => tapNotification('feeDay'));
   await find('Outstanding', 'heading');
 
-  await closeApp();
+  await quitApp();
   tapNotification('backup');
   await openApp();
   await find('Backup and restore', 'heading');
 
-  await closeApp();
+  await quitApp();
   await openApp();
   await find('Roshni Academy', 'heading');
 });

@@ -7,7 +7,7 @@ import {
   ONLY_DOWNLOADS,
   saveBackupToFolder,
   shareBackup,
-} from '../../../src/parts/backup/sendBackup.js';
+} from '../../../src/parts/backup/sendBackup.jsx';
 import { useWords } from '../../../src/state/useWords.js';
 import { Ink, ListLine, PageFrame, PushButton, Ruled, Scrolling } from '../../../src/ui/index.js';
 

@@ -14,11 +14,11 @@ export default {
     nudge: '{{sentence}}. If the phone is lost, your newest records go with it.',
     didItLeave: 'Has the copy left this phone?',
     after: {
-      share: 'Say yes only if you sent {{file}} to a cloud drive, WhatsApp or another device.',
+      share: 'Say yes only if you sent the file to a cloud drive, WhatsApp or another device.',
       folder:
-        '{{file}} is saved and checked. A copy that stays on this phone is lost with it, so say yes only if it is also somewhere else.',
+        'The file is saved and checked. A copy that stays on this phone is lost with it, so say yes only if it is also somewhere else.',
       download:
-        '{{file}} is in your downloads. Say yes once you have sent it to a cloud drive, WhatsApp or another device.',
+        'The file is in your downloads. Say yes once you have sent it to a cloud drive, WhatsApp or another device.',
     },
     itLeft: 'Yes, it is safe elsewhere',
     notYet: 'Not yet',

@@ -21,7 +21,12 @@ export function Comparison({ staged: { outline, manifest }, here, lost, unreadab
       ) : null}
       {unreadable ? <Advice tone="warn">{t('restoring.unreadable')}</Advice> : null}
       <Across even gap="lg">
-        <Side side="backup" outline={outline} when={madeWhen(words, manifest.madeAt)} />
+        <Side
+          side="backup"
+          outline={outline}
+          against={here}
+          when={madeWhen(words, manifest.madeAt)}
+        />
         {here ? <Side side="here" outline={here} when={t('restoring.now')} /> : null}
       </Across>
       {here ? (
@@ -32,7 +37,8 @@ export function Comparison({ staged: { outline, manifest }, here, lost, unreadab
   );
 }
 
-function Side({ side, outline, when }) {
+/** A count below the one it stands `against` is in red. */
+function Side({ side, outline, against, when }) {
   const { t } = useWords();
   const heading = t(`restoring.${side}`);
   return (
@@ -58,7 +64,9 @@ function Side({ side, outline, when }) {
           >
             <Across gap="xs" spread>
               <Ink kind="secondary">{label}</Ink>
-              <Ink kind="small">{outline[what]}</Ink>
+              <Ink kind="small" tone={outline[what] < against?.[what] ? 'bad' : 'text'}>
+                {outline[what]}
+              </Ink>
             </Across>
           </Down>
         );

@@ -13,11 +13,20 @@ import { goBackTo } from './offerRestore.jsx';
 /** `attempt` runs a job, unless the screen has another at work. */
 export function KeptCopies({ attempt }) {
   const words = useWords();
-  const { t, dotted } = words;
+  const { t, dotted, own } = words;
   const copies = useBackupLog((log) => log.safetyCopies);
   const [unreadable, setUnreadable] = useState(false);
   useEffect(() => void tryAndTell(() => hasSetAside().then(setUnreadable)), []);
   if (copies.length === 0 && !unreadable) return null;
+
+  function summary({ name, students, payments }) {
+    const counts = [
+      t('students.count', { count: students }),
+      t('collection.payments', { count: payments }),
+    ];
+    return `${own(name)}\n${dotted(...counts)}`;
+  }
+
   return (
     <Headed title={t('restoring.safetyCopies')}>
       <Ink kind="secondary">{t('restoring.safetyHint', { most: SAFETY_COPIES_KEPT })}</Ink>
@@ -27,11 +36,7 @@ export function KeptCopies({ attempt }) {
             key={copy.name}
             icon="arrow-undo-outline"
             title={t('restoring.backTo', { when: madeWhen(words, copy.madeAt) })}
-            detail={dotted(
-              copy.outline.name,
-              t('students.count', { count: copy.outline.students }),
-              t('collection.payments', { count: copy.outline.payments }),
-            )}
+            detail={summary(copy.outline)}
             onPress={() => attempt(() => goBackTo(copy))}
           />
         ))}

@@ -7,7 +7,7 @@ import { useRead } from '../../state/useRead.js';
 import { useWords } from '../../state/useWords.js';
 import { Across, Advice, Down, Glyph, Ink, Slab } from '../../ui/index.js';
 import { useAttempt } from '../attempts.js';
-import { shareBackup } from './sendBackup.js';
+import { shareBackup } from './sendBackup.jsx';
 
 export function useLastCopySentence() {
   const { t, nearDay } = useWords();

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { offerFile, saveToFolder } from '../../device/files';
 import { backUp } from '../../state/backups.js';
 import { wordsNow } from '../../state/useWords.js';
-import { askOwner, flash } from '../../ui/index.js';
+import { Ink, askOwner, flash } from '../../ui/index.js';
 
 /** A browser has neither a share sheet nor folders. */
 export const ONLY_DOWNLOADS = Platform.OS === 'web';
@@ -12,7 +12,8 @@ async function askIfItLeft({ outgoing, noteItLeft }, how) {
   const { t, ltr } = wordsNow();
   const left = await askOwner({
     title: t('backup.didItLeave'),
-    body: t(`backup.after.${how}`, { file: ltr(outgoing.name) }),
+    body: t(`backup.after.${how}`),
+    content: <Ink kind="secondary">{ltr(outgoing.name)}</Ink>,
     choices: [{ title: t('backup.itLeft'), value: true }],
     dismiss: t('backup.notYet'),
   });

@@ -1,0 +1,186 @@
+// Backup and restore in Chromium, on its own SQLite, IndexedDB and downloads.
+import AxeBuilder from '@axe-core/playwright';
+import fs from 'node:fs';
+import { takePayment } from '../../src/data/payments.js';
+import { ALBUM, BAD_FILES, archiveOf, contentsOf, smallAcademy } from '../support/backups.js';
+import { everyRow, sampleBooks } from '../support/books.js';
+import { control, expect, expectFigure, openApp, tap, test } from './support/app.js';
+
+const BACKUP_SCREEN = '/settings/backup';
+
+async function pickBackup(page, buffer) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(page, /Restore a backup/),
+  ]);
+  await chooser.setFiles({
+    name: 'DOC-20270310-WA0004',
+    mimeType: 'application/octet-stream',
+    buffer,
+  });
+}
+
+async function downloadBackup(page) {
+  await page.goto(BACKUP_SCREEN);
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Back up now')]);
+  expect(download.suggestedFilename()).toMatch(/^Qalamdan-2027-03-10-15\d\d\.zip$/);
+  await tap(page, 'Yes, it is safe elsewhere');
+  await expect(page.getByText('A copy last left this phone today')).toBeVisible();
+  return fs.readFileSync(await download.path());
+}
+
+async function expectAccessible(page) {
+  expect(
+    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
+  ).toEqual([]);
+}
+
+/** The academy, and a backup from before Sana paid Rs 600 more. */
+async function academyAheadOfBackup() {
+  const books = await smallAcademy();
+  const archive = await archiveOf(books);
+  await books.write(takePayment, [2], { amount: 600 });
+  return { books, archive };
+}
+
+test('Acceptance 10: a backup restores every table and photo into a new profile', async ({
+  page,
+  browser,
+}) => {
+  const books = await smallAcademy();
+  await openApp(page);
+  await pickBackup(page, await archiveOf(books));
+  await tap(page, 'Restore');
+  await tap(page, 'Done');
+  await expectFigure(page, 'Outstanding Rs 1,000');
+  const saved = await downloadBackup(page);
+
+  const newPhone = await (await browser.newContext()).newPage();
+  await openApp(newPhone);
+  await pickBackup(newPhone, saved);
+  await expectFigure(newPhone, 'In the backup: Students 3');
+  await tap(newPhone, 'Restore');
+  await expect(control(newPhone, /Restore purchases/)).toBeVisible();
+  await tap(newPhone, 'Done');
+  await expectFigure(newPhone, 'Outstanding Rs 1,000');
+  await newPhone.goto('/students');
+  await expect(newPhone.locator('img[src^="blob:"]')).toHaveCount(2);
+  const { rows, photos } = await contentsOf(await downloadBackup(newPhone));
+  expect({ rows, photos }).toEqual({ rows: await books.read(everyRow), photos: ALBUM });
+  await newPhone.context().close();
+});
+
+test('a restore shows the payment it would lose, and Undo brings it back after a reload', async ({
+  page,
+}) => {
+  const { books, archive } = await academyAheadOfBackup();
+  await openApp(page, { books, path: '/settings' });
+  await tap(page, /Backup and restore/);
+  await pickBackup(page, archive);
+  await expect(page.getByText(/1 payment of Rs\s600 is not in the backup/)).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, 'Replace my records');
+  await tap(page, 'Done');
+  await expectFigure(page, 'Outstanding Rs 1,000');
+
+  await page.goto(BACKUP_SCREEN);
+  await expect(control(page, /Undo restore/)).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, /Undo restore/);
+  await tap(page, 'Replace my records');
+  await tap(page, 'Done');
+  await expectFigure(page, 'Outstanding Rs 400');
+});
+
+test('each kind of bad file has its own message and changes nothing', async ({ page }) => {
+  const { books, archive } = await academyAheadOfBackup();
+  await openApp(page, { books, path: BACKUP_SCREEN });
+  for (const [spoil, message] of Object.values(BAD_FILES)) {
+    await pickBackup(page, await spoil(archive));
+    await expect(page.getByText(message)).toBeVisible();
+    await tap(page, 'OK');
+  }
+  expect((await contentsOf(await downloadBackup(page))).rows).toEqual(await books.read(everyRow));
+});
+
+test('storage that fills while the database is being replaced leaves the old records whole', async ({
+  page,
+  baseURL,
+  faults,
+}) => {
+  const books = await smallAcademy();
+  const larger = await archiveOf(await sampleBooks({ students: 200, months: 10 }));
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 2e6 });
+  await openApp(page, { books, path: BACKUP_SCREEN });
+  await pickBackup(page, larger);
+  await tap(page, 'Replace my records');
+  await expect(page.getByText(/may be out of space/)).toBeVisible();
+  // SQLite logs the refused write.
+  faults.length = 0;
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  expect((await contentsOf(await downloadBackup(page))).rows).toEqual(await books.read(everyRow));
+});
+
+test.describe('records that will not open', () => {
+  // Each of these is logged as well as shown.
+  test.afterEach(({ faults }) => void faults.splice(0));
+
+  /** Writes `bytes` into the stored database, `at` that far from its start, and opens the app. */
+  async function openAfterSpoiling(page, at, bytes) {
+    await page.goto('/metadata.json');
+    const spoil = async (change) => {
+      const root = await navigator.storage.getDirectory();
+      for await (const folder of root.values()) {
+        for await (const file of folder.values()) {
+          const text = new TextDecoder('latin1').decode(await (await file.getFile()).arrayBuffer());
+          const start = text.indexOf('SQLite format 3');
+          if (start < 0) continue;
+          const writer = await file.createWritable({ keepExistingData: true });
+          await writer.write({
+            type: 'write',
+            position: start + change.at,
+            data: new Uint8Array(change.bytes),
+          });
+          await writer.close();
+        }
+      }
+    };
+    // The app's worker holds the files for a moment after its page has gone.
+    await expect(() => page.evaluate(spoil, { at, bytes })).toPass();
+    await page.goto('/');
+  }
+
+  for (const [what, at, message] of [
+    ['a damaged database', 0, /The file may be damaged/],
+    ['a newer version’s database', 60, /Update the app to open them/],
+  ]) {
+    test(`${what} says so, and a backup can take its place`, async ({ page }) => {
+      const { books, archive } = await academyAheadOfBackup();
+      await openApp(page, { books });
+      await openAfterSpoiling(page, at, [0, 0, 3, 9]);
+      await tap(page, 'Try again');
+      await expect(page.getByText(message)).toBeVisible();
+      await pickBackup(page, archive);
+      await tap(page, 'Replace my records');
+      await tap(page, 'Done');
+      await expectFigure(page, 'Outstanding Rs 1,000');
+      await page.reload();
+      await expectFigure(page, 'Outstanding Rs 1,000');
+    });
+  }
+
+  test('a second tab offers no restore, and opens once the first is closed', async ({
+    page,
+    context,
+  }) => {
+    await openApp(page, { books: await smallAcademy() });
+    const second = await context.newPage();
+    await second.goto('/');
+    await expect(second.getByText(/open in another tab/)).toBeVisible();
+    await expect(control(second, 'Restore a backup')).toHaveCount(0);
+    await page.close();
+    await tap(second, 'Try again');
+    await expectFigure(second, 'Outstanding Rs 1,000');
+  });
+});
