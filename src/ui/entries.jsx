@@ -36,17 +36,32 @@ export function WritingBox({
   onChange,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   style,
   ...input
 }) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
-  const focusing = (now, then) => () => {
-    setFocused(now);
-    then?.();
-  };
+  const browser = Platform.OS === 'web';
+
+  function gainFocus(event) {
+    // react-native-web selects a moment later, by when the first key may have been typed.
+    if (browser && selectTextOnFocus) event.target.select();
+    setFocused(true);
+    onFocus?.();
+  }
+
+  function loseFocus() {
+    setFocused(false);
+    onBlur?.();
+  }
+
   return (
-    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}>
+    // Never flattened: gaining the focus ring must not move the input to another native parent.
+    <View
+      collapsable={false}
+      style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}
+    >
       {lead}
       <TextInput
         aria-label={label}
@@ -54,8 +69,9 @@ export function WritingBox({
         autoCorrect={false}
         autoComplete="off"
         onChangeText={onChange}
-        onFocus={focusing(true, onFocus)}
-        onBlur={focusing(false, onBlur)}
+        selectTextOnFocus={selectTextOnFocus && !browser}
+        onFocus={gainFocus}
+        onBlur={loseFocus}
         style={[
           styles.input,
           large && styles.large,
@@ -132,7 +148,7 @@ export function ChoiceEntry({ label, error, hint, options, value, onChange }) {
           accessibilityLabel={label}
           mode="dropdown"
           selectedValue={value}
-          onValueChange={(picked, index) => onChange(options[index].value)}
+          onValueChange={(picked, index) => index >= 0 && onChange(options[index].value)}
           style={ios ? !wheelOpen && styles.closed : styles.unseen}
           itemStyle={styles.option}
         >

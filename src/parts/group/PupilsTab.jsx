@@ -9,6 +9,7 @@ import {
   NothingYet,
   PushButton,
   raiseSheet,
+  toggled,
 } from '../../ui/index.js';
 import { ChargeSheet } from '../ledger/ChargeSheet.jsx';
 import { startPayment } from '../payment/PaymentSheet.jsx';
@@ -74,13 +75,6 @@ export function PupilsTab({ group, students, header, tickedIds, onTick }) {
 function TickList({ students, tickedIds, onTick }) {
   const { t } = useWords();
   const everyone = tickedIds.size === students.length;
-
-  function toggleTick(id) {
-    const ids = new Set(tickedIds);
-    if (!ids.delete(id)) ids.add(id);
-    onTick(ids);
-  }
-
   return (
     <LongList
       items={students}
@@ -101,7 +95,7 @@ function TickList({ students, tickedIds, onTick }) {
         <StudentLine
           student={student}
           ticked={tickedIds.has(student.id)}
-          onPress={() => toggleTick(student.id)}
+          onPress={() => onTick(new Set(toggled([...tickedIds], student.id)))}
         />
       )}
     />

@@ -1,0 +1,16 @@
+// A browser fetches a picture when it is shown, so those needed offline are held in memory.
+
+const held = new Map();
+
+async function hold(picture) {
+  const response = await fetch(picture.uri, { priority: 'low' });
+  held.set(picture, { uri: URL.createObjectURL(await response.blob()) });
+}
+
+export function keepAtHand(pictures) {
+  return Promise.all(pictures.filter((picture) => !held.has(picture)).map(hold));
+}
+
+export function atHand(picture) {
+  return held.get(picture) ?? picture;
+}
