@@ -16,7 +16,7 @@ const BROKEN_WHEN = {
     WHERE s.refundId = r.id AND p.studentId = r.studentId)`,
   idleCredit: 'SELECT 1 FROM StudentCredit JOIN OpenDue USING (studentId)',
   billedTwice:
-    'SELECT 1 FROM FeeMonth WHERE name IS NULL GROUP BY studentId, month HAVING count(*) > 1',
+    'SELECT 1 FROM FeeMonth WHERE name IS NULL GROUP BY month, studentId HAVING count(*) > 1',
 };
 
 /** The names of the checks that fail; empty for a sound ledger. */

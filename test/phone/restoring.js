@@ -1,5 +1,5 @@
 // Steps that the tests of backup, restore and reminders share.
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { useBackupLog } from '../../src/state/backupLog.js';
 import { filesIn } from '../support/backups.js';
 import { closeApp, expectText, tap, willPickFile } from './app.js';
@@ -30,8 +30,4 @@ export async function agreeToRestore(button = 'Replace my records') {
 export async function closeFollowUp(button = 'Done') {
   await tap(button);
   await waitFor(() => expect(useBackupLog.getState().justRestored).toBeNull());
-}
-
-export function expectNoText(text) {
-  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }

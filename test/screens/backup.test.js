@@ -13,17 +13,19 @@ import { locatePhoto } from '../../src/device/photos';
 import { readBooks, writeBooks } from '../../src/state/books.js';
 import { openDraft } from '../../src/state/drafts.js';
 import { useEntitlement } from '../../src/state/pro.js';
-import { expectFigure, expectText, fill, find, openApp, tap } from '../phone/app.js';
+import {
+  expectFigure,
+  expectGone,
+  expectText,
+  fill,
+  find,
+  openApp,
+  pressBackKey,
+  tap,
+} from '../phone/app.js';
 import { freshDisk, onDisk } from '../phone/disk.js';
 import { endFault, failAfter } from '../phone/faults.js';
-import {
-  agreeToRestore,
-  closeFollowUp,
-  expectNoText,
-  keptIn,
-  pickBackup,
-  quitApp,
-} from '../phone/restoring.js';
+import { agreeToRestore, closeFollowUp, keptIn, pickBackup, quitApp } from '../phone/restoring.js';
 import {
   ALBUM,
   BAD_FILES,
@@ -102,16 +104,30 @@ describe('getting a copy off the phone', () => {
     await expectText('A copy last left this phone on 10 March');
   });
 
+  test('the work shows its progress, and neither a tap nor Back gets past it', async () => {
+    await openApp({ books, path: BACKUP_SCREEN });
+    await expectText('2 payments are only on this phone');
+    let carryOn;
+    readBooks(() => new Promise((resolve) => (carryOn = resolve)));
+    await tap('Back up now');
+    await pressBackKey();
+    await expectText('Making the backup');
+    await expectGone('Back up now');
+    carryOn();
+    await tap('Not yet');
+    await find('Back up now');
+  });
+
   test('Home asks at the twentieth payment, and stops once a copy has left', async () => {
     for (let paid = 2; paid < 19; paid += 1) await books.write(takePayment, [2], { amount: 10 });
     await openApp({ books });
     await expectFigure('Outstanding Rs 830');
-    await expectNoText(NUDGE);
+    await expectGone(NUDGE);
     await sanaPays(10);
     await tap('Back up now');
     await tap('Yes, it is safe elsewhere');
     await expectText('Backup done');
-    await expectNoText(NUDGE);
+    await expectGone(NUDGE);
   });
 
   test('an academy that never made a copy is asked after its first 7 days', async () => {
@@ -165,7 +181,7 @@ describe('restoring over the records', () => {
     await agreeToRestore();
     expect(await readBooks(everyRow)).toEqual({ ...original, Academy: newer.Academy });
     expect((await openDraft('register')).resumed).toBe(false);
-    await expectNoText(/Last receipt number|Restore purchases/);
+    await expectGone(/Last receipt number|Restore purchases/);
 
     await tap(/Undo/);
     await expectText(/No payment would be lost/);
@@ -249,7 +265,7 @@ describe('restoring on a new phone', () => {
     await quitApp();
     await openApp({ language: 'ur' });
     expect(await sanaPays(100)).toBe(10);
-    await expectNoText('آپ کا ریکارڈ بحال ہو گیا');
+    await expectGone('آپ کا ریکارڈ بحال ہو گیا');
   });
 });
 

@@ -1,7 +1,16 @@
 // The fee-day and weekly-backup reminders, through the real routes on each phone.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
-import { expectText, fill, find, openApp, pickMoment, tap } from '../phone/app.js';
+import {
+  expectGone,
+  expectText,
+  fill,
+  find,
+  openApp,
+  pickMoment,
+  returnToApp,
+  tap,
+} from '../phone/app.js';
 import {
   AndroidImportance,
   freshTray,
@@ -9,7 +18,7 @@ import {
   tapNotification,
   tray,
 } from '../phone/modules/expo-notifications.js';
-import { agreeToRestore, expectNoText, pickBackup, quitApp } from '../phone/restoring.js';
+import { agreeToRestore, pickBackup, quitApp } from '../phone/restoring.js';
 import { archiveOf } from '../support/backups.js';
 import { booksAfter } from '../support/books.js';
 
@@ -32,11 +41,6 @@ function expectScheduled(...triggers) {
 async function flip(label, on) {
   const toggle = await screen.findByLabelText(label);
   await act(async () => void fireEvent(toggle, 'valueChange', on));
-}
-
-function returnToApp() {
-  const changes = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
-  return act(async () => changes.forEach(([, listener]) => listener('active')));
 }
 
 test('both are on from the start, and opening the app again neither doubles them nor asks twice', async () => {
@@ -106,7 +110,7 @@ test('without permission a banner leads to the phone’s settings, and goes once
   tray.granted = true;
   await returnToApp();
   await expectScheduled(FEE_DAY, BACKUP);
-  await expectNoText(BANNER);
+  await expectGone(BANNER);
 
   if (Platform.OS !== 'android') return;
   tray.channels.reminders.importance = AndroidImportance.NONE;

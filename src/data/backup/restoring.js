@@ -3,6 +3,7 @@
 import { v4 as uuid } from 'uuid';
 import { PHOTOS, SAFETY, STAGING, sweep } from '../../db/vault.js';
 import { refuseOversize } from '../../rules/backups.js';
+import { Refusal } from '../../rules/refusal.js';
 import { raiseReceiptNumber, readAcademy } from '../academy.js';
 import { openArchive } from './archive.js';
 import { readOutline, readPaymentsNotIn, readPhotoNames } from './contents.js';
@@ -79,6 +80,8 @@ export async function replaceBooks(db, vault, staged, { safetyCopy, report = unr
   }
   await readyStaged(vault, staged, await readAcademy(db), stretch(report, 0.7, 0.8));
   await vault.overwrite(db, staged.store);
+  // expo-sqlite does not look at how its copying ended.
+  if (!(await bearsStamp(db, staged.stamp))) throw new Refusal('restoreFailed');
   await report(1);
 }
 
