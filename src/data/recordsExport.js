@@ -1,0 +1,64 @@
+// Every record that goes into the exported workbook.
+import { STORED_MARKS, packDay, unpackDay } from '../db/packing.js';
+import { monthOf, monthSpan } from '../rules/days.js';
+import { assessDue } from '../rules/fees.js';
+import { readLateLine } from './academy.js';
+import { CLASS_NAMES } from './rosterImport.js';
+
+const STUDENTS = `
+  SELECT id, name, fatherName, phone, rollNo, joinDate, status, discountType, discountValue, notes,
+    ${CLASS_NAMES} AS classes,
+    (SELECT sum(c.monthlyFee * c.active) FROM Enrollment e CROSS JOIN ClassGroup c ON c.id = e.classId
+     WHERE e.studentId = s.id) AS gross,
+    (SELECT coalesce(sum(unpaid), 0) FROM OpenDue WHERE studentId = s.id) AS owes,
+    (SELECT coalesce(sum(spare), 0) FROM Payment WHERE studentId = s.id AND spare > 0) AS credit
+  FROM Student s ORDER BY id`;
+
+const DUES = `
+  SELECT studentId, month, name, carried, amount, paid, waived, graceFrom FROM FeeMonth
+  ORDER BY studentId, month, place`;
+
+const MONEY_MOVES = `
+  SELECT date, receiptNo, studentId, amount, method, note FROM Payment
+  UNION ALL
+  SELECT date, NULL, studentId, -amount, method, note FROM Refund
+  ORDER BY date, receiptNo NULLS LAST, studentId`;
+
+const MARKS = `
+  SELECT t.date, t.title, c.name AS className, m.studentId, m.marks, t.maxMarks
+  FROM Test t CROSS JOIN ClassGroup c ON c.id = t.classId CROSS JOIN Mark m ON m.testId = t.id
+  ORDER BY t.date, t.id, m.studentId`;
+
+const MONTH_OF_ATTENDANCE = `
+  SELECT $month AS month, studentId, (SELECT name FROM ClassGroup WHERE id = classId) AS className,
+    ${STORED_MARKS.map((mark, stored) => `sum(mark = ${stored}) AS ${mark}`).join(', ')}
+  FROM AttendanceRecord WHERE date BETWEEN $first AND $last GROUP BY classId, studentId`;
+
+async function readAttendanceByMonth(db, onProgress) {
+  const days = await db.all('SELECT min(date) AS day FROM Register GROUP BY date / 100');
+  const months = [];
+  for (const { day } of days) {
+    const month = monthOf(unpackDay(day));
+    const [first, last] = monthSpan(month).map(packDay);
+    months.push(await db.all(MONTH_OF_ATTENDANCE, { month, first, last }));
+    await onProgress?.(months.length / (days.length + 1));
+  }
+  return months.flat();
+}
+
+/** `fees` include charges. Among `payments`, a refund is negative and has no receipt number. */
+export async function readAllRecords(db, onProgress) {
+  const late = await readLateLine(db);
+  const students = await db.all(STUDENTS);
+  const records = {
+    today: db.today,
+    students: students.map((student) => ({ ...student, classes: JSON.parse(student.classes) })),
+    attendance: await readAttendanceByMonth(db, onProgress),
+    fees: (await db.all(DUES)).map((due) => assessDue(due, late)),
+    payments: await db.all(MONEY_MOVES),
+    expenses: await db.all('SELECT date, category, amount, note FROM Expense ORDER BY date, id'),
+    marks: await db.all(MARKS),
+  };
+  await onProgress?.(1);
+  return records;
+}

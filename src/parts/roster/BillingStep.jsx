@@ -1,0 +1,142 @@
+// The import's last step: how the balances are billed, what that comes to, and the save.
+import { saveRoster } from '../../data/rosterImport.js';
+import { rosterWords } from '../../i18n/rosterWords.js';
+import { sumOf } from '../../rules/lists.js';
+import { writeBooks } from '../../state/books.js';
+import { useWords } from '../../state/useWords.js';
+import {
+  Advice,
+  Headed,
+  Ink,
+  ListLine,
+  LongList,
+  Segments,
+  Slab,
+  TallyLine,
+  flash,
+} from '../../ui/index.js';
+import { useAttempt } from '../attempts.js';
+import { AdvanceDetails } from './AdvanceDetails.jsx';
+import { FreeRoom } from './FreeRoom.jsx';
+import { StepFrame } from './StepFrame.jsx';
+import { useProgress } from './useProgress.js';
+
+export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDone }) {
+  const { t, monthName } = useWords();
+  const [percent, track] = useProgress();
+  const [save] = useAttempt(async () => {
+    const count = await track((stage) => writeBooks(saveRoster, rows, choices, stage(0, 100)));
+    flash(t('roster.imported', { count }));
+    onDone();
+  });
+  const { includesThisMonth, advanceMethod, advanceDate } = choices;
+  const answered = includesThisMonth !== null;
+  const { advances } = plan.figures;
+  const question = t('roster.includesMonth', { month: monthName(plan.month) });
+
+  const header = (
+    <>
+      <Slab today>
+        <Ink kind="heading">{question}</Ink>
+        <Segments
+          label={question}
+          options={[
+            { value: true, label: t('roster.included') },
+            { value: false, label: t('roster.notIncluded') },
+          ]}
+          value={includesThisMonth}
+          onChange={(answer) => choose(() => ({ includesThisMonth: answer }))}
+        />
+        {answered && (
+          <Ink kind="secondary">
+            {t(includesThisMonth ? 'roster.includedHint' : 'roster.notIncludedHint', {
+              month: monthName(plan.billFrom),
+            })}
+          </Ink>
+        )}
+      </Slab>
+      {advances > 0 && <AdvanceDetails total={advances} choices={choices} choose={choose} />}
+      <FreeRoom plan={plan} />
+      {answered && <BillTotals plan={plan} />}
+    </>
+  );
+  const onward = {
+    title: t('roster.import', { count: plan.students.length }),
+    disabled: !answered || (advances > 0 && !(advanceMethod && advanceDate)),
+    onPress: save,
+  };
+  return (
+    <StepFrame step={step} onward={onward} work={{ label: t('roster.saving'), percent }}>
+      <LongList
+        items={answered ? plan.students : []}
+        keyOf={({ key }) => key}
+        header={header}
+        renderLine={(student) => <OpeningLine student={student} month={plan.month} />}
+      />
+    </StepFrame>
+  );
+}
+
+function BillTotals({ plan: { month, figures, underbilled, joiningLater } }) {
+  const words = useWords();
+  const { t, money, monthName } = words;
+  const { names } = rosterWords(words);
+  const shortfall = money(sumOf(underbilled, (student) => student.shortfall));
+  return (
+    <Headed title={t('roster.willAdd')}>
+      <Slab>
+        <TallyLine
+          label={t('roster.dueIn', { month: monthName(month) })}
+          value={money(figures.due)}
+        />
+        {['outstanding', 'arrears'].map((name) => (
+          <TallyLine
+            key={name}
+            label={t(`figures.${name}`)}
+            value={money(figures[name])}
+            tone={figures[name] > 0 ? 'bad' : 'text'}
+          />
+        ))}
+        <TallyLine label={t('roster.everyMonth')} value={money(figures.monthly)} />
+      </Slab>
+      {underbilled.length > 0 && (
+        <Advice tone="warn">
+          {t('roster.underbilled', { amount: shortfall, names: names(underbilled) })}
+        </Advice>
+      )}
+      {joiningLater.length > 0 && (
+        <Advice tone="warn">{t('roster.joiningLater', { names: names(joiningLater) })}</Advice>
+      )}
+    </Headed>
+  );
+}
+
+function OpeningLine({ student, month }) {
+  const { t, money, percent, monthName, dotted } = useWords();
+  const { name, monthlyFee, discount, thisMonth, previous, advance, left } = student;
+  const part = (label, amount) => amount > 0 && `${label} ${money(amount)}`;
+  const off = (discount.discountType === 'percent' ? percent : money)(discount.discountValue);
+  const terms = dotted(
+    t('classes.feeAMonth', { amount: money(monthlyFee ?? 0) }),
+    discount.discountValue > 0 && t('roster.off', { discount: off }),
+  );
+  const opening = dotted(
+    part(monthName(month), thisMonth),
+    part(t('ledger.previousBalance'), previous),
+    part(t('status.advance'), advance),
+  );
+  const owes = thisMonth + previous - advance;
+  return (
+    <ListLine
+      title={name}
+      detail={[left ? t('status.left') : terms, opening].filter(Boolean).join('\n')}
+      trail={
+        owes > 0 && (
+          <Ink kind="strong" tone="bad">
+            {money(owes)}
+          </Ink>
+        )
+      }
+    />
+  );
+}

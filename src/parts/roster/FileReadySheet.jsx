@@ -1,0 +1,32 @@
+// Hands over a workbook that has just been made: to another app, or into a folder.
+import { offerFile, saveToFolder } from '../../device/files';
+import { useWords } from '../../state/useWords.js';
+import { PushButton, SheetFrame, flash, lowerSheet } from '../../ui/index.js';
+import { useAttempt } from '../attempts.js';
+
+export function FileReadySheet({ file }) {
+  const { t, ltr } = useWords();
+  const [share, sharing] = useAttempt(() => offerFile(file));
+  const [save, saving] = useAttempt(async () => {
+    if (!(await saveToFolder(file))) return;
+    lowerSheet();
+    flash(t('common.saved'));
+  });
+  return (
+    <SheetFrame title={t('workbook.ready')} detail={ltr(file.name)}>
+      <PushButton
+        icon="share-social-outline"
+        title={t('workbook.share')}
+        busy={sharing}
+        onPress={share}
+      />
+      <PushButton
+        kind="outline"
+        icon="download-outline"
+        title={t('workbook.saveToPhone')}
+        busy={saving}
+        onPress={save}
+      />
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,51 @@
+// The Excel files that the app gives out: all the records, and a blank roster to fill in.
+import writeExcelFile from 'write-excel-file/universal-single-thread';
+import { textCell, workbookColumns } from './workbookColumns.js';
+
+const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+const HEADING = { fontWeight: 'bold', textColor: '#FFFFFF', backgroundColor: '#1B3A6B' };
+// The writer packs the workbook in one call, which is the rest of the work.
+const BEFORE_PACKING = 0.5;
+
+// As text, so that Excel neither rounds a phone number nor swaps a date's day and month.
+const TEMPLATE_TEXT = ['name', 'father', 'phone', 'roll', 'classes', 'joined'];
+const TEMPLATE_REST = ['fee', 'discount', 'status', 'balance', 'advance'];
+const TEMPLATE_ROWS = 500;
+const TEMPLATE_WIDTH = 18;
+
+function sheetOf(name, columns, rows, { t, rtl }) {
+  return {
+    sheet: t(`workbook.sheets.${name}`),
+    data: [columns.map(([heading]) => ({ value: t(heading), ...HEADING })), ...rows],
+    columns: columns.map(([, width]) => ({ width })),
+    stickyRowsCount: 1,
+    rightToLeft: rtl,
+  };
+}
+
+async function fileOf(name, sheets) {
+  const bytes = new Uint8Array(await writeExcelFile(sheets).toArrayBuffer());
+  return { name: `Qalamdan-${name}.xlsx`, bytes, mimeType: XLSX };
+}
+
+/** Takes what `readAllRecords` gives. Gives `{ name, bytes, mimeType }`. */
+export async function recordsWorkbook(records, words, onProgress) {
+  const wanted = Object.entries(workbookColumns(records, words));
+  const sheets = [];
+  for (const [name, columns] of wanted) {
+    const cells = columns.map(([, , cellOf]) => cellOf);
+    const rows = records[name].map((record) => cells.map((cellOf) => cellOf(record)));
+    sheets.push(sheetOf(name, columns, rows, words));
+    await onProgress?.((sheets.length / wanted.length) * BEFORE_PACKING);
+  }
+  return fileOf(`records-${records.today}`, sheets);
+}
+
+export function blankRoster(words) {
+  const columns = [...TEMPLATE_TEXT, ...TEMPLATE_REST].map((meaning) => [
+    `roster.meanings.${meaning}`,
+    TEMPLATE_WIDTH,
+  ]);
+  const rows = Array.from({ length: TEMPLATE_ROWS }, () => TEMPLATE_TEXT.map(() => textCell(null)));
+  return fileOf('students-template', [sheetOf('students', columns, rows, words)]);
+}

@@ -1,0 +1,91 @@
+// Telling a table's students from its totals, footnotes, class headings and unused lines.
+import { tryReading } from '../inputs.js';
+import { sumOf } from '../lists.js';
+import { foldText } from '../text.js';
+import { readTypedBalance } from './amounts.js';
+import { fieldReader, withoutDittos } from './cells.js';
+import { announcedClass, isLeaversTab } from './classNames.js';
+import { UNUSED } from './headings.js';
+import { isBlank } from './rowEntry.js';
+import { squashed } from './spelling.js';
+
+const TOTAL =
+  /(^|[ .-])((sub|grand)?totals?|ٹوٹل)($|[ :=(.-])|^(sum|average|(کل )?میزان( کل)?|مجموعہ) ?:?$|^کل($|[ :])/;
+const FOOTNOTE =
+  /^[#*]|:|_{3}|^(notes?|prepared|checked|printed|generated|exported|signature|principal|page|end of|نوٹ|دستخط|پرنسپل|صفحہ)( |$)|( \S+){7}/;
+const SUMMED = ['fee', 'netFee', 'balance', 'advance'];
+
+function amountIn(cell) {
+  return tryReading(() => readTypedBalance(cell || '0', '')).value;
+}
+
+function isLabelledTotal({ name, father, phone }, filled) {
+  const isTotal = (cell) => TOTAL.test(foldText(cell));
+  if (/[^\d\s,]/.test(name)) return isTotal(name) || (!father && !phone && isTotal(filled[0]));
+  return filled.some(isTotal);
+}
+
+/** A nameless line whose amounts are the sums of the rows above it. */
+function isBareTotal(typed, above) {
+  const adds = (field) =>
+    amountIn(typed[field]) === sumOf(above, (row) => amountIn(row.typed[field]) ?? 0);
+  return above.length > 1 && !typed.roll && SUMMED.every((field) => !typed[field] || adds(field));
+}
+
+/** 'student', 'unused' for a line that is only numbered, or 'remark' for a total or a footnote. */
+function kindOf(typed, filled, above) {
+  if (typed.ref) return 'student';
+  if (!filled.some((cell) => squashed(cell) || /[?\uFFFD]/.test(cell))) return 'unused';
+  if (isLabelledTotal(typed, filled)) return 'remark';
+  if (filled.length === 1 && FOOTNOTE.test(foldText(filled[0]))) return 'remark';
+  if (typed.name || typed.father || typed.phone || typed.joined) return 'student';
+  if (SUMMED.some((field) => amountIn(typed[field]) !== 0)) {
+    return above.at(-1)?.typed.name && isBareTotal(typed, above) ? 'remark' : 'student';
+  }
+  if (typed.roll && typed.classes) return 'student';
+  return filled.every((cell) => /^\d*$/.test(squashed(cell))) ? 'unused' : 'remark';
+}
+
+/** Whether each class is written once, at the top of its group, as merged cells leave it. */
+function namesClassOnce(rows) {
+  const named = rows.map(({ typed }) => typed.classes).filter(Boolean);
+  const eachOnce = named.length > 1 && new Set(named).size === named.length;
+  return (
+    eachOnce &&
+    named.length * 2 < rows.length &&
+    Boolean(rows[0].typed.classes) &&
+    !rows[0].typed.ref
+  );
+}
+
+/**
+ * Gives the table's `rows` as `{ sheet, row, typed, spills }`, the numbers of the `remarks` passed
+ * over, and the `className` in force at its end. A row `spills` if it runs past the last heading.
+ */
+export function siftTable({ sheet, headings, lines }, layout, startingClass) {
+  const fieldsOf = fieldReader(layout, lines);
+  const status = isLeaversTab(sheet) ? 'Left' : '';
+  const isStray = (cell, at) =>
+    at >= headings.length && cell && (layout.meanings[at] ?? UNUSED) === UNUSED;
+  const [rows, remarks] = [[], []];
+  let className = startingClass;
+  for (const { row, cells } of withoutDittos(lines)) {
+    const filled = cells.filter((cell) => !isBlank(cell));
+    const announced = filled.length === 1 && announcedClass(filled[0]);
+    const typed = fieldsOf(cells);
+    const kind = announced ? 'class' : kindOf(typed, filled, rows);
+    if (kind === 'class') className = announced;
+    if (kind === 'remark') remarks.push(row);
+    if (kind !== 'student') continue;
+    typed.status ||= status;
+    if (!hasClassColumn(layout)) typed.classes = className;
+    rows.push({ sheet, row, typed, spills: cells.some(isStray) });
+  }
+  const filledDown = namesClassOnce(rows);
+  if (filledDown) rows.forEach(({ typed }, at) => (typed.classes ||= rows[at - 1].typed.classes));
+  return { rows, remarks, className, filledDown };
+}
+
+function hasClassColumn({ meanings }) {
+  return meanings.includes('classes') || meanings.includes('subject');
+}
