@@ -38,15 +38,28 @@ function asked({ kind, rows }) {
  * may be one child are listed apart. A child whose amounts hang on an answer is among the problems.
  */
 export async function previewRoster(file) {
-  const { rows, notes } = await readRosterRows(await openRoster(file), NEW_ACADEMY);
+  const roster = await openRoster(file);
+  const { rows, notes } = await readRosterRows(roster, NEW_ACADEMY);
   const { newcomers, problems, questions } = findNewcomers(rows, NEW_ACADEMY, NO_CHOICES);
   const unsettled = newcomers.flatMap((child) => {
     const message = child.questions.map(asked).join('\n');
     return message ? child.rows.map((row) => ({ ...row, message })) : [];
   });
+  const nameless = roster.sheets
+    .filter(({ namelessRow }) => namelessRow)
+    .map(({ name, namelessRow }) => ({
+      key: -1,
+      sheet: name,
+      row: namelessRow,
+      message: english.t('refused.noNameColumn'),
+    }));
   return {
     students: newcomers.filter((child) => child.questions.length === 0).map(shown),
-    problems: [...problems.map((row) => ({ ...row, message: faults(row) })), ...unsettled]
+    problems: [
+      ...problems.map((row) => ({ ...row, message: faults(row) })),
+      ...unsettled,
+      ...nameless,
+    ]
       .sort((one, other) => one.key - other.key)
       .map(({ sheet, row, message }) => ({
         row,

@@ -55,6 +55,7 @@ export default {
       swappedDates: 'Excel may have swapped the day and month of some join dates. Check them.',
       unreadSheets: 'Sheets not read: {{items}}.',
       unusedColumns: 'Columns not used: {{items}}.',
+      otherDues: 'Only one column is the balance. These are not added to it: {{items}}.',
       noBalances: 'The file gives no balances, so no one brings any dues.',
       discountTakenOff:
         'Discounts are taken off the fee. If they already were, set that column to “Fee after discount”.',

@@ -21,7 +21,8 @@ export function AdvanceDetails({ total, choices: { advanceMethod, advanceDate },
         />
         <MomentEntry
           label={t('common.date')}
-          value={advanceDate || today}
+          key={advanceDate ? 'chosen' : 'blank'}
+          value={advanceDate || undefined}
           shown={advanceDate ? nearDay(advanceDate) : t('roster.notChosen')}
           latest={today}
           onChange={(day) => choose(() => ({ advanceDate: day }))}

@@ -28,8 +28,9 @@ const nameEntry = v.object({ name: classEntry.entries.name });
 export function ClassFeesStep({ step, draft: { academy, plan }, choose, onDone }) {
   const words = useWords();
   const { t, problem, own } = words;
+  const { names } = rosterWords(words);
   const [pressed, setPressed] = useState(false);
-  const { newClasses, classless, underbilled } = plan;
+  const { newClasses, classless } = plan;
   const unpriced = newClasses.filter(({ refusal }) => refusal);
 
   function rename(from) {
@@ -40,7 +41,7 @@ export function ClassFeesStep({ step, draft: { academy, plan }, choose, onDone }
   function confirm() {
     setPressed(true);
     if (unpriced.length === 0) onDone();
-    else askOwner({ title: t('roster.feesMissing'), body: rosterWords(words).names(unpriced) });
+    else askOwner({ title: t('roster.feesMissing'), body: names(unpriced) });
   }
 
   function feeLine({ name, headcount, typedFee, refusal }) {
@@ -81,7 +82,7 @@ export function ClassFeesStep({ step, draft: { academy, plan }, choose, onDone }
       {newClasses.length > 0 && <Advice>{t('roster.classesHint')}</Advice>}
       {classless.length > 0 && (
         <Advice tone="warn" action={{ title: t('roster.giveClass'), onPress: () => rename('') }}>
-          {t('roster.classless', { names: namesOf(classless) })}
+          {t('roster.classless', { names: names(classless) })}
         </Advice>
       )}
     </>

@@ -28,11 +28,11 @@ export function ColumnsStep({ step, draft: { roster, rows, academy }, onRoster, 
   const nameless = layouts.some(({ meanings }) => !meanings.includes('name'));
   const lacking = layouts.length === 0 ? 'pickSheet' : nameless && 'pickName';
 
-  function sheetLine({ name, headed, used }) {
+  function sheetLine({ name, headed, named, used }) {
     return (
       <ListLine
         title={t('roster.sheet', { sheet: own(name) })}
-        detail={headed ? null : t('roster.noHeadings')}
+        detail={named || used ? null : t('roster.noHeadings')}
         ticked={used}
         disabled={!headed}
         onPress={() => onRoster(withSheetUsed(roster, name, !used))}

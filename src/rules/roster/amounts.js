@@ -5,7 +5,8 @@ import { Refusal } from '../refusal.js';
 import { foldText } from '../text.js';
 import { exactly, squashed } from './spelling.js';
 
-const RUPEES = /rupees?|rs\.?:?|pkr|₨\.?|روپے|روپیہ|only|\/ ?[-=–_]*$|=\/?-?$/g;
+const RUPEES = /rupees?|rs\.?:?|pkr|₨\.?|روپے|روپیہ|only/g;
+const CLOSING_STROKE = /(\/ ?[-=–_]*|=\/?-?) *$/;
 const NOTHING = 'nill? none no zero صفر نہیں کوئینہیں کچھنہیں';
 const NOTHING_OWED = exactly(
   `${NOTHING} (all|fully?)?(paid|clear(ed)?) nodues? ادا(شدہ)? کلیئر بےباق`,
@@ -20,6 +21,7 @@ function inDigits(value, currency) {
   return (
     foldText(value)
       .replace(RUPEES, '')
+      .replace(CLOSING_STROKE, '')
       .replace(foldText(currency), '')
       .trim()
       .replace(/^[-–—]+$/, '0')

@@ -65,8 +65,8 @@ export function readTypedDate(value, monthFirst) {
 }
 
 /**
- * `monthFirst` if more of a column's dates can only be read that way than the other. `swapped` if
- * it looks as a day-first column does after a month-first Excel took in the dates it could.
+ * `monthFirst` is whether more of a column's dates need that order, or null if it cannot be told.
+ * `swapped` is whether it looks as a day-first column does after a month-first Excel took in the dates it could.
  */
 export function dateHabits(column) {
   const dates = [...new Set(column)].filter(Boolean);
@@ -77,7 +77,7 @@ export function dateHabits(column) {
     written.filter((typed) => tryReading(() => readTypedDate(typed, monthFirst)).value).length;
   const [byDay, byMonth] = [readable(false), readable(true)];
   return {
-    monthFirst: byMonth > byDay,
+    monthFirst: byMonth === byDay ? null : byMonth > byDay,
     swapped:
       byDay > 0 &&
       byMonth === 0 &&

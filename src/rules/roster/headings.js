@@ -102,7 +102,7 @@ const HEADINGS = [
       holding(
         'join admi(ss|tt) ^admn?d(ate|t) dateofadm ^do[aj]$ enrol ^start(ing|ed)?(date|on)?$ ^reg(istration)?date داخل شمولیت',
       ),
-      without(`fee charge class test form فیس ${MONEY}`),
+      without(`fee charge status class test form فیس ${MONEY}`),
     ),
   ],
   ['netFee', holding('^(net|final|discounted|agreed)(monthly)?fee feeafter رعایتکےبعد رعایتیفیس')],
@@ -159,7 +159,7 @@ const LONGEST_HEADING = 60;
 function rankOf(heading) {
   if (!heading || heading.length > LONGEST_HEADING) return -1;
   const fitting = (key) => HEADINGS.findIndex(([, fits]) => fits.test(key));
-  const rank = fitting(squashed(heading));
+  const rank = fitting(squashed(heading.replace('#', 'no')));
   return rank < 0 && heading.includes('(') ? fitting(squashed(heading.split('(')[0])) : rank;
 }
 
@@ -196,6 +196,12 @@ export function meaningsOf(headings) {
       other === meaning && (ranks[at] - ranks[column] || at - column) < 0;
     return !mayRepeat(meaning) && meanings.some(outranked) ? UNUSED : meaning;
   });
+}
+
+const SERIAL = exactly('(s|sr|serial)?(no|number)? (نمبر)?شمار');
+
+export function isSerialHeading(heading) {
+  return SERIAL.test(squashed(heading));
 }
 
 const OF_STUDENT = holding(STUDENT);

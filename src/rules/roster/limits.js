@@ -3,7 +3,7 @@ import { Refusal } from '../refusal.js';
 
 const MEGABYTE = 1024 * 1024;
 const MOST_MEGABYTES = 10;
-export const MOST_UNPACKED = 64 * MEGABYTE;
+export const MOST_UNPACKED = 100 * MEGABYTE;
 export const MOST_ROWS = 10_000;
 
 export function checkFileSize(size) {

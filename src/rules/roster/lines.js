@@ -4,7 +4,7 @@ import { sumOf } from '../lists.js';
 import { foldText } from '../text.js';
 import { readTypedBalance } from './amounts.js';
 import { fieldReader, withoutDittos } from './cells.js';
-import { announcedClass, isLeaversTab } from './classNames.js';
+import { announcedClass, isLeaversLabel, isStreamLabel } from './classNames.js';
 import { UNUSED } from './headings.js';
 import { isBlank } from './rowEntry.js';
 import { squashed } from './spelling.js';
@@ -12,7 +12,8 @@ import { squashed } from './spelling.js';
 const TOTAL =
   /(^|[ .-])((sub|grand)?totals?|ٹوٹل)($|[ :=(.-])|^(sum|average|(کل )?میزان( کل)?|مجموعہ) ?:?$|^کل($|[ :])/;
 const FOOTNOTE =
-  /^[#*]|:|_{3}|^(notes?|prepared|checked|printed|generated|exported|signature|principal|page|end of|نوٹ|دستخط|پرنسپل|صفحہ)( |$)|( \S+){7}/;
+  /^(notes?|prepared|checked|printed|generated|exported|signature|principal|page|end of|نوٹ|دستخط|پرنسپل|صفحہ)([ :]|$)/;
+const NOT_A_NAME = /^[#*]|:|_{3}|( \S+){7}/;
 const SUMMED = ['fee', 'netFee', 'balance', 'advance'];
 
 function amountIn(cell) {
@@ -23,6 +24,21 @@ function isLabelledTotal({ name, father, phone }, filled) {
   const isTotal = (cell) => TOTAL.test(foldText(cell));
   if (/[^\d\s,]/.test(name)) return isTotal(name) || (!father && !phone && isTotal(filled[0]));
   return filled.some(isTotal);
+}
+
+function isFootnote(filled) {
+  const first = foldText(filled[0]);
+  if (filled.length === 1 && (NOT_A_NAME.test(first) || isStreamLabel(first))) return true;
+  return filled.length <= 3 && FOOTNOTE.test(first);
+}
+
+/** An unquoted 1,500 pushes the rest of a CSV row past the last heading, and would be read as 1. */
+function spills(cells, headings, { meanings }) {
+  const isStray = (cell, at) =>
+    at >= headings.length && cell && (meanings[at] ?? UNUSED) === UNUSED;
+  const isSplit = (cell, at) =>
+    SUMMED.includes(meanings[at]) && /\b\d{1,3},\d{3}\b/.test(`${cell},${cells[at + 1]}`);
+  return cells.length > headings.length && (cells.some(isStray) || cells.some(isSplit));
 }
 
 /** A nameless line whose amounts are the sums of the rows above it. */
@@ -36,8 +52,7 @@ function isBareTotal(typed, above) {
 function kindOf(typed, filled, above) {
   if (typed.ref) return 'student';
   if (!filled.some((cell) => squashed(cell) || /[?\uFFFD]/.test(cell))) return 'unused';
-  if (isLabelledTotal(typed, filled)) return 'remark';
-  if (filled.length === 1 && FOOTNOTE.test(foldText(filled[0]))) return 'remark';
+  if (isLabelledTotal(typed, filled) || isFootnote(filled)) return 'remark';
   if (typed.name || typed.father || typed.phone || typed.joined) return 'student';
   if (SUMMED.some((field) => amountIn(typed[field]) !== 0)) {
     return above.at(-1)?.typed.name && isBareTotal(typed, above) ? 'remark' : 'student';
@@ -60,26 +75,29 @@ function namesClassOnce(rows) {
 
 /**
  * Gives the table's `rows` as `{ sheet, row, typed, spills }`, the numbers of the `remarks` passed
- * over, and the `className` in force at its end. A row `spills` if it runs past the last heading.
+ * over, and the `className` in force at its end.
  */
 export function siftTable({ sheet, headings, lines }, layout, startingClass) {
   const fieldsOf = fieldReader(layout, lines);
-  const status = isLeaversTab(sheet) ? 'Left' : '';
-  const isStray = (cell, at) =>
-    at >= headings.length && cell && (layout.meanings[at] ?? UNUSED) === UNUSED;
+  const leaversSheet = isLeaversLabel(sheet);
   const [rows, remarks] = [[], []];
   let className = startingClass;
+  let leavers = false;
   for (const { row, cells } of withoutDittos(lines)) {
     const filled = cells.filter((cell) => !isBlank(cell));
-    const announced = filled.length === 1 && announcedClass(filled[0]);
+    const alone = filled.length === 1 ? filled[0] : '';
     const typed = fieldsOf(cells);
-    const kind = announced ? 'class' : kindOf(typed, filled, rows);
-    if (kind === 'class') className = announced;
+    if (alone && (announcedClass(alone) || isLeaversLabel(alone))) {
+      className = announcedClass(alone) || className;
+      leavers = isLeaversLabel(alone);
+      continue;
+    }
+    const kind = kindOf(typed, filled, rows);
     if (kind === 'remark') remarks.push(row);
     if (kind !== 'student') continue;
-    typed.status ||= status;
+    if (leavers || leaversSheet) typed.status ||= 'Left';
     if (!hasClassColumn(layout)) typed.classes = className;
-    rows.push({ sheet, row, typed, spills: cells.some(isStray) });
+    rows.push({ sheet, row, typed, spills: spills(cells, headings, layout) });
   }
   const filledDown = namesClassOnce(rows);
   if (filledDown) rows.forEach(({ typed }, at) => (typed.classes ||= rows[at - 1].typed.classes));

@@ -10,8 +10,8 @@ import { readTypedDate } from './dates.js';
 import { readTypedPhone } from './phoneCells.js';
 import { exactly, hasLostLetters, holding, squashed } from './spelling.js';
 
-const NOT_GIVEN = exactly('na null nan notavailable notgiven ندارد');
-const NONE = exactly('nill? none no(phone|number)? unknown 0 نہیں کوئینہیں نامعلوم');
+const NOT_GIVEN = exactly('na notavailable notgiven ندارد');
+const NONE = exactly('nill? null nan none no(phone|number)? unknown 0 نہیں کوئینہیں نامعلوم');
 const LEFT =
   holding(`^(left|inactive|notactive|drop|struck|withdraw|discontinu|quit|pass(ed)?out|expelled)
   ^(no|n|false)$ ^(نام)?خارج ^چھوڑ ^فارغ ^غیرفعال`);

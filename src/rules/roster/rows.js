@@ -1,15 +1,15 @@
 // Reading every row of a roster, and noting each reading that the owner should know of.
-import { groupedBy } from '../lists.js';
+import { groupedBy, sumOf } from '../lists.js';
 import { Refusal } from '../refusal.js';
 import { inBatches } from './batches.js';
 import { dateHabits } from './dates.js';
-import { UNUSED } from './headings.js';
+import { UNUSED, isSerialHeading, meaningOf } from './headings.js';
 import { checkRowCount } from './limits.js';
 import { siftTable } from './lines.js';
 import { checkedRow, rosterRowEntry } from './rowEntry.js';
 import { usedLayouts, usedTables } from './tables.js';
 
-function siftSheet(tables, layouts) {
+function siftSheet(sheet, tables, layouts) {
   let className = '';
   const sifted = tables.map((table) => {
     const result = siftTable(
@@ -20,35 +20,49 @@ function siftSheet(tables, layouts) {
     className = result.className;
     return result;
   });
-  const rows = sifted.flatMap((table) => table.rows);
-  checkRowCount(rows.length);
-  const { monthFirst, swapped } = dateHabits(rows.map(({ typed }) => typed.joined));
-  const remarks = [...new Set(sifted.flatMap((table) => table.remarks))];
-  const notes = [
-    remarks.length > 0 && { kind: 'remarks', items: remarks },
-    sifted.some((table) => table.filledDown) && { kind: 'filledDown' },
-    monthFirst && { kind: 'monthFirst' },
-    swapped && { kind: 'swappedDates' },
-  ];
   return {
-    rows: rows.map((row) => ({ ...row, monthFirst, exported: Boolean(row.typed.ref) })),
-    notes: notes.filter(Boolean).map((note) => ({ ...note, sheet: tables[0].sheet })),
+    sheet,
+    rows: sifted.flatMap((table) => table.rows),
+    remarks: [...new Set(sifted.flatMap((table) => table.remarks))],
+    filledDown: sifted.some((table) => table.filledDown),
   };
+}
+
+/** A sheet whose dates could go either way is month first only if all the others that tell are. */
+function withDateHabits(sheets) {
+  const habits = sheets.map(({ rows }) => dateHabits(rows.map(({ typed }) => typed.joined)));
+  const orders = habits.map(({ monthFirst }) => monthFirst);
+  const usually = orders.includes(true) && !orders.includes(false);
+  return sheets.map((sheet, at) => ({
+    ...sheet,
+    monthFirst: orders[at] ?? usually,
+    swappedDates: habits[at].swapped,
+  }));
+}
+
+function sheetNotes({ sheet, remarks, ...habits }) {
+  const kinds = ['filledDown', 'monthFirst', 'swappedDates'].filter((kind) => habits[kind]);
+  const notes = kinds.map((kind) => ({ kind, sheet }));
+  return remarks.length > 0 ? [{ kind: 'remarks', sheet, items: remarks }, ...notes] : notes;
 }
 
 function columnNotes(sheets, layouts) {
   const unread = sheets.filter(({ used }) => !used).map(({ name }) => name);
   const unused = layouts.flatMap(({ headings, meanings, samples }) =>
-    headings.filter((heading, at) => heading && samples[at] && meanings[at] === UNUSED),
+    headings.filter(
+      (heading, at) => !isSerialHeading(heading) && samples[at] && meanings[at] === UNUSED,
+    ),
   );
   const has = (...wanted) =>
     layouts.some(({ meanings, samples }) =>
       meanings.some((meaning, at) => wanted.includes(meaning) && samples[at]),
     );
+  const rivals = unused.filter((heading) => meaningOf(heading) === 'balance');
   const takesOff = has('fee') && has('discount', 'flatOff', 'percentOff') && !has('netFee', 'ref');
   return [
     unread.length > 0 && { kind: 'unreadSheets', items: unread },
     unused.length > 0 && { kind: 'unusedColumns', items: [...new Set(unused)] },
+    rivals.length > 0 && { kind: 'otherDues', items: [...new Set(rivals)] },
     !has('balance') && { kind: 'noBalances' },
     takesOff && { kind: 'discountTakenOff' },
   ].filter(Boolean);
@@ -61,16 +75,18 @@ function columnNotes(sheets, layouts) {
 export async function readRosterRows(roster, academy, onProgress) {
   const layouts = usedLayouts(roster);
   if (layouts.some(({ meanings }) => !meanings.includes('name'))) throw new Refusal('noNameColumn');
-  const sheets = [...groupedBy(usedTables(roster), (table) => table.sheet).values()].map((tables) =>
-    siftSheet(tables, roster.layouts),
-  );
-  const found = sheets.flatMap((sheet) => sheet.rows).map((row, key) => ({ ...row, key }));
-  checkRowCount(found.length);
-  if (found.length === 0) throw new Refusal('rosterEmpty');
+  const bySheet = groupedBy(usedTables(roster), (table) => table.sheet);
+  const sifted = [...bySheet].map(([sheet, tables]) => siftSheet(sheet, tables, roster.layouts));
+  const count = sumOf(sifted, ({ rows }) => rows.length);
+  checkRowCount(count);
+  if (count === 0) throw new Refusal('rosterEmpty');
+  const sheets = withDateHabits(sifted);
+  const found = sheets
+    .flatMap(({ rows, monthFirst }) => rows.map((row) => ({ ...row, monthFirst })))
+    .map((row, key) => ({ ...row, key, exported: Boolean(row.typed.ref) }));
 
   const schemas = {};
   function check({ spills, ...row }) {
-    // An unquoted 1,500 pushes the rest of a CSV row along, and would be read as 1.
     if (spills) return { ...row, says: null, faults: [{ refusal: new Refusal('rowSpills') }] };
     return checkedRow(
       row,
@@ -79,6 +95,6 @@ export async function readRosterRows(roster, academy, onProgress) {
   }
   return {
     rows: await inBatches(found, (batch) => batch.map(check), onProgress),
-    notes: [...columnNotes(roster.sheets, layouts), ...sheets.flatMap((sheet) => sheet.notes)],
+    notes: [...columnNotes(roster.sheets, layouts), ...sheets.flatMap(sheetNotes)],
   };
 }

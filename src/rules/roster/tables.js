@@ -15,7 +15,7 @@ function unwrapped(cell) {
     cell
       .trim()
       .replace(/^'(?=[\d+=-])|^=?"(.+)"$/, '$1')
-      .normalize()
+      .normalize('NFKC')
   );
 }
 
@@ -82,6 +82,7 @@ function tablesOn({ name, lines }) {
     return sideBySide(underHeader(lines.slice(place, places[turn + 1]))).map((table) => ({
       ...table,
       sheet: name,
+      row: lines[place].row,
       className,
       continues: turn > 0 && !announced,
     }));
@@ -128,18 +129,24 @@ export function findTables(sheetsOfText) {
       layouts[layout] ??= layoutOf(table);
       return { ...table, layout };
     });
-  const named = tables
-    .filter(({ headings }) => headings.some(isNameHeading))
-    .map(({ sheet }) => sheet);
-  const likely = named.filter((name) => !isOtherRecordsTab(name));
-  const headed = tables.map(({ sheet }) => sheet);
-  const used = [likely, named].find((names) => names.length > 0) ?? headed;
-  const sheets = filled.map(({ name }) => ({
-    name,
-    headed: headed.includes(name),
-    used: used.includes(name),
-  }));
-  return { sheets, layouts, tables };
+  return { sheets: describeSheets(filled, tables, layouts), layouts, tables };
+}
+
+/** `namelessRow` is the header of what look like students, on a sheet with no name column. */
+function describeSheets(filled, tables, layouts) {
+  const sheets = filled.map(({ name }) => {
+    const own = tables.filter(({ sheet }) => sheet === name);
+    const having = (...wanted) =>
+      own.find(({ layout }) =>
+        layouts[layout].meanings.some((meaning) => wanted.includes(meaning)),
+      );
+    const named = Boolean(having('name'));
+    const ofStudents = !isOtherRecordsTab(name);
+    const namelessRow = ofStudents && !named ? having('father', 'phone', 'roll')?.row : undefined;
+    return { name, headed: own.length > 0, named, likely: named && ofStudents, namelessRow };
+  });
+  const best = ['likely', 'named'].find((mark) => sheets.some((sheet) => sheet[mark])) ?? 'headed';
+  return sheets.map((sheet) => ({ ...sheet, used: sheet[best] }));
 }
 
 /** The tables on the sheets that are in use. */
