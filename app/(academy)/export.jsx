@@ -34,7 +34,7 @@ export default function RecordsExportPage() {
   const [percent, track] = useProgress();
   const [make] = useAttempt(async () => {
     const file = await track(async (stage) =>
-      recordsWorkbook(await readBooks(readAllRecords, stage(0, 30)), words, stage(30, 100)),
+      recordsWorkbook(await readBooks(readAllRecords, stage(0, 20)), words, stage(40, 100)),
     );
     raiseSheet(FileReadySheet, { file });
   });

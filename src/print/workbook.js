@@ -1,12 +1,9 @@
 // The Excel files that the app gives out: all the records, and a blank roster to fill in.
-import writeExcelFile from 'write-excel-file/universal-single-thread';
+import { packWorkbook } from './packWorkbook.js';
 import { textCell, workbookColumns } from './workbookColumns.js';
 
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const HEADING = { fontWeight: 'bold', textColor: '#FFFFFF', backgroundColor: '#1B3A6B' };
-// The writer packs the workbook in one call, which is the rest of the work.
-const BEFORE_PACKING = 0.5;
-
 // As text, so that Excel neither rounds a phone number nor swaps a date's day and month.
 const TEMPLATE_TEXT = ['name', 'father', 'phone', 'roll', 'classes', 'joined'];
 const TEMPLATE_REST = ['fee', 'discount', 'status', 'balance', 'advance'];
@@ -23,22 +20,22 @@ function sheetOf(name, columns, rows, { t, rtl }) {
   };
 }
 
-async function fileOf(name, sheets) {
-  const bytes = new Uint8Array(await writeExcelFile(sheets).toArrayBuffer());
-  return { name: `Qalamdan-${name}.xlsx`, bytes, mimeType: XLSX };
+async function fileOf(name, sheets, onProgress) {
+  return {
+    name: `Qalamdan-${name}.xlsx`,
+    bytes: await packWorkbook(sheets, onProgress),
+    mimeType: XLSX,
+  };
 }
 
 /** Takes what `readAllRecords` gives. Gives `{ name, bytes, mimeType }`. */
-export async function recordsWorkbook(records, words, onProgress) {
-  const wanted = Object.entries(workbookColumns(records, words));
-  const sheets = [];
-  for (const [name, columns] of wanted) {
+export function recordsWorkbook(records, words, onProgress) {
+  const sheets = Object.entries(workbookColumns(records, words)).map(([name, columns]) => {
     const cells = columns.map(([, , cellOf]) => cellOf);
     const rows = records[name].map((record) => cells.map((cellOf) => cellOf(record)));
-    sheets.push(sheetOf(name, columns, rows, words));
-    await onProgress?.((sheets.length / wanted.length) * BEFORE_PACKING);
-  }
-  return fileOf(`records-${records.today}`, sheets);
+    return sheetOf(name, columns, rows, words);
+  });
+  return fileOf(`records-${records.today}`, sheets, onProgress);
 }
 
 export function blankRoster(words) {

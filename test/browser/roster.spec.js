@@ -22,7 +22,7 @@ async function moveInAndOut(page, file) {
   await tap(page, 'Next');
   await tap(page, 'Confirm fees');
   await expect(control(page, 'Import 150 students')).toBeDisabled();
-  await tap(page, 'Yes, included', 'radio');
+  await tap(page, /^Yes, included/, 'radio');
   const figures = ['Outstanding Rs 97,500', 'Arrears from earlier months Rs 52,500'];
   for (const figure of ['Due for March Rs 97,500', 'Fees each month Rs 292,500', ...figures])
     await expectFigure(page, figure);

@@ -4,25 +4,16 @@ import { rosterWords } from '../../i18n/rosterWords.js';
 import { sumOf } from '../../rules/lists.js';
 import { writeBooks } from '../../state/books.js';
 import { useWords } from '../../state/useWords.js';
-import {
-  Advice,
-  Headed,
-  Ink,
-  ListLine,
-  LongList,
-  Segments,
-  Slab,
-  TallyLine,
-  flash,
-} from '../../ui/index.js';
+import { Advice, Headed, Ink, ListLine, LongList, Slab, TallyLine, flash } from '../../ui/index.js';
 import { useAttempt } from '../attempts.js';
 import { AdvanceDetails } from './AdvanceDetails.jsx';
 import { FreeRoom } from './FreeRoom.jsx';
+import { MonthQuestion } from './MonthQuestion.jsx';
 import { StepFrame } from './StepFrame.jsx';
 import { useProgress } from './useProgress.js';
 
 export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDone }) {
-  const { t, monthName } = useWords();
+  const { t } = useWords();
   const [percent, track] = useProgress();
   const [save] = useAttempt(async () => {
     const count = await track((stage) => writeBooks(saveRoster, rows, choices, stage(0, 100)));
@@ -32,29 +23,15 @@ export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDo
   const { includesThisMonth, advanceMethod, advanceDate } = choices;
   const answered = includesThisMonth !== null;
   const { advances } = plan.figures;
-  const question = t('roster.includesMonth', { month: monthName(plan.month) });
+  const lacksDetails = advances > 0 && !(advanceMethod && advanceDate);
 
   const header = (
     <>
-      <Slab today>
-        <Ink kind="heading">{question}</Ink>
-        <Segments
-          label={question}
-          options={[
-            { value: true, label: t('roster.included') },
-            { value: false, label: t('roster.notIncluded') },
-          ]}
-          value={includesThisMonth}
-          onChange={(answer) => choose(() => ({ includesThisMonth: answer }))}
-        />
-        {answered && (
-          <Ink kind="secondary">
-            {t(includesThisMonth ? 'roster.includedHint' : 'roster.notIncludedHint', {
-              month: monthName(plan.billFrom),
-            })}
-          </Ink>
-        )}
-      </Slab>
+      <MonthQuestion
+        month={plan.month}
+        answer={includesThisMonth}
+        onAnswer={(answer) => choose(() => ({ includesThisMonth: answer }))}
+      />
       {advances > 0 && <AdvanceDetails total={advances} choices={choices} choose={choose} />}
       <FreeRoom plan={plan} />
       {answered && <BillTotals plan={plan} />}
@@ -62,11 +39,16 @@ export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDo
   );
   const onward = {
     title: t('roster.import', { count: plan.students.length }),
-    disabled: !answered || (advances > 0 && !(advanceMethod && advanceDate)),
+    disabled: !answered || lacksDetails,
     onPress: save,
   };
   return (
-    <StepFrame step={step} onward={onward} work={{ label: t('roster.saving'), percent }}>
+    <StepFrame
+      step={step}
+      onward={onward}
+      hint={answered && lacksDetails && t('roster.advancesFirst')}
+      work={{ label: t('roster.saving'), percent }}
+    >
       <LongList
         items={answered ? plan.students : []}
         keyOf={({ key }) => key}
@@ -120,16 +102,16 @@ function OpeningLine({ student, month }) {
     t('classes.feeAMonth', { amount: money(monthlyFee ?? 0) }),
     discount.discountValue > 0 && t('roster.off', { discount: off }),
   );
-  const opening = dotted(
+  const opening = [
     part(monthName(month), thisMonth),
     part(t('ledger.previousBalance'), previous),
     part(t('status.advance'), advance),
-  );
+  ];
   const owes = thisMonth + previous - advance;
   return (
     <ListLine
       title={name}
-      detail={[left ? t('status.left') : terms, opening].filter(Boolean).join('\n')}
+      detail={[left ? t('status.left') : terms, ...opening].filter(Boolean).join('\n')}
       trail={
         owes > 0 && (
           <Ink kind="strong" tone="bad">

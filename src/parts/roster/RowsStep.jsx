@@ -84,9 +84,10 @@ export function RowsStep({
     return <SourceLine row={item} onPress={() => openRow(item)} />;
   }
 
+  const open = found.problems.length + unanswered.length;
   const chips = offered.map((value) => ({
     value,
-    label: `${t(`roster.groups.${value}`)} ${groups[value].length}`,
+    label: `${t(`roster.groups.${value}`)} ${value === 'toCheck' ? open : groups[value].length}`,
   }));
   const remarks =
     group === 'alreadyHere' ? [t('roster.untouched')] : notes.map(rosterWords(words).note);

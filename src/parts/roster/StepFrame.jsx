@@ -1,18 +1,25 @@
 // One step of the import preview, with the way back and the way on at its foot.
 import { useWords } from '../../state/useWords.js';
-import { Across, Down, PageFrame, PushButton } from '../../ui/index.js';
+import { Across, Down, Ink, PageFrame, PushButton } from '../../ui/index.js';
 import { AtWork } from './AtWork.jsx';
 
-/** `onward` is the main button. While `work` has a `percent`, its bar takes the buttons' place. */
-export function StepFrame({ step: { onBack, ...page }, onward, work, pinned, children }) {
+/** `onward` is the main button, under any `hint`. While `work` has a `percent`, a bar is there. */
+export function StepFrame({ step: { onBack, ...page }, onward, hint, work, pinned, children }) {
   const { t } = useWords();
   const buttons = (
-    <Across>
-      <PushButton kind="outline" title={t('roster.previous')} onPress={onBack} />
-      <Down grow>
-        <PushButton title={t('roster.next')} {...onward} />
-      </Down>
-    </Across>
+    <>
+      {hint ? (
+        <Ink kind="secondary" centred>
+          {hint}
+        </Ink>
+      ) : null}
+      <Across>
+        <PushButton kind="outline" title={t('roster.previous')} onPress={onBack} />
+        <Down grow>
+          <PushButton title={t('roster.next')} {...onward} />
+        </Down>
+      </Across>
+    </>
   );
   const footer = work && work.percent !== null ? <AtWork {...work} /> : buttons;
   return (

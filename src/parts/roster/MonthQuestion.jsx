@@ -1,0 +1,32 @@
+// Asks whether a roster's balances already include this month's fee, and says what each answer does.
+import { shiftMonth } from '../../rules/days.js';
+import { useWords } from '../../state/useWords.js';
+import { Headed, ListLine, Ruled } from '../../ui/index.js';
+
+/** `answer` is true, false, or null before the owner has given one. */
+export function MonthQuestion({ month, answer, onAnswer }) {
+  const { t, monthName } = useWords();
+  const question = t('roster.includesMonth', { month: monthName(month) });
+  const options = [
+    { value: true, name: 'included', firstBilled: shiftMonth(month, 1) },
+    { value: false, name: 'notIncluded', firstBilled: month },
+  ];
+  return (
+    <Headed title={question}>
+      <Ruled role="radiogroup" aria-label={question}>
+        {options.map(({ value, name, firstBilled }) => (
+          <ListLine
+            key={name}
+            role="radio"
+            aria-checked={answer === value}
+            icon={answer === value ? 'radio-button-on' : 'radio-button-off'}
+            title={t(`roster.${name}`)}
+            detail={t(`roster.${name}Hint`, { month: monthName(firstBilled) })}
+            trail={null}
+            onPress={() => onAnswer(value)}
+          />
+        ))}
+      </Ruled>
+    </Headed>
+  );
+}
