@@ -48,7 +48,7 @@ describe('the worked examples', () => {
 describe('headings', () => {
   test.each(
     Object.entries({
-      name: 'Student’s Name|Name of the Student|Student|Full Name|Naam|نام طالب علم|طالبہ کا نام|بچے کا نام',
+      name: 'Student’s Name|Name of the Student|Student|Full Name|Naam|Name with Parentage|نام طالب علم|طالبہ کا نام|بچے کا نام',
       father: 'F.Name|S/O|S/D/O|S/O, D/O|Father/Guardian|Parent Name|والد کا نام|ولديت',
       phone: 'Cell #|Ph. No|WhatsApp|Father’s Mobile|Parent No|Contact 2|موبائل نمبر|رابطہ نمبر',
       roll: 'Roll #|R.No|Reg. No|Admission No|Student ID|داخلہ نمبر',
@@ -81,6 +81,7 @@ describe('cells', () => {
     ],
     ['Balance', { owes: 0 }, 'NIL|Paid|Clear|-|Rs -|N/A'],
     ['Fee', { fee: 0 }, 'Free|معاف|0'],
+    ['Fee', { fee: 2000 }, '2,000/month|2000/- p.m'],
     [
       'Phone',
       { phone: '+923000000001' },
@@ -131,6 +132,17 @@ describe('cells', () => {
       { row: 2 },
       { row: 3 },
     ]);
+  });
+
+  test('a row with a class and no name is reported, even if it looks like a total', async () => {
+    const { problems } = await previewOf(
+      'Name,Class,Dues',
+      'Ali,IX,500',
+      'Sana,IX,0',
+      ',IX,500',
+      ',IX,0',
+    );
+    expect(problems).toMatchObject([{ row: 4 }, { row: 5 }]);
   });
 
   test('a column that can only be month first is read so, and says so', async () => {

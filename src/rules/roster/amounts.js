@@ -5,7 +5,7 @@ import { Refusal } from '../refusal.js';
 import { foldText } from '../text.js';
 import { exactly, squashed } from './spelling.js';
 
-const RUPEES = /rupees?|rs\.?:?|pkr|₨\.?|روپے|روپیہ|only/g;
+const RUPEES = /rupees?|rs\.?:?|pkr|₨\.?|روپے|روپیہ|only|(\/ ?|per )month|p\.?m\.?$|ماہانہ/g;
 const CLOSING_STROKE = /(\/ ?[-=–_]*|=\/?-?) *$/;
 const NOTHING = 'nill? none no zero صفر نہیں کوئینہیں کچھنہیں';
 const NOTHING_OWED = exactly(

@@ -53,11 +53,12 @@ function phrase(words, beside) {
   return whenAll(holding(words), madeOf(`${words} ${beside} ${OF}`));
 }
 
-const NOT_AN_AMOUNT = without('date day status since duemonth months تاریخ');
+const NOT_AN_AMOUNT = without('(?<!to)date day status since ^duemonths?$ ^(noof)?months تاریخ');
 
 // The first that fits wins. Of two columns with one meaning, the one that fits earlier is used.
 const HEADINGS = [
   ['ref', exactly('qalamdanno قلمداننمبر')],
+  ['name', exactly('(student)?name((and|with)?fathers?name|(and|with)parentage) نامب?معہ?ولدیت')],
   [
     'father',
     phrase(
@@ -86,7 +87,7 @@ const HEADINGS = [
   [
     'roll',
     exactly(
-      `(gr|reg|regd|registration|adm|رجسٹریشن)(${NUMBER})? (student)?id (admission|enroll?ment|داخلہ)(${NUMBER})`,
+      `(gr|reg|regd|registration|adm|رجسٹر(یشن)?)(${NUMBER})? (student)?id (admission|enroll?ment|داخلہ)(${NUMBER})`,
     ),
   ],
   [
@@ -141,7 +142,7 @@ const HEADINGS = [
       NOT_AN_AMOUNT,
     ),
   ],
-  ['fee', phrase(FEE, `${MONEY} per month pm class charges ٹیوشن`)],
+  ['fee', phrase(FEE, `${MONEY} per month p?m actual class charges ٹیوشن`)],
   ['fee', phrase(FEE, `${MONEY} total payable کل`)],
   [
     'status',

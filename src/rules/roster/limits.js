@@ -4,11 +4,16 @@ import { Refusal } from '../refusal.js';
 const MEGABYTE = 1024 * 1024;
 const MOST_MEGABYTES = 10;
 export const MOST_UNPACKED = 100 * MEGABYTE;
-export const MOST_ROWS = 10_000;
+const MOST_ROWS = 10_000;
 
 export function checkFileSize(size) {
   if (size > MOST_MEGABYTES * MEGABYTE)
     throw new Refusal('rosterTooLarge', { most: MOST_MEGABYTES });
+}
+
+/** Stops early at a file that is too long even if every other line is a total or a header. */
+export function checkLineCount(count) {
+  checkRowCount(count / 2);
 }
 
 export function checkRowCount(count) {

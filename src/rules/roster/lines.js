@@ -54,10 +54,10 @@ function kindOf(typed, filled, above) {
   if (!filled.some((cell) => squashed(cell) || /[?\uFFFD]/.test(cell))) return 'unused';
   if (isLabelledTotal(typed, filled) || isFootnote(filled)) return 'remark';
   if (typed.name || typed.father || typed.phone || typed.joined) return 'student';
+  if (typed.classes && filled.length > 1) return 'student';
   if (SUMMED.some((field) => amountIn(typed[field]) !== 0)) {
     return above.at(-1)?.typed.name && isBareTotal(typed, above) ? 'remark' : 'student';
   }
-  if (typed.roll && typed.classes) return 'student';
   return filled.every((cell) => /^\d*$/.test(squashed(cell))) ? 'unused' : 'remark';
 }
 
@@ -81,7 +81,7 @@ export function siftTable({ sheet, headings, lines }, layout, startingClass) {
   const fieldsOf = fieldReader(layout, lines);
   const leaversSheet = isLeaversLabel(sheet);
   const [rows, remarks] = [[], []];
-  let className = startingClass;
+  let className = hasClassColumn(layout) ? '' : startingClass;
   let leavers = false;
   for (const { row, cells } of withoutDittos(lines)) {
     const filled = cells.filter((cell) => !isBlank(cell));
@@ -96,7 +96,7 @@ export function siftTable({ sheet, headings, lines }, layout, startingClass) {
     if (kind === 'remark') remarks.push(row);
     if (kind !== 'student') continue;
     if (leavers || leaversSheet) typed.status ||= 'Left';
-    if (!hasClassColumn(layout)) typed.classes = className;
+    typed.classes ||= className;
     rows.push({ sheet, row, typed, spills: spills(cells, headings, layout) });
   }
   const filledDown = namesClassOnce(rows);

@@ -27,10 +27,6 @@ export function isBlank(cell) {
   );
 }
 
-export function saysLeft(cell) {
-  return LEFT.test(squashed(cell));
-}
-
 function legible(typed) {
   const value = tidy(typed);
   if (/^#(#+|[A-Z/0]+[!?]|N\/A)$/.test(value)) throw new Refusal('formulaFailed', { value });
@@ -56,7 +52,7 @@ function readName(value) {
 }
 
 function readStatus(value) {
-  if (saysLeft(value)) return true;
+  if (LEFT.test(squashed(value))) return true;
   if (STUDYING.test(squashed(value))) return false;
   throw new Refusal('statusUnclear', { value });
 }

@@ -3,10 +3,11 @@ import { groupedBy, sumOf } from '../lists.js';
 import { tidy } from '../text.js';
 import { announcedClass, classOfTab, isOtherRecordsTab } from './classNames.js';
 import { UNUSED, headingCount, isNameHeading, mayRepeat, meaningsOf } from './headings.js';
-import { checkRowCount } from './limits.js';
-import { squashed } from './spelling.js';
+import { checkLineCount } from './limits.js';
+import { exactly, squashed } from './spelling.js';
 
 const TITLE_ROWS = 30;
+const OF_LEDGER = exactly('month مہینہ');
 
 /** Without the wrapping that keeps a spreadsheet from reading '0300… or ="012" as a number. */
 function unwrapped(cell) {
@@ -77,7 +78,9 @@ function tablesOn({ name, lines }) {
       .slice(from, place)
       .map(({ cells }) => cells.filter(Boolean))
       .filter((cells) => turn === 0 || cells.length === 1);
-    const announced = titles.flat().map(announcedClass).findLast(Boolean);
+    const announced = titles
+      .map((cells) => tidy(cells.map(announcedClass).join(' ')))
+      .findLast(Boolean);
     const className = (places.length > 1 && announced) || classOfTab(name) || announced || '';
     return sideBySide(underHeader(lines.slice(place, places[turn + 1]))).map((table) => ({
       ...table,
@@ -111,10 +114,7 @@ export function findTables(sheetsOfText) {
   const filled = sheetsOfText
     .map(({ name, rows }) => ({ name, lines: filledLines(rows) }))
     .filter(({ lines }) => lines.length > 0);
-  // Far too long even if every other line is a total or a header. The exact count comes later.
-  checkRowCount(
-    sumOf(filled, ({ name, lines }) => (isOtherRecordsTab(name) ? 0 : lines.length / 2)),
-  );
+  checkLineCount(sumOf(filled, ({ name, lines }) => (isOtherRecordsTab(name) ? 0 : lines.length)));
 
   const layouts = {};
   const tables = filled
@@ -141,7 +141,10 @@ function describeSheets(filled, tables, layouts) {
         layouts[layout].meanings.some((meaning) => wanted.includes(meaning)),
       );
     const named = Boolean(having('name'));
-    const ofStudents = !isOtherRecordsTab(name);
+    const isLedger = own.some(({ headings }) =>
+      headings.some((heading) => OF_LEDGER.test(squashed(heading))),
+    );
+    const ofStudents = !isOtherRecordsTab(name) && !isLedger;
     const namelessRow = ofStudents && !named ? having('father', 'phone', 'roll')?.row : undefined;
     return { name, headed: own.length > 0, named, likely: named && ofStudents, namelessRow };
   });
