@@ -145,6 +145,10 @@ describe('cells', () => {
     expect(problems).toMatchObject([{ row: 4 }, { row: 5 }]);
   });
 
+  test('dates that could go either way are read day first, and the preview says so', async () => {
+    expect((await oneCell('Joined', '04/03/2026')).remarks.join()).toMatch(/day first/);
+  });
+
   test('a column that can only be month first is read so, and says so', async () => {
     const { students, remarks } = await previewOf('Name,Joined', 'Ali,4/3/2026', 'Sana,11/24/2025');
     expect(students.map(({ joined }) => joined)).toEqual(['2026-04-03', '2025-11-24']);

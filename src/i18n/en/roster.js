@@ -51,6 +51,7 @@ export default {
     notes: {
       remarks: 'Rows skipped as totals or remarks: {{items}}.',
       filledDown: 'A class written once is taken for the rows under it.',
+      dayFirst: 'Dates are read with the day first: 03/04 is 3 April.',
       monthFirst: 'These dates have the month first, and are read that way.',
       swappedDates: 'Excel may have swapped the day and month of some join dates. Check them.',
       unreadSheets: 'Sheets not read: {{items}}.',

@@ -78,6 +78,7 @@ export function dateHabits(column) {
   const [byDay, byMonth] = [readable(false), readable(true)];
   return {
     monthFirst: byMonth === byDay ? null : byMonth > byDay,
+    eitherWay: byDay > 0 && byMonth === byDay,
     swapped:
       byDay > 0 &&
       byMonth === 0 &&

@@ -36,12 +36,15 @@ function withDateHabits(sheets) {
   return sheets.map((sheet, at) => ({
     ...sheet,
     monthFirst: orders[at] ?? usually,
+    dayFirst: habits[at].eitherWay && !usually,
     swappedDates: habits[at].swapped,
   }));
 }
 
 function sheetNotes({ sheet, remarks, ...habits }) {
-  const kinds = ['filledDown', 'monthFirst', 'swappedDates'].filter((kind) => habits[kind]);
+  const kinds = ['filledDown', 'dayFirst', 'monthFirst', 'swappedDates'].filter(
+    (kind) => habits[kind],
+  );
   const notes = kinds.map((kind) => ({ kind, sheet }));
   return remarks.length > 0 ? [{ kind: 'remarks', sheet, items: remarks }, ...notes] : notes;
 }
