@@ -29,7 +29,10 @@ async function startImport({ name, bytes }) {
 }
 
 async function pick(label, option) {
-  const picker = await screen.findByLabelText(label);
+  // On iOS the wheel is hidden until it is opened.
+  const [picker] = (await screen.findAllByLabelText(label, { includeHiddenElements: true })).slice(
+    -1,
+  );
   const { children } = screen.UNSAFE_getAllByProps({
     accessibilityLabel: label,
     mode: 'dropdown',
