@@ -9,12 +9,12 @@ import { ReadList } from '../../src/parts/WhenRead.jsx';
 import { usePagedRead, useRead } from '../../src/state/useRead.js';
 import { useWords } from '../../src/state/useWords.js';
 import {
-  Across,
   Ink,
   NothingYet,
   PageFrame,
   PushButton,
   Slab,
+  Tallies,
   Tally,
   leavePage,
 } from '../../src/ui/index.js';
@@ -58,7 +58,7 @@ function OwedTogether({ owe, overdue, className }) {
   const { t, own, money } = useWords();
   return (
     <Slab>
-      <Across even>
+      <Tallies>
         <Tally kind="figure" label={t('duesList.total')} value={money(owe)} />
         <Tally
           kind="figure"
@@ -66,7 +66,7 @@ function OwedTogether({ owe, overdue, className }) {
           value={money(overdue)}
           tone={overdue ? 'bad' : 'text'}
         />
-      </Across>
+      </Tallies>
       {className ? (
         <Ink kind="secondary">{t('duesList.wholeBalance', { name: own(className) })}</Ink>
       ) : null}

@@ -1,12 +1,12 @@
 // Makes one Excel workbook of all the records.
 import { readAllRecords } from '../../src/data/recordsExport.js';
 import { useAttempt } from '../../src/parts/attempts.js';
-import { AtWork } from '../../src/parts/roster/AtWork.jsx';
 import { FileReadySheet } from '../../src/parts/roster/FileReadySheet.jsx';
 import { TemplateLine } from '../../src/parts/roster/TemplateLine.jsx';
-import { useProgress } from '../../src/parts/roster/useProgress.js';
 import { recordsWorkbook } from '../../src/print/workbook.js';
+import { stretch } from '../../src/rules/progress.js';
 import { readBooks } from '../../src/state/books.js';
+import { showingProgress } from '../../src/state/longWork.js';
 import { useWords } from '../../src/state/useWords.js';
 import {
   Advice,
@@ -31,19 +31,14 @@ const SHEET_ICONS = {
 export default function RecordsExportPage() {
   const words = useWords();
   const { t } = words;
-  const [percent, track] = useProgress();
   const [make] = useAttempt(async () => {
-    const file = await track(async (stage) =>
-      recordsWorkbook(await readBooks(readAllRecords, stage(0, 20)), words, stage(40, 100)),
-    );
+    const file = await showingProgress('exporting', async (report) => {
+      const records = await readBooks(readAllRecords, stretch(report, 0, 0.2));
+      return recordsWorkbook(records, words, stretch(report, 0.4, 1));
+    });
     raiseSheet(FileReadySheet, { file });
   });
-  const footer =
-    percent === null ? (
-      <PushButton icon="grid-outline" title={t('workbook.make')} onPress={make} />
-    ) : (
-      <AtWork label={t('workbook.making')} percent={percent} />
-    );
+  const footer = <PushButton icon="grid-outline" title={t('workbook.make')} onPress={make} />;
   return (
     <PageFrame title={t('settings.exportRecords')} footer={footer}>
       <Scrolling>

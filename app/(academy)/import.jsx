@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { readAcademyForImport } from '../../src/data/rosterImport.js';
 import { chooseFile } from '../../src/device/files';
 import { useAttempt } from '../../src/parts/attempts.js';
-import { AtWork } from '../../src/parts/roster/AtWork.jsx';
 import { ImportPreview } from '../../src/parts/roster/ImportPreview.jsx';
 import { TemplateLine } from '../../src/parts/roster/TemplateLine.jsx';
-import { useProgress } from '../../src/parts/roster/useProgress.js';
 import { PageWhenRead } from '../../src/parts/WhenRead.jsx';
 import { openRoster } from '../../src/rules/roster/file.js';
+import { showingProgress } from '../../src/state/longWork.js';
 import { useRead } from '../../src/state/useRead.js';
 import { useWords } from '../../src/state/useWords.js';
 import { NothingYet, PageFrame, PushButton, Scrolling } from '../../src/ui/index.js';
@@ -17,10 +16,10 @@ export default function RosterImportPage() {
   const { t } = useWords();
   const reading = useRead(readAcademyForImport);
   const [opened, setOpened] = useState(null);
-  const [percent, track] = useProgress();
   const [pick, picking] = useAttempt(async () => {
     const file = await chooseFile();
-    if (file) setOpened(await track((stage) => openRoster(file, stage(0, 100))));
+    if (file)
+      setOpened(await showingProgress('readingRoster', (report) => openRoster(file, report)));
   });
   const title = t('settings.importStudents');
 
@@ -44,11 +43,7 @@ export default function RosterImportPage() {
             onPress={pick}
           />
         </NothingYet>
-        {percent === null ? (
-          <TemplateLine />
-        ) : (
-          <AtWork label={t('roster.reading')} percent={percent} />
-        )}
+        <TemplateLine />
       </Scrolling>
     </PageFrame>
   );

@@ -12,7 +12,7 @@ import { useRouteMonth } from '../../src/parts/useRouteMonth.js';
 import { ReadList } from '../../src/parts/WhenRead.jsx';
 import { useRead } from '../../src/state/useRead.js';
 import { useWords } from '../../src/state/useWords.js';
-import { Across, Ink, PageFrame, PushButton, Slab, Tally } from '../../src/ui/index.js';
+import { Ink, PageFrame, PushButton, Slab, Tallies, Tally } from '../../src/ui/index.js';
 
 export default function MonthlyReports() {
   return (
@@ -56,7 +56,7 @@ function MonthsMoney({ figures, adjustments, trend, onMonth }) {
         <MonthFigures figures={figures} />
       </Slab>
       <Slab>
-        <Across even>
+        <Tallies>
           <Tally
             kind="figure"
             label={t('figures.expenses')}
@@ -70,11 +70,11 @@ function MonthsMoney({ figures, adjustments, trend, onMonth }) {
             tone={net < 0 ? 'bad' : 'good'}
             onPress={visitExpenses}
           />
-        </Across>
+        </Tallies>
       </Slab>
       <TrendChart trend={trend} onMonth={onMonth} />
       <Slab>
-        <Across even>
+        <Tallies>
           {Object.entries(adjustments).map(([kind, amount]) => (
             <Tally
               key={kind}
@@ -83,7 +83,7 @@ function MonthsMoney({ figures, adjustments, trend, onMonth }) {
               onPress={() => router.push({ pathname: '/adjustments', params: { kind, month } })}
             />
           ))}
-        </Across>
+        </Tallies>
         <Ink kind="secondary">{t('report.adjustmentsHint')}</Ink>
       </Slab>
       <Ink kind="heading" role="heading" aria-level={2}>

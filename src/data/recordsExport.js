@@ -2,16 +2,15 @@
 import { STORED_MARKS, packDay, unpackDay } from '../db/packing.js';
 import { monthOf, monthSpan } from '../rules/days.js';
 import { assessDue } from '../rules/fees.js';
+import { unreported } from '../rules/progress.js';
 import { readLateLine } from './academy.js';
-import { CLASS_NAMES } from './rosterImport.js';
+import { OF_STUDENT } from './studentList.js';
 
 const STUDENTS = `
   SELECT id, name, fatherName, phone, rollNo, joinDate, status, discountType, discountValue, notes,
-    ${CLASS_NAMES} AS classes,
+    ${OF_STUDENT.classNames} AS classes, ${OF_STUDENT.owes} AS owes, ${OF_STUDENT.credit} AS credit,
     (SELECT sum(c.monthlyFee * c.active) FROM Enrollment e CROSS JOIN ClassGroup c ON c.id = e.classId
-     WHERE e.studentId = s.id) AS gross,
-    (SELECT coalesce(sum(unpaid), 0) FROM OpenDue WHERE studentId = s.id) AS owes,
-    (SELECT coalesce(sum(spare), 0) FROM Payment WHERE studentId = s.id AND spare > 0) AS credit
+     WHERE e.studentId = s.id) AS gross
   FROM Student s ORDER BY id`;
 
 const DUES = `
@@ -34,31 +33,31 @@ const MONTH_OF_ATTENDANCE = `
     ${STORED_MARKS.map((mark, stored) => `sum(mark = ${stored}) AS ${mark}`).join(', ')}
   FROM AttendanceRecord WHERE date BETWEEN $first AND $last GROUP BY classId, studentId`;
 
-async function readAttendanceByMonth(db, onProgress) {
+async function readAttendanceByMonth(db, report) {
   const days = await db.all('SELECT min(date) AS day FROM Register GROUP BY date / 100');
   const months = [];
   for (const { day } of days) {
     const month = monthOf(unpackDay(day));
     const [first, last] = monthSpan(month).map(packDay);
     months.push(await db.all(MONTH_OF_ATTENDANCE, { month, first, last }));
-    await onProgress?.(months.length / (days.length + 1));
+    await report(months.length / (days.length + 1));
   }
   return months.flat();
 }
 
 /** `fees` include charges. Among `payments`, a refund is negative and has no receipt number. */
-export async function readAllRecords(db, onProgress) {
+export async function readAllRecords(db, report = unreported) {
   const late = await readLateLine(db);
   const students = await db.all(STUDENTS);
   const records = {
     today: db.today,
     students: students.map((student) => ({ ...student, classes: JSON.parse(student.classes) })),
-    attendance: await readAttendanceByMonth(db, onProgress),
+    attendance: await readAttendanceByMonth(db, report),
     fees: (await db.all(DUES)).map((due) => assessDue(due, late)),
     payments: await db.all(MONEY_MOVES),
     expenses: await db.all('SELECT date, category, amount, note FROM Expense ORDER BY date, id'),
     marks: await db.all(MARKS),
   };
-  await onProgress?.(1);
+  await report(1);
   return records;
 }

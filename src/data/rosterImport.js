@@ -5,8 +5,8 @@ import { PAYMENT_METHODS, studentAsTyped } from '../rules/entries.js';
 import { graceStart } from '../rules/fees.js';
 import { accept, oneOf } from '../rules/inputs.js';
 import { groupedBy } from '../rules/lists.js';
+import { inBatches, unreported } from '../rules/progress.js';
 import { Refusal } from '../rules/refusal.js';
-import { inBatches } from '../rules/roster/batches.js';
 import { findNewcomers } from '../rules/roster/newcomers.js';
 import { planImport } from '../rules/roster/plan.js';
 import { readAcademy } from './academy.js';
@@ -14,20 +14,18 @@ import { raiseDues } from './billing.js';
 import { openClass, readClasses } from './classes.js';
 import { readOpenDues } from './credit.js';
 import { issueReceipts } from './payments.js';
+import { OF_STUDENT } from './studentList.js';
 import { admitStudents, readPlacesLeft } from './students.js';
 
 // A roster has no timetable, and a class must have one.
 const USUAL_TIMETABLE = { days: [1, 2, 3, 4, 5, 6], startTime: '16:00', endTime: '17:00' };
 
-/** SQL for the names of the classes of Student `s`, as a JSON list. */
-export const CLASS_NAMES = `(SELECT json_group_array(c.name) FROM Enrollment e
-  CROSS JOIN ClassGroup c ON c.id = e.classId WHERE e.studentId = s.id)`;
-
 /** All that reading, matching and planning a roster need to know of the academy. */
 export async function readAcademyForImport(db) {
   const { country, currency } = await readAcademy(db);
   const students = await db.all(
-    `SELECT id, name, fatherName AS father, phone, phoneKey, rollNo AS roll, ${CLASS_NAMES} AS classes
+    `SELECT id, name, fatherName AS father, phone, phoneKey, rollNo AS roll,
+       ${OF_STUDENT.classNames} AS classes
      FROM Student s`,
   );
   return {
@@ -44,7 +42,7 @@ export async function readAcademyForImport(db) {
  * Plans again from the `rows` and the owner's `choices`, so that saving twice adds no one. Gives
  * the number of students added.
  */
-export async function saveRoster(db, rows, choices, onProgress) {
+export async function saveRoster(db, rows, choices, report = unreported) {
   const academy = await readAcademyForImport(db);
   const { newcomers, questions } = findNewcomers(rows, academy, choices);
   if (choices.includesThisMonth === null || questions.some(({ answer }) => !answer)) {
@@ -73,7 +71,7 @@ export async function saveRoster(db, rows, choices, onProgress) {
     );
     return ids;
   }
-  return (await inBatches(plan.students, saveBatch, onProgress)).length;
+  return (await inBatches(plan.students, report, saveBatch)).length;
 }
 
 function asAdmission(student, classIds, { billFrom }) {

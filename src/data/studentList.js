@@ -6,13 +6,18 @@ import { stillThere } from '../rules/refusal.js';
 import { foldText } from '../rules/text.js';
 import { readAcademy, readLateLine } from './academy.js';
 
+/** SQL for facts about Student `s`. `classNames` is a JSON list. */
+export const OF_STUDENT = {
+  classNames: `(SELECT json_group_array(c.name) FROM Enrollment e
+    CROSS JOIN ClassGroup c ON c.id = e.classId WHERE e.studentId = s.id)`,
+  owes: '(SELECT coalesce(sum(unpaid), 0) FROM OpenDue WHERE studentId = s.id)',
+  credit: '(SELECT coalesce(sum(spare), 0) FROM Payment WHERE studentId = s.id AND spare > 0)',
+};
+
 const WITH_BALANCE = `
   SELECT s.id, s.name, s.fatherName, s.rollNo, s.phone, s.phoneKey, s.photoUri, s.avatarIndex, s.status,
-    (SELECT json_group_array(c.name) FROM Enrollment e CROSS JOIN ClassGroup c ON c.id = e.classId
-     WHERE e.studentId = s.id) AS classNames,
-    (SELECT coalesce(sum(unpaid), 0) FROM OpenDue WHERE studentId = s.id) AS owes,
-    (SELECT coalesce(sum(unpaid), 0) FROM OpenDue WHERE studentId = s.id AND graceFrom < $late) AS overdue,
-    (SELECT coalesce(sum(spare), 0) FROM Payment WHERE studentId = s.id AND spare > 0) AS credit
+    ${OF_STUDENT.classNames} AS classNames, ${OF_STUDENT.owes} AS owes, ${OF_STUDENT.credit} AS credit,
+    (SELECT coalesce(sum(unpaid), 0) FROM OpenDue WHERE studentId = s.id AND graceFrom < $late) AS overdue
   FROM Student s`;
 
 const OWING = 'SELECT studentId FROM OpenDue';

@@ -6,6 +6,9 @@ import { Platform } from 'react-native';
 import { Refusal } from '../rules/refusal.js';
 import { eachPiece, readBytes, vacated, writePieces } from './disk.js';
 
+/** True in a browser, which has neither a share sheet nor folders. */
+export const ONLY_DOWNLOADS = false;
+
 // Not every folder that can be picked allows appending, so all but the largest files go in one write.
 const FOLDER_PIECE_BYTES = 32 * 2 ** 20;
 

@@ -1,6 +1,8 @@
 // Files in a browser: picked with its dialog, and downloaded where a phone would share or save.
 import { getDocumentAsync } from 'expo-document-picker';
 
+export const ONLY_DOWNLOADS = true;
+
 const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
 
 export async function chooseFile() {

@@ -3,6 +3,7 @@
 import { Zip, ZipDeflate, strToU8, unzipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/universal-single-thread';
 import { sumOf } from '../rules/lists.js';
+import { unreported } from '../rules/progress.js';
 
 const PIECE = 512 * 1024;
 const LIGHTLY = { level: 1, mem: 8 };
@@ -29,8 +30,8 @@ function joinedBytes(chunks) {
   return bytes;
 }
 
-/** `sheets` are as write-excel-file takes them. `onProgress` gets the share compressed so far. */
-export async function packWorkbook(sheets, onProgress) {
+/** `sheets` are as write-excel-file takes them. `report` gets the share compressed so far. */
+export async function packWorkbook(sheets, report = unreported) {
   const parts = await partsOf(sheets);
   const total = sumOf(Object.values(parts), (part) => part.length);
   const chunks = [];
@@ -46,7 +47,7 @@ export async function packWorkbook(sheets, onProgress) {
       const piece = part.subarray(at, at + PIECE);
       entry.push(piece, at + PIECE >= part.length);
       done += piece.length;
-      await onProgress?.(done / total);
+      await report(done / total);
     }
   }
   zip.end();

@@ -20,22 +20,22 @@ function sheetOf(name, columns, rows, { t, rtl }) {
   };
 }
 
-async function fileOf(name, sheets, onProgress) {
+async function fileOf(name, sheets, report) {
   return {
     name: `Qalamdan-${name}.xlsx`,
-    bytes: await packWorkbook(sheets, onProgress),
+    bytes: await packWorkbook(sheets, report),
     mimeType: XLSX,
   };
 }
 
 /** Takes what `readAllRecords` gives. Gives `{ name, bytes, mimeType }`. */
-export function recordsWorkbook(records, words, onProgress) {
+export function recordsWorkbook(records, words, report) {
   const sheets = Object.entries(workbookColumns(records, words)).map(([name, columns]) => {
     const cells = columns.map(([, , cellOf]) => cellOf);
     const rows = records[name].map((record) => cells.map((cellOf) => cellOf(record)));
     return sheetOf(name, columns, rows, words);
   });
-  return fileOf(`records-${records.today}`, sheets, onProgress);
+  return fileOf(`records-${records.today}`, sheets, report);
 }
 
 export function blankRoster(words) {

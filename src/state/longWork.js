@@ -1,9 +1,9 @@
-// The backup or restore that is under way, for the dialog that shows its progress.
+// The long job that is under way, for the dialog that shows its progress.
 import { create } from 'zustand';
 
 const DRAW_EVERY_MS = 100;
 
-/** `step` is 'backingUp', 'checking' or 'restoring', or null when there is no work. */
+/** `step` is a key of the `work` texts, or null when nothing is under way. */
 export const useLongWork = create(() => ({ step: null, percent: 0 }));
 
 function letScreenDraw() {

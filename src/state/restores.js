@@ -1,7 +1,7 @@
 // A restore from start to finish. What must follow the new database is written to the log first,
 // so that the next start can finish a restore that was cut short.
 import { v4 as uuid } from 'uuid';
-import { stretch } from '../data/backup/progress.js';
+import { stretch } from '../rules/progress.js';
 import {
   bearsStamp,
   clearLeftovers,

@@ -59,6 +59,12 @@ export function ListLine({ title, detail, icon, lead, trail, tone, ticked, onPre
   );
 }
 
+/** A row that is one choice of several, inside a `radiogroup`. */
+export function RadioLine({ chosen, trail = null, ...line }) {
+  const icon = chosen ? 'radio-button-on' : 'radio-button-off';
+  return <ListLine role="radio" aria-checked={chosen} icon={icon} trail={trail} {...line} />;
+}
+
 /** One row's slice of the list's card. */
 export function CardSlice({ index, count, children }) {
   const styles = useStyles();

@@ -1,4 +1,5 @@
 // Things that only tell: tags, bars, figures, notices and empty states.
+import { Children } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { PushButton, Touch } from './buttons.jsx';
@@ -68,7 +69,19 @@ export function Tally({ label, value, tone, kind = 'strong', onPress }) {
   );
 }
 
-/** The same on one line, with the value at its end. */
+/** Tallies side by side. One that has no room drops below, so that no amount breaks in two. */
+export function Tallies({ children }) {
+  const styles = useStyles();
+  return (
+    <Across wrap>
+      {Children.map(children, (tally) => (
+        <View style={styles.share}>{tally}</View>
+      ))}
+    </Across>
+  );
+}
+
+/** A tally on one line, with the value at its end. */
 export function TallyLine({ label, value, tone, kind = 'strong', onPress }) {
   return (
     <ReadAsOne name={`${label} ${value}`} onPress={onPress}>
@@ -151,6 +164,7 @@ const useStyles = stylesFrom((palette) => ({
     overflow: 'hidden',
   },
   bar: { height: 8, borderRadius: CORNER.pill },
+  share: { flexGrow: 1 },
   advice: { padding: GAP.md, gap: GAP.sm, borderRadius: CORNER.sm },
   nothing: { padding: GAP.xl },
   halo: { padding: GAP.lg, borderRadius: CORNER.pill },

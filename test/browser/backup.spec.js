@@ -1,32 +1,32 @@
 // Backup and restore in Chromium, on its own SQLite, IndexedDB and downloads.
-import AxeBuilder from '@axe-core/playwright';
-import fs from 'node:fs';
+import { AxeBuilder } from '@axe-core/playwright';
 import { takePayment } from '../../src/data/payments.js';
 import { ALBUM, BAD_FILES, archiveOf, contentsOf, smallAcademy } from '../support/backups.js';
 import { everyRow, sampleBooks } from '../support/books.js';
-import { control, expect, expectFigure, openApp, tap, test } from './support/app.js';
+import {
+  control,
+  downloadFile,
+  expect,
+  expectFigure,
+  openApp,
+  pickFile,
+  tap,
+  test,
+} from './support/app.js';
 
 const BACKUP_SCREEN = '/settings/backup';
 
-async function pickBackup(page, buffer) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tap(page, /Restore a backup/),
-  ]);
-  await chooser.setFiles({
-    name: 'DOC-20270310-WA0004',
-    mimeType: 'application/octet-stream',
-    buffer,
-  });
+function pickBackup(page, bytes) {
+  return pickFile(page, /Restore a backup/, { name: 'DOC-20270310-WA0004', bytes });
 }
 
 async function downloadBackup(page) {
   await page.goto(BACKUP_SCREEN);
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Back up now')]);
-  expect(download.suggestedFilename()).toMatch(/^Qalamdan-2027-03-10-15\d\d\.zip$/);
+  const { name, bytes } = await downloadFile(page, 'Back up now');
+  expect(name).toMatch(/^Qalamdan-2027-03-10-15\d\d\.zip$/);
   await tap(page, 'Yes, it is safe elsewhere');
   await expect(page.getByText('A copy last left this phone today')).toBeVisible();
-  return fs.readFileSync(await download.path());
+  return bytes;
 }
 
 async function expectAccessible(page) {

@@ -1,17 +1,24 @@
 // Moving in from a spreadsheet, and out again, in Chromium.
 import { AxeBuilder } from '@axe-core/playwright';
-import fs from 'node:fs';
 import { readSheet } from 'read-excel-file/node';
 import { booksAfter } from '../support/books.js';
 import { longRoster, rosterCase } from '../support/rosters.js';
-import { control, expect, expectFigure, fill, openApp, tap, test } from './support/app.js';
+import {
+  control,
+  downloadFile,
+  expect,
+  expectFigure,
+  fill,
+  openApp,
+  pickFile,
+  tap,
+  test,
+} from './support/app.js';
 
-async function openRowsOf(page, { name, bytes }, profile) {
+async function openRowsOf(page, file, profile) {
   await openApp(page, { books: await booksAfter([]), path: '/students', ...profile });
   await tap(page, 'Import students');
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Choose a file');
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: bytes });
+  await pickFile(page, 'Choose a file', file);
   await tap(page, 'Next');
   await expect(page.getByText('Step 2 of 4')).toBeVisible();
 }
@@ -31,10 +38,7 @@ async function moveInAndOut(page, file) {
 
   await page.goto('/export');
   await tap(page, 'Make the Excel file');
-  const started = page.waitForEvent('download');
-  await tap(page, 'Save to phone');
-  const download = await started;
-  return { name: download.suggestedFilename(), bytes: fs.readFileSync(await download.path()) };
+  return downloadFile(page, 'Save to phone');
 }
 
 test('150 students move in, Home agrees with the preview, and their export moves them on', async ({

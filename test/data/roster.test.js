@@ -36,7 +36,7 @@ async function previewIn(books, file, given) {
   const academy = await books.read(readAcademyForImport);
   const { rows } = await readRosterRows(await openRoster(file), academy);
   const found = findNewcomers(rows, academy, choices);
-  const save = (onProgress) => books.write(saveRoster, rows, choices, onProgress);
+  const save = (report) => books.write(saveRoster, rows, choices, report);
   return { ...found, ...planImport(found.newcomers, academy, choices), save };
 }
 
@@ -201,9 +201,9 @@ describe('importing', () => {
     const free = await previewIn(books, longRoster(150), INCLUDED);
     expect([await free.save(), free.noRoom.length]).toEqual([30, 120]);
     books.pro = true;
-    const onProgress = jest.fn();
-    expect(await (await previewIn(books, longRoster(150), INCLUDED)).save(onProgress)).toBe(120);
-    expect(onProgress.mock.calls.flat()).toEqual([50 / 120, 100 / 120, 1]);
+    const report = jest.fn();
+    expect(await (await previewIn(books, longRoster(150), INCLUDED)).save(report)).toBe(120);
+    expect(report.mock.calls.flat()).toEqual([50 / 120, 100 / 120, 1]);
   });
 });
 

@@ -18,7 +18,7 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
-configure({ asyncUtilTimeout: Number(process.env.WAIT ?? 20_000) });
+configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {
   freshDisk();

@@ -1,6 +1,6 @@
 // The fee-day and weekly-backup reminders, through the real routes on each phone.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import {
   expectGone,
   expectText,

@@ -1,13 +1,10 @@
 // Backup and restore: when a copy last left the phone, making one, and going back to one.
+import { ONLY_DOWNLOADS } from '../../../src/device/files';
 import { useAttempt } from '../../../src/parts/attempts.js';
 import { KeptCopies } from '../../../src/parts/backup/KeptCopies.jsx';
 import { LastCopyCard } from '../../../src/parts/backup/lastCopy.jsx';
 import { restorePickedFile } from '../../../src/parts/backup/offerRestore.jsx';
-import {
-  ONLY_DOWNLOADS,
-  saveBackupToFolder,
-  shareBackup,
-} from '../../../src/parts/backup/sendBackup.jsx';
+import { saveBackupToFolder, shareBackup } from '../../../src/parts/backup/sendBackup.jsx';
 import { useWords } from '../../../src/state/useWords.js';
 import { Ink, ListLine, PageFrame, PushButton, Ruled, Scrolling } from '../../../src/ui/index.js';
 

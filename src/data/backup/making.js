@@ -1,10 +1,10 @@
 // Making a backup. These jobs need the gate's turn but no transaction, so they run as reads.
 import { OUTBOX, PHOTOS, SET_ASIDE, STAGING, sweep } from '../../db/vault.js';
+import { eachReported, stretch, unreported } from '../../rules/progress.js';
 import { Refusal } from '../../rules/refusal.js';
 import { readAcademy } from '../academy.js';
 import { openArchive, packArchive } from './archive.js';
 import { countRows, readPhotoNames } from './contents.js';
-import { eachReported, stretch, unreported } from './progress.js';
 import { stageRecords } from './staging.js';
 import { zipPieces } from './zip.js';
 

@@ -3,12 +3,12 @@
 import { v4 as uuid } from 'uuid';
 import { PHOTOS, SAFETY, STAGING, sweep } from '../../db/vault.js';
 import { refuseOversize } from '../../rules/backups.js';
+import { eachReported, stretch, unreported } from '../../rules/progress.js';
 import { Refusal } from '../../rules/refusal.js';
 import { raiseReceiptNumber, readAcademy } from '../academy.js';
 import { openArchive } from './archive.js';
 import { readOutline, readPaymentsNotIn, readPhotoNames } from './contents.js';
 import { archiveBooks, asOwnFault } from './making.js';
-import { eachReported, stretch, unreported } from './progress.js';
 import { stageRecords } from './staging.js';
 import { entryPieces } from './zip.js';
 

@@ -1,11 +1,11 @@
 // Unpacks a backup's database apart from the records, and checks that it can be trusted.
 import { SCHEMA_VERSION, schemaVersionOf, upgradeSchema } from '../../db/migrate.js';
+import { stretch } from '../../rules/progress.js';
 import { Refusal } from '../../rules/refusal.js';
 import { readAcademy } from '../academy.js';
 import { findImbalances } from '../balancing.js';
 import { unlessDamaged } from './archive.js';
 import { countRows } from './contents.js';
-import { stretch } from './progress.js';
 import { entryPieces } from './zip.js';
 
 // Checking attendance visits a page for each student in turn, so the cache has room for them all.

@@ -2,7 +2,7 @@
 // a view of bytes that are already in memory and costs none of its own.
 import JSZip from 'jszip';
 import { sumOf } from '../../rules/lists.js';
-import { unreported } from './progress.js';
+import { unreported } from '../../rules/progress.js';
 
 const PIECES_A_REPORT = 64;
 

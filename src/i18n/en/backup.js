@@ -23,12 +23,6 @@ export default {
     itLeft: 'Yes, it is safe elsewhere',
     notYet: 'Not yet',
     done: 'Backup done',
-    steps: {
-      backingUp: 'Making the backup',
-      checking: 'Checking the backup',
-      restoring: 'Restoring your records',
-    },
-    keepOpen: 'Keep the app open until this is done.',
   },
   restoring: {
     start: 'Restore a backup',

@@ -37,6 +37,15 @@ export default {
     discard: 'Discard changes',
     keepEditing: 'Keep editing',
   },
+  work: {
+    backingUp: 'Making the backup',
+    checking: 'Checking the backup',
+    restoring: 'Restoring your records',
+    readingRoster: 'Reading the file',
+    importing: 'Adding students',
+    exporting: 'Making the file',
+    keepOpen: 'Keep the app open until this is done.',
+  },
   calendar: {
     today: 'Today',
     months: [

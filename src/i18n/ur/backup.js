@@ -23,12 +23,6 @@ export default {
     itLeft: 'ہاں، کہیں اور محفوظ ہے',
     notYet: 'ابھی نہیں',
     done: 'بیک اپ ہو گیا',
-    steps: {
-      backingUp: 'بیک اپ بن رہا ہے',
-      checking: 'بیک اپ کی جانچ ہو رہی ہے',
-      restoring: 'ریکارڈ بحال ہو رہا ہے',
-    },
-    keepOpen: 'کام پورا ہونے تک ایپ کھلی رکھیں۔',
   },
   restoring: {
     start: 'بیک اپ بحال کریں',

@@ -37,6 +37,15 @@ export default {
     discard: 'تبدیلیاں چھوڑ دیں',
     keepEditing: 'یہیں رہیں',
   },
+  work: {
+    backingUp: 'بیک اپ بن رہا ہے',
+    checking: 'بیک اپ کی جانچ ہو رہی ہے',
+    restoring: 'ریکارڈ بحال ہو رہا ہے',
+    readingRoster: 'فائل پڑھی جا رہی ہے',
+    importing: 'طلبہ شامل ہو رہے ہیں',
+    exporting: 'فائل بن رہی ہے',
+    keepOpen: 'کام پورا ہونے تک ایپ کھلی رکھیں۔',
+  },
   calendar: {
     today: 'آج',
     months: [

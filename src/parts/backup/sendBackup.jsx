@@ -1,12 +1,8 @@
 // Getting a backup off the phone. Only the owner can tell whether it went, so they are asked.
-import { Platform } from 'react-native';
-import { offerFile, saveToFolder } from '../../device/files';
+import { ONLY_DOWNLOADS, offerFile, saveToFolder } from '../../device/files';
 import { backUp } from '../../state/backups.js';
 import { wordsNow } from '../../state/useWords.js';
 import { Ink, askOwner, flash } from '../../ui/index.js';
-
-/** A browser has neither a share sheet nor folders. */
-export const ONLY_DOWNLOADS = Platform.OS === 'web';
 
 async function askIfItLeft({ outgoing, noteItLeft }, how) {
   const { t, ltr } = wordsNow();

@@ -5,6 +5,10 @@ import { Across, StatusTag } from '../../ui/index.js';
 
 export const MARK_TONES = { present: 'good', absent: 'bad', leave: 'warn' };
 
+export function countsLine(counts, { t, dotted }) {
+  return dotted(...ATTENDANCE_MARKS.map((mark) => `${t(`register.${mark}`)} ${counts[mark]}`));
+}
+
 export function MarkCounts({ counts, unmarked = 0 }) {
   const { t } = useWords();
   return (

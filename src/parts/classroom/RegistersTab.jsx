@@ -1,15 +1,15 @@
 // A class's saved registers, newest first.
 import { readClassRegisters } from '../../data/attendance.js';
-import { ATTENDANCE_MARKS, presenceRate } from '../../rules/attendance.js';
 import { useToday } from '../../state/books.js';
 import { usePagedRead } from '../../state/useRead.js';
 import { useWords } from '../../state/useWords.js';
-import { Ink, ListLine, NothingYet, PushButton } from '../../ui/index.js';
+import { NothingYet, PushButton } from '../../ui/index.js';
 import { ReadList } from '../WhenRead.jsx';
+import { RegisterLine } from './RegisterLine.jsx';
 import { visitRegister } from './RegisterLink.jsx';
 
 export function RegistersTab({ group, header }) {
-  const { t, namedDay, dotted, percent } = useWords();
+  const { t } = useWords();
   const today = useToday();
   return (
     <ReadList
@@ -28,14 +28,7 @@ export function RegistersTab({ group, header }) {
       }
       empty={<NothingYet icon="checkmark-done" title={t('register.none')} />}
       renderLine={(register) => (
-        <ListLine
-          title={namedDay(register.date)}
-          detail={dotted(
-            ...ATTENDANCE_MARKS.map((mark) => `${t(`register.${mark}`)} ${register[mark]}`),
-          )}
-          trail={<Ink kind="strong">{percent(presenceRate(register))}</Ink>}
-          onPress={() => visitRegister(group.id, register.date)}
-        />
+        <RegisterLine register={register} onPress={() => visitRegister(group.id, register.date)} />
       )}
     />
   );

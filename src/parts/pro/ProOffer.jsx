@@ -8,9 +8,9 @@ import {
   Advice,
   Glyph,
   Ink,
-  ListLine,
   PageFrame,
   PushButton,
+  RadioLine,
   Ruled,
   Scrolling,
   Slab,
@@ -98,11 +98,9 @@ export function ProOffer({ feature }) {
         {products ? (
           <Ruled role="radiogroup" aria-label={t('pro.plans')}>
             {products.map(({ id, price }) => (
-              <ListLine
+              <RadioLine
                 key={id}
-                role="radio"
-                aria-checked={id === productId}
-                icon={id === productId ? 'radio-button-on' : 'radio-button-off'}
+                chosen={id === productId}
                 title={t(`pro.products.${id}`)}
                 detail={t(`pro.terms.${id}`)}
                 trail={<Ink kind="strong">{ltr(price)}</Ink>}

@@ -1,7 +1,7 @@
 // A class's attendance over a month, which opens the registers behind it.
 import { StyleSheet } from 'react-native';
 import { readMonthRegisters } from '../../data/monthReport.js';
-import { ATTENDANCE_MARKS, presenceRate } from '../../rules/attendance.js';
+import { presenceRate } from '../../rules/attendance.js';
 import { useRead } from '../../state/useRead.js';
 import { useWords } from '../../state/useWords.js';
 import {
@@ -16,12 +16,10 @@ import {
   lowerSheet,
   raiseSheet,
 } from '../../ui/index.js';
+import { countsLine } from '../classroom/MarkCounts.jsx';
+import { RegisterLine } from '../classroom/RegisterLine.jsx';
 import { visitRegister } from '../classroom/RegisterLink.jsx';
 import { WhenRead } from '../WhenRead.jsx';
-
-function countsLine(counts, { t, dotted }) {
-  return dotted(...ATTENDANCE_MARKS.map((mark) => `${t(`register.${mark}`)} ${counts[mark]}`));
-}
 
 export function ClassPresence({ group, month }) {
   const words = useWords();
@@ -61,11 +59,9 @@ function MonthRegistersSheet({ group, month }) {
         {(days) => (
           <Ruled>
             {days.map((day) => (
-              <ListLine
+              <RegisterLine
                 key={day.date}
-                title={words.namedDay(day.date)}
-                detail={countsLine(day, words)}
-                trail={<Ink kind="strong">{words.percent(presenceRate(day))}</Ink>}
+                register={day}
                 onPress={group.deleted ? undefined : () => visitDay(day.date)}
               />
             ))}

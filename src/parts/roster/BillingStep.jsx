@@ -3,6 +3,7 @@ import { saveRoster } from '../../data/rosterImport.js';
 import { rosterWords } from '../../i18n/rosterWords.js';
 import { sumOf } from '../../rules/lists.js';
 import { writeBooks } from '../../state/books.js';
+import { showingProgress } from '../../state/longWork.js';
 import { useWords } from '../../state/useWords.js';
 import { Advice, Headed, Ink, ListLine, LongList, Slab, TallyLine, flash } from '../../ui/index.js';
 import { useAttempt } from '../attempts.js';
@@ -10,13 +11,13 @@ import { AdvanceDetails } from './AdvanceDetails.jsx';
 import { FreeRoom } from './FreeRoom.jsx';
 import { MonthQuestion } from './MonthQuestion.jsx';
 import { StepFrame } from './StepFrame.jsx';
-import { useProgress } from './useProgress.js';
 
 export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDone }) {
   const { t } = useWords();
-  const [percent, track] = useProgress();
   const [save] = useAttempt(async () => {
-    const count = await track((stage) => writeBooks(saveRoster, rows, choices, stage(0, 100)));
+    const count = await showingProgress('importing', (report) =>
+      writeBooks(saveRoster, rows, choices, report),
+    );
     flash(t('roster.imported', { count }));
     onDone();
   });
@@ -47,7 +48,6 @@ export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDo
       step={step}
       onward={onward}
       hint={answered && lacksDetails && t('roster.advancesFirst')}
-      work={{ label: t('roster.saving'), percent }}
     >
       <LongList
         items={answered ? plan.students : []}

@@ -2,12 +2,12 @@
 import { MEANINGS } from '../../rules/roster/headings.js';
 import { readRosterRows } from '../../rules/roster/rows.js';
 import { usedLayouts, withMeaning, withSheetUsed } from '../../rules/roster/tables.js';
+import { showingProgress } from '../../state/longWork.js';
 import { useWords } from '../../state/useWords.js';
 import { Advice, ChoiceEntry, Ink, ListLine, LongList } from '../../ui/index.js';
 import { useAttempt } from '../attempts.js';
 import { Inset } from './Inset.jsx';
 import { StepFrame } from './StepFrame.jsx';
-import { useProgress } from './useProgress.js';
 
 function filledColumns(layout) {
   return [...layout.headings.keys()]
@@ -17,9 +17,9 @@ function filledColumns(layout) {
 
 export function ColumnsStep({ step, draft: { roster, rows, academy }, onRoster, onRead, onDone }) {
   const { t, own, list } = useWords();
-  const [percent, track] = useProgress();
   const [readOn] = useAttempt(async () => {
-    if (!rows) onRead(await track((stage) => readRosterRows(roster, academy, stage(0, 100))));
+    const read = (report) => readRosterRows(roster, academy, report);
+    if (!rows) onRead(await showingProgress('readingRoster', read));
     onDone();
   });
   const layouts = usedLayouts(roster);
@@ -59,11 +59,7 @@ export function ColumnsStep({ step, draft: { roster, rows, academy }, onRoster, 
   }
 
   return (
-    <StepFrame
-      step={step}
-      onward={{ onPress: readOn, disabled: Boolean(lacking) }}
-      work={{ label: t('roster.reading'), percent }}
-    >
+    <StepFrame step={step} onward={{ onPress: readOn, disabled: Boolean(lacking) }}>
       <LongList
         items={[...sheets, ...layouts.flatMap(filledColumns)]}
         header={

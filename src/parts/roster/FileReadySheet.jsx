@@ -1,5 +1,5 @@
 // Hands over a workbook that has just been made: to another app, or into a folder.
-import { offerFile, saveToFolder } from '../../device/files';
+import { ONLY_DOWNLOADS, offerFile, saveToFolder } from '../../device/files';
 import { useWords } from '../../state/useWords.js';
 import { PushButton, SheetFrame, flash, lowerSheet } from '../../ui/index.js';
 import { useAttempt } from '../attempts.js';
@@ -14,14 +14,16 @@ export function FileReadySheet({ file }) {
   });
   return (
     <SheetFrame title={t('workbook.ready')} detail={ltr(file.name)}>
+      {!ONLY_DOWNLOADS && (
+        <PushButton
+          icon="share-social-outline"
+          title={t('workbook.share')}
+          busy={sharing}
+          onPress={share}
+        />
+      )}
       <PushButton
-        icon="share-social-outline"
-        title={t('workbook.share')}
-        busy={sharing}
-        onPress={share}
-      />
-      <PushButton
-        kind="outline"
+        kind={ONLY_DOWNLOADS ? undefined : 'outline'}
         icon="download-outline"
         title={t('workbook.saveToPhone')}
         busy={saving}

@@ -1,7 +1,7 @@
 // Asks whether a roster's balances already include this month's fee, and says what each answer does.
 import { shiftMonth } from '../../rules/days.js';
 import { useWords } from '../../state/useWords.js';
-import { Headed, ListLine, Ruled } from '../../ui/index.js';
+import { Headed, RadioLine, Ruled } from '../../ui/index.js';
 
 /** `answer` is true, false, or null before the owner has given one. */
 export function MonthQuestion({ month, answer, onAnswer }) {
@@ -15,14 +15,11 @@ export function MonthQuestion({ month, answer, onAnswer }) {
     <Headed title={question}>
       <Ruled role="radiogroup" aria-label={question}>
         {options.map(({ value, name, firstBilled }) => (
-          <ListLine
+          <RadioLine
             key={name}
-            role="radio"
-            aria-checked={answer === value}
-            icon={answer === value ? 'radio-button-on' : 'radio-button-off'}
+            chosen={answer === value}
             title={t(`roster.${name}`)}
             detail={t(`roster.${name}Hint`, { month: monthName(firstBilled) })}
-            trail={null}
             onPress={() => onAnswer(value)}
           />
         ))}

@@ -1,12 +1,11 @@
 // One step of the import preview, with the way back and the way on at its foot.
 import { useWords } from '../../state/useWords.js';
 import { Across, Down, Ink, PageFrame, PushButton } from '../../ui/index.js';
-import { AtWork } from './AtWork.jsx';
 
-/** `onward` is the main button, under any `hint`. While `work` has a `percent`, a bar is there. */
-export function StepFrame({ step: { onBack, ...page }, onward, hint, work, pinned, children }) {
+/** `onward` is the main button, under any `hint`. */
+export function StepFrame({ step: { onBack, ...page }, onward, hint, pinned, children }) {
   const { t } = useWords();
-  const buttons = (
+  const footer = (
     <>
       {hint ? (
         <Ink kind="secondary" centred>
@@ -21,7 +20,6 @@ export function StepFrame({ step: { onBack, ...page }, onward, hint, work, pinne
       </Across>
     </>
   );
-  const footer = work && work.percent !== null ? <AtWork {...work} /> : buttons;
   return (
     <PageFrame {...page} pinned={pinned} footer={footer}>
       {children}

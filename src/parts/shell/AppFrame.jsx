@@ -23,9 +23,9 @@ import {
   useLook,
 } from '../../ui/index.js';
 import { tryAndTell } from '../attempts.js';
-import { WorkCurtain } from '../backup/WorkCurtain.jsx';
 import { BooksWontOpen } from './BooksWontOpen.jsx';
 import { useDirection } from './useDirection.js';
+import { WorkCurtain } from './WorkCurtain.jsx';
 
 preventAutoHideAsync();
 

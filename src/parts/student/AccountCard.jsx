@@ -1,7 +1,17 @@
 // The top of the student's page: who they are, what they owe or have in advance, and the main actions.
 import { standingOf } from '../../rules/fees.js';
 import { useWords } from '../../state/useWords.js';
-import { Across, Down, Hairline, Ink, PushButton, Slab, StatusTag, Tally } from '../../ui/index.js';
+import {
+  Across,
+  Down,
+  Hairline,
+  Ink,
+  PushButton,
+  Slab,
+  StatusTag,
+  Tallies,
+  Tally,
+} from '../../ui/index.js';
 import { LatestOpening } from '../messages/LatestOpening.jsx';
 import { LineAction } from '../messages/LineAction.jsx';
 import { PhoneHint } from '../messages/PhoneHint.jsx';
@@ -15,7 +25,8 @@ export function AccountCard({ student }) {
   const { t, money, date, dotted, ltr } = useWords();
   const { owes, overdue, credit, monthlyFee, rollNo, phone } = student;
   const lines = [
-    dotted(student.fatherName, phone && ltr(phone)),
+    student.fatherName,
+    phone && ltr(phone),
     dotted(
       rollNo && t('student.roll', { rollNo }),
       monthlyFee !== null && t('classes.feeAMonth', { amount: money(monthlyFee) }),
@@ -41,7 +52,7 @@ export function AccountCard({ student }) {
         </Down>
       </Across>
       <Hairline />
-      <Across even>
+      <Tallies>
         <Tally
           kind="figure"
           label={t('ledger.owed')}
@@ -58,7 +69,7 @@ export function AccountCard({ student }) {
             tone={credit ? 'good' : 'secondary'}
           />
         )}
-      </Across>
+      </Tallies>
       <PushButton
         icon="cash-outline"
         title={t('payment.add')}

@@ -1,4 +1,5 @@
 // Opening a roster: from a file's bytes to the tables in it, or to a refusal that says what to do.
+import { unreported } from '../progress.js';
 import { Refusal } from '../refusal.js';
 import { readCsvSheet } from './csv.js';
 import { checkFileSize } from './limits.js';
@@ -18,12 +19,12 @@ async function sheetsOf(name, bytes) {
 }
 
 /** Takes `{ name, size, read }`, as `chooseFile` gives it. Gives what `findTables` does. */
-export async function openRoster({ name, size, read }, onProgress) {
+export async function openRoster({ name, size, read }, report = unreported) {
   checkFileSize(size);
   const bytes = await read();
-  await onProgress?.(0.2);
+  await report(0.2);
   const sheets = await sheetsOf(name, bytes);
-  await onProgress?.(0.8);
+  await report(0.8);
   const roster = findTables(sheets);
   if (roster.tables.length > 0) return roster;
   const text = sheets.flatMap(({ rows }) => rows.slice(0, 100).flat()).join(' ');

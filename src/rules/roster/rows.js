@@ -1,7 +1,7 @@
 // Reading every row of a roster, and noting each reading that the owner should know of.
 import { groupedBy, sumOf } from '../lists.js';
+import { inBatches, unreported } from '../progress.js';
 import { Refusal } from '../refusal.js';
-import { inBatches } from './batches.js';
 import { dateHabits } from './dates.js';
 import { UNUSED, isSerialHeading, meaningOf } from './headings.js';
 import { checkRowCount } from './limits.js';
@@ -75,7 +75,7 @@ function columnNotes(sheets, layouts) {
  * Gives the `rows`, as `checkedRow` does and each with a `key`, and `notes` as
  * `{ kind, sheet, items }`. `academy` is `{ country, currency, classes }`.
  */
-export async function readRosterRows(roster, academy, onProgress) {
+export async function readRosterRows(roster, academy, report = unreported) {
   const layouts = usedLayouts(roster);
   if (layouts.some(({ meanings }) => !meanings.includes('name'))) throw new Refusal('noNameColumn');
   const bySheet = groupedBy(usedTables(roster), (table) => table.sheet);
@@ -97,7 +97,7 @@ export async function readRosterRows(roster, academy, onProgress) {
     );
   }
   return {
-    rows: await inBatches(found, (batch) => batch.map(check), onProgress),
+    rows: await inBatches(found, report, (batch) => batch.map(check)),
     notes: [...columnNotes(roster.sheets, layouts), ...sheets.flatMap(sheetNotes)],
   };
 }

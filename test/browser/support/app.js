@@ -1,5 +1,6 @@
 // Opening the app in Chromium, and finding things on it the way an owner would: by their words.
 import { expect, test as plainTest } from '@playwright/test';
+import fs from 'node:fs';
 import { prepareProfile } from '../../../dev/prepared/profile.js';
 import { TODAY } from '../../support/books.js';
 
@@ -92,4 +93,16 @@ export async function swipe(page, target, distance) {
 /** Marks a student in an open register. */
 export function mark(page, student, kind) {
   return tap(control(page, student, 'radiogroup'), kind, 'radio');
+}
+
+/** Taps `button`, and answers the file dialog with a file of this `name` and these `bytes`. */
+export async function pickFile(page, button, { name, bytes }) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: bytes });
+}
+
+/** Taps `button`, and gives the `name` and `bytes` of the file that it downloads. */
+export async function downloadFile(page, button) {
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, button)]);
+  return { name: download.suggestedFilename(), bytes: fs.readFileSync(await download.path()) };
 }

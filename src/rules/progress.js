@@ -1,6 +1,9 @@
 // Progress through long work. A `report` takes the share done, from 0 to 1, and is awaited, which
 // is the screen's chance to draw.
 
+const FEWEST_IN_BATCH = 50;
+const MOST_BATCHES = 20;
+
 export function unreported() {}
 
 /** The `report` for a step that takes the whole job from one share to another. */
@@ -14,4 +17,15 @@ export async function eachReported(items, report, work) {
     await work(item);
   }
   await report(1);
+}
+
+/** Joins the lists that `work` gives for each batch of `items`. */
+export async function inBatches(items, report, work) {
+  const size = Math.max(FEWEST_IN_BATCH, Math.ceil(items.length / MOST_BATCHES));
+  const results = [];
+  for (let start = 0; start < items.length; start += size) {
+    results.push(await work(items.slice(start, start + size)));
+    await report(Math.min(1, (start + size) / items.length));
+  }
+  return results.flat();
 }

@@ -1,4 +1,4 @@
-// Covers the screens while a backup or restore is at work, and shows how far it has come.
+// Covers the screens during a backup, restore, import or export, and shows how far it has come.
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLongWork } from '../../state/longWork.js';
 import { useWords } from '../../state/useWords.js';
@@ -20,7 +20,7 @@ function WorkProgress({ step }) {
   const { t, percent } = useWords();
   const styles = useStyles();
   const done = useLongWork((work) => work.percent);
-  const title = t(`backup.steps.${step}`);
+  const title = t(`work.${step}`);
   // Back would leave the screen, or the app, under the work.
   useBackKey(() => {});
   return (
@@ -34,7 +34,7 @@ function WorkProgress({ step }) {
           <Ink kind="secondary">{percent(done)}</Ink>
         </Across>
         <Gauge label={title} percent={done} fill="gold" />
-        <Ink kind="secondary">{t('backup.keepOpen')}</Ink>
+        <Ink kind="secondary">{t('work.keepOpen')}</Ink>
       </Slab>
     </View>
   );
