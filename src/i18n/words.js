@@ -61,7 +61,7 @@ export function wordsFor(language, { currency = '', walletA, walletB, today } = 
 
   function problem(error) {
     if (!(error instanceof Refusal)) return t('refused.unexpected');
-    const formats = { amount: money, month, date };
+    const formats = { amount: money, month, date, value: own };
     const values = Object.entries(error.values).map(([key, value]) => [
       key,
       formats[key]?.(value) ?? value,

@@ -73,7 +73,7 @@ export function Tally({ label, value, tone, kind = 'strong', onPress }) {
 export function Tallies({ children }) {
   const styles = useStyles();
   return (
-    <Across wrap>
+    <Across wrap style={styles.tallies}>
       {Children.map(children, (tally) => (
         <View style={styles.share}>{tally}</View>
       ))}
@@ -164,6 +164,7 @@ const useStyles = stylesFrom((palette) => ({
     overflow: 'hidden',
   },
   bar: { height: 8, borderRadius: CORNER.pill },
+  tallies: { columnGap: GAP.lg },
   share: { flexGrow: 1 },
   advice: { padding: GAP.md, gap: GAP.sm, borderRadius: CORNER.sm },
   nothing: { padding: GAP.xl },

@@ -43,8 +43,6 @@ test('Acceptance 11: in Urdu the layout is right to left and the templates are U
 test('a swipe sends a reminder with the name exactly as it was typed', async ({ page, outbox }) => {
   await openApp(page, { books: await overdueBooks([aChild(AWKWARD_NAME, 1)]), path: '/students' });
   await swipe(page, page.getByRole('button', { name: AWKWARD_NAME }), -160);
-  // Chromium spends the first tap after a quick swipe on stopping its fling.
-  await tap(page, 'Students', 'heading');
   await tap(page, 'Send reminder');
   expect((await outbox.nextMessage()).text).toContain(`Rs 1500 is due for ${AWKWARD_NAME} (`);
 });

@@ -24,8 +24,8 @@ export function PaidLines({ label, parts, students }) {
     <Labelled label={label}>
       <Ruled role="group" aria-label={label}>
         {lines.map(({ who, title, amount, status }, index) => (
-          <Across key={index} style={styles.line}>
-            <Down grow>
+          <Across key={index} wrap style={styles.line}>
+            <Down style={styles.title}>
               <Ink>{title}</Ink>
               {who ? <Ink kind="secondary">{who}</Ink> : null}
             </Down>
@@ -45,4 +45,7 @@ export function PaidLines({ label, parts, students }) {
   );
 }
 
-const styles = StyleSheet.create({ line: { paddingHorizontal: GAP.md, paddingVertical: 9 } });
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: GAP.md, paddingVertical: 9, justifyContent: 'flex-end' },
+  title: { flexGrow: 1, flexBasis: 100 },
+});

@@ -87,6 +87,8 @@ export async function swipe(page, target, distance) {
       { x: x + width / 2 + (distance * step) / 10, y: y + height / 2 },
     ]);
   }
+  // A finger that lifts while moving starts a fling, and Chromium spends the next tap stopping it.
+  await page.waitForTimeout(200);
   await touch('touchEnd', []);
 }
 

@@ -1,0 +1,53 @@
+// What is checked of every screen: axe's findings, text that does not fit, and untranslated words.
+import { AxeBuilder } from '@axe-core/playwright';
+
+export async function seriousFindings(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, '')}`);
+}
+
+/** Does to the app's type what a phone's text size setting does. */
+export function enlargeText(page, scale) {
+  return page.evaluate((by) => {
+    window.enlarged ??= new WeakSet();
+    for (const rule of document.getElementById('react-native-stylesheet').sheet.cssRules) {
+      if (window.enlarged.has(rule)) continue;
+      window.enlarged.add(rule);
+      for (const size of ['fontSize', 'lineHeight']) {
+        if (rule.style?.[size].endsWith('px'))
+          rule.style[size] = `${parseFloat(rule.style[size]) * by}px`;
+      }
+    }
+  }, scale);
+}
+
+/** Every word in view, with whether it is `broken` over two lines or runs `off` the screen. */
+export function wordsOnShow(page) {
+  return page.evaluate(() => {
+    const words = [];
+    const texts = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
+    const slides = (element) =>
+      element && (getComputedStyle(element).overflowX === 'auto' || slides(element.parentElement));
+    while (texts.nextNode()) {
+      const { currentNode: node } = texts;
+      const element = node.parentElement;
+      if (element.closest('[aria-hidden=true], select, textarea') || !element.checkVisibility())
+        continue;
+      const mayRunOn = getComputedStyle(element).textOverflow === 'ellipsis' || slides(element);
+      for (const { 0: word, index } of node.data.matchAll(/[^ \n\-–/]+/g)) {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const boxes = [...range.getClientRects()].filter(({ width }) => width > 0);
+        words.push({
+          word,
+          broken: boxes.some(({ top }) => Math.abs(top - boxes[0].top) > 8),
+          off: !mayRunOn && boxes.some(({ left, right }) => left < 0 || right > window.innerWidth),
+        });
+      }
+    }
+    return words;
+  });
+}
