@@ -1,8 +1,8 @@
 // Registers, and each student's attendance.
 import { insertRows, listed } from '../db/bulk.js';
 import { STORED_MARKS, packDay, unpackDay } from '../db/packing.js';
-import { EARLIEST_DAY, LATEST_DAY, monthSpan, readPastDay, weekdayOf } from '../rules/days.js';
-import { Refusal, stillThere } from '../rules/refusal.js';
+import { monthSpan, readPastDay, weekdayOf } from '../rules/days.js';
+import { Refusal } from '../rules/refusal.js';
 import { readClass } from './classes.js';
 import { ROLL_COLUMNS, classRollWith } from './classRoll.js';
 
@@ -65,29 +65,23 @@ export async function readClassRegisters(db, { classId, limit }) {
   return registers.map((register) => ({ ...register, date: unpackDay(register.date) }));
 }
 
-/** `{ studentId, present, absent, leave }` for each of these students, over all their classes. */
-export function readMarkCounts(db, studentIds, first = EARLIEST_DAY, last = LATEST_DAY) {
-  const counts = STORED_MARKS.map(
-    (name, mark) => `count(*) FILTER (WHERE mark = ${mark}) AS ${name}`,
+/** These students' marks from the `first` day to the `last`, as `{ studentId, date, mark }`. */
+export async function readMarksBetween(db, studentIds, first, last) {
+  const rows = await db.all(
+    `SELECT * FROM StudentAttendance WHERE studentId IN ${listed('?')} AND date BETWEEN ? AND ?
+     ORDER BY date, mark`,
+    [JSON.stringify(studentIds), packDay(first), packDay(last)],
   );
-  return db.all(
-    `SELECT s.id AS studentId, ${counts.join(', ')} FROM Student s
-     LEFT JOIN AttendanceRecord a ON a.studentId = s.id AND date BETWEEN ? AND ?
-     WHERE s.id IN ${listed('?')} GROUP BY s.id`,
-    [packDay(first), packDay(last), JSON.stringify(studentIds)],
-  );
+  return rows.map((row) => ({ ...row, date: unpackDay(row.date), mark: STORED_MARKS[row.mark] }));
 }
 
 /** A student's `counts` since they joined, and their `marks` in one month. */
 export async function readPresence(db, studentId, month) {
-  const counts = stillThere((await readMarkCounts(db, [studentId]))[0]);
-  const rows = await db.all(
-    `SELECT date, mark FROM AttendanceRecord INDEXED BY AttendanceRecord_by_student
-     WHERE studentId = ? AND date BETWEEN ? AND ?`,
-    [studentId, ...monthSpan(month).map(packDay)],
-  );
+  const sums = STORED_MARKS.map((mark) => `coalesce(sum(${mark}), 0) AS ${mark}`);
   return {
-    counts,
-    marks: rows.map(({ date, mark }) => ({ date: unpackDay(date), mark: STORED_MARKS[mark] })),
+    counts: await db.first(`SELECT ${sums.join(', ')} FROM Attendee WHERE studentId = ?`, [
+      studentId,
+    ]),
+    marks: await readMarksBetween(db, [studentId], ...monthSpan(month)),
   };
 }

@@ -1,6 +1,7 @@
 // Tests, their marks and their rankings.
 import { v4 as uuid } from 'uuid';
 import { insertRows, listed, updateRows } from '../db/bulk.js';
+import { EARLIEST_DAY, LATEST_DAY } from '../rules/days.js';
 import { accept } from '../rules/inputs.js';
 import {
   WAS_ABSENT,
@@ -102,15 +103,24 @@ export async function keepMarks(db, testId, typed) {
   );
 }
 
-/** Every result of these students, newest test first, with how many `sat` each test. */
-export function readResults(db, studentIds) {
+/**
+ * These students' results, newest test first, with how many `sat` each test. A `testId`, or a
+ * `first` and `last` day, narrows them.
+ */
+export function readResults(
+  db,
+  studentIds,
+  { testId = null, first = EARLIEST_DAY, last = LATEST_DAY } = {},
+) {
   const theirs = `studentId IN ${listed('$ids')}`;
+  const wanted = `(SELECT testId FROM Mark CROSS JOIN Test ON id = testId
+    WHERE ${theirs} AND testId = coalesce($testId, testId) AND date BETWEEN $first AND $last)`;
   return db.all(
     `SELECT m.*, t.title, t.date, t.maxMarks, t.classId, c.name AS className,
        (SELECT count(marks) FROM Mark WHERE testId = t.id) AS sat
-     FROM (${rankedMarks(`(SELECT testId FROM Mark WHERE ${theirs})`)}) AS m
+     FROM (${rankedMarks(wanted)}) AS m
      CROSS JOIN Test t ON t.id = m.testId CROSS JOIN ClassGroup c ON c.id = t.classId
      WHERE ${theirs} ORDER BY t.date DESC, t.id DESC`,
-    { ids: JSON.stringify(studentIds) },
+    { ids: JSON.stringify(studentIds), testId, first, last },
   );
 }

@@ -66,6 +66,24 @@ describe('a register', () => {
     );
   });
 
+  test('gives a student their corrected counts, and keeps no mark once they are deleted', async () => {
+    await desk.write(keepRegister, 1, EARLIER, { 1: 'present', 2: 'present' });
+    await desk.write(keepRegister, 2, TODAY, { 1: 'absent' });
+    await desk.write(keepRegister, 2, TODAY, { 1: 'leave' });
+    const { counts } = await desk.read(readPresence, 1, '2027-03');
+    expect(counts).toEqual({ present: 1, absent: 0, leave: 1 });
+
+    await desk.write(eraseStudent, 1);
+    await expect(desk.write(keepRegister, 1, TODAY, { 1: 'present' })).rejects.toMatchObject({
+      code: 'SQLITE_CONSTRAINT_FOREIGNKEY',
+    });
+    expect(await desk.read(everyRow)).toMatchObject({
+      AttendanceRecord: [{ studentId: 2 }],
+      Attendee: [{ studentId: 2, present: 1 }],
+      Register: [{ classId: 1, present: 1 }],
+    });
+  });
+
   test('keeps its counts through a correction and a deleted student', async () => {
     await desk.write(keepRegister, 1, TODAY, {
       1: 'present',
@@ -123,7 +141,7 @@ test('a deleted class’s attendance and results stay on its students’ pages',
   await desk.write(moveToClass, { classId: 1, toClassId: 2, studentIds: [1, 2, 3, 4, 5] });
   await desk.write(removeClass, 1);
   expect((await desk.read(readPresence, 1, '2027-03')).marks).toEqual([
-    { date: TODAY, mark: 'present' },
+    { studentId: 1, date: TODAY, mark: 'present' },
   ]);
   expect(await desk.read(readResults, [1])).toMatchObject([{ className: 'A', marks: 3000 }]);
 });

@@ -8,15 +8,12 @@ import { unlessDamaged } from './archive.js';
 import { countRows } from './contents.js';
 import { entryPieces } from './zip.js';
 
-// Checking attendance visits a page for each student in turn, so the cache has room for them all.
-const STAGING_SETTINGS = 'PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000;';
-
 function damagedUnless(sound) {
   if (!sound) throw new Refusal('backupDamaged');
 }
 
 async function checkStructure(store, manifest, report) {
-  await store.script(STAGING_SETTINGS);
+  await store.script('PRAGMA foreign_keys = ON');
   const version = await schemaVersionOf(store);
   if (version > SCHEMA_VERSION) throw new Refusal('backupNewer');
   // An empty file passes every check below.

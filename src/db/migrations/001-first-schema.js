@@ -232,37 +232,60 @@ CREATE TABLE Expense (
 ) STRICT;
 CREATE INDEX Expense_by_date ON Expense (date);`;
 
-// Adds one attendance mark to its register's counts, or with '-' takes it out.
+// Adds one attendance mark to its register's and its student's counts, or with '-' takes it out.
 function countMark(row, sign) {
+  const counts = `absent = absent ${sign} (${row}.mark = 0),
+    present = present ${sign} (${row}.mark = 1), leave = leave ${sign} (${row}.mark = 2)`;
   return `
-  UPDATE Register SET absent = absent ${sign} (${row}.mark = 0),
-    present = present ${sign} (${row}.mark = 1), leave = leave ${sign} (${row}.mark = 2)
-  WHERE date = ${row}.date AND classId = ${row}.classId;`;
+  UPDATE Register SET ${counts} WHERE date = ${row}.date AND classId = ${row}.classId;
+  UPDATE Attendee SET ${counts} WHERE classId = ${row}.classId AND studentId = ${row}.studentId;`;
 }
 
+const MARK_COUNTS = `present INTEGER NOT NULL DEFAULT 0,
+  absent INTEGER NOT NULL DEFAULT 0,
+  leave INTEGER NOT NULL DEFAULT 0`;
+
 const CLASSROOM = `
+-- By far the largest table. An index by student would double it, and make a register write a page
+-- for each child. So a student's marks are reached through Attendee, which also holds their keys.
 CREATE TABLE AttendanceRecord (
   date INTEGER NOT NULL, -- as 20270107
-  classId INTEGER NOT NULL REFERENCES ClassGroup,
-  ${STUDENT},
+  classId INTEGER NOT NULL,
+  studentId INTEGER NOT NULL,
   mark INTEGER NOT NULL CHECK (mark BETWEEN 0 AND 2), -- absent, present, leave
   PRIMARY KEY (date, classId, studentId)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX AttendanceRecord_by_student ON AttendanceRecord (studentId, date, mark);
 
 -- The counts of each saved register, kept by triggers.
 CREATE TABLE Register (
   date INTEGER NOT NULL,
   classId INTEGER NOT NULL REFERENCES ClassGroup,
-  present INTEGER NOT NULL DEFAULT 0,
-  absent INTEGER NOT NULL DEFAULT 0,
-  leave INTEGER NOT NULL DEFAULT 0,
+  ${MARK_COUNTS},
   PRIMARY KEY (date, classId)
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX Register_by_class ON Register (classId, date);
 
+-- The counts of each student in each class where they were ever marked, kept by triggers.
+CREATE TABLE Attendee (
+  classId INTEGER NOT NULL REFERENCES ClassGroup,
+  ${STUDENT},
+  ${MARK_COUNTS},
+  PRIMARY KEY (classId, studentId)
+) STRICT, WITHOUT ROWID;
+CREATE INDEX Attendee_by_student ON Attendee (studentId);
+CREATE VIEW StudentAttendance AS SELECT t.studentId, r.date, a.mark FROM Attendee t
+  CROSS JOIN Register r ON r.classId = t.classId
+  CROSS JOIN AttendanceRecord a
+    ON a.date = r.date AND a.classId = t.classId AND a.studentId = t.studentId;
+CREATE TRIGGER Attendee_removed AFTER DELETE ON Attendee BEGIN
+  DELETE FROM AttendanceRecord WHERE classId = old.classId AND studentId = old.studentId
+    AND date IN (SELECT date FROM Register WHERE classId = old.classId);
+END;
+
 CREATE TRIGGER AttendanceRecord_added AFTER INSERT ON AttendanceRecord BEGIN
-  INSERT INTO Register (date, classId) VALUES (new.date, new.classId) ON CONFLICT DO NOTHING; ${countMark('new', '+')}
+  INSERT INTO Register (date, classId) VALUES (new.date, new.classId) ON CONFLICT DO NOTHING;
+  INSERT INTO Attendee (classId, studentId) VALUES (new.classId, new.studentId)
+    ON CONFLICT DO NOTHING; ${countMark('new', '+')}
 END;
 CREATE TRIGGER AttendanceRecord_changed AFTER UPDATE OF mark ON AttendanceRecord BEGIN ${countMark('old', '-')} ${countMark('new', '+')}
 END;

@@ -15,9 +15,6 @@ export function TrendChart({ trend, onMonth }) {
         {t('report.trend')}
       </Ink>
       <Across gap="md" wrap>
-        <Ink kind="label" grow>
-          {money(tallest)}
-        </Ink>
         {TREND_SERIES.map((series) => (
           <Across key={series} gap="xs">
             <View style={[styles.swatch, styles[series]]} />
@@ -25,6 +22,7 @@ export function TrendChart({ trend, onMonth }) {
           </Across>
         ))}
       </Across>
+      <Ink kind="label">{money(tallest)}</Ink>
       <View style={styles.plot}>
         {months.map((column) => (
           <MonthBars
