@@ -20,14 +20,16 @@ import {
   Headed,
   Ink,
   ListLine,
+  LongList,
   PageFrame,
   QuickTile,
   Ruled,
-  Scrolling,
   Slab,
   StatusTag,
   Touch,
 } from '../../../src/ui/index.js';
+
+const CLASSES_IN_VIEW = 4;
 
 export default function FrontDesk() {
   const { t, weekday, dayAndMonth } = useWords();
@@ -42,35 +44,44 @@ export default function FrontDesk() {
       <Down grow>
         <WhenRead reading={reading}>
           {(home) => (
-            <Scrolling>
-              <ClockAdvice futureFees={home.futureFees} />
-              <CollectedToday home={home} />
-              <Across even>
-                <QuickTile
-                  icon="checkmark-done"
-                  title={t('register.take')}
-                  onPress={() => router.push('/attendance')}
-                />
-                <QuickTile
-                  icon="cash-outline"
-                  title={t('payment.add')}
-                  onPress={() => router.push('/pay')}
-                />
-                <QuickTile
-                  icon="person-add-outline"
-                  title={t('students.add')}
-                  onPress={startAdmission}
-                />
-              </Across>
-              <BackupNudge />
-              <ThisMonth home={home} />
-              <ClassesToday home={home} today={today} />
-            </Scrolling>
+            <LongList
+              header={<Overview home={home} />}
+              items={home.classes}
+              renderLine={(group) => <RegisterLink group={group} date={today} />}
+              empty={<NoClassToday hasClasses={home.hasClasses} />}
+              list={{ initialNumToRender: CLASSES_IN_VIEW }}
+            />
           )}
         </WhenRead>
       </Down>
       <AdSlot pro={usePro()} />
     </PageFrame>
+  );
+}
+
+function Overview({ home }) {
+  const { t } = useWords();
+  return (
+    <>
+      <ClockAdvice futureFees={home.futureFees} />
+      <CollectedToday home={home} />
+      <Across even>
+        <QuickTile
+          icon="checkmark-done"
+          title={t('register.take')}
+          onPress={() => router.push('/attendance')}
+        />
+        <QuickTile
+          icon="cash-outline"
+          title={t('payment.add')}
+          onPress={() => router.push('/pay')}
+        />
+        <QuickTile icon="person-add-outline" title={t('students.add')} onPress={startAdmission} />
+      </Across>
+      <BackupNudge />
+      <ThisMonth home={home} />
+      <Headed title={t('home.classesToday')} />
+    </>
   );
 }
 
@@ -115,27 +126,21 @@ function ThisMonth({ home: { figures, overdueCount } }) {
   );
 }
 
-function ClassesToday({ home: { classes, hasClasses }, today }) {
+function NoClassToday({ hasClasses }) {
   const { t } = useWords();
   return (
-    <Headed title={t('home.classesToday')}>
-      <Ruled>
-        {classes.map((group) => (
-          <RegisterLink key={group.id} group={group} date={today} />
-        ))}
-        {hasClasses && classes.length === 0 ? (
-          <ListLine icon="cafe-outline" title={t('home.noClassToday')} />
-        ) : null}
-        {!hasClasses && (
-          <ListLine
-            icon="add-circle-outline"
-            title={t('classes.addFirst')}
-            detail={t('classes.noneHint')}
-            onPress={() => router.push('/class/form')}
-          />
-        )}
-      </Ruled>
-    </Headed>
+    <Ruled>
+      {hasClasses ? (
+        <ListLine icon="cafe-outline" title={t('home.noClassToday')} />
+      ) : (
+        <ListLine
+          icon="add-circle-outline"
+          title={t('classes.addFirst')}
+          detail={t('classes.noneHint')}
+          onPress={() => router.push('/class/form')}
+        />
+      )}
+    </Ruled>
   );
 }
 
