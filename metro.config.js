@@ -12,8 +12,8 @@ function standInsFor(build) {
   );
 }
 
-const { QALAMDAN_BUILD } = process.env;
-const standIns = new Map(QALAMDAN_BUILD ? standInsFor(QALAMDAN_BUILD) : []);
+const chosen = process.env.QALAMDAN_BUILD;
+const standIns = new Map(chosen ? standInsFor(chosen) : []);
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // A 1 MB icon font that expo-router brings for native tabs, which this app does not use.
