@@ -5,7 +5,7 @@ import { wordsNow } from '../state/useWords.js';
 import { askOwner, flash } from '../ui/index.js';
 
 /** Tells the owner, in their language. A fault that is not a refusal also goes to the log. */
-export function tellProblem(error) {
+function tellProblem(error) {
   const { t, problem } = wordsNow();
   if (!(error instanceof Refusal)) console.error(error);
   askOwner({ title: t('common.notDone'), body: problem(error) });

@@ -115,7 +115,7 @@ function studentWith(extra) {
 }
 
 /** A discount in whole units or per cent, as it is stored. */
-export function storedDiscount({ discountType, discountValue }) {
+function storedDiscount({ discountType, discountValue }) {
   return { discountType, discountValue: discountValue * DISCOUNT_UNIT[discountType] };
 }
 

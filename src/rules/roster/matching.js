@@ -3,7 +3,7 @@ import { groupedBy } from '../lists.js';
 import { foldText } from '../text.js';
 import { squashed } from './spelling.js';
 
-export const ANOTHER_CHILD = 'another';
+const ANOTHER_CHILD = 'another';
 const MOST_LOOKALIKES = 3;
 const MUHAMMAD = /^(m[ou]hamm?[ae]d|m[ou]hd|md|m)[. ]+/;
 
