@@ -15,6 +15,7 @@ import { useRead } from '../../src/state/useRead.js';
 import { useWords } from '../../src/state/useWords.js';
 import {
   Across,
+  DeleteButton,
   Down,
   FloatingAdd,
   Hairline,
@@ -143,14 +144,7 @@ function ExpenseSheet({ id, initial, onSaved }) {
             <BoundDay form={form} />
           </Across>
           <BoundNote form={form} />
-          {id ? (
-            <PushButton
-              kind="warning"
-              icon="trash-outline"
-              title={t('common.delete')}
-              onPress={remove}
-            />
-          ) : null}
+          {id ? <DeleteButton title={t('common.delete')} onPress={remove} /> : null}
         </>
       )}
     </FormSheet>

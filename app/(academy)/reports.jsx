@@ -12,7 +12,15 @@ import { useRouteMonth } from '../../src/parts/useRouteMonth.js';
 import { ReadList } from '../../src/parts/WhenRead.jsx';
 import { useRead } from '../../src/state/useRead.js';
 import { useWords } from '../../src/state/useWords.js';
-import { Ink, PageFrame, PushButton, Slab, Tallies, Tally } from '../../src/ui/index.js';
+import {
+  Ink,
+  PageFrame,
+  PushButton,
+  Slab,
+  Subheading,
+  Tallies,
+  Tally,
+} from '../../src/ui/index.js';
 
 export default function MonthlyReports() {
   return (
@@ -50,9 +58,7 @@ function MonthsMoney({ figures, adjustments, trend, onMonth }) {
   return (
     <>
       <Slab>
-        <Ink kind="heading" role="heading" aria-level={2}>
-          {t('report.fees')}
-        </Ink>
+        <Subheading>{t('report.fees')}</Subheading>
         <MonthFigures figures={figures} />
       </Slab>
       <Slab>
@@ -86,9 +92,7 @@ function MonthsMoney({ figures, adjustments, trend, onMonth }) {
         </Tallies>
         <Ink kind="secondary">{t('report.adjustmentsHint')}</Ink>
       </Slab>
-      <Ink kind="heading" role="heading" aria-level={2}>
-        {t('report.attendance')}
-      </Ink>
+      <Subheading>{t('report.attendance')}</Subheading>
     </>
   );
 }

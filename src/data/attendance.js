@@ -1,7 +1,7 @@
 // Registers, and each student's attendance.
 import { insertRows, listed } from '../db/bulk.js';
 import { STORED_MARKS, packDay, unpackDay } from '../db/packing.js';
-import { monthSpan, readPastDay, weekdayOf } from '../rules/days.js';
+import { EARLIEST_DAY, LATEST_DAY, monthSpan, readPastDay, weekdayOf } from '../rules/days.js';
 import { Refusal } from '../rules/refusal.js';
 import { readClass } from './classes.js';
 import { ROLL_COLUMNS, classRollWith } from './classRoll.js';
@@ -56,11 +56,12 @@ export async function keepRegister(db, classId, date, marks) {
   await insertRows(db, 'AttendanceRecord', rows, 'ON CONFLICT DO UPDATE SET mark = excluded.mark');
 }
 
-/** A class's newest `limit` registers, each with its date and three counts. */
-export async function readClassRegisters(db, { classId, limit }) {
+/** A class's newest `limit` registers, in one `month` or in any, each with its date and counts. */
+export async function readClassRegisters(db, { classId, month, limit = -1 }) {
+  const span = month ? monthSpan(month) : [EARLIEST_DAY, LATEST_DAY];
   const registers = await db.all(
-    'SELECT * FROM Register WHERE classId = ? ORDER BY date DESC LIMIT ?',
-    [classId, limit],
+    'SELECT * FROM Register WHERE classId = ? AND date BETWEEN ? AND ? ORDER BY date DESC LIMIT ?',
+    [classId, ...span.map(packDay), limit],
   );
   return registers.map((register) => ({ ...register, date: unpackDay(register.date) }));
 }

@@ -1,5 +1,5 @@
 // The monthly report, and the lists behind those of its figures that no other screen shows.
-import { packDay, unpackDay } from '../db/packing.js';
+import { packDay } from '../db/packing.js';
 import { monthSpan, monthsFrom, shiftMonth } from '../rules/days.js';
 import { readCollection } from './collection.js';
 import { BILLED, readMonthFigures } from './figures.js';
@@ -68,13 +68,4 @@ export function readAdjustments(db, { kind, month, limit = -1 }) {
      WHERE part > 0 ORDER BY s.nameKey, a.id LIMIT $limit`,
     { month, limit },
   );
-}
-
-/** A class's registers in one month, newest first. */
-export async function readMonthRegisters(db, classId, month) {
-  const rows = await db.all(
-    'SELECT * FROM Register WHERE classId = ? AND date BETWEEN ? AND ? ORDER BY date DESC',
-    [classId, ...monthSpan(month).map(packDay)],
-  );
-  return rows.map((row) => ({ ...row, date: unpackDay(row.date) }));
 }

@@ -1,5 +1,6 @@
 // The write gate: one queue in front of one connection, and one transaction for each change.
 import { atomically } from './store.js';
+import { takingTurns } from './turns.js';
 
 /**
  * Each job is a function that takes `db` first: the store, plus what `context()` says as the job
@@ -7,13 +8,8 @@ import { atomically } from './store.js';
  */
 export function openGate(store, context) {
   const listeners = new Set();
-  let queue = Promise.resolve();
-
-  function inTurn(job) {
-    const outcome = queue.then(() => job({ ...store, ...context() }));
-    queue = Promise.allSettled([outcome]);
-    return outcome;
-  }
+  const queue = takingTurns();
+  const inTurn = (job) => queue(() => job({ ...store, ...context() }));
 
   async function announced(job) {
     const result = await inTurn(job);

@@ -3,6 +3,8 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { takingTurns } from '../db/turns.js';
+import { within } from '../rules/patience.js';
 import { outgoingFile } from './files.js';
 
 const PRINT_PATIENCE_MS = 60_000;
@@ -18,21 +20,15 @@ export function base64At(uri) {
 function printInTime({ html, page: { width, height, margin } }) {
   // Android takes its margins from the HTML, and without `textZoom` follows the phone's text size.
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('Printing timed out')), PRINT_PATIENCE_MS);
-    printToFileAsync({ html, width, height, margins, textZoom: 100 })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  const printing = printToFileAsync({ html, width, height, margins, textZoom: 100 });
+  return within(PRINT_PATIENCE_MS, printing, () => new Error('Printing timed out'));
 }
 
-let printerFree = Promise.resolve();
+const inTurn = takingTurns();
 
 /** Documents are printed one at a time. Resolves when the share sheet closes. */
 export async function handOver(paper) {
-  const printing = printerFree.then(() => printInTime(paper));
-  printerFree = Promise.allSettled([printing]);
-  const printed = new File((await printing).uri);
+  const printed = new File((await inTurn(() => printInTime(paper))).uri);
   const named = outgoingFile(`${paper.name}.pdf`);
   await printed.move(named);
   await shareAsync(named.uri, {

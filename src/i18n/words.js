@@ -2,9 +2,8 @@
 import { monthOf, weekdayOf } from '../rules/days.js';
 import { groupedAmount } from '../rules/money.js';
 import { Refusal } from '../rules/refusal.js';
+import { URDU_LETTER } from '../rules/text.js';
 import { translator } from './translator.js';
-
-const URDU_LETTER = /[\u0600-\u06FF]/;
 
 export function isRightToLeft(language) {
   return language === 'ur';

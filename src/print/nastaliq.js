@@ -1,6 +1,6 @@
 // Puts Noto Nastaliq Urdu inside a document. Latin letters and digits keep the plain font.
+import { URDU_LETTER } from '../rules/text.js';
 
-const URDU_SCRIPT = /[\u0600-\u06FF]/;
 const URDU_RANGE = 'U+0600-06FF, U+0750-077F, U+200C-200D, U+FB50-FDFF, U+FE70-FEFC';
 
 function fontFace(weight, font) {
@@ -10,7 +10,7 @@ function fontFace(weight, font) {
 
 /** `readFonts` gives `{ regular, bold }` in base64. They are large, so only Urdu text calls for them. */
 export async function withNastaliq(paper, readFonts) {
-  if (!URDU_SCRIPT.test(paper.html)) return paper;
+  if (!URDU_LETTER.test(paper.html)) return paper;
   const { regular, bold } = await readFonts();
   const faces = fontFace(400, regular) + fontFace(700, bold);
   return { ...paper, html: paper.html.replace('<style>', (tag) => tag + faces) };

@@ -25,6 +25,7 @@ export const CARTOON_COUNT = 24;
 /** The first cartoons suit any child, so only these are given without asking. */
 export const NEUTRAL_CARTOONS = 8;
 export const LONGEST_NAME = 80;
+export const LONGEST_NOTES = 2000;
 export const LAST_RECEIPT_NO = 999_999_999;
 
 const reasonField = optionalText(200);
@@ -100,7 +101,7 @@ function studentWith(extra) {
       discountType: oneOf(DISCOUNT_TYPES, 'none'),
       discountValue: readBy((typed) => readWhole(tidy(typed) || 0)),
       joinDate: readBy(readDay),
-      notes: readBy((typed) => limited(typed.trim(), 2000) || null),
+      notes: readBy((typed) => limited(typed.trim(), LONGEST_NOTES) || null),
       photoUri: optionalText(100),
       avatarIndex: v.nullish(wholeBetween(0, CARTOON_COUNT - 1)),
       ...extra,

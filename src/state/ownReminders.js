@@ -1,5 +1,6 @@
 // Keeps the phone's notifications in step with the fee day, the language and the owner's choices.
 import { create } from 'zustand';
+import { takingTurns } from '../db/turns.js';
 import { recall, retain } from '../device/memory.js';
 import { scheduleOnly } from '../device/notifications';
 import { planReminders } from '../rules/ownReminders.js';
@@ -27,12 +28,11 @@ async function schedule(askAgain) {
   if (ask) await retain(ASKED, true);
 }
 
-let lastRun = Promise.resolve();
+const inTurn = takingTurns();
 
 /** Runs take turns, so the newest settings are the last to be scheduled. */
 export function rescheduleReminders({ askAgain = false } = {}) {
-  lastRun = Promise.allSettled([lastRun]).then(() => schedule(askAgain));
-  return lastRun;
+  return inTurn(() => schedule(askAgain));
 }
 
 /** `change` has `on` or `time`. Switching one on asks for permission again, if the phone allows. */

@@ -2,6 +2,7 @@
 import { create } from 'zustand';
 import { billing } from '../device/billing.js';
 import { recall, retain } from '../device/memory.js';
+import { within } from '../rules/patience.js';
 import { BillingFailure } from '../rules/pro.js';
 
 const ENTITLEMENT = 'entitlement';
@@ -27,11 +28,7 @@ async function believe({ active, lifetime, expiresAt }) {
 
 /** Stops waiting for a slow store. The request goes on, so a late answer still counts. */
 function patiently(request) {
-  let timer;
-  const patience = new Promise((resolve, reject) => {
-    timer = setTimeout(() => reject(new BillingFailure('unreachable')), STORE_PATIENCE_MS);
-  });
-  return Promise.race([request, patience]).finally(() => clearTimeout(timer));
+  return within(STORE_PATIENCE_MS, request, () => new BillingFailure('unreachable'));
 }
 
 /** Checks with the store in the background. No signal is normal, and keeps the cached state. */

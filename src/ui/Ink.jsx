@@ -24,6 +24,11 @@ export function Ink({ kind = 'body', tone, centred, grow, lines, style, ...text 
   );
 }
 
+/** The title of a card, a section, a sheet or a dialog. */
+export function Subheading(ink) {
+  return <Ink kind="heading" role="heading" aria-level={2} {...ink} />;
+}
+
 /** An Ionicons icon. Those named back or forward turn round in Urdu. */
 export function Glyph({ name, size = 22, tone = 'secondary' }) {
   const { palette, rtl } = useLook();

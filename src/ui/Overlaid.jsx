@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PushButton } from './buttons.jsx';
 import { Covered } from './Covered';
-import { Glyph, Ink } from './Ink.jsx';
+import { Glyph, Ink, Subheading } from './Ink.jsx';
 import { Down } from './layout.jsx';
 import { stylesFrom } from './look.jsx';
 import { useOverlays } from './overlays.js';
@@ -40,9 +40,7 @@ function Question({ question: { title, body, content, choices, dismiss, answer }
   return (
     <View style={[StyleSheet.absoluteFill, styles.scrim]}>
       <View role="alertdialog" aria-label={title} aria-modal style={styles.dialog}>
-        <Ink kind="heading" role="heading" aria-level={2}>
-          {title}
-        </Ink>
+        <Subheading>{title}</Subheading>
         <ScrollView contentContainerStyle={styles.body} tabIndex={0}>
           {body ? <Ink>{body}</Ink> : null}
           {content}

@@ -64,6 +64,10 @@ export function GlyphButton({ icon, tone = 'brand', ...touch }) {
   );
 }
 
+export function DeleteButton(button) {
+  return <PushButton kind="warning" icon="trash-outline" {...button} />;
+}
+
 /** The gold button that floats over a list. */
 export function FloatingAdd(button) {
   return <PushButton kind="gold" icon="add" style={plain.floating} {...button} />;

@@ -1,7 +1,7 @@
 // Rows, columns and cards, so that screens need few styles of their own.
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Ink } from './Ink.jsx';
+import { Subheading } from './Ink.jsx';
 import { stylesFrom } from './look.jsx';
 import { CORNER, GAP } from './tokens.js';
 
@@ -60,9 +60,7 @@ export function Hairline() {
 export function Headed({ title, children }) {
   return (
     <Down gap="sm">
-      <Ink kind="heading" role="heading" aria-level={2}>
-        {title}
-      </Ink>
+      <Subheading>{title}</Subheading>
       {children}
     </Down>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { GlyphButton } from './buttons.jsx';
-import { Ink } from './Ink.jsx';
+import { Ink, Subheading } from './Ink.jsx';
 import { Across, Down, Ruled } from './layout.jsx';
 import { ListLine } from './lists.jsx';
 import { stylesFrom } from './look.jsx';
@@ -63,9 +63,7 @@ export function SheetFrame({ title, detail, lead, unsaved = false, footer, child
       <Across gap="md" style={styles.heading}>
         {lead}
         <Down grow>
-          <Ink kind="heading" role="heading" aria-level={2} lines={2}>
-            {title}
-          </Ink>
+          <Subheading lines={2}>{title}</Subheading>
           {detail ? <Ink kind="secondary">{detail}</Ink> : null}
         </Down>
         <GlyphButton icon="close" tone="secondary" label={t('common.close')} onPress={dismiss} />

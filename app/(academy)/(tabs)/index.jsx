@@ -17,7 +17,6 @@ import {
   Across,
   Down,
   Glyph,
-  Headed,
   Ink,
   ListLine,
   LongList,
@@ -26,6 +25,7 @@ import {
   Ruled,
   Slab,
   StatusTag,
+  Subheading,
   Touch,
 } from '../../../src/ui/index.js';
 
@@ -80,7 +80,7 @@ function Overview({ home }) {
       </Across>
       <BackupNudge />
       <ThisMonth home={home} />
-      <Headed title={t('home.classesToday')} />
+      <Subheading>{t('home.classesToday')}</Subheading>
     </>
   );
 }
@@ -112,9 +112,7 @@ function ThisMonth({ home: { figures, overdueCount } }) {
   return (
     <Slab style={styles.month}>
       <Across spread>
-        <Ink kind="heading" role="heading" aria-level={2}>
-          {monthName(figures.month)}
-        </Ink>
+        <Subheading>{monthName(figures.month)}</Subheading>
         <Touch onPress={() => router.navigate('/students?chip=overdue')}>
           <StatusTag tone={overdueCount ? 'bad' : 'good'}>
             {t('home.overdue', { students: overdueCount })}

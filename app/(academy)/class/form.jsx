@@ -26,8 +26,8 @@ import { useRead } from '../../../src/state/useRead.js';
 import { useWords } from '../../../src/state/useWords.js';
 import {
   Across,
+  DeleteButton,
   PageFrame,
-  PushButton,
   Scrolling,
   SwitchLine,
   askOwner,
@@ -115,14 +115,7 @@ function ClassFields({ title, classId, initial }) {
           <BoundTime form={form} name="endTime" label={t('classes.ends')} />
         </Across>
         <SwitchLine label={t('classes.active')} detail={t('classes.activeHint')} {...active} />
-        {classId ? (
-          <PushButton
-            kind="warning"
-            icon="trash-outline"
-            title={t('classes.delete')}
-            onPress={remove}
-          />
-        ) : null}
+        {classId ? <DeleteButton title={t('classes.delete')} onPress={remove} /> : null}
       </Scrolling>
     </PageFrame>
   );

@@ -18,8 +18,8 @@ import { useRead } from '../../../src/state/useRead.js';
 import { useWords } from '../../../src/state/useWords.js';
 import {
   Across,
+  DeleteButton,
   PageFrame,
-  PushButton,
   Scrolling,
   flash,
   leavePage,
@@ -95,14 +95,7 @@ function TestFields({ title, test, classes, classId }) {
           <BoundDay anyDay form={form} />
           <BoundNumber form={form} name="maxMarks" label={t('tests.maxMarks')} />
         </Across>
-        {test ? (
-          <PushButton
-            kind="warning"
-            icon="trash-outline"
-            title={t('tests.delete')}
-            onPress={remove}
-          />
-        ) : null}
+        {test ? <DeleteButton title={t('tests.delete')} onPress={remove} /> : null}
       </Scrolling>
     </PageFrame>
   );

@@ -11,6 +11,7 @@ import {
   PageFrame,
   PushButton,
   Ruled,
+  toggled,
 } from '../../ui/index.js';
 import { useAttempt } from '../attempts.js';
 import { PhoneHint } from './PhoneHint.jsx';
@@ -22,11 +23,6 @@ export function OverdueTicks({ students }) {
   const tickedIds = reachableIds.filter((id) => !untickedIds.has(id));
   const everyone = tickedIds.length > 0 && tickedIds.length === reachableIds.length;
   const [begin, busy] = useAttempt(() => beginRound(tickedIds));
-
-  function flipTick(id) {
-    const others = [...untickedIds].filter((other) => other !== id);
-    setUntickedIds(new Set(untickedIds.has(id) ? others : [...others, id]));
-  }
 
   if (students.length === 0) return <NoOneOverdue />;
   return (
@@ -63,7 +59,7 @@ export function OverdueTicks({ students }) {
           <OverdueLine
             student={student}
             ticked={tickedIds.includes(student.id)}
-            onPress={() => flipTick(student.id)}
+            onPress={() => setUntickedIds(new Set(toggled([...untickedIds], student.id)))}
           />
         )}
       />

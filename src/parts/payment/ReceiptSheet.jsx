@@ -8,6 +8,7 @@ import { useWords } from '../../state/useWords.js';
 import {
   Across,
   Advice,
+  DeleteButton,
   Glyph,
   Ink,
   PushButton,
@@ -42,9 +43,7 @@ function IssuedReceipt({ receipt, justSaved }) {
         title={t('payment.correct')}
         onPress={() => raiseSheet(CorrectionSheet, { receipt })}
       />
-      <PushButton
-        kind="warning"
-        icon="trash-outline"
+      <DeleteButton
         title={t('common.delete')}
         onPress={() => raiseSheet(ReceiptDeletionSheet, { receipt })}
       />

@@ -15,11 +15,10 @@ import {
   Scrolling,
   Slab,
   Waiting,
-  flash,
 } from '../../ui/index.js';
 import { tryAndTell, useAttempt } from '../attempts.js';
 import { PRO_FEATURES } from './gates.js';
-import { storeOutcome } from './storeOutcome.js';
+import { storeOutcome, tryForPro } from './storeOutcome.js';
 
 export function ProOffer({ feature }) {
   const { t, ltr } = useWords();
@@ -45,9 +44,7 @@ export function ProOffer({ feature }) {
 
   const [askStore, busy] = useAttempt(async (request) => {
     setSetback(null);
-    const { answer, failure } = await storeOutcome(request());
-    if (answer?.active) flash(t('pro.welcome'));
-    else if (failure !== 'cancelled') setSetback(failure ?? 'nothingFound');
+    setSetback(await tryForPro(request()));
   });
 
   const footer = (

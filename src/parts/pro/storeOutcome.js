@@ -14,11 +14,17 @@ export async function storeOutcome(request) {
   }
 }
 
+/** Welcomes the owner if `request` brings Pro. Otherwise gives the setback, unless they cancelled. */
+export async function tryForPro(request) {
+  const { answer, failure = 'nothingFound' } = await storeOutcome(request);
+  if (!answer?.active) return failure === 'cancelled' ? null : failure;
+  flash(wordsNow().t('pro.welcome'));
+  return null;
+}
+
 /** Restore purchases, away from the paywall. */
 export async function restoreProAndTell() {
   const { t } = wordsNow();
-  const { answer, failure = 'nothingFound' } = await storeOutcome(restorePro());
-  if (answer?.active) flash(t('pro.welcome'));
-  else if (failure !== 'cancelled')
-    askOwner({ title: t('pro.restore'), body: t(`pro.setbacks.${failure}`) });
+  const setback = await tryForPro(restorePro());
+  if (setback) askOwner({ title: t('pro.restore'), body: t(`pro.setbacks.${setback}`) });
 }

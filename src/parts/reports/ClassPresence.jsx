@@ -1,6 +1,6 @@
 // A class's attendance over a month, which opens the registers behind it.
 import { StyleSheet } from 'react-native';
-import { readMonthRegisters } from '../../data/monthReport.js';
+import { readClassRegisters } from '../../data/attendance.js';
 import { presenceRate } from '../../rules/attendance.js';
 import { useRead } from '../../state/useRead.js';
 import { useWords } from '../../state/useWords.js';
@@ -55,7 +55,7 @@ function MonthRegistersSheet({ group, month }) {
 
   return (
     <SheetFrame title={group.name} detail={words.month(month)}>
-      <WhenRead reading={useRead(readMonthRegisters, group.id, month)}>
+      <WhenRead reading={useRead(readClassRegisters, { classId: group.id, month })}>
         {(days) => (
           <Ruled>
             {days.map((day) => (

@@ -2,7 +2,7 @@
 import { View } from 'react-native';
 import { TREND_SERIES, withBars } from '../../rules/trend.js';
 import { useWords } from '../../state/useWords.js';
-import { Across, GAP, Ink, Slab, Touch, stylesFrom } from '../../ui/index.js';
+import { Across, GAP, Ink, Slab, Subheading, Touch, stylesFrom } from '../../ui/index.js';
 
 export function TrendChart({ trend, onMonth }) {
   const { t, money } = useWords();
@@ -11,9 +11,7 @@ export function TrendChart({ trend, onMonth }) {
   const tallest = Math.max(0, ...months.flatMap(({ bars }) => bars.map((bar) => bar.amount)));
   return (
     <Slab>
-      <Ink kind="heading" role="heading" aria-level={2}>
-        {t('report.trend')}
-      </Ink>
+      <Subheading>{t('report.trend')}</Subheading>
       <Across gap="md" wrap>
         {TREND_SERIES.map((series) => (
           <Across key={series} gap="xs">

@@ -1,8 +1,7 @@
 // One student from all the rows about them, with a question wherever those rows disagree on money.
+import { LONGEST_NOTES } from '../entries.js';
 import { discounted } from '../fees.js';
 import { groupedBy, sumOf } from '../lists.js';
-
-const LONGEST_NOTES = 2000;
 
 /** What a row says the student pays a month, taking `usualFee` where it gives no fee. */
 export function paidMonthly({ fee, netFee, discount }, usualFee = null) {

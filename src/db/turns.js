@@ -1,0 +1,11 @@
+// A queue for jobs that must not overlap.
+
+/** Gives a function that runs its job once those before it have ended, well or badly. */
+export function takingTurns() {
+  let free = Promise.resolve();
+  return (job) => {
+    const outcome = free.then(() => job());
+    free = Promise.allSettled([outcome]);
+    return outcome;
+  };
+}
