@@ -5,15 +5,17 @@ const globals = require('globals');
 
 // Each layer of src/, with the other layers it may import.
 const MAY_IMPORT = {
-  rules: [],
-  db: [],
-  ui: [],
-  data: ['rules', 'db'],
-  i18n: ['rules'],
-  print: ['rules', 'i18n'],
-  device: ['rules', 'db'],
-  state: ['rules', 'db', 'data', 'i18n', 'print', 'device'],
-  parts: ['rules', 'data', 'i18n', 'print', 'device', 'state', 'ui'],
+  lib: [],
+  rules: ['lib'],
+  db: ['lib'],
+  ui: ['lib'],
+  i18n: ['lib', 'rules'],
+  pdf: ['lib', 'rules', 'i18n'],
+  spreadsheet: ['lib', 'rules', 'i18n'],
+  data: ['lib', 'rules', 'db'],
+  device: ['lib', 'rules', 'db'],
+  state: ['lib', 'rules', 'db', 'data', 'i18n', 'pdf', 'spreadsheet', 'device'],
+  components: ['lib', 'rules', 'data', 'i18n', 'pdf', 'spreadsheet', 'device', 'state', 'ui'],
 };
 
 const zones = [
@@ -38,6 +40,7 @@ module.exports = defineConfig([
   { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/'] },
   expo,
   {
+    settings: { 'import/resolver': { typescript: { project: 'jsconfig.json' } } },
     rules: {
       'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],

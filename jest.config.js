@@ -25,6 +25,8 @@ const LOCAL_VERSIONS = Object.entries(wiring.local).map(([own, local]) => [
   `<rootDir>/${local}`,
 ]);
 
+const SRC_ALIAS = ['^@/(.*)$', '<rootDir>/src/$1'];
+
 const common = {
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSPILED.join('|')})`,
@@ -39,7 +41,7 @@ function phone(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/screens/**/*.test.js?(x)'],
-    moduleNameMapper: Object.fromEntries([...PHONE_MODULES, ...LOCAL_VERSIONS]),
+    moduleNameMapper: Object.fromEntries([...PHONE_MODULES, ...LOCAL_VERSIONS, SRC_ALIAS]),
     setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
   };
 }
@@ -50,7 +52,7 @@ module.exports = {
     {
       ...common,
       displayName: 'node',
-      testMatch: ['<rootDir>/test/{rules,data,project}/**/*.test.js'],
+      testMatch: ['<rootDir>/test/{rules,db,data,pdf,spreadsheet,project}/**/*.test.js'],
     },
     phone('android'),
     phone('ios'),

@@ -1,7 +1,7 @@
 // The root stack. Until the academy is set up, every link leads to Onboarding.
 import { Stack } from 'expo-router';
-import { AppFrame } from '../src/parts/shell/AppFrame.jsx';
-import { useBooks } from '../src/state/books.js';
+import { AppFrame } from '@/components/common/AppRoot.jsx';
+import { useBooks } from '@/state/database.js';
 
 export default function Qalamdan() {
   const founded = useBooks((books) => Boolean(books.academy));

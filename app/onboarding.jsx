@@ -1,17 +1,17 @@
 // The first run: the language, and the academy's name and fee settings, or a backup to restore.
 import { Image, KeyboardAvoidingView, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { foundAcademy } from '../src/data/academy.js';
-import { AcademyFields } from '../src/parts/AcademyFields.jsx';
-import { RestoreButton } from '../src/parts/backup/offerRestore.jsx';
-import { SubmitButton } from '../src/parts/fields.jsx';
-import { LanguageChoice } from '../src/parts/LanguageChoice.jsx';
-import { useEntryForm } from '../src/parts/useEntryForm.js';
-import { firstRunEntry } from '../src/rules/entries.js';
-import { writeBooks } from '../src/state/books.js';
-import { prefer } from '../src/state/preferences.js';
-import { useWords } from '../src/state/useWords.js';
-import { Down, GAP, Ink, stylesFrom } from '../src/ui/index.js';
+import { RestoreButton } from '@/components/backup/restoreActions.jsx';
+import { SubmitButton } from '@/components/common/formFields.jsx';
+import { useEntryForm } from '@/components/common/useSchemaForm.js';
+import { AcademyFields } from '@/components/settings/AcademyFields.jsx';
+import { LanguageChoice } from '@/components/settings/LanguagePicker.jsx';
+import { foundAcademy } from '@/data/settings/academy.js';
+import { firstRunEntry } from '@/rules/academy.js';
+import { writeBooks } from '@/state/database.js';
+import { prefer } from '@/state/preferences.js';
+import { useWords } from '@/state/useLocale.js';
+import { Down, GAP, Ink, stylesFrom } from '@/ui/index.js';
 
 export default function FirstRun() {
   const { t, language, rtl } = useWords();

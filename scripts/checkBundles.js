@@ -30,7 +30,7 @@ for (const platform of platforms) {
   );
   const strays = ours.filter((source) => /^\/?(dev|test)\//.test(source));
   // If this is missing, the paths are not in the form that the line above looks for.
-  if (!ours.some((source) => /^\/?src\/device\/billing\.js$/.test(source))) {
+  if (!ours.some((source) => /^\/?src\/device\/purchases\.js$/.test(source))) {
     throw new Error(`The ${platform} source map does not list the app's own Billing.`);
   }
   if (strays.length > 0) throw new Error(`The ${platform} bundle holds ${strays.join(', ')}`);

@@ -1,9 +1,9 @@
 // Every screen that needs an academy: the tabs, and the task screens that open over them.
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
-import { keepAtHand } from '../../src/device/artwork';
-import { CARTOONS } from '../../src/parts/cartoons.js';
-import { Upkeep } from '../../src/parts/shell/Upkeep.jsx';
+import { Upkeep } from '@/components/common/BackgroundTasks.jsx';
+import { CARTOONS } from '@/components/students/cartoons.js';
+import { keepAtHand } from '@/device/images';
 
 export const unstable_settings = { anchor: '(tabs)' };
 

@@ -1,14 +1,14 @@
 // Those absent from a saved register, each with a message for their parent.
 import { useLocalSearchParams } from 'expo-router';
-import { readRegister } from '../../src/data/attendance.js';
-import { useRouteDay } from '../../src/parts/DayStepper.jsx';
-import { MessageTick, useOpenedIds } from '../../src/parts/messages/MessageTick.jsx';
-import { PhoneHint } from '../../src/parts/messages/PhoneHint.jsx';
-import { StudentLine } from '../../src/parts/StudentLine.jsx';
-import { PageWhenRead } from '../../src/parts/WhenRead.jsx';
-import { useRead } from '../../src/state/useRead.js';
-import { useWords } from '../../src/state/useWords.js';
-import { Ink, LongList, NothingYet, PageFrame, PushButton, leavePage } from '../../src/ui/index.js';
+import { useRouteDay } from '@/components/common/DayStepper.jsx';
+import { PageWhenRead } from '@/components/common/ReadResult.jsx';
+import { MessageTick, useOpenedIds } from '@/components/messages/MessageButton.jsx';
+import { PhoneHint } from '@/components/messages/PhoneHint.jsx';
+import { StudentLine } from '@/components/students/StudentListItem.jsx';
+import { readRegister } from '@/data/attendance/registers.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
+import { Ink, LongList, NothingYet, PageFrame, PushButton, leavePage } from '@/ui/index.js';
 
 export default function Absentees() {
   const { t } = useWords();

@@ -1,13 +1,13 @@
 // The entries behind a report's charges, waivers or refunds.
 import { useLocalSearchParams } from 'expo-router';
-import { ADJUSTMENT_KINDS, readAdjustments } from '../../src/data/monthReport.js';
-import { ProOnly } from '../../src/parts/pro/ProOnly.jsx';
-import { StudentLine, visitStudent } from '../../src/parts/StudentLine.jsx';
-import { useRouteMonth } from '../../src/parts/useRouteMonth.js';
-import { ReadList } from '../../src/parts/WhenRead.jsx';
-import { usePagedRead } from '../../src/state/useRead.js';
-import { useWords } from '../../src/state/useWords.js';
-import { Ink, NothingYet, PageFrame, PushButton, leavePage } from '../../src/ui/index.js';
+import { ReadList } from '@/components/common/ReadResult.jsx';
+import { useRouteMonth } from '@/components/common/useRouteMonth.js';
+import { ProOnly } from '@/components/pro/ProOnly.jsx';
+import { StudentLine, visitStudent } from '@/components/students/StudentListItem.jsx';
+import { ADJUSTMENT_KINDS, readAdjustments } from '@/data/reports/monthReport.js';
+import { useWords } from '@/state/useLocale.js';
+import { usePagedRead } from '@/state/useRead.js';
+import { Ink, NothingYet, PageFrame, PushButton, leavePage } from '@/ui/index.js';
 
 export default function MonthAdjustments() {
   const { kind } = useLocalSearchParams();

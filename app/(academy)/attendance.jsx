@@ -1,12 +1,12 @@
 // Take attendance: pick the day and the class.
-import { readClassesOn } from '../../src/data/attendance.js';
-import { RegisterLink } from '../../src/parts/classroom/RegisterLink.jsx';
-import { DayStepper, useRouteDay } from '../../src/parts/DayStepper.jsx';
-import { NoClasses } from '../../src/parts/group/NoClasses.jsx';
-import { ReadList } from '../../src/parts/WhenRead.jsx';
-import { useRead } from '../../src/state/useRead.js';
-import { useWords } from '../../src/state/useWords.js';
-import { PageFrame } from '../../src/ui/index.js';
+import { RegisterLink } from '@/components/attendance/RegisterLink.jsx';
+import { NoClasses } from '@/components/classes/NoClasses.jsx';
+import { DayStepper, useRouteDay } from '@/components/common/DayStepper.jsx';
+import { ReadList } from '@/components/common/ReadResult.jsx';
+import { readClassesOn } from '@/data/attendance/registers.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
+import { PageFrame } from '@/ui/index.js';
 
 export default function WhichRegister() {
   const { t } = useWords();

@@ -1,10 +1,10 @@
 // The payments behind a month's Collected.
-import { CollectionList } from '../../src/parts/CollectionList.jsx';
-import { MonthStepper } from '../../src/parts/MonthStepper.jsx';
-import { useRouteMonth } from '../../src/parts/useRouteMonth.js';
-import { monthSpan } from '../../src/rules/days.js';
-import { useWords } from '../../src/state/useWords.js';
-import { PageFrame } from '../../src/ui/index.js';
+import { MonthStepper } from '@/components/common/MonthStepper.jsx';
+import { useRouteMonth } from '@/components/common/useRouteMonth.js';
+import { CollectionList } from '@/components/payments/CollectionList.jsx';
+import { monthSpan } from '@/rules/days.js';
+import { useWords } from '@/state/useLocale.js';
+import { PageFrame } from '@/ui/index.js';
 
 export default function MonthCollection() {
   const { t } = useWords();

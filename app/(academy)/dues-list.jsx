@@ -1,13 +1,13 @@
 // The dues list: everyone who owes, in one class or all, to read here or share as a PDF.
 import { useState } from 'react';
-import { readClasses } from '../../src/data/classes.js';
-import { readDuesList } from '../../src/data/duesList.js';
-import { ClassChips } from '../../src/parts/group/ClassChips.jsx';
-import { usePaperButton } from '../../src/parts/papers/usePaperButton.js';
-import { StudentLine, visitStudent } from '../../src/parts/StudentLine.jsx';
-import { ReadList } from '../../src/parts/WhenRead.jsx';
-import { usePagedRead, useRead } from '../../src/state/useRead.js';
-import { useWords } from '../../src/state/useWords.js';
+import { ClassChips } from '@/components/classes/ClassChips.jsx';
+import { ReadList } from '@/components/common/ReadResult.jsx';
+import { usePaperButton } from '@/components/common/usePdfButton.js';
+import { StudentLine, visitStudent } from '@/components/students/StudentListItem.jsx';
+import { readClasses } from '@/data/classes/classes.js';
+import { readDuesList } from '@/data/reports/duesList.js';
+import { useWords } from '@/state/useLocale.js';
+import { usePagedRead, useRead } from '@/state/useRead.js';
 import {
   Ink,
   NothingYet,
@@ -17,7 +17,7 @@ import {
   Tallies,
   Tally,
   leavePage,
-} from '../../src/ui/index.js';
+} from '@/ui/index.js';
 
 export default function WhoOwes() {
   const { t } = useWords();

@@ -1,13 +1,13 @@
 // The students behind a month's Due, Outstanding or Arrears, leavers included.
 import { router, useLocalSearchParams } from 'expo-router';
-import { DUE_FIGURES, readStudentsBehind } from '../../src/data/figures.js';
-import { MonthStepper } from '../../src/parts/MonthStepper.jsx';
-import { StudentLine, visitStudent } from '../../src/parts/StudentLine.jsx';
-import { useRouteMonth } from '../../src/parts/useRouteMonth.js';
-import { ReadList } from '../../src/parts/WhenRead.jsx';
-import { usePagedRead } from '../../src/state/useRead.js';
-import { useWords } from '../../src/state/useWords.js';
-import { Ink, NothingYet, PageFrame, PushButton, Slab, Tally } from '../../src/ui/index.js';
+import { MonthStepper } from '@/components/common/MonthStepper.jsx';
+import { ReadList } from '@/components/common/ReadResult.jsx';
+import { useRouteMonth } from '@/components/common/useRouteMonth.js';
+import { StudentLine, visitStudent } from '@/components/students/StudentListItem.jsx';
+import { DUE_FIGURES, readStudentsBehind } from '@/data/reports/figures.js';
+import { useWords } from '@/state/useLocale.js';
+import { usePagedRead } from '@/state/useRead.js';
+import { Ink, NothingYet, PageFrame, PushButton, Slab, Tally } from '@/ui/index.js';
 
 export default function StudentsBehindFigure() {
   const { t, money } = useWords();

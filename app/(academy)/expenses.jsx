@@ -1,18 +1,18 @@
 // A month's expenses, and what is left of its collection after them.
 import { router } from 'expo-router';
-import { keepExpense, readExpenses, removeExpense } from '../../src/data/expenses.js';
-import { confirmDeletion } from '../../src/parts/attempts.js';
-import { BoundAmount, BoundChoice, BoundDay, BoundNote } from '../../src/parts/fields.jsx';
-import { FormSheet } from '../../src/parts/FormSheet.jsx';
-import { MonthStepper } from '../../src/parts/MonthStepper.jsx';
-import { useRouteMonth } from '../../src/parts/useRouteMonth.js';
-import { ReadList } from '../../src/parts/WhenRead.jsx';
-import { monthOf, monthSpan } from '../../src/rules/days.js';
-import { EXPENSE_KINDS, expenseEntry } from '../../src/rules/entries.js';
-import { groupedAmount } from '../../src/rules/money.js';
-import { useToday, writeBooks } from '../../src/state/books.js';
-import { useRead } from '../../src/state/useRead.js';
-import { useWords } from '../../src/state/useWords.js';
+import { FormSheet } from '@/components/common/FormSheet.jsx';
+import { MonthStepper } from '@/components/common/MonthStepper.jsx';
+import { ReadList } from '@/components/common/ReadResult.jsx';
+import { confirmDeletion } from '@/components/common/actions.js';
+import { BoundAmount, BoundChoice, BoundDay, BoundNote } from '@/components/common/formFields.jsx';
+import { useRouteMonth } from '@/components/common/useRouteMonth.js';
+import { keepExpense, readExpenses, removeExpense } from '@/data/expenses/expenses.js';
+import { monthOf, monthSpan } from '@/rules/days.js';
+import { EXPENSE_KINDS, expenseEntry } from '@/rules/expenses.js';
+import { groupedAmount } from '@/rules/money.js';
+import { useToday, writeBooks } from '@/state/database.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
 import {
   Across,
   DeleteButton,
@@ -28,7 +28,7 @@ import {
   TallyLine,
   lowerSheet,
   raiseSheet,
-} from '../../src/ui/index.js';
+} from '@/ui/index.js';
 
 const ICONS = {
   rent: 'business-outline',

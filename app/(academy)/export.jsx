@@ -1,13 +1,13 @@
 // Makes one Excel workbook of all the records.
-import { readAllRecords } from '../../src/data/recordsExport.js';
-import { useAttempt } from '../../src/parts/attempts.js';
-import { FileReadySheet } from '../../src/parts/roster/FileReadySheet.jsx';
-import { TemplateLine } from '../../src/parts/roster/TemplateLine.jsx';
-import { recordsWorkbook } from '../../src/print/workbook.js';
-import { stretch } from '../../src/rules/progress.js';
-import { readBooks } from '../../src/state/books.js';
-import { showingProgress } from '../../src/state/longWork.js';
-import { useWords } from '../../src/state/useWords.js';
+import { useAttempt } from '@/components/common/actions.js';
+import { FileReadySheet } from '@/components/export/FileReadySheet.jsx';
+import { TemplateLine } from '@/components/import/BlankSpreadsheetRow.jsx';
+import { readAllRecords } from '@/data/export/records.js';
+import { stretch } from '@/lib/progress.js';
+import { recordsWorkbook } from '@/spreadsheet/export/workbook.js';
+import { readBooks } from '@/state/database.js';
+import { showingProgress } from '@/state/progress.js';
+import { useWords } from '@/state/useLocale.js';
 import {
   Advice,
   Ink,
@@ -17,7 +17,7 @@ import {
   Ruled,
   Scrolling,
   raiseSheet,
-} from '../../src/ui/index.js';
+} from '@/ui/index.js';
 
 const SHEET_ICONS = {
   students: 'people-outline',

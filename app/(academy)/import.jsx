@@ -1,16 +1,16 @@
 // Imports students: first the choice of a file, then its preview.
 import { useState } from 'react';
-import { readAcademyForImport } from '../../src/data/rosterImport.js';
-import { chooseFile } from '../../src/device/files';
-import { useAttempt } from '../../src/parts/attempts.js';
-import { ImportPreview } from '../../src/parts/roster/ImportPreview.jsx';
-import { TemplateLine } from '../../src/parts/roster/TemplateLine.jsx';
-import { PageWhenRead } from '../../src/parts/WhenRead.jsx';
-import { openRoster } from '../../src/rules/roster/file.js';
-import { showingProgress } from '../../src/state/longWork.js';
-import { useRead } from '../../src/state/useRead.js';
-import { useWords } from '../../src/state/useWords.js';
-import { NothingYet, PageFrame, PushButton, Scrolling } from '../../src/ui/index.js';
+import { PageWhenRead } from '@/components/common/ReadResult.jsx';
+import { useAttempt } from '@/components/common/actions.js';
+import { TemplateLine } from '@/components/import/BlankSpreadsheetRow.jsx';
+import { ImportPreview } from '@/components/import/ImportPreview.jsx';
+import { readAcademyForImport } from '@/data/import/importStudents.js';
+import { chooseFile } from '@/device/files';
+import { openRoster } from '@/spreadsheet/import/file.js';
+import { showingProgress } from '@/state/progress.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
+import { NothingYet, PageFrame, PushButton, Scrolling } from '@/ui/index.js';
 
 export default function RosterImportPage() {
   const { t } = useWords();

@@ -1,13 +1,13 @@
 // Add payment: find the student, and their sheet opens.
 import { useState } from 'react';
-import { searchStudents } from '../../src/data/studentList.js';
-import { startPayment } from '../../src/parts/payment/PaymentSheet.jsx';
-import { NoStudents } from '../../src/parts/student/NoStudents.jsx';
-import { StudentLine } from '../../src/parts/StudentLine.jsx';
-import { ReadList } from '../../src/parts/WhenRead.jsx';
-import { usePagedRead } from '../../src/state/useRead.js';
-import { useWords } from '../../src/state/useWords.js';
-import { PageFrame, SearchEntry, leavePage } from '../../src/ui/index.js';
+import { ReadList } from '@/components/common/ReadResult.jsx';
+import { startPayment } from '@/components/payments/PaymentSheet.jsx';
+import { NoStudents } from '@/components/students/NoStudents.jsx';
+import { StudentLine } from '@/components/students/StudentListItem.jsx';
+import { searchStudents } from '@/data/students/studentList.js';
+import { useWords } from '@/state/useLocale.js';
+import { usePagedRead } from '@/state/useRead.js';
+import { PageFrame, SearchEntry, leavePage } from '@/ui/index.js';
 
 export default function WhoIsPaying() {
   const { t } = useWords();

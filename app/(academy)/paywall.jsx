@@ -1,11 +1,11 @@
 // The paywall. Once Pro is active it closes, and goes on with what the owner was doing.
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { tryAndTell } from '../../src/parts/attempts.js';
-import { takeInterruptedJob } from '../../src/parts/pro/gates.js';
-import { ProOffer } from '../../src/parts/pro/ProOffer.jsx';
-import { usePro } from '../../src/state/pro.js';
-import { leavePage } from '../../src/ui/index.js';
+import { tryAndTell } from '@/components/common/actions.js';
+import { ProOffer } from '@/components/pro/ProOffer.jsx';
+import { takeInterruptedJob } from '@/components/pro/paywall.js';
+import { usePro } from '@/state/pro.js';
+import { leavePage } from '@/ui/index.js';
 
 export default function Paywall() {
   const { feature } = useLocalSearchParams();

@@ -2,26 +2,19 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
-import { keepRegister, readRegister } from '../../src/data/attendance.js';
-import { tryAndTell } from '../../src/parts/attempts.js';
-import { DraftPage } from '../../src/parts/classroom/DraftPage.jsx';
-import { MarkCounts } from '../../src/parts/classroom/MarkCounts.jsx';
-import { EmptyRoll, RollLine } from '../../src/parts/classroom/RollLine.jsx';
-import { DayStepper, useRouteDay } from '../../src/parts/DayStepper.jsx';
-import { PageWhenRead } from '../../src/parts/WhenRead.jsx';
-import { countMarks } from '../../src/rules/attendance.js';
-import { writeBooks } from '../../src/state/books.js';
-import { drafted, openDraft, useDraftRow } from '../../src/state/drafts.js';
-import { useRead } from '../../src/state/useRead.js';
-import { useWords } from '../../src/state/useWords.js';
-import {
-  Across,
-  LongList,
-  PushButton,
-  Segments,
-  leavePage,
-  useCramped,
-} from '../../src/ui/index.js';
+import { MarkCounts } from '@/components/attendance/AttendanceCounts.jsx';
+import { EmptyRoll, RollLine } from '@/components/classes/ClassStudentRow.jsx';
+import { DayStepper, useRouteDay } from '@/components/common/DayStepper.jsx';
+import { DraftPage } from '@/components/common/DraftPage.jsx';
+import { PageWhenRead } from '@/components/common/ReadResult.jsx';
+import { tryAndTell } from '@/components/common/actions.js';
+import { keepRegister, readRegister } from '@/data/attendance/registers.js';
+import { countMarks } from '@/rules/attendance.js';
+import { writeBooks } from '@/state/database.js';
+import { drafted, openDraft, useDraftRow } from '@/state/drafts.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
+import { Across, LongList, PushButton, Segments, leavePage, useCramped } from '@/ui/index.js';
 
 const SEGMENTS_WIDTH = 165;
 const FILLS = { present: 'good', absent: 'bad', leave: 'gold' };

@@ -1,11 +1,11 @@
 // Bulk reminders: choose among the overdue, then go round their parents one at a time.
-import { OverdueTicks } from '../../src/parts/messages/OverdueTicks.jsx';
-import { ParentsTurn, RoundFinished } from '../../src/parts/messages/RoundSteps.jsx';
-import { ProOnly } from '../../src/parts/pro/ProOnly.jsx';
-import { PageWhenRead } from '../../src/parts/WhenRead.jsx';
-import { readReminderRound } from '../../src/state/reminderRound.js';
-import { useRead } from '../../src/state/useRead.js';
-import { useWords } from '../../src/state/useWords.js';
+import { PageWhenRead } from '@/components/common/ReadResult.jsx';
+import { OverdueTicks } from '@/components/messages/ReminderChecklist.jsx';
+import { ParentsTurn, RoundFinished } from '@/components/messages/RoundSteps.jsx';
+import { ProOnly } from '@/components/pro/ProOnly.jsx';
+import { readReminderRound } from '@/state/reminderRound.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
 
 export default function BulkReminders() {
   return (

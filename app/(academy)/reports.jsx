@@ -1,26 +1,18 @@
 // Reports: a month's money, the six-month trend and each class's attendance.
 import { router } from 'expo-router';
-import { readMonthReport } from '../../src/data/monthReport.js';
-import { MonthFigures } from '../../src/parts/MonthFigures.jsx';
-import { MonthStepper } from '../../src/parts/MonthStepper.jsx';
-import { NoClasses } from '../../src/parts/group/NoClasses.jsx';
-import { usePaperButton } from '../../src/parts/papers/usePaperButton.js';
-import { ProOnly } from '../../src/parts/pro/ProOnly.jsx';
-import { ClassPresence } from '../../src/parts/reports/ClassPresence.jsx';
-import { TrendChart } from '../../src/parts/reports/TrendChart.jsx';
-import { useRouteMonth } from '../../src/parts/useRouteMonth.js';
-import { ReadList } from '../../src/parts/WhenRead.jsx';
-import { useRead } from '../../src/state/useRead.js';
-import { useWords } from '../../src/state/useWords.js';
-import {
-  Ink,
-  PageFrame,
-  PushButton,
-  Slab,
-  Subheading,
-  Tallies,
-  Tally,
-} from '../../src/ui/index.js';
+import { NoClasses } from '@/components/classes/NoClasses.jsx';
+import { MonthStepper } from '@/components/common/MonthStepper.jsx';
+import { ReadList } from '@/components/common/ReadResult.jsx';
+import { usePaperButton } from '@/components/common/usePdfButton.js';
+import { useRouteMonth } from '@/components/common/useRouteMonth.js';
+import { ProOnly } from '@/components/pro/ProOnly.jsx';
+import { ClassPresence } from '@/components/reports/ClassAttendanceRow.jsx';
+import { MonthFigures } from '@/components/reports/MonthFigures.jsx';
+import { TrendChart } from '@/components/reports/TrendChart.jsx';
+import { readMonthReport } from '@/data/reports/monthReport.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
+import { Ink, PageFrame, PushButton, Slab, Subheading, Tallies, Tally } from '@/ui/index.js';
 
 export default function MonthlyReports() {
   return (

@@ -1,20 +1,20 @@
 // Message templates: the four kinds in each language, and which language and app messages use.
 import { useState } from 'react';
+import { WhenRead } from '@/components/common/ReadResult.jsx';
+import { tryAndTell } from '@/components/common/actions.js';
+import { InLanguage, useMessageLanguage } from '@/components/messages/InLanguage.jsx';
+import { WordingSheet } from '@/components/messages/TemplateSheet.jsx';
+import { LANGUAGE_OPTIONS } from '@/components/settings/LanguagePicker.jsx';
 import {
   chooseMessageChannel,
   chooseMessageLanguage,
   readOwnWording,
-} from '../../src/data/templates.js';
-import { standardWording } from '../../src/i18n/messageText.js';
-import { tryAndTell } from '../../src/parts/attempts.js';
-import { LANGUAGE_OPTIONS } from '../../src/parts/LanguageChoice.jsx';
-import { InLanguage, useMessageLanguage } from '../../src/parts/messages/InLanguage.jsx';
-import { WordingSheet } from '../../src/parts/messages/WordingSheet.jsx';
-import { WhenRead } from '../../src/parts/WhenRead.jsx';
-import { MESSAGE_CHANNELS, MESSAGE_KINDS } from '../../src/rules/templates.js';
-import { useAcademy, writeBooks } from '../../src/state/books.js';
-import { useRead } from '../../src/state/useRead.js';
-import { useWords, wordsNow } from '../../src/state/useWords.js';
+} from '@/data/messages/templates.js';
+import { standardWording } from '@/i18n/messageText.js';
+import { MESSAGE_CHANNELS, MESSAGE_KINDS } from '@/rules/templates.js';
+import { useAcademy, writeBooks } from '@/state/database.js';
+import { useWords, wordsNow } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
 import {
   Across,
   Glyph,
@@ -29,7 +29,7 @@ import {
   UnderlinedTabs,
   flash,
   raiseSheet,
-} from '../../src/ui/index.js';
+} from '@/ui/index.js';
 
 export default function MessageWording() {
   const { t } = useWords();

@@ -1,7 +1,6 @@
 // The 24 student cartoons. The girls and boys are Open Peeps by Pablo Stanley (CC0).
 import { createAvatar } from '@dicebear/core';
 import * as openPeeps from '@dicebear/open-peeps';
-
 import { characters } from './characters.js';
 
 const GROUNDS = ['#FBEFCF', '#DCE8FA', '#D9F0E1', '#E8E1F7', '#FBE1DF'];

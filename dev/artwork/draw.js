@@ -1,8 +1,6 @@
 // Renders the app's artwork into assets/. Run it with `node dev/artwork/draw.js`.
 import { fileURLToPath } from 'node:url';
-
 import { chromium } from '@playwright/test';
-
 import { chromiumOptions } from '../chromium.js';
 import { cartoons } from './cartoons.js';
 import { mark } from './mark.js';

@@ -1,13 +1,13 @@
 // Plays a written history on a new database, and reports the books as the app would show them.
-import { foundAcademy, raiseReceiptNumber } from '../../src/data/academy.js';
-import { confirmDate } from '../../src/data/billing.js';
-import { readCollection } from '../../src/data/collection.js';
-import { readLedger } from '../../src/data/ledger.js';
-import { selectStudents } from '../../src/data/studentList.js';
+import { confirmDate } from '../../src/data/fees/billing.js';
+import { readLedger } from '../../src/data/fees/ledger.js';
+import { readCollection } from '../../src/data/payments/collection.js';
+import { foundAcademy, raiseReceiptNumber } from '../../src/data/settings/academy.js';
+import { selectStudents } from '../../src/data/students/studentList.js';
 import { EARLIEST_DAY, LATEST_DAY, dayOf } from '../../src/rules/days.js';
 import { MINOR } from '../../src/rules/money.js';
 import { Refusal } from '../../src/rules/refusal.js';
-import { openDesk } from '../memoryStore.js';
+import { openDesk } from '../nodeDatabase.js';
 import { STEPS } from './steps.js';
 
 /** Gives the desk after the last step, and the steps refused, counted from 1. */

@@ -1,15 +1,15 @@
 // Turns each step of a written history into the call that the app's own screen would make.
-import { amendAcademy } from '../../src/data/academy.js';
-import { catchUp } from '../../src/data/billing.js';
-import { amendClass, openClass, readEnrolledIds } from '../../src/data/classes.js';
-import { addCharge, addPastDue, editDue, undoWaiver, waiveDue } from '../../src/data/dues.js';
-import { readFamily } from '../../src/data/families.js';
-import { repriceThisMonth } from '../../src/data/feePlans.js';
-import { bringBack, markLeft } from '../../src/data/leaving.js';
-import { readLedger } from '../../src/data/ledger.js';
-import { removePayment, takePayment } from '../../src/data/payments.js';
-import { giveRefund } from '../../src/data/refunds.js';
-import { admitStudent, amendStudent } from '../../src/data/students.js';
+import { amendClass, openClass, readEnrolledIds } from '../../src/data/classes/classes.js';
+import { catchUp } from '../../src/data/fees/billing.js';
+import { addCharge, addPastDue, editDue, undoWaiver, waiveDue } from '../../src/data/fees/dues.js';
+import { repriceThisMonth } from '../../src/data/fees/feePlans.js';
+import { readLedger } from '../../src/data/fees/ledger.js';
+import { removePayment, takePayment } from '../../src/data/payments/payments.js';
+import { giveRefund } from '../../src/data/payments/refunds.js';
+import { amendAcademy } from '../../src/data/settings/academy.js';
+import { readFamily } from '../../src/data/students/families.js';
+import { bringBack, markLeft } from '../../src/data/students/leaving.js';
+import { admitStudent, amendStudent } from '../../src/data/students/students.js';
 import { stillThere } from '../../src/rules/refusal.js';
 
 const TIMETABLE = { days: [1, 2, 3, 4, 5], startTime: '16:00', endTime: '17:00' };

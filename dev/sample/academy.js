@@ -1,21 +1,21 @@
 // A believable academy of any size, the same for the same seed, made by the app's own operations.
-import { foundAcademy } from '../../src/data/academy.js';
-import { keepRegister } from '../../src/data/attendance.js';
-import { catchUp } from '../../src/data/billing.js';
-import { openClass } from '../../src/data/classes.js';
-import { readOpenDues } from '../../src/data/credit.js';
-import { addCharge, waiveDue } from '../../src/data/dues.js';
-import { keepExpense } from '../../src/data/expenses.js';
-import { markLeft } from '../../src/data/leaving.js';
-import { takePayment } from '../../src/data/payments.js';
-import { admitStudents } from '../../src/data/students.js';
-import { keepMarks, setTest } from '../../src/data/tests.js';
+import { keepRegister } from '../../src/data/attendance/registers.js';
+import { openClass } from '../../src/data/classes/classes.js';
+import { keepMarks, setTest } from '../../src/data/exams/tests.js';
+import { keepExpense } from '../../src/data/expenses/expenses.js';
+import { catchUp } from '../../src/data/fees/billing.js';
+import { readOpenDues } from '../../src/data/fees/credit.js';
+import { addCharge, waiveDue } from '../../src/data/fees/dues.js';
+import { takePayment } from '../../src/data/payments/payments.js';
+import { foundAcademy } from '../../src/data/settings/academy.js';
+import { markLeft } from '../../src/data/students/leaving.js';
+import { admitStudents } from '../../src/data/students/students.js';
+import { groupedBy, sumOf } from '../../src/lib/lists.js';
 import { dayInMonth, monthOf, shiftDay, shiftMonth, weekdayOf } from '../../src/rules/days.js';
-import { groupedBy, sumOf } from '../../src/rules/lists.js';
 import { WAS_ABSENT } from '../../src/rules/marks.js';
 import { MINOR } from '../../src/rules/money.js';
-import { seededChance } from './chance.js';
 import { ACADEMY, BOYS, CHAPTER, COURSES, FATHERS, GIRLS, NOTES, SURNAMES } from './names.js';
+import { seededChance } from './random.js';
 
 const CLASS_SIZE = 28;
 const METHODS = ['cash', 'cash', 'cash', 'cash', 'wallet_a', 'wallet_b', 'bank'];

@@ -1,6 +1,6 @@
 // The write gate: one queue in front of one connection, and one transaction for each change.
-import { atomically } from './store.js';
-import { takingTurns } from './turns.js';
+import { takingTurns } from '../lib/queue.js';
+import { atomically } from './connection.js';
 
 /**
  * Each job is a function that takes `db` first: the store, plus what `context()` says as the job

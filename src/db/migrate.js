@@ -1,6 +1,6 @@
 // Brings a database up to this version's schema, one numbered step at a time.
+import { atomically } from './connection.js';
 import { FIRST_SCHEMA } from './migrations/001-first-schema.js';
-import { atomically } from './store.js';
 
 const STEPS = [FIRST_SCHEMA];
 

@@ -1,7 +1,7 @@
 // Turns the phone's own layout to match the language. It takes a reload.
 import { reloadAppAsync } from 'expo';
 import { I18nManager } from 'react-native';
-import { forget, recall, retain } from './memory.js';
+import { forget, recall, retain } from './storage.js';
 
 const RELOADED_FOR = 'reloadedForRtl';
 

@@ -1,7 +1,7 @@
 // The phone's files, read and written in pieces so that the native side never holds a whole one.
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { DATA_NAME } from '../db/dataName.js';
-import { OUTBOX, STAGING } from '../db/vault.js';
+import { OUTBOX, STAGING } from '../db/fileStore.js';
 
 const PIECE_BYTES = 2 ** 20;
 

@@ -1,6 +1,6 @@
 // Students' photos, in the app's document directory. Records hold a photo's name, never its path.
 import { File } from 'expo-file-system';
-import { PHOTOS } from '../db/vault.js';
+import { PHOTOS } from '../db/fileStore.js';
 import { ownFile, vacated } from './disk.js';
 
 /** What an Image can show, or null if the photo is missing. */

@@ -1,6 +1,6 @@
 // Students' photos, in the browser's vault.
-import { PHOTOS } from '../db/vault.js';
-import { vault } from './vault';
+import { PHOTOS } from '../db/fileStore.js';
+import { vault } from './fileStore';
 
 const addresses = new Map();
 

@@ -1,5 +1,5 @@
 // How money is shared out between what students owe, and how it is taken back.
-import { groupedBy, sumOf } from './lists.js';
+import { groupedBy, sumOf } from '../lib/lists.js';
 
 /** Takes `amount` from `items` in order, up to `room(item)` each; `rest` is what none could take. */
 export function pour(amount, items, room) {

@@ -1,6 +1,6 @@
 // What a month costs, and when it becomes overdue.
+import { sumOf } from '../lib/lists.js';
 import { dayInMonth, laterOf, monthOf, shiftDay } from './days.js';
-import { sumOf } from './lists.js';
 import { shareOf } from './money.js';
 
 /** The classes' fees less the discount; null, for no fee at all, when `gross` is null. */

@@ -88,3 +88,11 @@ export function accept(schema, typed) {
   if (!result.success) throw refusalIn(result.issues[0].message);
   return result.output;
 }
+
+export const LONGEST_NAME = 80;
+
+export const reasonField = optionalText(200);
+
+export const reasonEntry = v.object({ reason: reasonField });
+
+export const numberSet = readBy((numbers) => [...new Set(numbers)].sort((a, b) => a - b));

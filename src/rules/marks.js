@@ -1,8 +1,8 @@
 // Tests and their marks. Marks are held in hundredths, so that ties and sums are exact.
 import * as v from 'valibot';
+import { sumOf } from '../lib/lists.js';
 import { readDay } from './days.js';
 import { readBy, requiredText, wholeBetween } from './inputs.js';
-import { sumOf } from './lists.js';
 import { divideHalfUp, plainNumber } from './money.js';
 import { Refusal } from './refusal.js';
 

@@ -1,5 +1,5 @@
 // Bulk reminders go round the parents one at a time. This works out whose turn it is.
-import { groupedBy } from './lists.js';
+import { groupedBy } from '../lib/lists.js';
 
 /**
  * `overdue` is who is overdue now, so a parent who has paid since the round began drops out of it.

@@ -1,6 +1,6 @@
 // What this phone remembers of backups and restores. It is no part of a backup.
 import { create } from 'zustand';
-import { recall, retain } from '../device/memory.js';
+import { recall, retain } from '../device/storage.js';
 
 const LOG = 'backupLog';
 

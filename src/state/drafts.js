@@ -1,7 +1,7 @@
 // A half-filled register or marks sheet. It is kept on the phone at every tap, apart from the
 // records, so it outlives the app being closed and counts for nothing until it is saved.
 import { createStore, useStore } from 'zustand';
-import { forget, forgetAllUnder, recall, retain } from '../device/memory.js';
+import { forget, forgetAllUnder, recall, retain } from '../device/storage.js';
 
 const DRAFTS = 'draft/';
 

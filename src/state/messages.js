@@ -1,14 +1,14 @@
 // Writes a message from the records as they stand, opens it, and logs that it was opened.
 import dayjs from 'dayjs';
-import { readAcademy } from '../data/academy.js';
-import { readMessageFacts } from '../data/messageFacts.js';
-import { noteOpening } from '../data/messageLog.js';
-import { readOwnWording } from '../data/templates.js';
+import { readMessageFacts } from '../data/messages/messageData.js';
+import { noteOpening } from '../data/messages/messageLog.js';
+import { readOwnWording } from '../data/messages/templates.js';
+import { readAcademy } from '../data/settings/academy.js';
 import { openComposer } from '../device/messenger';
 import { messageText, standardWording } from '../i18n/messageText.js';
 import { Refusal } from '../rules/refusal.js';
-import { readBooks, writeBooks } from './books.js';
-import { wordsNow } from './useWords.js';
+import { readBooks, writeBooks } from './database.js';
+import { wordsNow } from './useLocale.js';
 
 /** `subject` is as `readMessageFacts` takes it. Gives `{ text, students, phone, channel }`. */
 export async function readMessage(db, subject) {

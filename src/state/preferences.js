@@ -2,9 +2,9 @@
 import { getLocales } from 'expo-localization';
 import * as v from 'valibot';
 import { create } from 'zustand';
-import { recall, retain } from '../device/memory.js';
-import { LANGUAGES, translator } from '../i18n/translator.js';
-import { REMINDERS } from '../rules/ownReminders.js';
+import { recall, retain } from '../device/storage.js';
+import { LANGUAGES, translator } from '../i18n/i18n.js';
+import { REMINDERS } from '../rules/notifications.js';
 
 const PREFERENCES = 'preferences';
 

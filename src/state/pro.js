@@ -1,8 +1,8 @@
 // Whether the owner has Pro. Only an answer from the store changes it; an error never does.
 import { create } from 'zustand';
-import { billing } from '../device/billing.js';
-import { recall, retain } from '../device/memory.js';
-import { within } from '../rules/patience.js';
+import { billing } from '../device/purchases.js';
+import { recall, retain } from '../device/storage.js';
+import { within } from '../lib/timeout.js';
 import { BillingFailure } from '../rules/pro.js';
 
 const ENTITLEMENT = 'entitlement';

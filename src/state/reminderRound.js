@@ -1,10 +1,10 @@
 // A round of bulk reminders. Who is in it is kept on the phone, and who has been opened is read
 // from the log, so the round outlives the app being closed behind WhatsApp.
 import { v4 as uuid } from 'uuid';
-import { readOpenedIds, readOverdueToRemind } from '../data/messageLog.js';
-import { forget, recall, retain } from '../device/memory.js';
+import { readOpenedIds, readOverdueToRemind } from '../data/messages/messageLog.js';
+import { forget, recall, retain } from '../device/storage.js';
 import { roundProgress } from '../rules/reminderRound.js';
-import { readAgain } from './books.js';
+import { readAgain } from './database.js';
 import { readMessage } from './messages.js';
 
 const ROUND = 'draft/reminders';

@@ -1,8 +1,8 @@
 // Keeps a student's photo file in step with their record.
 import { v4 as uuid } from 'uuid';
 import { recoverPicture, takePicture } from '../device/camera.js';
-import { forget, recall, retain } from '../device/memory.js';
 import { discardPhoto, keepPhoto } from '../device/photos';
+import { forget, recall, retain } from '../device/storage.js';
 
 const INTERRUPTED = 'draft/student';
 

@@ -2,7 +2,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { Refusal } from '../rules/refusal.js';
-import { useBooks } from './books.js';
+import { useBooks } from './database.js';
 
 const FIRST_SCREENFUL = 20;
 

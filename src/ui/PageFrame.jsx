@@ -4,11 +4,11 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Ink } from './AppText.jsx';
 import { GlyphButton } from './buttons.jsx';
-import { Ink } from './Ink.jsx';
 import { Across, Down } from './layout.jsx';
-import { stylesFrom } from './look.jsx';
 import { agreesToDiscard } from './overlays.js';
+import { stylesFrom } from './theme.jsx';
 import { GAP } from './tokens.js';
 
 /** Goes back, or Home from a screen that a link opened. */

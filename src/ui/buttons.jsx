@@ -1,7 +1,7 @@
 // Things to press. Each is at least 48 dp and dims under the thumb.
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
-import { Glyph, Ink } from './Ink.jsx';
-import { stylesFrom, useLook } from './look.jsx';
+import { Glyph, Ink } from './AppText.jsx';
+import { stylesFrom, useLook } from './theme.jsx';
 import { CORNER, GAP, TARGET } from './tokens.js';
 
 /** `onPress` is called with no arguments. */

@@ -1,9 +1,9 @@
 // Ways to choose. Each takes `options` as `{ value, label }`, the chosen `value` and `onChange`.
 import { ScrollView, Switch, View } from 'react-native';
+import { Ink } from './AppText.jsx';
 import { GlyphButton, Touch } from './buttons.jsx';
-import { Ink } from './Ink.jsx';
 import { Across, Down } from './layout.jsx';
-import { stylesFrom, useLook } from './look.jsx';
+import { stylesFrom, useLook } from './theme.jsx';
 import { CORNER, GAP, TARGET } from './tokens.js';
 
 function Lozenge({ label, chosen, role, onPress }) {

@@ -1,8 +1,8 @@
 // Rows, columns and cards, so that screens need few styles of their own.
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Subheading } from './Ink.jsx';
-import { stylesFrom } from './look.jsx';
+import { Subheading } from './AppText.jsx';
+import { stylesFrom } from './theme.jsx';
 import { CORNER, GAP } from './tokens.js';
 
 /** A row. `even` gives its children equal widths, aligned at the top. */

@@ -1,9 +1,9 @@
 // Rows, and the virtualised list that draws them as one card.
 import { FlatList, View } from 'react-native';
+import { Glyph, Ink } from './AppText.jsx';
 import { Touch } from './buttons.jsx';
-import { Glyph, Ink } from './Ink.jsx';
 import { Down } from './layout.jsx';
-import { stylesFrom } from './look.jsx';
+import { stylesFrom } from './theme.jsx';
 import { CORNER, GAP, TARGET } from './tokens.js';
 
 /**

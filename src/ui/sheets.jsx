@@ -4,12 +4,12 @@ import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
+import { Ink, Subheading } from './AppText.jsx';
 import { GlyphButton } from './buttons.jsx';
-import { Ink, Subheading } from './Ink.jsx';
 import { Across, Down, Ruled } from './layout.jsx';
 import { ListLine } from './lists.jsx';
-import { stylesFrom } from './look.jsx';
 import { agreesToDiscard, lowerSheet, useOverlays } from './overlays.js';
+import { stylesFrom } from './theme.jsx';
 import { CORNER, GAP } from './tokens.js';
 import { useBackKey } from './useBackKey';
 

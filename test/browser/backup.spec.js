@@ -1,8 +1,8 @@
 // Backup and restore in Chromium, on its own SQLite, IndexedDB and downloads.
 import { AxeBuilder } from '@axe-core/playwright';
-import { takePayment } from '../../src/data/payments.js';
+import { takePayment } from '../../src/data/payments/payments.js';
+import { everyRow, sampleBooks } from '../support/academy.js';
 import { ALBUM, BAD_FILES, archiveOf, contentsOf, smallAcademy } from '../support/backups.js';
-import { everyRow, sampleBooks } from '../support/books.js';
 import {
   control,
   downloadFile,

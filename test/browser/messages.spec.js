@@ -1,13 +1,13 @@
 // Messages to parents, their templates and bulk reminders, in Chromium.
-import { keepMarks, setTest } from '../../src/data/tests.js';
-import { TODAY, aPayment, aStudent } from '../support/books.js';
+import { keepMarks, setTest } from '../../src/data/exams/tests.js';
+import { TODAY, aPayment, aStudent } from '../support/academy.js';
 import {
   AWKWARD_NAME,
   REMINDER_FOR_ALI,
   aChild,
   overdueBooks,
   siblingBooks,
-} from '../support/parents.js';
+} from '../support/messages.js';
 import { control, expect, fill, mark, openApp, swipe, tap } from './support/app.js';
 import { test } from './support/outbox.js';
 

@@ -1,5 +1,5 @@
 // The free limit and the paywall in Chromium, against the local store.
-import { aClass, booksAfter, manyStudents } from '../support/books.js';
+import { aClass, booksAfter, manyStudents } from '../support/academy.js';
 import { control, expect, fill, openApp, setDay, tap, test } from './support/app.js';
 
 const fullBooks = () => booksAfter([aClass(), ...manyStudents(30)]);

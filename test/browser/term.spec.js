@@ -7,7 +7,7 @@
 //   Hira          -   2,000  2,400  2,400    6,800    5,000  1,800
 //   Zain          -   3,650  3,510  3,510   10,670    7,160  3,510   10% off, Rs 500 admission
 //             4,000  10,650 10,210 11,710   36,570   30,260  6,310
-import { csvRoster } from '../support/rosters.js';
+import { csvRoster } from '../support/spreadsheets.js';
 import {
   control,
   downloadFile,

@@ -1,4 +1,5 @@
 // Starts the real routes on the pretend phone, and works them the way an owner would.
+import fs from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
@@ -6,12 +7,11 @@ import { act, cleanup, fireEvent, screen, waitFor, within } from '@testing-libra
 import dayjs from 'dayjs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { renderRouter } from 'expo-router/testing-library';
-import fs from 'node:fs';
 import { AppState, BackHandler, I18nManager, Platform } from 'react-native';
 import { keptOnPhone } from '../../dev/prepared/profile.js';
-import { closeBooks, useBooks } from '../../src/state/books.js';
+import { closeBooks, useBooks } from '../../src/state/database.js';
 import { useOverlays } from '../../src/ui/overlays.js';
-import { TODAY } from '../support/books.js';
+import { TODAY } from '../support/academy.js';
 import { onDisk } from './disk.js';
 
 const REAL_TIMERS = [

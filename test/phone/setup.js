@@ -1,9 +1,9 @@
 // Gives each test a new phone, and fails it on any error that the app logs.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
-import 'react-native-gesture-handler/jestSetup';
 import { closeApp } from './app.js';
 import { freshDisk, removeDisk } from './disk.js';
+import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

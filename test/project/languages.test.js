@@ -1,8 +1,8 @@
 // Both languages say everything, and the code asks for nothing that they do not say.
 import fs from 'node:fs';
 import path from 'node:path';
-import { translator } from '../../src/i18n/translator.js';
-import { wordsFor } from '../../src/i18n/words.js';
+import { translator } from '../../src/i18n/i18n.js';
+import { wordsFor } from '../../src/i18n/locale.js';
 
 const ROOT = path.join(__dirname, '../..');
 

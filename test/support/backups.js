@@ -1,17 +1,17 @@
 // Academies and archives for the tests of backup and restore, and every way an archive goes bad.
-import JSZip from 'jszip';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { openFileVault } from '../../dev/fileVault.js';
-import { openMemoryStore } from '../../dev/memoryStore.js';
-import { keepRegister } from '../../src/data/attendance.js';
-import { makeBackup } from '../../src/data/backup/making.js';
-import { keepExpense } from '../../src/data/expenses.js';
-import { amendStudent } from '../../src/data/students.js';
-import { keepMarks, setTest } from '../../src/data/tests.js';
-import { OUTBOX, PHOTOS } from '../../src/db/vault.js';
-import { aClass, aPayment, aStudent, booksAfter, everyRow } from './books.js';
+import JSZip from 'jszip';
+import { openMemoryStore } from '../../dev/nodeDatabase.js';
+import { openFileVault } from '../../dev/nodeFileStore.js';
+import { keepRegister } from '../../src/data/attendance/registers.js';
+import { makeBackup } from '../../src/data/backup/create.js';
+import { keepMarks, setTest } from '../../src/data/exams/tests.js';
+import { keepExpense } from '../../src/data/expenses/expenses.js';
+import { amendStudent } from '../../src/data/students/students.js';
+import { OUTBOX, PHOTOS } from '../../src/db/fileStore.js';
+import { aClass, aPayment, aStudent, booksAfter, everyRow } from './academy.js';
 
 export const ALBUM = {
   'ali.jpg': fs.readFileSync('assets/cartoons/16.png'),

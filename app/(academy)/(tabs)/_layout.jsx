@@ -1,6 +1,6 @@
 // The five tabs.
 import { Tabs } from 'expo-router/js-tabs';
-import { BottomTabs, TAB_ICONS } from '../../../src/parts/shell/BottomTabs.jsx';
+import { BottomTabs, TAB_ICONS } from '@/components/common/BottomTabs.jsx';
 
 export default function AcademyTabs() {
   return (

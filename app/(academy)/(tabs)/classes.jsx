@@ -1,12 +1,12 @@
 // Classes, each with its timetable, size and fee.
 import { router } from 'expo-router';
-import { readClasses } from '../../../src/data/classes.js';
-import { NoClasses } from '../../../src/parts/group/NoClasses.jsx';
-import { timetableOf } from '../../../src/parts/group/timetable.js';
-import { ReadList } from '../../../src/parts/WhenRead.jsx';
-import { useRead } from '../../../src/state/useRead.js';
-import { useWords } from '../../../src/state/useWords.js';
-import { Down, FloatingAdd, Ink, ListLine, PageFrame, StatusTag } from '../../../src/ui/index.js';
+import { NoClasses } from '@/components/classes/NoClasses.jsx';
+import { timetableOf } from '@/components/classes/timetable.js';
+import { ReadList } from '@/components/common/ReadResult.jsx';
+import { readClasses } from '@/data/classes/classes.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
+import { Down, FloatingAdd, Ink, ListLine, PageFrame, StatusTag } from '@/ui/index.js';
 
 export default function ClassShelf() {
   const { t } = useWords();

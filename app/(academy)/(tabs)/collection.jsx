@@ -1,9 +1,9 @@
 // Collection: what came in on any day, by method.
-import { CollectionList } from '../../../src/parts/CollectionList.jsx';
-import { DayStepper, useRouteDay } from '../../../src/parts/DayStepper.jsx';
-import { useToday } from '../../../src/state/books.js';
-import { useWords } from '../../../src/state/useWords.js';
-import { PageFrame } from '../../../src/ui/index.js';
+import { DayStepper, useRouteDay } from '@/components/common/DayStepper.jsx';
+import { CollectionList } from '@/components/payments/CollectionList.jsx';
+import { useToday } from '@/state/database.js';
+import { useWords } from '@/state/useLocale.js';
+import { PageFrame } from '@/ui/index.js';
 
 export default function DayCollection() {
   const { t } = useWords();

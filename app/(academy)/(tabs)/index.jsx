@@ -1,18 +1,18 @@
 // Home: today's collection, the quick jobs, the month's figures and today's classes.
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { readHome } from '../../../src/data/home.js';
-import { AdSlot } from '../../../src/device/AdSlot.jsx';
-import { BackupNudge } from '../../../src/parts/backup/lastCopy.jsx';
-import { RegisterLink } from '../../../src/parts/classroom/RegisterLink.jsx';
-import { MonthFigures } from '../../../src/parts/MonthFigures.jsx';
-import { startAdmission } from '../../../src/parts/pro/gates.js';
-import { ClockAdvice } from '../../../src/parts/shell/ClockAdvice.jsx';
-import { WhenRead } from '../../../src/parts/WhenRead.jsx';
-import { useAcademy, useToday } from '../../../src/state/books.js';
-import { usePro } from '../../../src/state/pro.js';
-import { useRead } from '../../../src/state/useRead.js';
-import { useWords } from '../../../src/state/useWords.js';
+import { RegisterLink } from '@/components/attendance/RegisterLink.jsx';
+import { BackupNudge } from '@/components/backup/lastBackup.jsx';
+import { WhenRead } from '@/components/common/ReadResult.jsx';
+import { ClockAdvice } from '@/components/fees/ClockNotice.jsx';
+import { startAdmission } from '@/components/pro/paywall.js';
+import { MonthFigures } from '@/components/reports/MonthFigures.jsx';
+import { readHome } from '@/data/home/home.js';
+import { AdSlot } from '@/device/AdSlot.jsx';
+import { useAcademy, useToday } from '@/state/database.js';
+import { usePro } from '@/state/pro.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
 import {
   Across,
   Down,
@@ -27,7 +27,7 @@ import {
   StatusTag,
   Subheading,
   Touch,
-} from '../../../src/ui/index.js';
+} from '@/ui/index.js';
 
 const CLASSES_IN_VIEW = 4;
 

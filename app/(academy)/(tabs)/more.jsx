@@ -1,9 +1,9 @@
 // More: the jobs that are not done every day.
 import { router } from 'expo-router';
-import { offerPro } from '../../../src/parts/pro/gates.js';
-import { usePro } from '../../../src/state/pro.js';
-import { useWords } from '../../../src/state/useWords.js';
-import { ListLine, PageFrame, Ruled, Scrolling, StatusTag } from '../../../src/ui/index.js';
+import { offerPro } from '@/components/pro/paywall.js';
+import { usePro } from '@/state/pro.js';
+import { useWords } from '@/state/useLocale.js';
+import { ListLine, PageFrame, Ruled, Scrolling, StatusTag } from '@/ui/index.js';
 
 const GROUPS = [
   [

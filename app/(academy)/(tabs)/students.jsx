@@ -1,13 +1,13 @@
 // Students: search, the five chips, and everyone's balance.
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { searchStudents } from '../../../src/data/studentList.js';
-import { startAdmission } from '../../../src/parts/pro/gates.js';
-import { NoStudents } from '../../../src/parts/student/NoStudents.jsx';
-import { SwipeableStudents } from '../../../src/parts/student/SwipeableStudents.jsx';
-import { WhenRead } from '../../../src/parts/WhenRead.jsx';
-import { usePagedRead } from '../../../src/state/useRead.js';
-import { useWords } from '../../../src/state/useWords.js';
+import { WhenRead } from '@/components/common/ReadResult.jsx';
+import { startAdmission } from '@/components/pro/paywall.js';
+import { NoStudents } from '@/components/students/NoStudents.jsx';
+import { SwipeableStudents } from '@/components/students/SwipeableStudents.jsx';
+import { searchStudents } from '@/data/students/studentList.js';
+import { useWords } from '@/state/useLocale.js';
+import { usePagedRead } from '@/state/useRead.js';
 import {
   ChipLine,
   FloatingAdd,
@@ -15,7 +15,7 @@ import {
   PageFrame,
   PushButton,
   SearchEntry,
-} from '../../../src/ui/index.js';
+} from '@/ui/index.js';
 
 const CHIPS = ['all', 'pending', 'paid', 'overdue', 'left'];
 

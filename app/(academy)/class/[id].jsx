@@ -1,16 +1,16 @@
 // A class's own page: its students and their balances, its registers and its tests.
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { readClassPage } from '../../../src/data/wholeClass.js';
-import { RegistersTab } from '../../../src/parts/classroom/RegistersTab.jsx';
-import { ClassTestsTab } from '../../../src/parts/classroom/TestList.jsx';
-import { PupilsTab, TickedActions } from '../../../src/parts/group/PupilsTab.jsx';
-import { timetableOf } from '../../../src/parts/group/timetable.js';
-import { PageWhenRead } from '../../../src/parts/WhenRead.jsx';
-import { useToday } from '../../../src/state/books.js';
-import { useRead } from '../../../src/state/useRead.js';
-import { useWords } from '../../../src/state/useWords.js';
-import { Across, Ink, PageFrame, Slab, Tally, UnderlinedTabs } from '../../../src/ui/index.js';
+import { RegistersTab } from '@/components/attendance/RegistersTab.jsx';
+import { PupilsTab, TickedActions } from '@/components/classes/ClassStudentsTab.jsx';
+import { timetableOf } from '@/components/classes/timetable.js';
+import { PageWhenRead } from '@/components/common/ReadResult.jsx';
+import { ClassTestsTab } from '@/components/exams/TestList.jsx';
+import { readClassPage } from '@/data/classes/classActions.js';
+import { useToday } from '@/state/database.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
+import { Across, Ink, PageFrame, Slab, Tally, UnderlinedTabs } from '@/ui/index.js';
 
 const TABS = { students: PupilsTab, registers: RegistersTab, tests: ClassTestsTab };
 

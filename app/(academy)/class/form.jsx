@@ -1,13 +1,7 @@
 // Opens a class, or with `id` changes or deletes one.
 import { router, useLocalSearchParams } from 'expo-router';
-import {
-  amendClass,
-  openClass,
-  readClass,
-  readEnrolledIds,
-  removeClass,
-} from '../../../src/data/classes.js';
-import { confirmDeletion, useAttempt } from '../../../src/parts/attempts.js';
+import { PageWhenRead } from '@/components/common/ReadResult.jsx';
+import { confirmDeletion, useAttempt } from '@/components/common/actions.js';
 import {
   BoundAmount,
   BoundOptions,
@@ -15,15 +9,21 @@ import {
   BoundTime,
   SubmitButton,
   useBound,
-} from '../../../src/parts/fields.jsx';
-import { offerRepricing } from '../../../src/parts/offerRepricing.jsx';
-import { useEntryForm } from '../../../src/parts/useEntryForm.js';
-import { PageWhenRead } from '../../../src/parts/WhenRead.jsx';
-import { WEEK } from '../../../src/rules/days.js';
-import { classAsTyped, classEntry } from '../../../src/rules/entries.js';
-import { readBooks, writeBooks } from '../../../src/state/books.js';
-import { useRead } from '../../../src/state/useRead.js';
-import { useWords } from '../../../src/state/useWords.js';
+} from '@/components/common/formFields.jsx';
+import { useEntryForm } from '@/components/common/useSchemaForm.js';
+import { offerRepricing } from '@/components/fees/offerRepricing.jsx';
+import {
+  amendClass,
+  openClass,
+  readClass,
+  readEnrolledIds,
+  removeClass,
+} from '@/data/classes/classes.js';
+import { classAsTyped, classEntry } from '@/rules/classes.js';
+import { WEEK } from '@/rules/days.js';
+import { readBooks, writeBooks } from '@/state/database.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
 import {
   Across,
   DeleteButton,
@@ -33,7 +33,7 @@ import {
   askOwner,
   flash,
   leavePage,
-} from '../../../src/ui/index.js';
+} from '@/ui/index.js';
 
 const NEW_CLASS = {
   name: '',

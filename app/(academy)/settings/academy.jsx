@@ -1,13 +1,18 @@
 // The academy's name, fee settings, wallets, country and receipt numbers.
-import { amendAcademy } from '../../../src/data/academy.js';
-import { AcademyFields } from '../../../src/parts/AcademyFields.jsx';
-import { BoundChoice, BoundNumber, BoundText, SubmitButton } from '../../../src/parts/fields.jsx';
-import { useEntryForm } from '../../../src/parts/useEntryForm.js';
-import { academyEntry } from '../../../src/rules/entries.js';
-import { PHONE_COUNTRIES } from '../../../src/rules/phones.js';
-import { useAcademy, writeBooks } from '../../../src/state/books.js';
-import { useWords } from '../../../src/state/useWords.js';
-import { Across, PageFrame, Scrolling, flash, leavePage } from '../../../src/ui/index.js';
+import {
+  BoundChoice,
+  BoundNumber,
+  BoundText,
+  SubmitButton,
+} from '@/components/common/formFields.jsx';
+import { useEntryForm } from '@/components/common/useSchemaForm.js';
+import { AcademyFields } from '@/components/settings/AcademyFields.jsx';
+import { amendAcademy } from '@/data/settings/academy.js';
+import { academyEntry } from '@/rules/academy.js';
+import { PHONE_COUNTRIES } from '@/rules/phones.js';
+import { useAcademy, writeBooks } from '@/state/database.js';
+import { useWords } from '@/state/useLocale.js';
+import { Across, PageFrame, Scrolling, flash, leavePage } from '@/ui/index.js';
 
 export default function AcademyDetails() {
   const { t } = useWords();

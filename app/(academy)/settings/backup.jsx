@@ -1,12 +1,12 @@
 // Backup and restore: when a copy last left the phone, making one, and going back to one.
-import { ONLY_DOWNLOADS } from '../../../src/device/files';
-import { useAttempt } from '../../../src/parts/attempts.js';
-import { KeptCopies } from '../../../src/parts/backup/KeptCopies.jsx';
-import { LastCopyCard } from '../../../src/parts/backup/lastCopy.jsx';
-import { restorePickedFile } from '../../../src/parts/backup/offerRestore.jsx';
-import { saveBackupToFolder, shareBackup } from '../../../src/parts/backup/sendBackup.jsx';
-import { useWords } from '../../../src/state/useWords.js';
-import { Ink, ListLine, PageFrame, PushButton, Ruled, Scrolling } from '../../../src/ui/index.js';
+import { KeptCopies } from '@/components/backup/SafetyCopyList.jsx';
+import { saveBackupToFolder, shareBackup } from '@/components/backup/backupActions.jsx';
+import { LastCopyCard } from '@/components/backup/lastBackup.jsx';
+import { restorePickedFile } from '@/components/backup/restoreActions.jsx';
+import { useAttempt } from '@/components/common/actions.js';
+import { ONLY_DOWNLOADS } from '@/device/files';
+import { useWords } from '@/state/useLocale.js';
+import { Ink, ListLine, PageFrame, PushButton, Ruled, Scrolling } from '@/ui/index.js';
 
 export default function BackupDesk() {
   const { t } = useWords();

@@ -1,14 +1,14 @@
 // Settings: the academy, backups, the look, reminders, the records and Pro.
-import { router } from 'expo-router';
 import Constants from 'expo-constants';
-import { useLastCopySentence } from '../../../src/parts/backup/lastCopy.jsx';
-import { ReminderChoices } from '../../../src/parts/backup/ReminderChoices.jsx';
-import { LanguageChoice } from '../../../src/parts/LanguageChoice.jsx';
-import { LookChoices } from '../../../src/parts/LookChoices.jsx';
-import { ProStatus } from '../../../src/parts/pro/ProStatus.jsx';
-import { useAcademy } from '../../../src/state/books.js';
-import { useWords } from '../../../src/state/useWords.js';
-import { Headed, Ink, ListLine, PageFrame, Ruled, Scrolling, Slab } from '../../../src/ui/index.js';
+import { router } from 'expo-router';
+import { useLastCopySentence } from '@/components/backup/lastBackup.jsx';
+import { ProStatus } from '@/components/pro/ProStatus.jsx';
+import { LanguageChoice } from '@/components/settings/LanguagePicker.jsx';
+import { ReminderChoices } from '@/components/settings/NotificationSettings.jsx';
+import { LookChoices } from '@/components/settings/ThemeSettings.jsx';
+import { useAcademy } from '@/state/database.js';
+import { useWords } from '@/state/useLocale.js';
+import { Headed, Ink, ListLine, PageFrame, Ruled, Scrolling, Slab } from '@/ui/index.js';
 
 export default function SettingsHome() {
   const { t, dotted } = useWords();

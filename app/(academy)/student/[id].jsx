@@ -1,19 +1,19 @@
 // A student's page: their account, and a tab each for fees, payments, attendance, results and history.
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { readStudentWithFamily } from '../../../src/data/families.js';
-import { AccountCard } from '../../../src/parts/student/AccountCard.jsx';
-import { CorrectionsTab } from '../../../src/parts/student/CorrectionsTab.jsx';
-import { FamilyLine } from '../../../src/parts/student/FamilyLine.jsx';
-import { LedgerTab } from '../../../src/parts/student/LedgerTab.jsx';
-import { MarksTab } from '../../../src/parts/student/MarksTab.jsx';
-import { PresenceTab } from '../../../src/parts/student/PresenceTab.jsx';
-import { ReceiptsTab } from '../../../src/parts/student/ReceiptsTab.jsx';
-import { StudentMenu } from '../../../src/parts/student/StudentMenu.jsx';
-import { PageWhenRead } from '../../../src/parts/WhenRead.jsx';
-import { useRead } from '../../../src/state/useRead.js';
-import { useWords } from '../../../src/state/useWords.js';
-import { PageFrame, UnderlinedTabs, raiseSheet } from '../../../src/ui/index.js';
+import { PresenceTab } from '@/components/attendance/StudentAttendanceTab.jsx';
+import { PageWhenRead } from '@/components/common/ReadResult.jsx';
+import { MarksTab } from '@/components/exams/StudentResultsTab.jsx';
+import { LedgerTab } from '@/components/fees/StudentFeesTab.jsx';
+import { CorrectionsTab } from '@/components/history/StudentHistoryTab.jsx';
+import { ReceiptsTab } from '@/components/payments/StudentPaymentsTab.jsx';
+import { FamilyLine } from '@/components/students/FamilyRow.jsx';
+import { StudentMenu } from '@/components/students/StudentMenu.jsx';
+import { AccountCard } from '@/components/students/StudentSummary.jsx';
+import { readStudentWithFamily } from '@/data/students/families.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
+import { PageFrame, UnderlinedTabs, raiseSheet } from '@/ui/index.js';
 
 const TABS = {
   fees: LedgerTab,

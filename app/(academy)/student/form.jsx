@@ -1,31 +1,23 @@
 // Admits a student, or with `id` changes one.
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { readClasses } from '../../../src/data/classes.js';
-import { readStudent } from '../../../src/data/studentList.js';
-import { admitStudent, amendStudent, readPlacesLeft } from '../../../src/data/students.js';
-import { BoundText, SubmitButton } from '../../../src/parts/fields.jsx';
-import { offerRepricing } from '../../../src/parts/offerRepricing.jsx';
-import { offerPro } from '../../../src/parts/pro/gates.js';
-import { FeeFields, askFirstMonth } from '../../../src/parts/student/FeeFields.jsx';
-import { PhoneField } from '../../../src/parts/student/PhoneField.jsx';
-import { PictureField } from '../../../src/parts/student/PictureField.jsx';
-import { NOT_SAVED, useEntryForm } from '../../../src/parts/useEntryForm.js';
-import { PageWhenRead } from '../../../src/parts/WhenRead.jsx';
-import { NEUTRAL_CARTOONS, admissionEntry, studentAsTyped } from '../../../src/rules/entries.js';
-import { readBooks, useToday, writeBooks } from '../../../src/state/books.js';
-import { takeRecoveredValues, writeWithPhoto } from '../../../src/state/studentPhotos.js';
-import { useRead } from '../../../src/state/useRead.js';
-import { useWords } from '../../../src/state/useWords.js';
-import {
-  Across,
-  Down,
-  PageFrame,
-  PushButton,
-  Scrolling,
-  flash,
-  leavePage,
-} from '../../../src/ui/index.js';
+import { PageWhenRead } from '@/components/common/ReadResult.jsx';
+import { BoundText, SubmitButton } from '@/components/common/formFields.jsx';
+import { NOT_SAVED, useEntryForm } from '@/components/common/useSchemaForm.js';
+import { offerRepricing } from '@/components/fees/offerRepricing.jsx';
+import { offerPro } from '@/components/pro/paywall.js';
+import { FeeFields, askFirstMonth } from '@/components/students/FeeFields.jsx';
+import { PhoneField } from '@/components/students/PhoneField.jsx';
+import { PictureField } from '@/components/students/PictureField.jsx';
+import { readClasses } from '@/data/classes/classes.js';
+import { readStudent } from '@/data/students/studentList.js';
+import { admitStudent, amendStudent, readPlacesLeft } from '@/data/students/students.js';
+import { NEUTRAL_CARTOONS, admissionEntry, studentAsTyped } from '@/rules/students.js';
+import { readBooks, useToday, writeBooks } from '@/state/database.js';
+import { takeRecoveredValues, writeWithPhoto } from '@/state/studentPhotos.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
+import { Across, Down, PageFrame, PushButton, Scrolling, flash, leavePage } from '@/ui/index.js';
 
 async function readForForm(db, studentId) {
   return {

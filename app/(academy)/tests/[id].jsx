@@ -1,18 +1,18 @@
 // A test's ranking: shared ranks, percentages and the class average, with absentees last.
 // Each row sends its result, or shares its result card.
 import { router, useLocalSearchParams } from 'expo-router';
-import { readRanking } from '../../../src/data/tests.js';
-import { RankBadge, ScoreTrail } from '../../../src/parts/classroom/scores.jsx';
-import { testHeading } from '../../../src/parts/classroom/testHeading.js';
-import { LineAction } from '../../../src/parts/messages/LineAction.jsx';
-import { MessageTick, useOpenedIds } from '../../../src/parts/messages/MessageTick.jsx';
-import { PhoneHint } from '../../../src/parts/messages/PhoneHint.jsx';
-import { usePaperButton } from '../../../src/parts/papers/usePaperButton.js';
-import { visitStudent } from '../../../src/parts/StudentLine.jsx';
-import { PageWhenRead } from '../../../src/parts/WhenRead.jsx';
-import { marksOutOf } from '../../../src/rules/marks.js';
-import { useRead } from '../../../src/state/useRead.js';
-import { useWords } from '../../../src/state/useWords.js';
+import { PageWhenRead } from '@/components/common/ReadResult.jsx';
+import { LineAction } from '@/components/common/TextButton.jsx';
+import { usePaperButton } from '@/components/common/usePdfButton.js';
+import { RankBadge, ScoreTrail } from '@/components/exams/scores.jsx';
+import { testHeading } from '@/components/exams/testHeading.js';
+import { MessageTick, useOpenedIds } from '@/components/messages/MessageButton.jsx';
+import { PhoneHint } from '@/components/messages/PhoneHint.jsx';
+import { visitStudent } from '@/components/students/StudentListItem.jsx';
+import { readRanking } from '@/data/exams/tests.js';
+import { marksOutOf } from '@/rules/marks.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
 import {
   Across,
   Gauge,
@@ -22,7 +22,7 @@ import {
   PushButton,
   Slab,
   Tally,
-} from '../../../src/ui/index.js';
+} from '@/ui/index.js';
 
 export default function TestRanking() {
   const { t } = useWords();

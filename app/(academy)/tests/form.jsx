@@ -1,29 +1,22 @@
 // Sets a test, or with `id` changes or deletes one.
 import { router, useLocalSearchParams } from 'expo-router';
-import { readClasses } from '../../../src/data/classes.js';
-import { amendTest, readTest, removeTest, setTest } from '../../../src/data/tests.js';
-import { confirmDeletion } from '../../../src/parts/attempts.js';
+import { PageWhenRead } from '@/components/common/ReadResult.jsx';
+import { confirmDeletion } from '@/components/common/actions.js';
 import {
   BoundChoice,
   BoundDay,
   BoundNumber,
   BoundText,
   SubmitButton,
-} from '../../../src/parts/fields.jsx';
-import { useEntryForm } from '../../../src/parts/useEntryForm.js';
-import { PageWhenRead } from '../../../src/parts/WhenRead.jsx';
-import { testEntry } from '../../../src/rules/marks.js';
-import { useToday, writeBooks } from '../../../src/state/books.js';
-import { useRead } from '../../../src/state/useRead.js';
-import { useWords } from '../../../src/state/useWords.js';
-import {
-  Across,
-  DeleteButton,
-  PageFrame,
-  Scrolling,
-  flash,
-  leavePage,
-} from '../../../src/ui/index.js';
+} from '@/components/common/formFields.jsx';
+import { useEntryForm } from '@/components/common/useSchemaForm.js';
+import { readClasses } from '@/data/classes/classes.js';
+import { amendTest, readTest, removeTest, setTest } from '@/data/exams/tests.js';
+import { testEntry } from '@/rules/marks.js';
+import { useToday, writeBooks } from '@/state/database.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
+import { Across, DeleteButton, PageFrame, Scrolling, flash, leavePage } from '@/ui/index.js';
 
 async function readTestAndClasses(db, testId) {
   return { classes: await readClasses(db), test: testId && (await readTest(db, testId)) };

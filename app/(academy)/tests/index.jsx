@@ -1,12 +1,12 @@
 // Tests, by class.
 import { useState } from 'react';
-import { readClasses } from '../../../src/data/classes.js';
-import { TestList, startTest } from '../../../src/parts/classroom/TestList.jsx';
-import { ClassChips } from '../../../src/parts/group/ClassChips.jsx';
-import { NoClasses } from '../../../src/parts/group/NoClasses.jsx';
-import { useRead } from '../../../src/state/useRead.js';
-import { useWords } from '../../../src/state/useWords.js';
-import { FloatingAdd, PageFrame, PushButton } from '../../../src/ui/index.js';
+import { ClassChips } from '@/components/classes/ClassChips.jsx';
+import { NoClasses } from '@/components/classes/NoClasses.jsx';
+import { TestList, startTest } from '@/components/exams/TestList.jsx';
+import { readClasses } from '@/data/classes/classes.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
+import { FloatingAdd, PageFrame, PushButton } from '@/ui/index.js';
 
 export default function TestShelf() {
   const { t } = useWords();

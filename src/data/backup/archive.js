@@ -2,8 +2,8 @@
 import { strFromU8, unzipSync } from 'fflate';
 import JSZip from 'jszip';
 import * as v from 'valibot';
-import { refuseOversize } from '../../rules/backups.js';
-import { sumOf } from '../../rules/lists.js';
+import { sumOf } from '../../lib/lists.js';
+import { refuseOversize } from '../../rules/backup.js';
 import { Refusal } from '../../rules/refusal.js';
 import { zipPieces } from './zip.js';
 

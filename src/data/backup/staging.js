@@ -1,9 +1,9 @@
 // Unpacks a backup's database apart from the records, and checks that it can be trusted.
 import { SCHEMA_VERSION, schemaVersionOf, upgradeSchema } from '../../db/migrate.js';
-import { stretch } from '../../rules/progress.js';
+import { stretch } from '../../lib/progress.js';
 import { Refusal } from '../../rules/refusal.js';
-import { readAcademy } from '../academy.js';
-import { findImbalances } from '../balancing.js';
+import { findImbalances } from '../fees/ledgerChecks.js';
+import { readAcademy } from '../settings/academy.js';
 import { unlessDamaged } from './archive.js';
 import { countRows } from './contents.js';
 import { entryPieces } from './zip.js';

@@ -1,8 +1,8 @@
 // Packing and unpacking with JSZip, in pieces. Entries are stored, not deflated, so each piece is
 // a view of bytes that are already in memory and costs none of its own.
 import JSZip from 'jszip';
-import { sumOf } from '../../rules/lists.js';
-import { unreported } from '../../rules/progress.js';
+import { sumOf } from '../../lib/lists.js';
+import { unreported } from '../../lib/progress.js';
 
 const PIECES_A_REPORT = 64;
 

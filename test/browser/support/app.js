@@ -1,8 +1,8 @@
 // Opening the app in Chromium, and finding things on it the way an owner would: by their words.
-import { expect, test as plainTest } from '@playwright/test';
 import fs from 'node:fs';
+import { expect, test as plainTest } from '@playwright/test';
 import { prepareProfile } from '../../../dev/prepared/profile.js';
-import { TODAY } from '../../support/books.js';
+import { TODAY } from '../../support/academy.js';
 
 export { expect };
 

@@ -1,5 +1,5 @@
 // The owner's everyday jobs, in either language. Each starts and ends on Home.
-import { wordsFor } from '../../../src/i18n/words.js';
+import { wordsFor } from '../../../src/i18n/locale.js';
 import { MINOR } from '../../../src/rules/money.js';
 import { expectFigure, fill, mark, tap } from './app.js';
 

@@ -1,6 +1,6 @@
 // expo-sqlite's native side, played by real SQLite on the pretend phone's disk.
-import Database from 'better-sqlite3';
 import path from 'node:path';
+import Database from 'better-sqlite3';
 import { onDisk } from '../disk.js';
 import { beforeWrite } from '../faults.js';
 

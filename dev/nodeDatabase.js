@@ -1,0 +1,52 @@
+// The store over better-sqlite3: in memory for tests and replays, on a file for the benchmark.
+import Database from 'better-sqlite3';
+import { CONNECTION_SETTINGS } from '../src/db/connection.js';
+import { openGate } from '../src/db/gate.js';
+import { upgradeSchema } from '../src/db/migrate.js';
+
+function withIntegers(params) {
+  const whole = (value) => (Number.isInteger(value) ? BigInt(value) : value);
+  if (Array.isArray(params)) return params.map(whole);
+  return Object.fromEntries(Object.entries(params).map(([name, value]) => [name, whole(value)]));
+}
+
+/**
+ * `source` is a file name, a database's bytes, or nothing for an empty one in memory. Numbers are
+ * bound as doubles, as on iOS, or with `integers` as whole numbers, as in the browser.
+ */
+export function openMemoryStore(source = ':memory:', { integers = false } = {}) {
+  const database = new Database(source);
+  const prepared = new Map();
+
+  async function all(sql, params = []) {
+    if (!prepared.has(sql)) prepared.set(sql, database.prepare(sql));
+    const statement = prepared.get(sql);
+    const bound = integers ? withIntegers(params) : params;
+    if (statement.reader) return statement.all(bound);
+    statement.run(bound);
+    return [];
+  }
+
+  return {
+    database,
+    all,
+    first: async (sql, params) => (await all(sql, params))[0] ?? null,
+    run: all,
+    script: async (sql) => void database.exec(sql),
+    close: async () => void database.close(),
+  };
+}
+
+/**
+ * The app's books with no app around them: the gate, over a migrated `store`. Set `today` or `pro`
+ * on the result to change what the next job sees.
+ */
+export async function openDesk({ today, pro = true, store = openMemoryStore() }) {
+  await store.script(CONNECTION_SETTINGS);
+  await upgradeSchema(store);
+  const desk = { today, pro, store };
+  return Object.assign(
+    desk,
+    openGate(store, () => ({ today: desk.today, pro: desk.pro })),
+  );
+}

@@ -1,0 +1,21 @@
+// Narrows a list to one class. The value is undefined for all of them.
+import { useWords } from '@/state/useLocale.js';
+import { ChipLine } from '@/ui/index.js';
+
+const EVERY_CLASS = 0;
+
+export function ClassChips({ classes = [], value, onChange }) {
+  const { t } = useWords();
+  const options = [{ id: EVERY_CLASS, name: t('classes.all') }, ...classes].map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
+  return (
+    <ChipLine
+      label={t('classes.one')}
+      options={options}
+      value={value ?? EVERY_CLASS}
+      onChange={(id) => onChange(id || undefined)}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+// The tab bar.
+import { View } from 'react-native';
+import { useWords } from '@/state/useLocale.js';
+import { Glyph, Ink, Touch, stylesFrom } from '@/ui/index.js';
+
+/** Each tab's route, with its icon. */
+export const TAB_ICONS = {
+  index: 'home',
+  students: 'people',
+  classes: 'book',
+  collection: 'wallet',
+  more: 'ellipsis-horizontal',
+};
+
+export function BottomTabs({ state, navigation, insets }) {
+  const { t } = useWords();
+  const styles = useStyles();
+  const overHomeBar = { paddingBottom: insets.bottom };
+  return (
+    <View role="tablist" style={[styles.bar, overHomeBar]}>
+      {state.routes.map(({ key, name }, index) => {
+        const chosen = index === state.index;
+        const tone = chosen ? 'brand' : 'secondary';
+        return (
+          <Touch
+            key={key}
+            role="tab"
+            aria-selected={chosen}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Glyph
+              name={chosen ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+              tone={tone}
+              size={23}
+            />
+            <Ink kind="label" tone={tone} lines={1} centred>
+              {t(`tabs.${name}`)}
+            </Ink>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = stylesFrom((palette) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: palette.card,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
+  tab: { flexGrow: 1, flexShrink: 1, minWidth: 48, minHeight: 58, alignItems: 'center' },
+}));

@@ -1,0 +1,18 @@
+// A row's message button in a list of parents to tell. It turns into a tick once opened.
+import { LineAction } from '@/components/common/TextButton.jsx';
+import { readOpenedIds } from '@/data/messages/messageLog.js';
+import { useWords } from '@/state/useLocale.js';
+import { useRead } from '@/state/useRead.js';
+import { useMessageButton } from './useMessageButton.js';
+
+/** The ids of those `students` for whom the message on this `topic` has been opened. */
+export function useOpenedIds(topic, students) {
+  return useRead(readOpenedIds, { ...topic, studentIds: students.map(({ id }) => id) }).data ?? [];
+}
+
+export function MessageTick({ title, topic, student, opened }) {
+  const { t } = useWords();
+  const button = useMessageButton(topic, [student]);
+  const ticked = opened && { title: t('messages.opened'), icon: 'checkmark-circle', tone: 'good' };
+  return <LineAction {...button} title={title} about={student.name} {...ticked} />;
+}

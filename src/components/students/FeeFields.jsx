@@ -1,0 +1,123 @@
+// The student form's classes, discount and join date, and what they will bill.
+import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import {
+  BoundAmount,
+  BoundDay,
+  BoundNumber,
+  BoundOptions,
+} from '@/components/common/formFields.jsx';
+import { monthOf, monthsFrom, shiftMonth } from '@/rules/days.js';
+import { discounted, grossFee } from '@/rules/fees.js';
+import { accept, tryReading } from '@/rules/inputs.js';
+import { DISCOUNT_TYPES, studentEntry } from '@/rules/students.js';
+import { useToday } from '@/state/database.js';
+import { useWords } from '@/state/useLocale.js';
+import { Across, Advice, askOwner } from '@/ui/index.js';
+
+const PRICED_BY = ['classIds', 'discountType', 'discountValue', 'joinDate'];
+
+/** The monthly fee: null with no active class, and undefined while a field cannot be read. */
+function feeFor(typed, classes) {
+  const priced = Object.fromEntries(PRICED_BY.map((name) => [name, typed[name]]));
+  const { value: entry } = tryReading(() => accept(studentEntry, { ...priced, name: '?' }));
+  return (
+    entry && discounted(grossFee(classes.filter(({ id }) => entry.classIds.includes(id))), entry)
+  );
+}
+
+function billedFrom(month, fee, today, { t, money }) {
+  const { length: count } = monthsFrom(month, monthOf(today));
+  return t('admission.months', { count, amount: money(fee * count) });
+}
+
+/**
+ * The month that billing starts in. If the join month is past it asks which is meant, and gives
+ * undefined when the owner backs out.
+ */
+export async function askFirstMonth(typed, classes, today, words) {
+  const { t, month } = words;
+  const [joined, current] = [monthOf(typed.joinDate), monthOf(today)];
+  const fee = feeFor(typed, classes);
+  if (joined >= current || fee === null) return joined;
+  const choice = (value, bill) => ({
+    value,
+    kind: 'outline',
+    title: t('admission.from', { month: month(value), bill }),
+  });
+  return askOwner({
+    title: t('admission.firstMonth'),
+    body: t('admission.firstMonthHint'),
+    choices: [
+      ...[joined, current].map((first) => choice(first, billedFrom(first, fee, today, words))),
+      choice(shiftMonth(current, 1), t('admission.nothingNow')),
+    ],
+  });
+}
+
+export function FeeFields({ form, classes, admitting }) {
+  const { t, money, dotted } = useWords();
+  const [classIds, discountType, discountValue, joinDate] = useWatch({
+    control: form.control,
+    name: PRICED_BY,
+  });
+  const fee = feeFor({ classIds, discountType, discountValue, joinDate }, classes);
+  const options = classes
+    .filter(({ id, active }) => active || form.formState.defaultValues.classIds.includes(id))
+    .map(({ id, name, active }) => ({
+      value: id,
+      label: dotted(name, !active && t('classes.inactive')),
+    }));
+  return (
+    <>
+      {options.length > 0 ? (
+        <BoundOptions
+          several
+          form={form}
+          name="classIds"
+          label={t('tabs.classes')}
+          options={options}
+        />
+      ) : (
+        <Advice action={{ title: t('classes.add'), onPress: () => router.push('/class/form') }}>
+          {t('admission.noClasses')}
+        </Advice>
+      )}
+      <BoundOptions
+        form={form}
+        name="discountType"
+        label={t('student.discount')}
+        options={DISCOUNT_TYPES.map((value) => ({ value, label: t(`student.discounts.${value}`) }))}
+        onChange={(type) => {
+          form.setValue('discountType', type, { shouldDirty: true });
+          if (type === 'none') form.setValue('discountValue', '', { shouldValidate: true });
+        }}
+      />
+      {discountType === 'flat' && (
+        <BoundAmount form={form} name="discountValue" label={t('student.flatOff')} />
+      )}
+      {discountType === 'percent' && (
+        <BoundNumber form={form} name="discountValue" label={t('student.percentOff')} />
+      )}
+      <Across even>
+        <BoundDay anyDay form={form} name="joinDate" label={t('student.joinDate')} />
+        {admitting && <BoundAmount form={form} name="admissionFee" label={t('admission.fee')} />}
+      </Across>
+      {fee === null && options.length > 0 && <Advice tone="warn">{t('ledger.needsClass')}</Advice>}
+      {typeof fee === 'number' && (
+        <Advice>
+          {t('admission.monthlyFee', { amount: money(fee) })}{' '}
+          {admitting && <FirstBill fee={fee} joinDate={joinDate} />}
+        </Advice>
+      )}
+    </>
+  );
+}
+
+function FirstBill({ fee, joinDate }) {
+  const words = useWords();
+  const today = useToday();
+  const joined = monthOf(joinDate);
+  if (joined > monthOf(today)) return words.t('ledger.startsIn', { month: words.month(joined) });
+  return words.t('admission.willBill', { bill: billedFrom(joined, fee, today, words) });
+}

@@ -1,0 +1,30 @@
+// A student's photo, or their cartoon when they have none or it has gone missing.
+import { useEffect, useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { atHand } from '@/device/images';
+import { locatePhoto } from '@/device/photos';
+import { CARTOONS } from './cartoons.js';
+
+/** `picture` is one just taken and not yet kept. `size` is 'small', 'row' or 'large'. */
+export function Portrait({ student: { photoUri, avatarIndex }, picture, size = 'row' }) {
+  const [found, setFound] = useState({});
+  useEffect(() => {
+    if (photoUri) locatePhoto(photoUri).then((uri) => setFound({ photoUri, uri }), console.error);
+  }, [photoUri]);
+  const uri = picture ?? (found.photoUri === photoUri && found.uri);
+  return (
+    <Image
+      aria-hidden
+      source={uri ? { uri } : atHand(CARTOONS[avatarIndex])}
+      onError={() => setFound({})}
+      fadeDuration={0}
+      style={sizes[size]}
+    />
+  );
+}
+
+const sizes = StyleSheet.create({
+  small: { width: 34, height: 34, borderRadius: 17 },
+  row: { width: 42, height: 42, borderRadius: 21 },
+  large: { width: 64, height: 64, borderRadius: 32 },
+});

@@ -1,0 +1,130 @@
+// The students list. A swipe uncovers a row's quick actions.
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+import { SwipeListView } from 'react-native-swipe-list-view';
+import { mendPhone } from '@/components/messages/PhoneHint.jsx';
+import { useReminderButton } from '@/components/messages/useMessageButton.js';
+import { startPayment } from '@/components/payments/PaymentSheet.jsx';
+import { useWords } from '@/state/useLocale.js';
+import { CardSlice, Glyph, Ink, Touch, stylesFrom, useListProps } from '@/ui/index.js';
+import { StudentLine, visitStudent } from './StudentListItem.jsx';
+
+const ACTION_WIDTH = 96;
+const REACH = 2 * ACTION_WIDTH;
+
+/** Takes LongList's props. */
+export function SwipeableStudents(list) {
+  const { rtl } = useWords();
+  // Only the row being swiped has its actions drawn, which keeps the others cheap.
+  const [swiped, setSwiped] = useState(null);
+  const count = list.items.length;
+  return (
+    <SwipeListView
+      {...useListProps(list)}
+      style={useStyles().list}
+      // The library knows only left and right, so Urdu asks for the other side.
+      leftOpenValue={REACH}
+      rightOpenValue={-REACH}
+      stopLeftSwipe={REACH}
+      stopRightSwipe={-REACH}
+      disableLeftSwipe={rtl}
+      disableRightSwipe={!rtl}
+      disableHiddenLayoutCalculation
+      closeOnRowBeginSwipe
+      swipeGestureBegan={setSwiped}
+      onRowDidClose={(closed) => setSwiped((open) => (open === closed ? null : open))}
+      renderItem={({ item, index }) => (
+        <SlidingLine
+          student={item}
+          index={index}
+          count={count}
+          onPress={() => visitStudent(item.id)}
+        />
+      )}
+      renderHiddenItem={({ item }, rows) => (
+        <Uncovered
+          student={swiped === String(item.id) && item}
+          onUsed={() => rows[item.id].closeRow()}
+        />
+      )}
+    />
+  );
+}
+
+function SlidingLine({ student, index, count, onPress }) {
+  return (
+    <CardSlice index={index} count={count}>
+      <StudentLine student={student} onPress={onPress} />
+    </CardSlice>
+  );
+}
+
+function Uncovered({ student, onUsed }) {
+  const { t } = useWords();
+  const styles = useStyles();
+  if (!student) return null;
+  return (
+    <View style={styles.actions}>
+      <SwipeReminder student={student} onUsed={onUsed} />
+      <SwipeButton
+        title={t('students.pay')}
+        icon="cash-outline"
+        fill="good"
+        onUsed={onUsed}
+        onPress={() => startPayment(student.id)}
+      />
+    </View>
+  );
+}
+
+/** Where no reminder can go, the button's title says why. */
+function SwipeReminder({ student, onUsed }) {
+  const { t } = useWords();
+  const { icon, disabled, onPress } = useReminderButton([student]);
+  if (student.owes > 0 && !student.phoneKey)
+    return (
+      <SwipeButton
+        title={t('messages.addPhone')}
+        icon="call-outline"
+        onUsed={onUsed}
+        onPress={() => mendPhone(student)}
+      />
+    );
+  return (
+    <SwipeButton
+      title={t(disabled ? 'ledger.nothingOwed' : 'messages.remind')}
+      icon={icon}
+      disabled={disabled}
+      onUsed={onUsed}
+      onPress={onPress}
+    />
+  );
+}
+
+function SwipeButton({ title, icon, fill = 'brand', disabled, onUsed, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touch
+      disabled={disabled}
+      style={[styles.action, styles[fill]]}
+      onPress={() => {
+        onUsed();
+        onPress();
+      }}
+    >
+      <Glyph name={icon} tone="onFill" />
+      <Ink kind="label" tone="onFill" centred>
+        {title}
+      </Ink>
+    </Touch>
+  );
+}
+
+const useStyles = stylesFrom((palette) => ({
+  // A browser would take Urdu's swipe to the right for its own Back.
+  list: Platform.select({ web: { touchAction: 'pan-y' }, default: {} }),
+  actions: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  action: { width: ACTION_WIDTH, alignItems: 'center' },
+  good: { backgroundColor: palette.fill.good },
+  brand: { backgroundColor: palette.fill.brand },
+}));

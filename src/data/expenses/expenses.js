@@ -1,0 +1,27 @@
+// What the academy spends.
+import { v4 as uuid } from 'uuid';
+import { insertRows, updateRows } from '../../db/bulk.js';
+import { monthSpan } from '../../rules/days.js';
+import { expenseEntry } from '../../rules/expenses.js';
+import { accept } from '../../rules/inputs.js';
+import { readMonthFigures } from '../reports/figures.js';
+
+/** A month's expenses, newest first, with its figures. */
+export async function readExpenses(db, month) {
+  const expenses = await db.all(
+    'SELECT * FROM Expense WHERE date BETWEEN ? AND ? ORDER BY date DESC, id DESC',
+    monthSpan(month),
+  );
+  return { expenses, figures: await readMonthFigures(db, month) };
+}
+
+/** Adds an expense, or with an `expenseId` changes that one. */
+export async function keepExpense(db, typed, expenseId = null) {
+  const expense = accept(expenseEntry(db.today), typed);
+  if (expenseId) await updateRows(db, 'Expense', [{ ...expense, id: expenseId }]);
+  else await insertRows(db, 'Expense', [{ ...expense, uuid: uuid() }]);
+}
+
+export async function removeExpense(db, expenseId) {
+  await db.run('DELETE FROM Expense WHERE id = ?', [expenseId]);
+}

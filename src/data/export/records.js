@@ -1,0 +1,63 @@
+// Every record that goes into the exported workbook.
+import { STORED_MARKS, packDay, unpackDay } from '../../db/attendanceFormat.js';
+import { unreported } from '../../lib/progress.js';
+import { monthOf, monthSpan } from '../../rules/days.js';
+import { assessDue } from '../../rules/fees.js';
+import { readLateLine } from '../settings/academy.js';
+import { OF_STUDENT } from '../students/studentList.js';
+
+const STUDENTS = `
+  SELECT id, name, fatherName, phone, rollNo, joinDate, status, discountType, discountValue, notes,
+    ${OF_STUDENT.classNames} AS classes, ${OF_STUDENT.owes} AS owes, ${OF_STUDENT.credit} AS credit,
+    (SELECT sum(c.monthlyFee * c.active) FROM Enrollment e CROSS JOIN ClassGroup c ON c.id = e.classId
+     WHERE e.studentId = s.id) AS gross
+  FROM Student s ORDER BY id`;
+
+const DUES = `
+  SELECT studentId, month, name, carried, amount, paid, waived, graceFrom FROM FeeMonth
+  ORDER BY studentId, month, place`;
+
+const MONEY_MOVES = `
+  SELECT date, receiptNo, studentId, amount, method, note FROM Payment
+  UNION ALL
+  SELECT date, NULL, studentId, -amount, method, note FROM Refund
+  ORDER BY date, receiptNo NULLS LAST, studentId`;
+
+const MARKS = `
+  SELECT t.date, t.title, c.name AS className, m.studentId, m.marks, t.maxMarks
+  FROM Test t CROSS JOIN ClassGroup c ON c.id = t.classId CROSS JOIN Mark m ON m.testId = t.id
+  ORDER BY t.date, t.id, m.studentId`;
+
+const MONTH_OF_ATTENDANCE = `
+  SELECT $month AS month, studentId, (SELECT name FROM ClassGroup WHERE id = classId) AS className,
+    ${STORED_MARKS.map((mark, stored) => `sum(mark = ${stored}) AS ${mark}`).join(', ')}
+  FROM AttendanceRecord WHERE date BETWEEN $first AND $last GROUP BY classId, studentId`;
+
+async function readAttendanceByMonth(db, report) {
+  const days = await db.all('SELECT min(date) AS day FROM Register GROUP BY date / 100');
+  const months = [];
+  for (const { day } of days) {
+    const month = monthOf(unpackDay(day));
+    const [first, last] = monthSpan(month).map(packDay);
+    months.push(await db.all(MONTH_OF_ATTENDANCE, { month, first, last }));
+    await report(months.length / (days.length + 1));
+  }
+  return months.flat();
+}
+
+/** `fees` include charges. Among `payments`, a refund is negative and has no receipt number. */
+export async function readAllRecords(db, report = unreported) {
+  const late = await readLateLine(db);
+  const students = await db.all(STUDENTS);
+  const records = {
+    today: db.today,
+    students: students.map((student) => ({ ...student, classes: JSON.parse(student.classes) })),
+    attendance: await readAttendanceByMonth(db, report),
+    fees: (await db.all(DUES)).map((due) => assessDue(due, late)),
+    payments: await db.all(MONEY_MOVES),
+    expenses: await db.all('SELECT date, category, amount, note FROM Expense ORDER BY date, id'),
+    marks: await db.all(MARKS),
+  };
+  await report(1);
+  return records;
+}

@@ -1,0 +1,25 @@
+// One student's ledger, as their page and their statement show it.
+import { assessDue } from '../../rules/fees.js';
+import { readLateLine } from '../settings/academy.js';
+
+/** Every fee and charge, oldest first, each with its `status`, `unpaid` and `overdue`. */
+export async function readLedger(db, studentId) {
+  const late = await readLateLine(db);
+  const dues = await db.all(
+    `SELECT id, studentId, month, place, name, carried, source, amount, paid, waived, edited, graceFrom
+     FROM FeeMonth WHERE month IN BilledMonth AND studentId = ? ORDER BY month, place`,
+    [studentId],
+  );
+  return dues.map((due) => assessDue(due, late));
+}
+
+/** Payments and refunds, newest first. A refund has a `refundId` and a negative amount. */
+export function readMoneyMoves(db, studentId) {
+  return db.all(
+    `SELECT receiptNo, NULL AS refundId, amount, method, date, note FROM Payment WHERE studentId = $studentId
+     UNION ALL
+     SELECT NULL, id, -amount, method, date, note FROM Refund WHERE studentId = $studentId
+     ORDER BY date DESC, refundId DESC, receiptNo DESC`,
+    { studentId },
+  );
+}

@@ -1,0 +1,25 @@
+// Everything on Home, in one read.
+import { monthOf } from '../../rules/days.js';
+import { readClassesOn } from '../attendance/registers.js';
+import { countFutureFees } from '../fees/billing.js';
+import { readMonthFigures } from '../reports/figures.js';
+import { readLateLine } from '../settings/academy.js';
+
+export async function readHome(db) {
+  const day = await db.first(
+    `SELECT count(DISTINCT receiptNo) AS paymentsToday,
+       coalesce(sum(amount), 0) -
+         (SELECT coalesce(sum(amount), 0) FROM Refund WHERE date = $today) AS collectedToday,
+       (SELECT count(DISTINCT studentId) FROM OpenDue WHERE graceFrom < $late
+          AND studentId NOT IN (SELECT id FROM Student WHERE status = 'left')) AS overdueCount,
+       EXISTS (SELECT 1 FROM ClassGroup WHERE NOT deleted) AS hasClasses
+     FROM Payment WHERE date = $today`,
+    { today: db.today, late: await readLateLine(db) },
+  );
+  return {
+    ...day,
+    classes: await readClassesOn(db, db.today, { timetabledOnly: true }),
+    figures: await readMonthFigures(db, monthOf(db.today)),
+    futureFees: await countFutureFees(db),
+  };
+}

@@ -1,0 +1,136 @@
+// Saving an imported roster, by the same operations that admit, bill and take payment by hand.
+import { groupedBy } from '../../lib/lists.js';
+import { inBatches, unreported } from '../../lib/progress.js';
+import { planPayment } from '../../rules/allocation.js';
+import { dayInMonth, readPastDay, shiftMonth } from '../../rules/days.js';
+import { graceStart } from '../../rules/fees.js';
+import { findNewcomers } from '../../rules/import/newStudents.js';
+import { planImport } from '../../rules/import/plan.js';
+import { accept, oneOf } from '../../rules/inputs.js';
+import { PAYMENT_METHODS } from '../../rules/payments.js';
+import { Refusal } from '../../rules/refusal.js';
+import { studentAsTyped } from '../../rules/students.js';
+import { openClass, readClasses } from '../classes/classes.js';
+import { raiseDues } from '../fees/billing.js';
+import { readOpenDues } from '../fees/credit.js';
+import { issueReceipts } from '../payments/payments.js';
+import { readAcademy } from '../settings/academy.js';
+import { OF_STUDENT } from '../students/studentList.js';
+import { admitStudents, readPlacesLeft } from '../students/students.js';
+
+// A roster has no timetable, and a class must have one.
+const USUAL_TIMETABLE = { days: [1, 2, 3, 4, 5, 6], startTime: '16:00', endTime: '17:00' };
+
+/** All that reading, matching and planning a roster need to know of the academy. */
+export async function readAcademyForImport(db) {
+  const { country, currency } = await readAcademy(db);
+  const students = await db.all(
+    `SELECT id, name, fatherName AS father, phone, phoneKey, rollNo AS roll,
+       ${OF_STUDENT.classNames} AS classes
+     FROM Student s`,
+  );
+  return {
+    today: db.today,
+    country,
+    currency,
+    classes: await readClasses(db),
+    students: students.map((student) => ({ ...student, classes: JSON.parse(student.classes) })),
+    placesLeft: await readPlacesLeft(db),
+  };
+}
+
+/**
+ * Plans again from the `rows` and the owner's `choices`, so that saving twice adds no one. Gives
+ * the number of students added.
+ */
+export async function saveRoster(db, rows, choices, report = unreported) {
+  const academy = await readAcademyForImport(db);
+  const { newcomers, questions } = findNewcomers(rows, academy, choices);
+  if (choices.includesThisMonth === null || questions.some(({ answer }) => !answer)) {
+    throw new Refusal('importUnanswered');
+  }
+  const plan = planImport(newcomers, academy, choices);
+  const classIds = new Map(academy.classes.map(({ name, id }) => [name, id]));
+  for (const { name, typedFee } of plan.newClasses) {
+    classIds.set(name, await openClass(db, { ...USUAL_TIMETABLE, name, monthlyFee: typedFee }));
+  }
+
+  async function saveBatch(batch) {
+    const ids = await admitStudents(
+      db,
+      batch.map((student) => asAdmission(student, classIds, plan)),
+    );
+    const students = batch.map((student, at) => ({ ...student, id: ids[at] }));
+    await raiseDues(
+      db,
+      students.flatMap((student) => openingDues(student, plan)),
+    );
+    await receiveAdvances(
+      db,
+      students.filter(({ advance }) => advance > 0),
+      choices,
+    );
+    return ids;
+  }
+  return (await inBatches(plan.students, report, saveBatch)).length;
+}
+
+function asAdmission(student, classIds, { billFrom }) {
+  const { name, father, phone, roll, classes, discount, joinDate, notes, left } = student;
+  const typed = studentAsTyped({
+    ...discount,
+    name,
+    fatherName: father,
+    phone,
+    rollNo: roll,
+    classIds: classes.map((className) => classIds.get(className)),
+    joinDate,
+    notes,
+  });
+  return { ...typed, billFrom, left };
+}
+
+/** This month's row is among them only where billing, which starts next month, won't raise it. */
+function openingDues({ id: studentId, previous, thisMonth, joinDate }, { month, billFrom }) {
+  const lastMonth = shiftMonth(month, -1);
+  return [
+    {
+      studentId,
+      month: lastMonth,
+      amount: previous,
+      source: 'past_due',
+      carried: 1,
+      graceFrom: dayInMonth(lastMonth, 1),
+    },
+    {
+      studentId,
+      month,
+      amount: billFrom > month ? thisMonth : 0,
+      source: 'manual',
+      carried: 0,
+      graceFrom: graceStart(month, joinDate),
+    },
+  ].filter(({ amount }) => amount > 0);
+}
+
+async function receiveAdvances(db, students, { advanceMethod, advanceDate }) {
+  if (students.length === 0) return;
+  const method = accept(oneOf(PAYMENT_METHODS), advanceMethod);
+  const date = readPastDay(advanceDate, db.today);
+  const dues = groupedBy(
+    await readOpenDues(
+      db,
+      students.map(({ id }) => id),
+    ),
+    (due) => due.studentId,
+  );
+  await issueReceipts(
+    db,
+    students.map(({ id, advance }) => ({
+      parts: planPayment(advance, [{ id, credit: 0 }], dues.get(id) ?? []),
+      method,
+      date,
+      note: null,
+    })),
+  );
+}

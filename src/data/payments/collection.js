@@ -1,0 +1,37 @@
+// What came in over some days, and what was refunded, by method.
+import { sumOf } from '../../lib/lists.js';
+import { PAYMENT_METHODS } from '../../rules/payments.js';
+
+const MOVES = `
+  SELECT receiptNo, NULL AS refundId, studentId, amount, method, date FROM Payment
+  WHERE date BETWEEN $first AND $last
+  UNION ALL
+  SELECT NULL, id, studentId, -amount, method, date FROM Refund WHERE date BETWEEN $first AND $last`;
+
+/**
+ * The totals from the `first` day to the `last`, and the newest `limit` entries. A family's receipt
+ * is one entry with several `names`; a refund has a `refundId` and a negative amount.
+ */
+export async function readCollection(db, { first, last, limit = -1 }) {
+  const sums = await db.all(
+    `SELECT method, sum(amount) AS amount, count(DISTINCT receiptNo) AS payments FROM (${MOVES}) GROUP BY method`,
+    { first, last },
+  );
+  const entries = await db.all(
+    `SELECT m.*, (SELECT json_group_array(name) FROM Student WHERE id = m.studentId
+         OR id IN (SELECT studentId FROM Payment WHERE receiptNo = m.receiptNo)) AS names
+     FROM (
+       SELECT receiptNo, refundId, min(studentId) AS studentId, sum(amount) AS amount, method, date
+       FROM (${MOVES}) GROUP BY date, refundId, receiptNo
+       ORDER BY date DESC, refundId DESC, receiptNo DESC LIMIT $limit
+     ) AS m`,
+    { first, last, limit },
+  );
+  const totalBy = (method) => sums.find((sum) => sum.method === method)?.amount ?? 0;
+  return {
+    byMethod: Object.fromEntries(PAYMENT_METHODS.map((method) => [method, totalBy(method)])),
+    total: sumOf(sums, (sum) => sum.amount),
+    payments: sumOf(sums, (sum) => sum.payments),
+    entries: entries.map((entry) => ({ ...entry, names: JSON.parse(entry.names) })),
+  };
+}

@@ -1,0 +1,43 @@
+// Reading a receipt back as it was issued.
+import { sumOf } from '../../lib/lists.js';
+import { stillThere } from '../../rules/refusal.js';
+import { readStudents } from '../students/studentList.js';
+
+/**
+ * The method, date and note are today's; the `parts` are as issued (see `planPayment`), each with
+ * its `student`. `amount`, `balance` and `credit` are their totals.
+ */
+export async function readReceipt(db, receiptNo) {
+  const receipt = stillThere(
+    await db.first(
+      `SELECT receiptNo, parts, method, date, note FROM Receipt JOIN Payment USING (receiptNo)
+       WHERE receiptNo = ?`,
+      [receiptNo],
+    ),
+  );
+  const issued = JSON.parse(receipt.parts);
+  const students = await readStudents(
+    db,
+    issued.map((part) => part.studentId),
+  );
+  const parts = issued
+    .map((part) => ({ ...part, student: students.find(({ id }) => id === part.studentId) }))
+    .filter((part) => part.student);
+  const total = (key) => sumOf(parts, (part) => part[key]);
+  return {
+    ...receipt,
+    parts,
+    amount: total('amount'),
+    balance: total('balance'),
+    credit: total('credit'),
+  };
+}
+
+/** The waived dues that hold some of this receipt's money. Deleting it leaves them waived. */
+export function readWaivedDuesPaidBy(db, receiptNo) {
+  return db.all(
+    `SELECT f.* FROM Payment p CROSS JOIN Allocation a ON a.paymentId = p.id
+     CROSS JOIN FeeMonth f ON f.id = a.feeMonthId WHERE p.receiptNo = ? AND f.waived`,
+    [receiptNo],
+  );
+}

@@ -1,0 +1,39 @@
+// Families: students who share a phone number, unless one was taken out.
+import { stillThere } from '../../rules/refusal.js';
+import { readOpenDues } from '../fees/credit.js';
+import { readStudent, selectStudents } from './studentList.js';
+
+/** The student first, then their siblings in the order added, leavers included. */
+export async function readFamily(db, studentId) {
+  const family = await selectStudents(
+    db,
+    `WHERE s.id = $studentId OR (NOT s.notSibling AND s.phoneKey =
+       (SELECT phoneKey FROM Student WHERE id = $studentId AND NOT notSibling))
+     ORDER BY s.id != $studentId, s.id`,
+    { studentId },
+  );
+  stillThere(family[0]);
+  return family;
+}
+
+/** The top of a student's page. */
+export async function readStudentWithFamily(db, studentId) {
+  return { student: await readStudent(db, studentId), family: await readFamily(db, studentId) };
+}
+
+/** All that the payment sheet needs to preview a payment for any of the family. */
+export async function readFamilyDues(db, studentId) {
+  const family = await readFamily(db, studentId);
+  return {
+    family,
+    dues: await readOpenDues(
+      db,
+      family.map(({ id }) => id),
+    ),
+  };
+}
+
+/** Takes a student out of the family that their number would put them in, or puts them back. */
+export async function setNotSibling(db, studentId, notSibling) {
+  await db.run('UPDATE Student SET notSibling = ? WHERE id = ?', [Number(notSibling), studentId]);
+}

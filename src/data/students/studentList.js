@@ -1,0 +1,112 @@
+// Students with their balances: one, several, or a searched and filtered list.
+import { listed } from '../../db/bulk.js';
+import { lateBefore } from '../../rules/fees.js';
+import { phoneFragment } from '../../rules/phones.js';
+import { stillThere } from '../../rules/refusal.js';
+import { foldText } from '../../rules/text.js';
+import { readAcademy, readLateLine } from '../settings/academy.js';
+
+/** SQL for facts about Student `s`. `classNames` is a JSON list. */
+export const OF_STUDENT = {
+  classNames: `(SELECT json_group_array(c.name) FROM Enrollment e
+    CROSS JOIN ClassGroup c ON c.id = e.classId WHERE e.studentId = s.id)`,
+  owes: '(SELECT coalesce(sum(unpaid), 0) FROM OpenDue WHERE studentId = s.id)',
+  credit: '(SELECT coalesce(sum(spare), 0) FROM Payment WHERE studentId = s.id AND spare > 0)',
+};
+
+const WITH_BALANCE = `
+  SELECT s.id, s.name, s.fatherName, s.rollNo, s.phone, s.phoneKey, s.photoUri, s.avatarIndex, s.status,
+    ${OF_STUDENT.classNames} AS classNames, ${OF_STUDENT.owes} AS owes, ${OF_STUDENT.credit} AS credit,
+    (SELECT coalesce(sum(unpaid), 0) FROM OpenDue WHERE studentId = s.id AND graceFrom < $late) AS overdue
+  FROM Student s`;
+
+const OWING = 'SELECT studentId FROM OpenDue';
+const OVERDUE = `${OWING} WHERE graceFrom < $late`;
+const ACTIVE = `s.status = 'active'`;
+
+const CHIPS = {
+  all: ACTIVE,
+  pending: `${ACTIVE} AND +s.id IN (${OWING}) AND +s.id NOT IN (${OVERDUE})`,
+  paid: `${ACTIVE} AND +s.id NOT IN (${OWING})`,
+  overdue: `${ACTIVE} AND +s.id IN (${OVERDUE})`,
+  left: `s.status = 'left'`,
+  // Not a chip: everyone a payment can be taken from, which includes leavers who still owe.
+  payers: `(+s.status = 'active' OR +s.id IN (${OWING}))`,
+};
+
+/**
+ * Students, as `s`, narrowed and ordered by `clauses`. Each has `classNames`, and `owes`, `overdue`
+ * and `credit`. Every screen, message and document gets its balances from here.
+ */
+export async function selectStudents(db, clauses, params = {}) {
+  const late = params.late ?? (await readLateLine(db));
+  const students = await db.all(`${WITH_BALANCE} ${clauses}`, { ...params, late });
+  return students.map((student) => ({ ...student, classNames: JSON.parse(student.classNames) }));
+}
+
+/** In the order they were added. */
+export function readStudents(db, studentIds) {
+  return selectStudents(db, `WHERE s.id IN ${listed('$ids')} ORDER BY s.id`, {
+    ids: JSON.stringify(studentIds),
+  });
+}
+
+/** One student's whole record, with their balance, `classIds` and `monthlyFee`. */
+export async function readStudent(db, studentId) {
+  const [balance] = await readStudents(db, [studentId]);
+  const record = await db.first(
+    `SELECT s.*, p.monthlyFee, p.billFrom,
+       (SELECT json_group_array(classId) FROM Enrollment WHERE studentId = s.id) AS classIds
+     FROM Student s JOIN FeePlan p USING (id) WHERE s.id = ?`,
+    [studentId],
+  );
+  return { ...stillThere(record), ...balance, classIds: JSON.parse(record.classIds) };
+}
+
+function searchFor(query, country) {
+  const text = foldText(query);
+  if (text === '') return { match: 'true', order: '', params: {} };
+  const phone = phoneFragment(query, country);
+  const ways = [
+    'instr(s.searchKey, $text)',
+    `+s.id IN (SELECT e.studentId FROM ClassGroup c CROSS JOIN Enrollment e ON e.classId = c.id
+       WHERE instr(c.nameKey, $text))`,
+    phone && 'instr(s.phoneKey, $dialled) OR instr(coalesce(s.phoneKey, s.phone), $digits)',
+  ];
+  return {
+    match: `(${ways.filter(Boolean).join(' OR ')})`,
+    // Typing a roll number puts its student first.
+    order: /\d/.test(text) ? 'lower(s.rollNo) IS NOT $text,' : '',
+    params: { text, ...phone },
+  };
+}
+
+/** The first `limit` students under a chip who match `query`, and how many match under each chip. */
+export async function searchStudents(db, { chip = 'all', query = '', limit = -1 } = {}) {
+  const academy = await readAcademy(db);
+  const { match, order, params } = searchFor(query, academy.country);
+  const late = lateBefore(academy, db.today);
+  const students = await selectStudents(
+    db,
+    `WHERE s.id IN (
+       SELECT s.id FROM Student s WHERE ${CHIPS[chip]} AND ${match}
+       ORDER BY ${order} s.status, s.nameKey, s.id LIMIT $limit
+     ) ORDER BY ${order} +s.status, s.nameKey, s.id`,
+    { ...params, late, limit },
+  );
+  const { everyone, active, owing, overdue } = await db.first(
+    `SELECT count(*) AS everyone, count(*) FILTER (WHERE ${ACTIVE}) AS active,
+       count(*) FILTER (WHERE ${ACTIVE} AND s.id IN (${OWING})) AS owing,
+       count(*) FILTER (WHERE ${CHIPS.overdue}) AS overdue
+     FROM Student s WHERE ${match}`,
+    { ...params, late },
+  );
+  const counts = {
+    all: active,
+    pending: owing - overdue,
+    paid: active - owing,
+    overdue,
+    left: everyone - active,
+  };
+  return { students, counts };
+}

@@ -1,0 +1,32 @@
+// Replaces a database that SQLite cannot read, and so cannot overwrite, by moving files. The old
+// one is set aside. A swap that was cut short is completed before the database next opens.
+import { File } from 'expo-file-system';
+import { defaultDatabaseDirectory } from 'expo-sqlite';
+import { LIVE_FILE } from '../db/expoConnection.js';
+import { SET_ASIDE } from '../db/fileStore.js';
+import { copyToStaging, ownFile } from './disk.js';
+import { vault } from './fileStore';
+
+// The database itself goes last, so that a resumed swap gives all its files the same number.
+const ENDINGS = ['-wal', '-shm', '-journal', ''];
+
+function liveFile(ending) {
+  return new File(`file://${encodeURI(defaultDatabaseDirectory)}`, LIVE_FILE + ending);
+}
+
+export async function queueSwap(source) {
+  await (await copyToStaging(source)).move(liveFile('.next'), { overwrite: true });
+}
+
+/** Does nothing unless a swap is queued. The database has to be closed. */
+export async function completeSwap() {
+  const next = liveFile('.next');
+  if (!next.exists) return;
+  const number = 1 + (await vault.list(SET_ASIDE)).filter((name) => name.endsWith('.db')).length;
+  for (const ending of ENDINGS) {
+    const old = liveFile(ending);
+    if (old.exists)
+      await old.move(ownFile(SET_ASIDE, `${number}.db${ending}`), { overwrite: true });
+  }
+  await next.move(liveFile(''));
+}

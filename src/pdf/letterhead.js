@@ -1,0 +1,63 @@
+// What all documents share: the page, the letterhead, the title band, the signature and the file name.
+import safeFileName from 'sanitize-filename';
+import { tidy } from '../rules/text.js';
+import { markup } from './markup.js';
+import { paperStyles } from './styles.js';
+
+/**
+ * @typedef {object} Stationery What every document needs besides its own records.
+ * @property {object} words from `wordsFor`
+ * @property {{ name: string, currency: string }} academy
+ * @property {string} today
+ * @property {string} colour of the letterhead and the title band
+ * @property {boolean} repeatsHeadings whether the printer repeats a table's heading on each page
+ */
+
+// Sizes are in points.
+export const A4 = { name: 'A4', width: 595, height: 842, margin: 36, fontSize: 10 };
+export const A5 = { name: 'A5', width: 420, height: 595, margin: 26, fontSize: 9 };
+
+// At four bytes each, this many letters still fit the 255 bytes that a file name may have.
+const LONGEST_FILE_NAME = 60;
+
+function fileNameOf(parts) {
+  // These are legal in a file's name, but not in the address by which the phone shares it.
+  const plain = parts
+    .filter(Boolean)
+    .join(' - ')
+    .replace(/[[\]{}^`#%]/g, ' ');
+  const letters = Array.from(tidy(safeFileName(plain, { replacement: ' ' })));
+  return letters.slice(0, LONGEST_FILE_NAME).join('').trim();
+}
+
+/**
+ * Puts each of `bodies` on a new sheet under the letterhead. `reference` stands across from the
+ * `title`, `named` follows the title in the file's name, and `signers` each get a line to sign on.
+ *
+ * @param {Stationery} stationery
+ * @returns {{ html: string, name: string, page: object }} `name` has no extension
+ */
+export function onLetterhead(
+  { words, academy, today, colour },
+  { title, reference, named, bodies, page = A4, numbered = false, signers = ['office'] },
+) {
+  const { t, own, date, language, rtl } = words;
+  const name = fileNameOf([title, ...named]);
+  const sheets = bodies.map(
+    (body) => markup`
+      <article>
+        <h1>${own(academy.name)}</h1>
+        <div class="band"><h2>${title}</h2><p>${reference}</p></div>
+        ${body}
+        <footer>
+          <span class="aside">${t('papers.issuedOn', { date: date(today) })}</span>
+          ${signers.map((signer) => markup`<span class="signature">${t(`papers.signers.${signer}`)}</span>`)}
+        </footer>
+      </article>`,
+  );
+  const { source } = markup`<title>${name}</title></head><body>${sheets}</body>`;
+  const html = `<!doctype html><html lang="${language}" dir="${rtl ? 'rtl' : 'ltr'}">
+    <head><meta charset="utf-8">
+    <style>${paperStyles({ page, colour, rtl, numbered })}</style>${source}</html>`;
+  return { html, name, page };
+}

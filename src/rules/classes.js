@@ -1,0 +1,27 @@
+// What a class accepts, in its form and in the write behind it.
+import * as v from 'valibot';
+import { LONGEST_NAME, amountField, numberSet, readBy, requiredText, together } from './inputs.js';
+import { groupedAmount } from './money.js';
+import { Refusal } from './refusal.js';
+
+const timeField = readBy((time) => {
+  if (!/^([01]\d|2[0-3]):[0-5]\d$/.test(time)) throw new Refusal('badTime');
+  return time;
+});
+
+export const classEntry = v.pipe(
+  v.object({
+    name: requiredText(LONGEST_NAME),
+    days: numberSet,
+    startTime: timeField,
+    endTime: timeField,
+    monthlyFee: amountField,
+    active: v.optional(v.boolean(), true),
+  }),
+  together(['startTime', 'endTime'], (times) => times.endTime > times.startTime, 'endsBeforeStart'),
+);
+
+/** A stored class, as the form holds one. */
+export function classAsTyped({ name, days, startTime, endTime, monthlyFee, active }) {
+  return { name, days, startTime, endTime, monthlyFee: groupedAmount(monthlyFee), active };
+}

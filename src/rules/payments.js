@@ -1,0 +1,18 @@
+// What a payment or a refund accepts.
+import * as v from 'valibot';
+import { amountField, oneOf, pastDayField, reasonField } from './inputs.js';
+
+export const PAYMENT_METHODS = ['cash', 'wallet_a', 'wallet_b', 'bank'];
+
+function moneyDetails(today) {
+  return { method: oneOf(PAYMENT_METHODS, 'cash'), date: pastDayField(today), note: reasonField };
+}
+
+/** A payment or a refund. */
+export function paymentEntry(today) {
+  return v.object({ amount: amountField, ...moneyDetails(today) });
+}
+
+export function paymentCorrectionEntry(today) {
+  return v.object({ ...moneyDetails(today), reason: reasonField });
+}

@@ -1,0 +1,96 @@
+// What a student accepts, in their form and in the write behind it.
+import * as v from 'valibot';
+import { readDay } from './days.js';
+import {
+  LONGEST_NAME,
+  limited,
+  numberSet,
+  oneOf,
+  optionalText,
+  readBy,
+  requiredText,
+  together,
+  wholeBetween,
+} from './inputs.js';
+import { LARGEST_AMOUNT, MINOR, readAmount, readWhole } from './money.js';
+import { looksLikePhone, tidyPhone } from './phones.js';
+import { Refusal } from './refusal.js';
+import { tidy, westernDigits } from './text.js';
+
+export const DISCOUNT_TYPES = ['none', 'flat', 'percent'];
+
+export const CARTOON_COUNT = 24;
+
+/** The first cartoons suit any child, so only these are given without asking. */
+export const NEUTRAL_CARTOONS = 8;
+
+export const LONGEST_NOTES = 2000;
+
+const phoneField = readBy((typed) => {
+  const phone = limited(tidyPhone(typed), 30);
+  if (phone && !looksLikePhone(phone)) throw new Refusal('badPhone');
+  return phone || null;
+});
+
+const DISCOUNT = ['discountType', 'discountValue'];
+
+const DISCOUNT_UNIT = { none: 0, flat: MINOR, percent: 1 };
+
+function discountAtMost(type, most) {
+  return (entry) => entry.discountType !== type || entry.discountValue <= most;
+}
+
+/** A student with any `extra` fields of a form's own. A flat discount comes out in minor units. */
+function studentWith(extra) {
+  return v.pipe(
+    v.object({
+      name: requiredText(LONGEST_NAME),
+      fatherName: optionalText(LONGEST_NAME),
+      phone: phoneField,
+      rollNo: readBy((typed) => limited(westernDigits(tidy(typed)), 20) || null),
+      classIds: numberSet,
+      discountType: oneOf(DISCOUNT_TYPES, 'none'),
+      discountValue: readBy((typed) => readWhole(tidy(typed) || 0)),
+      joinDate: readBy(readDay),
+      notes: readBy((typed) => limited(typed.trim(), LONGEST_NOTES) || null),
+      photoUri: optionalText(100),
+      avatarIndex: v.nullish(wholeBetween(0, CARTOON_COUNT - 1)),
+      ...extra,
+    }),
+    together(DISCOUNT, (e) => e.discountType === 'none' || e.discountValue > 0, 'discountMissing'),
+    together(DISCOUNT, discountAtMost('percent', 100), 'discountOver100'),
+    together(DISCOUNT, discountAtMost('flat', LARGEST_AMOUNT / MINOR), 'amountTooLarge', {
+      amount: LARGEST_AMOUNT,
+    }),
+    v.transform((entry) => ({ ...entry, ...storedDiscount(entry) })),
+  );
+}
+
+/** A discount in whole units or per cent, as it is stored. */
+function storedDiscount({ discountType, discountValue }) {
+  return { discountType, discountValue: discountValue * DISCOUNT_UNIT[discountType] };
+}
+
+export const studentEntry = studentWith({});
+
+export const admissionEntry = studentWith({
+  admissionFee: readBy((typed) => (tidy(typed) ? readAmount(typed) : null)),
+});
+
+/** A stored student, as the form holds one. */
+export function studentAsTyped(student) {
+  const { name, classIds, discountType, discountValue, joinDate, photoUri, avatarIndex } = student;
+  return {
+    name,
+    fatherName: student.fatherName ?? '',
+    phone: student.phone ?? '',
+    rollNo: student.rollNo ?? '',
+    classIds,
+    discountType,
+    discountValue: discountValue ? String(discountValue / DISCOUNT_UNIT[discountType]) : '',
+    joinDate,
+    notes: student.notes ?? '',
+    photoUri,
+    avatarIndex,
+  };
+}

@@ -1,0 +1,21 @@
+// How much a roster may hold.
+import { Refusal } from '../../rules/refusal.js';
+
+const MEGABYTE = 1024 * 1024;
+const MOST_MEGABYTES = 10;
+export const MOST_UNPACKED = 100 * MEGABYTE;
+const MOST_ROWS = 10_000;
+
+export function checkFileSize(size) {
+  if (size > MOST_MEGABYTES * MEGABYTE)
+    throw new Refusal('rosterTooLarge', { most: MOST_MEGABYTES });
+}
+
+/** Stops early at a file that is too long even if every other line is a total or a header. */
+export function checkLineCount(count) {
+  checkRowCount(count / 2);
+}
+
+export function checkRowCount(count) {
+  if (count > MOST_ROWS) throw new Refusal('rosterTooLong');
+}

@@ -1,0 +1,63 @@
+// Opens the phone's own date or time picker when its children are pressed.
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Touch } from './buttons.jsx';
+import { askOwner } from './overlays.js';
+import { useLook } from './theme.jsx';
+
+const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
+
+/** `latest` is the last day that can be picked. */
+export function MomentPicker({ label, mode = 'date', value, latest, onChange, children }) {
+  const { t } = useTranslation();
+
+  async function pick() {
+    const choose = (moment) => onChange(dayjs(moment).format(FORMATS[mode]));
+    const picker = {
+      mode,
+      value: dayjs(mode === 'date' ? value : `2000-01-01 ${value}`).toDate(),
+      maximumDate: latest ? dayjs(latest).endOf('day').toDate() : undefined,
+    };
+    if (Platform.OS === 'android') {
+      DateTimePickerAndroid.open({ ...picker, onValueChange: (event, moment) => choose(moment) });
+      return;
+    }
+    let turnedTo = picker.value;
+    const wheel = <Wheel {...picker} onTurn={(moment) => (turnedTo = moment)} />;
+    if (
+      await askOwner({
+        title: label,
+        content: wheel,
+        choices: [{ title: t('common.done'), value: true }],
+      })
+    ) {
+      choose(turnedTo);
+    }
+  }
+
+  return (
+    <Touch label={label} aria-valuetext={value} onPress={pick}>
+      {children}
+    </Touch>
+  );
+}
+
+function Wheel({ value, onTurn, ...picker }) {
+  const [moment, setMoment] = useState(value);
+  function turn(event, turnedTo) {
+    setMoment(turnedTo);
+    onTurn(turnedTo);
+  }
+  return (
+    <DateTimePicker
+      {...picker}
+      display="spinner"
+      themeVariant={useLook().mode}
+      value={moment}
+      onValueChange={turn}
+    />
+  );
+}

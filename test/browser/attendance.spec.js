@@ -1,0 +1,92 @@
+// Registers, marks and rankings in Chromium.
+import { CARTOON_COUNT } from '../../src/rules/students.js';
+import { aClass, aStudent, booksAfter } from '../support/academy.js';
+import {
+  control,
+  countTaps,
+  expect,
+  expectFigure,
+  fill,
+  mark,
+  openApp,
+  tap,
+  test,
+} from './support/app.js';
+
+const CLASS = [aClass(), ...['Ali', 'Hira', 'Omar', 'Sana'].map((name) => aStudent(name))];
+
+test('Acceptance 6: leave is left out of the percentage, for a student added today', async ({
+  page,
+}) => {
+  await openApp(page, { books: await booksAfter([aClass(), aStudent('Ali')]) });
+  await tap(page, 'Take attendance');
+  const days = { '06': 'Present', '07': 'Present', '08': 'Leave', '09': 'Present', 10: 'Absent' };
+  for (const [day, kind] of Object.entries(days).sort()) {
+    await fill(page, { Date: `2027-03-${day}` });
+    await tap(page, /^A .* Not marked$/);
+    await mark(page, 'Ali', kind);
+    await tap(page, 'Save');
+    await expect(control(page, 'All present')).toBeHidden();
+  }
+  await page.goto('/student/1');
+  await tap(page, 'Attendance', 'tab');
+  await expectFigure(page, 'Attendance so far 75%');
+  await expect(control(page, '8 March, Leave', 'img')).toBeVisible();
+});
+
+test('Acceptance 12: with the network off everything saves, and no other host is ever asked', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  const asked = new Set();
+  const cartoons = [];
+  context.on(
+    'requestfinished',
+    (request) => request.url().includes('/cartoons/') && cartoons.push(request),
+  );
+  context.on('request', (request) => asked.add(new URL(request.url()).origin));
+  await openApp(page, { books: await booksAfter([aClass()]) });
+  // A phone has the cartoons installed; a browser has to finish fetching them.
+  await expect.poll(() => cartoons.length).toBe(CARTOON_COUNT);
+  await context.setOffline(true);
+
+  await tap(page, 'Add student');
+  await fill(page, { Name: 'Ali' });
+  await tap(page, 'A', 'checkbox');
+  await tap(page, 'Save');
+  await expectFigure(page, 'Owes Rs 2,000');
+  await tap(page, 'Add payment');
+  await tap(page, 'Save Rs 2,000 cash');
+  await tap(page, 'Done');
+  await tap(page, 'Back');
+  await tap(page, /Not marked$/);
+  await tap(page, 'Save');
+  await expect(control(page, /1 present$/)).toBeVisible();
+
+  await context.setOffline(false);
+  await page.reload();
+  await expect(control(page, /1 present$/)).toBeVisible();
+  await expectFigure(page, 'Collected Rs 2,000');
+  expect([...asked]).toEqual([baseURL]);
+});
+
+test('today’s register with two absent takes 4 taps', async ({ page }) => {
+  await openApp(page, { books: await booksAfter(CLASS) });
+  const taps = await countTaps(page);
+  await tap(page, /Not marked$/);
+  await mark(page, 'Hira', 'Absent');
+  await mark(page, 'Sana', 'Absent');
+  await tap(page, 'Save');
+  await expect(page.getByRole('status')).toContainText('Saved');
+  expect(await taps()).toBe(4);
+  await page.goto('/');
+  await expect(control(page, /2 present$/)).toBeVisible();
+});
+
+test('a register cannot be taken for tomorrow', async ({ page }) => {
+  await openApp(page, { books: await booksAfter(CLASS), path: '/register?classId=1' });
+  await expect(control(page, 'Next day')).toBeDisabled();
+  await fill(page, { Date: '2027-03-11' });
+  await expect(page.getByRole('alertdialog')).toContainText('Choose today or an earlier day.');
+});

@@ -1,0 +1,77 @@
+// Moving in from a spreadsheet, and out again, in Chromium.
+import { AxeBuilder } from '@axe-core/playwright';
+import { readSheet } from 'read-excel-file/node';
+import { booksAfter } from '../support/academy.js';
+import { longRoster, rosterCase } from '../support/spreadsheets.js';
+import {
+  control,
+  downloadFile,
+  expect,
+  expectFigure,
+  fill,
+  openApp,
+  pickFile,
+  tap,
+  test,
+} from './support/app.js';
+
+async function openRowsOf(page, file, profile) {
+  await openApp(page, { books: await booksAfter([]), path: '/students', ...profile });
+  await tap(page, 'Import students');
+  await pickFile(page, 'Choose a file', file);
+  await tap(page, 'Next');
+  await expect(page.getByText('Step 2 of 4')).toBeVisible();
+}
+
+/** Imports 150 students into a new Pro academy, and gives its export. */
+async function moveInAndOut(page, file) {
+  await openRowsOf(page, file, { pro: true });
+  await tap(page, 'Next');
+  await tap(page, 'Confirm fees');
+  await expect(control(page, 'Import 150 students')).toBeDisabled();
+  await tap(page, /^Yes, included/, 'radio');
+  const figures = ['Outstanding Rs 97,500', 'Arrears from earlier months Rs 52,500'];
+  for (const figure of ['Due for March Rs 97,500', 'Fees each month Rs 292,500', ...figures])
+    await expectFigure(page, figure);
+  await tap(page, 'Import 150 students');
+  for (const figure of ['Due Rs 97,500', ...figures]) await expectFigure(page, figure);
+
+  await page.goto('/export');
+  await tap(page, 'Make the Excel file');
+  return downloadFile(page, 'Save to phone');
+}
+
+test('150 students move in, Home agrees with the preview, and their export moves them on', async ({
+  page,
+  browser,
+}) => {
+  const first = await moveInAndOut(page, longRoster(150));
+  const otherPhone = await browser.newPage();
+  const second = await moveInAndOut(otherPhone, first);
+  await otherPhone.close();
+  const students = await readSheet(first.bytes);
+  expect(students).toHaveLength(151);
+  expect(await readSheet(second.bytes)).toEqual(students);
+});
+
+test('buying Pro from the preview makes room for everyone', async ({ page }) => {
+  await openRowsOf(page, longRoster(40));
+  await expect(control(page, 'No room 10', 'radio')).toBeVisible();
+  await tap(page, 'Get Pro');
+  await tap(page, /^Purchase/);
+  await expect(control(page, 'To add 40', 'radio')).toBeVisible();
+});
+
+test('a row is corrected or left out, and leaving the preview asks first', async ({ page }) => {
+  await openRowsOf(page, rosterCase('bad-rows.csv'));
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await tap(page, /^Row 3 · Sana Raza/);
+  await fill(page, { Phone: '0300 0000009' });
+  await tap(page, 'Use this row');
+  await tap(page, /^Row 4/);
+  await tap(page, 'Leave this row out');
+  for (const chip of ['To check 2', 'To add 3', 'Left out 1'])
+    await expect(control(page, chip, 'radio')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(control(page, 'Leave without saving?', 'alertdialog')).toBeVisible();
+});

@@ -1,0 +1,42 @@
+// The students list and photos in Chromium.
+import { aClass, aStudent, booksAfter, manyStudents } from '../support/academy.js';
+import { control, expect, expectFigure, openApp, swipe, tap, test } from './support/app.js';
+
+const ALI = [aClass(), aStudent('Ali Raza')];
+
+for (const [language, towards, pay] of [
+  ['en', -1, 'Payment'],
+  ['ur', 1, 'وصولی'],
+]) {
+  test(`a swipe uncovers a row’s actions (${language})`, async ({ page }) => {
+    await openApp(page, { books: await booksAfter(ALI), path: '/students', language });
+    await swipe(page, control(page, /^Ali Raza/), towards * 160);
+    await tap(page, pay);
+    await expect(control(page, 'Ali Raza', 'dialog')).toBeVisible();
+  });
+}
+
+test('scrolling reaches the last of 150 students', async ({ page }) => {
+  await openApp(page, {
+    books: await booksAfter([aClass(), ...manyStudents(150)]),
+    path: '/students',
+  });
+  await control(page, /^Student 003/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(control(page, /^Student 150/)).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+});
+
+test('a photo from the gallery is kept through a reload', async ({ page }) => {
+  await openApp(page, { books: await booksAfter(ALI), path: '/student/1' });
+  await tap(page, 'Edit student');
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Gallery');
+  await (await chooser).setFiles('assets/icon.png');
+  await expect(page.locator('img').last()).toHaveJSProperty('naturalWidth', 320);
+  await tap(page, 'Save');
+  await expectFigure(page, 'Owes Rs 2,000');
+  await page.reload();
+  await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 320);
+});

@@ -1,0 +1,21 @@
+// The worked examples in test/cases/ledger, with numbers bound both ways.
+import fs from 'node:fs';
+import path from 'node:path';
+import { openMemoryStore } from '../../../dev/nodeDatabase.js';
+import { replayHistory } from '../../../dev/replay/history.js';
+
+const folder = path.join(__dirname, '../../cases/ledger');
+const histories = fs
+  .readdirSync(folder, { recursive: true })
+  .filter((file) => file.endsWith('.json'))
+  .map((file) => JSON.parse(fs.readFileSync(path.join(folder, file), 'utf8')));
+
+describe.each([
+  ['doubles, as on iOS', false],
+  ['integers, as in the browser', true],
+])('with numbers bound as %s', (name, integers) => {
+  test.each(histories)('$title', async (history) => {
+    const store = openMemoryStore(':memory:', { integers });
+    expect(await replayHistory(history, store)).toEqual(history.expect);
+  });
+});

@@ -1,0 +1,130 @@
+// The fee desk, through the real routes on each phone.
+import { screen } from '@testing-library/react-native';
+import {
+  expectFigure,
+  expectGone,
+  expectText,
+  fill,
+  find,
+  openApp,
+  pickMoment,
+  returnToApp,
+  setDay,
+  tap,
+} from '../../phone/app.js';
+import { TODAY, aClass, aPayment, aStudent, booksAfter } from '../../support/academy.js';
+
+const ALI = [aClass(), aStudent('Ali Raza')];
+
+async function openAli(...steps) {
+  await openApp({ books: await booksAfter([...ALI, ...steps]), path: '/student/1' });
+}
+
+describe('bad input gets its message beside the field, and stays as typed', () => {
+  test('in a payment', async () => {
+    await openAli();
+    await tap('Add payment');
+    await pickMoment('Date', '2027-03-11');
+    const amounts = {
+      0: /more than zero/,
+      '-5': /less than zero/,
+      10.5: /whole number/,
+      '10,000,001': /at most Rs 10,000,000/,
+    };
+    for (const [Amount, message] of Object.entries(amounts)) {
+      await fill({ Amount });
+      await tap('Save');
+      await find(message, 'alert');
+      expect(screen.getByLabelText('Amount')).toHaveDisplayValue(Amount);
+    }
+    await find('Choose today or an earlier day.', 'alert');
+  });
+
+  test('in a student', async () => {
+    await openApp({ books: await booksAfter([aClass()]), path: '/student/form' });
+    await tap('Percent', 'radio');
+    await fill({ Name: '  ', 'Father’s name': 'Tariq', 'Percent off each month': '101' });
+    await tap('Save');
+    await find('Enter a name.', 'alert');
+    await find('A discount cannot be more than 100%.', 'alert');
+    expect(screen.getByLabelText('Father’s name')).toHaveDisplayValue('Tariq');
+  });
+
+  test('in a class', async () => {
+    await openApp({ books: await booksAfter([aClass()]), path: '/class/form' });
+    await fill({ 'Class name': ' a', 'Monthly fee': '900' });
+    await pickMoment('Ends', `${TODAY} 15:30`);
+    await tap('Save');
+    await find('A class must end after it starts.', 'alert');
+    await pickMoment('Starts', `${TODAY} 14:00`);
+    await tap('Save');
+    await expectText('There is already a class with this name.');
+  });
+});
+
+test('a past due, an edit, a waiver and its undoing, all in the history', async () => {
+  await openAli(aPayment('Ali Raza', 1500));
+  await tap('Add past due');
+  await tap('Next month');
+  await tap('Save');
+  await expectText(/March 2027 already has a fee/);
+  await tap('Previous month');
+  await fill({ Amount: '700' });
+  await tap('Save');
+  await expectFigure('Overdue Rs 700');
+
+  await tap(/February 2027/);
+  await tap('Edit amount');
+  await fill({ Amount: '0' });
+  await tap('Save');
+  await expectText('To charge nothing, waive it instead.');
+  await fill({ Amount: '600', 'Reason (optional)': 'Miscounted' });
+  await tap('Save');
+
+  await tap(/March 2027/);
+  await find(/Waive the whole month/);
+  await tap(/Forgive the remaining Rs 500/);
+  await tap('Forgive the remaining Rs 500');
+  await expectFigure('Owes Rs 600');
+  await tap(/March 2027/);
+  await tap('Undo waiver');
+  await expectFigure('Owes Rs 1,100');
+
+  await tap('History', 'tab');
+  await expectText('February 2027 Rs 700 → Rs 600 Reason: Miscounted');
+  await expectText('March 2027 Rs 2,000 → Rs 1,500');
+});
+
+test('raising a fee offers to reprice this month, and a class with students is closed, not deleted', async () => {
+  await openApp({ books: await booksAfter(ALI), path: '/class/1' });
+  await tap('Edit class');
+  await fill({ 'Monthly fee': '2500' });
+  await tap('Save');
+  await expectText('Rs 2,000 → Rs 2,500');
+  await tap('Change March too');
+  await expectFigure('Due Rs 2,500');
+
+  await tap('Edit class');
+  await tap('Delete class');
+  await expectText(/1 student is enrolled/);
+  await tap('Make it inactive');
+  await expectText('Inactive');
+});
+
+test('a date far ahead is questioned before billing, and its fees can be removed once it is set back', async () => {
+  await openApp({ books: await booksAfter(ALI), today: '2027-06-01' });
+  await expectText('Is today 1 June 2027?');
+  await tap('No, I will correct the phone’s date');
+  await expectFigure('Due Rs 0');
+  await tap('Check the date');
+  await tap('Yes, the date is right');
+  await expectFigure('Arrears from earlier months Rs 6,000');
+
+  setDay(TODAY);
+  await returnToApp();
+  await expectText(/3 fees are for months that have not begun/);
+  await tap('Check the date');
+  await tap('Yes, remove those fees');
+  await expectGone('Check the date');
+  await expectFigure('Due Rs 2,000');
+});

@@ -1,0 +1,130 @@
+// Importing and exporting, through the real routes on each phone.
+import fs from 'node:fs';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import {
+  closeApp,
+  expectFigure,
+  expectText,
+  fill,
+  find,
+  openApp,
+  pickMoment,
+  tap,
+  willPickFile,
+} from '../../phone/app.js';
+import { freshDisk, onDisk } from '../../phone/disk.js';
+import { aClass, aPayment, aStudent, booksAfter } from '../../support/academy.js';
+import { csvRoster, longRoster, pickedFile, xlsxRoster } from '../../support/spreadsheets.js';
+import '../../phone/withoutBuffer.js';
+
+// Hermes has no Worker of any kind.
+jest.mock('worker_threads', () => ({}));
+
+async function startImport({ name, bytes }) {
+  await openApp({ books: await booksAfter([]), path: '/students' });
+  await tap('Import students');
+  willPickFile(name, bytes);
+  await tap('Choose a file');
+}
+
+async function pick(label, option) {
+  // On iOS the wheel is hidden until it is opened.
+  const [picker] = (await screen.findAllByLabelText(label, { includeHiddenElements: true })).slice(
+    -1,
+  );
+  const { children } = screen.UNSAFE_getAllByProps({
+    accessibilityLabel: label,
+    mode: 'dropdown',
+  })[0].props;
+  const index = children.findIndex((item) => item.props.label === option);
+  await act(async () => void fireEvent(picker, 'valueChange', children[index].props.value, index));
+}
+
+test('the owner mends a column and a row, answers a question, and Home agrees', async () => {
+  await startImport(
+    csvRoster(
+      'Bacha,Father,Subject,Fee,Dues',
+      'Ali,Tariq,Maths,2000,500',
+      'Ali,Tariq,Physics,,300',
+      'Sana,Tariq,Maths,1500,two months',
+      'Omar,Javed,Maths,2000,-100',
+    ),
+  );
+  await expectText(/No name column was found/);
+  await pick('Bacha', 'Name');
+  await tap('Next');
+
+  await tap(/Row 4 · Sana/);
+  await fill({ Balance: '3000' });
+  await tap('Use this row');
+  await tap('Next');
+  await tap(/Add them up: Rs 800/);
+  await tap('Next');
+  await tap('Leave out and go on');
+
+  await tap('Confirm fees');
+  await expectText('Enter a fee for each class');
+  await tap('OK');
+  await fill({ 'Monthly fee of Physics': '1000' });
+  await tap('Confirm fees');
+
+  expect(await find('Import 2 students')).toBeDisabled();
+  await tap(/^No, add it/, 'radio');
+  await expectFigure('Due for March Rs 4,500');
+  await tap('Import 2 students');
+  await expectFigure('Due Rs 4,500');
+  await expectFigure('Arrears from earlier months Rs 3,800');
+});
+
+test('the free tier says how many fit before anything is saved', async () => {
+  const unicodeText = Buffer.from(`\uFEFF${longRoster(32).bytes}`, 'utf16le');
+  await startImport(pickedFile('list.txt', unicodeText));
+  await tap('Next');
+  await expectText(/room for 30 of these 32 students/);
+});
+
+test('an old .xls is refused with what to do, and a large workbook opens with no Worker', async () => {
+  expect(globalThis.Worker).toBeUndefined();
+  await startImport(pickedFile('list.xls', Buffer.from([0xd0, 0xcf, 0x11, 0xe0])));
+  await expectText(/old Excel file/);
+  await tap('OK');
+  // The unzipper hands anything over half a megabyte to a Worker.
+  const rows = Array.from({ length: 400 }, (_, at) => [
+    `Student ${at}`,
+    `${at} ${'note '.repeat(380)}`,
+  ]);
+  const { name, bytes } = await xlsxRoster({ IX: [['Name', 'Notes'], ...rows] });
+  willPickFile(name, bytes);
+  await tap('Choose a file');
+  await tap('Next');
+  expect(await find('No room 370', 'radio')).toBeOnTheScreen();
+});
+
+test('an export moves a student and their advance to another phone', async () => {
+  await openApp({
+    books: await booksAfter([aClass(), aStudent('Ali'), aPayment('Ali', 2500)]),
+    path: '/export',
+  });
+  await tap('Make the Excel file');
+  await tap('Share');
+  expect(shareAsync.mock.lastCall[0]).toMatch(/Qalamdan-records-2027-03-10\.xlsx$/);
+  await tap('Save to phone');
+  await expectText('Saved');
+  const [name] = fs.readdirSync(onDisk('outside'));
+  const bytes = fs.readFileSync(onDisk('outside', name));
+  await closeApp();
+  freshDisk();
+
+  await startImport({ name, bytes });
+  await tap('Next');
+  await find('To add 1', 'radio');
+  await tap('Next');
+  await tap('Confirm fees');
+  await tap(/^Yes, included/, 'radio');
+  await pick('Method', 'Cash');
+  expect(await find('Import 1 student')).toBeDisabled();
+  await pickMoment('Date', '2027-03-02');
+  await tap('Import 1 student');
+  await expectFigure('Collected Rs 500');
+});

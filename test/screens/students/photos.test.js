@@ -1,0 +1,58 @@
+// A student's photo, from the camera or the gallery.
+import fs from 'node:fs';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { closeApp, expectFigure, expectText, fill, openApp, tap } from '../../phone/app.js';
+import { onDisk } from '../../phone/disk.js';
+import { aClass, booksAfter } from '../../support/academy.js';
+
+function aPicture() {
+  fs.writeFileSync(onDisk('cache', 'taken.jpg'), 'a face');
+  return { canceled: false, assets: [{ uri: `file://${onDisk('cache', 'taken.jpg')}` }] };
+}
+
+function keptPhotos() {
+  const album = onDisk('document', 'qalamdan-photos');
+  return fs.readdirSync(album).map((name) => fs.readFileSync(`${album}/${name}`, 'utf8'));
+}
+
+beforeEach(async () => {
+  await openApp({ books: await booksAfter([aClass()]), path: '/student/form?classId=1' });
+  await fill({ Name: 'Ali' });
+});
+
+test('a photo is kept with the student, and deleted when a cartoon replaces it', async () => {
+  launchCameraAsync.mockResolvedValueOnce(aPicture());
+  await tap('Camera');
+  await tap('Save');
+  await expectFigure('Owes Rs 2,000');
+  expect(keptPhotos()).toEqual(['a face']);
+
+  await tap('Edit student');
+  await tap('Cartoon');
+  await tap('Cartoon 12');
+  await tap('Save');
+  await waitFor(() => expect(keptPhotos()).toEqual([]));
+});
+
+test('a refused camera says how to allow it', async () => {
+  requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await tap('Camera');
+  await expectText(/not allowed to use the camera/);
+});
+
+test('if the phone closes the app behind the camera, the form comes back with the picture', async () => {
+  launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  await tap('Camera');
+  await closeApp();
+  getPendingResultAsync.mockResolvedValueOnce(aPicture());
+  await openApp();
+  await screen.findByDisplayValue('Ali');
+  await tap('Save');
+  await expectFigure('Owes Rs 2,000');
+  expect(keptPhotos()).toEqual(['a face']);
+});

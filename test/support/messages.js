@@ -1,0 +1,52 @@
+// Books and wording that the tests of messages and documents share.
+import { TODAY, aClass, aPayment, aStudent, booksAfter } from './academy.js';
+
+export const AWKWARD_NAME = '<b>{amount}</b> & 50% #1/2';
+
+export const REMINDER_FOR_ALI = [
+  'Assalam-o-Alaikum,',
+  'This is a gentle reminder that Rs 1500 is due for Ali (February 2027). The total balance is Rs 1500. Kindly pay as soon as you can.',
+  'Thank you,',
+  'Roshni Academy',
+].join('\n');
+
+/** A student whose parent has the number 0300-000000`parent`. */
+export const aChild = (name, parent, more) =>
+  aStudent(name, { phone: `0300-000000${parent}`, ...more });
+
+const FEBRUARY_CLASS = { ...aClass('A', 1500), on: '2027-02-01' };
+
+/** On 20 February, when the month's 1,500 is overdue for each of the `students`. */
+export function overdueBooks(students = [aChild('Ali', 1)]) {
+  return booksAfter([FEBRUARY_CLASS, ...students, { on: '2027-02-20', do: 'open' }]);
+}
+
+/** In March, when Ali and his sister Sara each owe 1,500 overdue and 1,500 pending. */
+export function siblingBooks(steps = []) {
+  return booksAfter([
+    FEBRUARY_CLASS,
+    aChild('Ali', 1),
+    aChild('Sara', 1),
+    { on: TODAY, do: 'open' },
+    ...steps,
+  ]);
+}
+
+/** 10,000 billed, then 2,500 and 2,000 paid. */
+export function twicePaidBooks() {
+  return booksAfter([
+    aClass('A', 10_000),
+    aChild('Ali', 1),
+    aPayment('Ali', 2500),
+    aPayment('Ali', 2000),
+  ]);
+}
+
+/** A document's words on one line, with its tags gone and its entities as they are. */
+export function wordsOn(html) {
+  return html
+    .slice(html.indexOf('<body>'))
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/[\u2066-\u2069]/g, '')
+    .replace(/\s+/g, ' ');
+}
