@@ -1,6 +1,6 @@
 // A link that leads nowhere opens Home.
 import { Redirect } from 'expo-router';
 
-export default function NoSuchPage() {
+export default function NotFoundScreen() {
   return <Redirect href="/" />;
 }

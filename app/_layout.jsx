@@ -1,20 +1,20 @@
 // The root stack. Until the academy is set up, every link leads to Onboarding.
 import { Stack } from 'expo-router';
-import { AppFrame } from '@/components/common/AppRoot.jsx';
-import { useBooks } from '@/state/database.js';
+import { AppRoot } from '@/components/common/AppRoot.jsx';
+import { useDatabase } from '@/state/database.js';
 
-export default function Qalamdan() {
-  const founded = useBooks((books) => Boolean(books.academy));
+export default function RootStack() {
+  const hasAcademy = useDatabase((state) => Boolean(state.academy));
   return (
-    <AppFrame>
+    <AppRoot>
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={founded}>
+        <Stack.Protected guard={hasAcademy}>
           <Stack.Screen name="(academy)" />
         </Stack.Protected>
-        <Stack.Protected guard={!founded}>
+        <Stack.Protected guard={!hasAcademy}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
-    </AppFrame>
+    </AppRoot>
   );
 }

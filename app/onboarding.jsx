@@ -3,31 +3,31 @@ import { Image, KeyboardAvoidingView, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { RestoreButton } from '@/components/backup/restoreActions.jsx';
 import { SubmitButton } from '@/components/common/formFields.jsx';
-import { useEntryForm } from '@/components/common/useSchemaForm.js';
+import { useSchemaForm } from '@/components/common/useSchemaForm.js';
 import { AcademyFields } from '@/components/settings/AcademyFields.jsx';
-import { LanguageChoice } from '@/components/settings/LanguagePicker.jsx';
-import { foundAcademy } from '@/data/settings/academy.js';
-import { firstRunEntry } from '@/rules/academy.js';
-import { writeBooks } from '@/state/database.js';
-import { prefer } from '@/state/preferences.js';
-import { useWords } from '@/state/useLocale.js';
-import { Down, GAP, Ink, stylesFrom } from '@/ui/index.js';
+import { LanguagePicker } from '@/components/settings/LanguagePicker.jsx';
+import { createAcademy } from '@/data/settings/academy.js';
+import { onboardingSchema } from '@/rules/academy.js';
+import { runWrite } from '@/state/database.js';
+import { savePreferences } from '@/state/preferences.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText, GAP, VStack, makeStyles } from '@/ui/index.js';
 
-export default function FirstRun() {
-  const { t, language, rtl } = useWords();
+export default function OnboardingScreen() {
+  const { t, language, rtl } = useLocale();
   const styles = useStyles();
-  const form = useEntryForm({
-    schema: firstRunEntry,
+  const form = useSchemaForm({
+    schema: onboardingSchema,
     initial: { name: '', currency: 'Rs', feeDay: '1', graceDays: '10' },
-    save: (typed) => writeBooks(foundAcademy, typed),
+    save: (typed) => runWrite(createAcademy, typed),
     // From here on, the language no longer follows the phone's.
-    after: () => prefer({ language }),
+    after: () => savePreferences({ language }),
   });
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <SafeAreaView edges={['top']} style={styles.navy} />
       <ScrollView keyboardShouldPersistTaps="handled">
-        <Down align="centre" style={[styles.navy, styles.welcome]}>
+        <VStack align="centre" style={[styles.navy, styles.welcome]}>
           <Image aria-hidden source={require('../assets/mark.png')} style={styles.mark} />
           {rtl ? (
             <Image
@@ -37,27 +37,27 @@ export default function FirstRun() {
               style={styles.wordmark}
             />
           ) : (
-            <Ink kind="hero" tone="onFill" role="heading">
+            <AppText kind="hero" tone="onFill" role="heading">
               {t('common.appName')}
-            </Ink>
+            </AppText>
           )}
-          <Ink tone="onFillSoft" centred>
-            {t('start.promise')}
-          </Ink>
-        </Down>
-        <Down gap="md" style={styles.form}>
-          <LanguageChoice />
+          <AppText tone="onFillSoft" centered>
+            {t('onboarding.promise')}
+          </AppText>
+        </VStack>
+        <VStack gap="md" style={styles.form}>
+          <LanguagePicker />
           <AcademyFields form={form} />
-          <SubmitButton form={form} title={t('start.begin')} />
+          <SubmitButton form={form} title={t('onboarding.begin')} />
           <RestoreButton />
-        </Down>
+        </VStack>
       </ScrollView>
       <SafeAreaView edges={['bottom']} />
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   navy: { backgroundColor: palette.header },
   welcome: { padding: GAP.xl, gap: GAP.xs },

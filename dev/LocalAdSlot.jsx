@@ -1,20 +1,20 @@
 // A plain placeholder where an ad network's banner would be.
 import { View } from 'react-native';
-import { Ink, stylesFrom, useLook } from '../src/ui/index.js';
+import { AppText, makeStyles, useTheme } from '../src/ui/index.js';
 
 export function AdSlot({ pro }) {
   const styles = useStyles();
-  const { rtl } = useLook();
+  const { rtl } = useTheme();
   if (pro) return null;
   return (
     <View style={styles.banner}>
-      <Ink kind="secondary" centred>
+      <AppText kind="secondary" centered>
         {rtl ? 'اشتہار' : 'Advertisement'}
-      </Ink>
+      </AppText>
     </View>
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   banner: { height: 50, justifyContent: 'center', backgroundColor: palette.wash.secondary },
 }));

@@ -1,7 +1,7 @@
-// A store that lives on the phone: three fixed products, and a purchase that survives a reload.
+// Purchases with no app store behind them: three fixed products, and a purchase that survives a reload.
 import dayjs from 'dayjs';
-import { forget, recall, retain } from '../src/device/storage.js';
-import { BillingFailure } from '../src/rules/pro.js';
+import { deleteStored, readStored, saveStored } from '../src/device/storage.js';
+import { PurchaseError } from '../src/rules/pro.js';
 
 const PURCHASE = 'dev/purchase';
 const BEHAVIOUR = 'dev/store';
@@ -14,43 +14,43 @@ const PRODUCTS = [
 ];
 
 /** 'normal', 'cancel', 'refuse', 'slow', 'unreachable' or 'offline'. */
-export function setStoreBehaviour(behaviour) {
-  return retain(BEHAVIOUR, behaviour);
+export function setPurchaseBehaviour(behaviour) {
+  return saveStored(BEHAVIOUR, behaviour);
 }
 
 export function revokePurchase() {
-  return forget(PURCHASE);
+  return deleteStored(PURCHASE);
 }
 
-async function reachStore() {
-  const behaviour = await recall(BEHAVIOUR);
+async function connect() {
+  const behaviour = await readStored(BEHAVIOUR);
   if (behaviour === 'slow') {
     await new Promise((resolve) => setTimeout(resolve, SLOW_MS));
-    throw new BillingFailure('unreachable');
+    throw new PurchaseError('unreachable');
   }
-  if (behaviour === 'unreachable' || behaviour === 'offline') throw new BillingFailure(behaviour);
+  if (behaviour === 'unreachable' || behaviour === 'offline') throw new PurchaseError(behaviour);
   return behaviour;
 }
 
 async function owned() {
-  await reachStore();
-  const purchase = await recall(PURCHASE);
+  await connect();
+  const purchase = await readStored(PURCHASE);
   const active = Boolean(purchase) && (purchase.lifetime || dayjs().isBefore(purchase.expiresAt));
   return { lifetime: false, expiresAt: null, ...purchase, active };
 }
 
-export const billing = {
+export const purchases = {
   async getProducts() {
-    await reachStore();
+    await connect();
     return PRODUCTS.map(({ id, price }) => ({ id, price }));
   },
   async purchase(productId) {
-    const behaviour = await reachStore();
+    const behaviour = await connect();
     const product = PRODUCTS.find(({ id }) => id === productId);
-    if (behaviour === 'cancel') throw new BillingFailure('cancelled');
-    if (behaviour === 'refuse' || !product) throw new BillingFailure('refused');
+    if (behaviour === 'cancel') throw new PurchaseError('cancelled');
+    if (behaviour === 'refuse' || !product) throw new PurchaseError('refused');
     const expiresAt = product.lasts && dayjs().add(1, product.lasts).toISOString();
-    await retain(PURCHASE, { lifetime: !product.lasts, expiresAt });
+    await saveStored(PURCHASE, { lifetime: !product.lasts, expiresAt });
     return owned();
   },
   restore: owned,
@@ -58,4 +58,4 @@ export const billing = {
 };
 
 // For trying the failures by hand, from the debugger's console.
-globalThis.localStore = { behave: setStoreBehaviour, revoke: revokePurchase };
+globalThis.localStore = { behave: setPurchaseBehaviour, revoke: revokePurchase };

@@ -1,4 +1,4 @@
-// The store over better-sqlite3: in memory for tests and replays, on a file for the benchmark.
+// The connection over better-sqlite3: in memory for tests and replays, on a file for the benchmark.
 import Database from 'better-sqlite3';
 import { CONNECTION_SETTINGS } from '../src/db/connection.js';
 import { openGate } from '../src/db/gate.js';
@@ -14,7 +14,7 @@ function withIntegers(params) {
  * `source` is a file name, a database's bytes, or nothing for an empty one in memory. Numbers are
  * bound as doubles, as on iOS, or with `integers` as whole numbers, as in the browser.
  */
-export function openMemoryStore(source = ':memory:', { integers = false } = {}) {
+export function openNodeConnection(source = ':memory:', { integers = false } = {}) {
   const database = new Database(source);
   const prepared = new Map();
 
@@ -38,15 +38,15 @@ export function openMemoryStore(source = ':memory:', { integers = false } = {}) 
 }
 
 /**
- * The app's books with no app around them: the gate, over a migrated `store`. Set `today` or `pro`
+ * The database with no app around it: the gate, over a migrated `connection`. Set `today` or `pro`
  * on the result to change what the next job sees.
  */
-export async function openDesk({ today, pro = true, store = openMemoryStore() }) {
-  await store.script(CONNECTION_SETTINGS);
-  await upgradeSchema(store);
-  const desk = { today, pro, store };
+export async function openNodeDatabase({ today, pro = true, connection = openNodeConnection() }) {
+  await connection.script(CONNECTION_SETTINGS);
+  await upgradeSchema(connection);
+  const gate = { today, pro, connection };
   return Object.assign(
-    desk,
-    openGate(store, () => ({ today: desk.today, pro: desk.pro })),
+    gate,
+    openGate(connection, () => ({ today: gate.today, pro: gate.pro })),
   );
 }

@@ -1,11 +1,11 @@
-// The vault over a folder on this computer, for the tests and the benchmark.
+// The file store over a folder on this computer, for the tests and the benchmark.
 import fs from 'node:fs';
 import path from 'node:path';
 import { STAGING } from '../src/db/fileStore.js';
-import { openMemoryStore } from './nodeDatabase.js';
+import { openNodeConnection } from './nodeDatabase.js';
 
-/** Any store can be backed up. One that is restored into has to be on a file. */
-export function openFileVault(root) {
+/** Any database can be backed up. One that is restored into has to be on a file. */
+export function openNodeFileStore(root) {
   function locate(folder, name = '') {
     fs.mkdirSync(path.join(root, folder), { recursive: true });
     return path.join(root, folder, name);
@@ -43,7 +43,7 @@ export function openFileVault(root) {
     },
     async stage(pieces) {
       await write(STAGING, 'staged', pieces);
-      return openMemoryStore(locate(STAGING, 'staged'));
+      return openNodeConnection(locate(STAGING, 'staged'));
     },
     overwrite: async (db, source) => void (await source.database.backup(db.database.name)),
   };
@@ -51,6 +51,9 @@ export function openFileVault(root) {
 
 /** A file on this computer, as the phone's picker would give it. */
 export function fileAt(location) {
-  const vault = openFileVault(path.dirname(location));
-  return { size: fs.statSync(location).size, read: () => vault.read('', path.basename(location)) };
+  const fileStore = openNodeFileStore(path.dirname(location));
+  return {
+    size: fs.statSync(location).size,
+    read: () => fileStore.read('', path.basename(location)),
+  };
 }

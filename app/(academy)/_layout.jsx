@@ -1,19 +1,19 @@
 // Every screen that needs an academy: the tabs, and the task screens that open over them.
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
-import { Upkeep } from '@/components/common/BackgroundTasks.jsx';
+import { BackgroundTasks } from '@/components/common/BackgroundTasks.jsx';
 import { CARTOONS } from '@/components/students/cartoons.js';
-import { keepAtHand } from '@/device/images';
+import { preloadImages } from '@/device/images';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-export default function AcademyStack() {
+export default function AcademyLayout() {
   // One that fails here is fetched again when it is shown.
-  useEffect(() => void keepAtHand(CARTOONS).catch(console.warn), []);
+  useEffect(() => void preloadImages(CARTOONS).catch(console.warn), []);
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
-      <Upkeep />
+      <BackgroundTasks />
     </>
   );
 }

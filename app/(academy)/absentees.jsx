@@ -1,30 +1,30 @@
 // Those absent from a saved register, each with a message for their parent.
 import { useLocalSearchParams } from 'expo-router';
 import { useRouteDay } from '@/components/common/DayStepper.jsx';
-import { PageWhenRead } from '@/components/common/ReadResult.jsx';
-import { MessageTick, useOpenedIds } from '@/components/messages/MessageButton.jsx';
+import { ReadPage } from '@/components/common/ReadResult.jsx';
+import { MessageButton, useOpenedIds } from '@/components/messages/MessageButton.jsx';
 import { PhoneHint } from '@/components/messages/PhoneHint.jsx';
-import { StudentLine } from '@/components/students/StudentListItem.jsx';
+import { StudentListItem } from '@/components/students/StudentListItem.jsx';
 import { readRegister } from '@/data/attendance/registers.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { Ink, LongList, NothingYet, PageFrame, PushButton, leavePage } from '@/ui/index.js';
+import { AppButton, AppText, EmptyMessage, PageFrame, VirtualList, goBack } from '@/ui/index.js';
 
-export default function Absentees() {
-  const { t } = useWords();
+export default function AbsenteesScreen() {
+  const { t } = useLocale();
   const [date] = useRouteDay();
-  const reading = useRead(readRegister, Number(useLocalSearchParams().classId), date);
+  const result = useRead(readRegister, Number(useLocalSearchParams().classId), date);
   return (
-    <PageWhenRead reading={reading} title={t('absentees.title')}>
+    <ReadPage result={result} title={t('absentees.title')}>
       {(register) => <AbsenteeList {...register} />}
-    </PageWhenRead>
+    </ReadPage>
   );
 }
 
-function AbsenteeList({ group, date, students }) {
-  const { t, dotted, namedDay } = useWords();
+function AbsenteeList({ classGroup, date, students }) {
+  const { t, joinDetails, longDay } = useLocale();
   const absentees = students.filter(({ mark }) => mark === 'absent');
-  const topic = { kind: 'absence', classId: group.id, date };
+  const topic = { kind: 'absence', classId: classGroup.id, date };
   const openedIds = useOpenedIds(topic, absentees);
   const progress = t('absentees.progress', {
     opened: openedIds.length,
@@ -33,19 +33,19 @@ function AbsenteeList({ group, date, students }) {
   return (
     <PageFrame
       title={t('absentees.title')}
-      detail={dotted(group.name, namedDay(date))}
-      footer={<PushButton title={t('common.done')} onPress={leavePage} />}
+      detail={joinDetails(classGroup.name, longDay(date))}
+      footer={<AppButton title={t('common.done')} onPress={goBack} />}
     >
-      <LongList
+      <VirtualList
         items={absentees}
-        header={absentees.length > 0 && <Ink kind="secondary">{progress}</Ink>}
-        empty={<NothingYet icon="checkmark-done" title={t('absentees.none')} />}
-        renderLine={(student) => (
+        header={absentees.length > 0 && <AppText kind="secondary">{progress}</AppText>}
+        empty={<EmptyMessage icon="checkmark-done" title={t('absentees.none')} />}
+        renderRow={(student) => (
           <>
-            <StudentLine
+            <StudentListItem
               student={student}
               trail={
-                <MessageTick
+                <MessageButton
                   title={t('messages.notify')}
                   topic={topic}
                   student={student}

@@ -3,13 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { useRouteMonth } from '@/components/common/useRouteMonth.js';
 import { ProOnly } from '@/components/pro/ProOnly.jsx';
-import { StudentLine, visitStudent } from '@/components/students/StudentListItem.jsx';
+import { StudentListItem, goToStudent } from '@/components/students/StudentListItem.jsx';
 import { ADJUSTMENT_KINDS, readAdjustments } from '@/data/reports/monthReport.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { usePagedRead } from '@/state/useRead.js';
-import { Ink, NothingYet, PageFrame, PushButton, leavePage } from '@/ui/index.js';
+import { AppButton, AppText, EmptyMessage, PageFrame, goBack } from '@/ui/index.js';
 
-export default function MonthAdjustments() {
+export default function AdjustmentsScreen() {
   const { kind } = useLocalSearchParams();
   return (
     <ProOnly feature="reports">
@@ -19,24 +19,24 @@ export default function MonthAdjustments() {
 }
 
 function AdjustmentList({ kind }) {
-  const words = useWords();
-  const { t, dotted, nearDay, money } = words;
+  const locale = useLocale();
+  const { t, joinDetails, shortDay, money } = locale;
   const [month] = useRouteMonth();
   return (
-    <PageFrame title={t(`report.${kind}`)} detail={words.month(month)}>
+    <PageFrame title={t(`reports.${kind}`)} detail={locale.month(month)}>
       <ReadList
-        reading={usePagedRead(readAdjustments, { kind, month })}
+        result={usePagedRead(readAdjustments, { kind, month })}
         empty={
-          <NothingYet icon="list-outline" title={t('report.noneThisMonth')}>
-            <PushButton kind="outline" title={t('common.goBack')} onPress={leavePage} />
-          </NothingYet>
+          <EmptyMessage icon="list-outline" title={t('reports.noneThisMonth')}>
+            <AppButton kind="outline" title={t('common.goBack')} onPress={goBack} />
+          </EmptyMessage>
         }
-        renderLine={({ studentId, dueName, date, part, ...student }) => (
-          <StudentLine
+        renderRow={({ studentId, dueName, date, part, ...student }) => (
+          <StudentListItem
             student={student}
-            detail={dotted(dueName, date ? nearDay(date) : words.month(month))}
-            trail={<Ink kind="strong">{money(part)}</Ink>}
-            onPress={() => visitStudent(studentId)}
+            detail={joinDetails(dueName, date ? shortDay(date) : locale.month(month))}
+            trail={<AppText kind="strong">{money(part)}</AppText>}
+            onPress={() => goToStudent(studentId)}
           />
         )}
       />

@@ -4,23 +4,23 @@ import { NoClasses } from '@/components/classes/NoClasses.jsx';
 import { DayStepper, useRouteDay } from '@/components/common/DayStepper.jsx';
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { readClassesOn } from '@/data/attendance/registers.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { PageFrame } from '@/ui/index.js';
 
-export default function WhichRegister() {
-  const { t } = useWords();
+export default function ChooseRegisterScreen() {
+  const { t } = useLocale();
   const [date, setDate] = useRouteDay();
   return (
     <PageFrame
       title={t('more.attendance')}
-      detail={t('register.whichClass')}
+      detail={t('attendance.whichClass')}
       pinned={<DayStepper value={date} onChange={setDate} />}
     >
       <ReadList
-        reading={useRead(readClassesOn, date)}
+        result={useRead(readClassesOn, date)}
         empty={<NoClasses />}
-        renderLine={(group) => <RegisterLink group={group} date={date} />}
+        renderRow={(classGroup) => <RegisterLink classGroup={classGroup} date={date} />}
       />
     </PageFrame>
   );

@@ -3,11 +3,11 @@ import { MonthStepper } from '@/components/common/MonthStepper.jsx';
 import { useRouteMonth } from '@/components/common/useRouteMonth.js';
 import { CollectionList } from '@/components/payments/CollectionList.jsx';
 import { monthSpan } from '@/rules/days.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { PageFrame } from '@/ui/index.js';
 
-export default function MonthCollection() {
-  const { t } = useWords();
+export default function CollectedScreen() {
+  const { t } = useLocale();
   const [month, setMonth] = useRouteMonth();
   const [first, last] = monthSpan(month);
   return (

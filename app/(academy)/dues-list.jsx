@@ -2,32 +2,32 @@
 import { useState } from 'react';
 import { ClassChips } from '@/components/classes/ClassChips.jsx';
 import { ReadList } from '@/components/common/ReadResult.jsx';
-import { usePaperButton } from '@/components/common/usePdfButton.js';
-import { StudentLine, visitStudent } from '@/components/students/StudentListItem.jsx';
+import { usePdfButton } from '@/components/common/usePdfButton.js';
+import { StudentListItem, goToStudent } from '@/components/students/StudentListItem.jsx';
 import { readClasses } from '@/data/classes/classes.js';
 import { readDuesList } from '@/data/reports/duesList.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { usePagedRead, useRead } from '@/state/useRead.js';
 import {
-  Ink,
-  NothingYet,
+  AppButton,
+  AppText,
+  EmptyMessage,
+  FigureGroup,
+  FigureText,
   PageFrame,
-  PushButton,
-  Slab,
-  Tallies,
-  Tally,
-  leavePage,
+  Surface,
+  goBack,
 } from '@/ui/index.js';
 
-export default function WhoOwes() {
-  const { t } = useWords();
+export default function DuesListScreen() {
+  const { t } = useLocale();
   const [classId, setClassId] = useState();
-  const reading = usePagedRead(readDuesList, { classId });
-  const share = usePaperButton('duesList', { classId });
-  const count = reading.data?.count ?? 0;
+  const result = usePagedRead(readDuesList, { classId });
+  const share = usePdfButton('duesList', { classId });
+  const count = result.data?.count ?? 0;
   const nextStep = classId
     ? { title: t('classes.all'), onPress: setClassId }
-    : { title: t('common.goBack'), onPress: leavePage };
+    : { title: t('common.goBack'), onPress: goBack };
   return (
     <PageFrame
       title={t('more.duesList')}
@@ -35,41 +35,43 @@ export default function WhoOwes() {
       pinned={
         <ClassChips classes={useRead(readClasses).data} value={classId} onChange={setClassId} />
       }
-      footer={count > 0 && <PushButton {...share} title={t('papers.share')} />}
+      footer={count > 0 && <AppButton {...share} title={t('pdf.share')} />}
     >
       <ReadList
-        reading={reading}
+        result={result}
         itemsOf={({ students }) => students}
-        header={count > 0 && <OwedTogether {...reading.data} />}
+        header={count > 0 && <DuesTotals {...result.data} />}
         empty={
-          <NothingYet icon="checkmark-done" title={t('ledger.nothingOwed')}>
-            <PushButton kind="outline" {...nextStep} />
-          </NothingYet>
+          <EmptyMessage icon="checkmark-done" title={t('fees.nothingOwed')}>
+            <AppButton kind="outline" {...nextStep} />
+          </EmptyMessage>
         }
-        renderLine={(student) => (
-          <StudentLine student={student} onPress={() => visitStudent(student.id)} />
+        renderRow={(student) => (
+          <StudentListItem student={student} onPress={() => goToStudent(student.id)} />
         )}
       />
     </PageFrame>
   );
 }
 
-function OwedTogether({ owe, overdue, className }) {
-  const { t, own, money } = useWords();
+function DuesTotals({ owe, overdue, className }) {
+  const { t, isolate, money } = useLocale();
   return (
-    <Slab>
-      <Tallies>
-        <Tally kind="figure" label={t('duesList.total')} value={money(owe)} />
-        <Tally
+    <Surface>
+      <FigureGroup>
+        <FigureText kind="figure" label={t('duesList.total')} value={money(owe)} />
+        <FigureText
           kind="figure"
           label={t('status.overdue')}
           value={money(overdue)}
           tone={overdue ? 'bad' : 'text'}
         />
-      </Tallies>
+      </FigureGroup>
       {className ? (
-        <Ink kind="secondary">{t('duesList.wholeBalance', { name: own(className) })}</Ink>
+        <AppText kind="secondary">
+          {t('duesList.wholeBalance', { name: isolate(className) })}
+        </AppText>
       ) : null}
-    </Slab>
+    </Surface>
   );
 }

@@ -3,61 +3,61 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { MonthStepper } from '@/components/common/MonthStepper.jsx';
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { useRouteMonth } from '@/components/common/useRouteMonth.js';
-import { StudentLine, visitStudent } from '@/components/students/StudentListItem.jsx';
-import { DUE_FIGURES, readStudentsBehind } from '@/data/reports/figures.js';
-import { useWords } from '@/state/useLocale.js';
+import { StudentListItem, goToStudent } from '@/components/students/StudentListItem.jsx';
+import { DUE_FIGURES, readStudentsInFigure } from '@/data/reports/figures.js';
+import { useLocale } from '@/state/useLocale.js';
 import { usePagedRead } from '@/state/useRead.js';
-import { Ink, NothingYet, PageFrame, PushButton, Slab, Tally } from '@/ui/index.js';
+import { AppButton, AppText, EmptyMessage, FigureText, PageFrame, Surface } from '@/ui/index.js';
 
-export default function StudentsBehindFigure() {
-  const { t, money } = useWords();
+export default function DuesScreen() {
+  const { t, money } = useLocale();
   const params = useLocalSearchParams();
   const figure = DUE_FIGURES.includes(params.figure) ? params.figure : 'outstanding';
   const tone = figure === 'due' ? 'text' : 'bad';
   const [month, setMonth] = useRouteMonth();
-  const reading = usePagedRead(readStudentsBehind, { figure, month });
-  const { count, total } = reading.data ?? {};
+  const result = usePagedRead(readStudentsInFigure, { figure, month });
+  const { count, total } = result.data ?? {};
   return (
     <PageFrame
       title={t(`figures.${figure}`)}
       pinned={<MonthStepper value={month} onChange={setMonth} />}
     >
       <ReadList
-        reading={reading}
+        result={result}
         itemsOf={({ students }) => students}
         header={
           count > 0 && (
-            <Slab>
-              <Tally
+            <Surface>
+              <FigureText
                 kind="hero"
                 label={t('students.count', { count })}
                 value={money(total)}
                 tone={tone}
               />
-            </Slab>
+            </Surface>
           )
         }
         empty={
-          <NothingYet
+          <EmptyMessage
             icon="checkmark-done"
-            title={t(figure === 'due' ? 'figures.nothingBilled' : 'ledger.nothingOwed')}
+            title={t(figure === 'due' ? 'figures.nothingBilled' : 'fees.nothingOwed')}
           >
-            <PushButton
+            <AppButton
               kind="outline"
               title={t('students.showAll')}
               onPress={() => router.dismissTo('/students')}
             />
-          </NothingYet>
+          </EmptyMessage>
         }
-        renderLine={(student) => (
-          <StudentLine
+        renderRow={(student) => (
+          <StudentListItem
             student={student}
             trail={
-              <Ink kind="strong" tone={tone}>
+              <AppText kind="strong" tone={tone}>
                 {money(student.part)}
-              </Ink>
+              </AppText>
             }
-            onPress={() => visitStudent(student.id)}
+            onPress={() => goToStudent(student.id)}
           />
         )}
       />

@@ -4,30 +4,30 @@ import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { MonthStepper } from '@/components/common/MonthStepper.jsx';
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { confirmDeletion } from '@/components/common/actions.js';
-import { BoundAmount, BoundChoice, BoundDay, BoundNote } from '@/components/common/formFields.jsx';
+import { FormAmount, FormDay, FormNote, FormPicker } from '@/components/common/formFields.jsx';
 import { useRouteMonth } from '@/components/common/useRouteMonth.js';
-import { keepExpense, readExpenses, removeExpense } from '@/data/expenses/expenses.js';
+import { deleteExpenseRecord, readExpenses, saveExpense } from '@/data/expenses/expenses.js';
 import { monthOf, monthSpan } from '@/rules/days.js';
-import { EXPENSE_KINDS, expenseEntry } from '@/rules/expenses.js';
-import { groupedAmount } from '@/rules/money.js';
-import { useToday, writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { EXPENSE_CATEGORY_KEYS, expenseSchema } from '@/rules/expenses.js';
+import { formatAmount } from '@/rules/money.js';
+import { runWrite, useToday } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
-  Across,
+  AppButton,
+  AppText,
   DeleteButton,
-  Down,
-  FloatingAdd,
-  Hairline,
-  Ink,
-  ListLine,
-  NothingYet,
+  EmptyMessage,
+  FigureRow,
+  FloatingAddButton,
+  HStack,
+  ListItem,
   PageFrame,
-  PushButton,
-  Slab,
-  TallyLine,
-  lowerSheet,
-  raiseSheet,
+  Separator,
+  Surface,
+  VStack,
+  closeSheet,
+  openSheet,
 } from '@/ui/index.js';
 
 const ICONS = {
@@ -37,11 +37,11 @@ const ICONS = {
   other: 'pricetag-outline',
 };
 
-export default function MonthExpenses() {
-  const { t, money, nearDay, dotted } = useWords();
+export default function ExpensesScreen() {
+  const { t, money, shortDay, joinDetails } = useLocale();
   const today = useToday();
   const [month, setMonth] = useRouteMonth();
-  const reading = useRead(readExpenses, month);
+  const result = useRead(readExpenses, month);
   const onSaved = ({ date }) => setMonth(monthOf(date || today));
   const blank = {
     category: 'rent',
@@ -49,12 +49,12 @@ export default function MonthExpenses() {
     date: month === monthOf(today) ? '' : monthSpan(month)[1],
     note: '',
   };
-  const addExpense = () => raiseSheet(ExpenseSheet, { initial: blank, onSaved });
+  const addExpense = () => openSheet(ExpenseSheet, { initial: blank, onSaved });
 
   function editExpense({ id, category, amount, date, note }) {
-    raiseSheet(ExpenseSheet, {
+    openSheet(ExpenseSheet, {
       id,
-      initial: { category, amount: groupedAmount(amount), date, note: note ?? '' },
+      initial: { category, amount: formatAmount(amount), date, note: note ?? '' },
       onSaved,
     });
   }
@@ -66,84 +66,87 @@ export default function MonthExpenses() {
     >
       <ReadList
         floating
-        reading={reading}
+        result={result}
         itemsOf={({ expenses }) => expenses}
-        header={reading.data && <NetSum figures={reading.data.figures} />}
+        header={result.data && <NetSummary figures={result.data.figures} />}
         empty={
-          <NothingYet
+          <EmptyMessage
             icon="receipt-outline"
             title={t('expenses.none')}
             detail={t('expenses.noneHint')}
           >
-            <PushButton icon="add" title={t('expenses.add')} onPress={addExpense} />
-          </NothingYet>
+            <AppButton icon="add" title={t('expenses.add')} onPress={addExpense} />
+          </EmptyMessage>
         }
-        renderLine={(expense) => (
-          <ListLine
+        renderRow={(expense) => (
+          <ListItem
             icon={ICONS[expense.category]}
             title={t(`expenses.kinds.${expense.category}`)}
-            detail={dotted(nearDay(expense.date), expense.note)}
-            trail={<Ink kind="strong">{money(expense.amount)}</Ink>}
+            detail={joinDetails(shortDay(expense.date), expense.note)}
+            trail={<AppText kind="strong">{money(expense.amount)}</AppText>}
             onPress={() => editExpense(expense)}
           />
         )}
       />
-      <FloatingAdd title={t('common.add')} onPress={addExpense} />
+      <FloatingAddButton title={t('common.add')} onPress={addExpense} />
     </PageFrame>
   );
 }
 
-function NetSum({ figures }) {
-  const { t, money } = useWords();
+function NetSummary({ figures }) {
+  const { t, money } = useLocale();
   return (
-    <Slab>
-      <Down>
-        <TallyLine
+    <Surface>
+      <VStack>
+        <FigureRow
           label={t('figures.collected')}
           value={money(figures.collected)}
           onPress={() => router.push(`/collected?month=${figures.month}`)}
         />
-        <TallyLine label={t('expenses.less')} value={money(figures.expenses)} />
-      </Down>
-      <Hairline />
-      <TallyLine
+        <FigureRow label={t('expenses.less')} value={money(figures.expenses)} />
+      </VStack>
+      <Separator />
+      <FigureRow
         kind="figure"
         label={t('figures.net')}
         value={money(figures.net)}
         tone={figures.net < 0 ? 'bad' : 'good'}
       />
-    </Slab>
+    </Surface>
   );
 }
 
 function ExpenseSheet({ id, initial, onSaved }) {
-  const { t } = useWords();
-  const kinds = EXPENSE_KINDS.map((value) => ({ value, label: t(`expenses.kinds.${value}`) }));
+  const { t } = useLocale();
+  const kinds = EXPENSE_CATEGORY_KEYS.map((value) => ({
+    value,
+    label: t(`expenses.kinds.${value}`),
+  }));
   const remove = () =>
     confirmDeletion({ title: t('expenses.deleteTitle') }, () =>
-      writeBooks(removeExpense, id).then(lowerSheet),
+      runWrite(deleteExpenseRecord, id).then(closeSheet),
     );
   return (
     <FormSheet
       title={t(id ? 'expenses.edit' : 'expenses.add')}
-      schema={expenseEntry(useToday())}
+      schema={expenseSchema(useToday())}
       initial={initial}
-      save={(typed) => writeBooks(keepExpense, typed, id)}
+      save={(typed) => runWrite(saveExpense, typed, id)}
       onSaved={onSaved}
     >
       {(form) => (
         <>
-          <BoundAmount form={form} large />
-          <Across even>
-            <BoundChoice
+          <FormAmount form={form} large />
+          <HStack even>
+            <FormPicker
               form={form}
               name="category"
               label={t('expenses.category')}
               options={kinds}
             />
-            <BoundDay form={form} />
-          </Across>
-          <BoundNote form={form} />
+            <FormDay form={form} />
+          </HStack>
+          <FormNote form={form} />
           {id ? <DeleteButton title={t('common.delete')} onPress={remove} /> : null}
         </>
       )}

@@ -1,22 +1,22 @@
 // Makes one Excel workbook of all the records.
-import { useAttempt } from '@/components/common/actions.js';
+import { useAction } from '@/components/common/actions.js';
 import { FileReadySheet } from '@/components/export/FileReadySheet.jsx';
-import { TemplateLine } from '@/components/import/BlankSpreadsheetRow.jsx';
+import { BlankSpreadsheetRow } from '@/components/import/BlankSpreadsheetRow.jsx';
 import { readAllRecords } from '@/data/export/records.js';
-import { stretch } from '@/lib/progress.js';
+import { progressRange } from '@/lib/progress.js';
 import { recordsWorkbook } from '@/spreadsheet/export/workbook.js';
-import { readBooks } from '@/state/database.js';
-import { showingProgress } from '@/state/progress.js';
-import { useWords } from '@/state/useLocale.js';
+import { runRead } from '@/state/database.js';
+import { withProgress } from '@/state/progress.js';
+import { useLocale } from '@/state/useLocale.js';
 import {
-  Advice,
-  Ink,
-  ListLine,
+  AppButton,
+  AppText,
+  ListGroup,
+  ListItem,
+  Notice,
   PageFrame,
-  PushButton,
-  Ruled,
-  Scrolling,
-  raiseSheet,
+  ScrollBody,
+  openSheet,
 } from '@/ui/index.js';
 
 const SHEET_ICONS = {
@@ -28,34 +28,34 @@ const SHEET_ICONS = {
   marks: 'ribbon-outline',
 };
 
-export default function RecordsExportPage() {
-  const words = useWords();
-  const { t } = words;
-  const [make] = useAttempt(async () => {
-    const file = await showingProgress('exporting', async (report) => {
-      const records = await readBooks(readAllRecords, stretch(report, 0, 0.2));
-      return recordsWorkbook(records, words, stretch(report, 0.4, 1));
+export default function ExportScreen() {
+  const locale = useLocale();
+  const { t } = locale;
+  const [make] = useAction(async () => {
+    const file = await withProgress('exporting', async (report) => {
+      const records = await runRead(readAllRecords, progressRange(report, 0, 0.2));
+      return recordsWorkbook(records, locale, progressRange(report, 0.4, 1));
     });
-    raiseSheet(FileReadySheet, { file });
+    openSheet(FileReadySheet, { file });
   });
-  const footer = <PushButton icon="grid-outline" title={t('workbook.make')} onPress={make} />;
+  const footer = <AppButton icon="grid-outline" title={t('export.make')} onPress={make} />;
   return (
     <PageFrame title={t('settings.exportRecords')} footer={footer}>
-      <Scrolling>
-        <Ink>{t('workbook.intro')}</Ink>
-        <Ruled>
+      <ScrollBody>
+        <AppText>{t('export.intro')}</AppText>
+        <ListGroup>
           {Object.entries(SHEET_ICONS).map(([name, icon]) => (
-            <ListLine
+            <ListItem
               key={name}
               icon={icon}
-              title={t(`workbook.sheets.${name}`)}
-              detail={t(`workbook.holds.${name}`)}
+              title={t(`export.sheets.${name}`)}
+              detail={t(`export.holds.${name}`)}
             />
           ))}
-        </Ruled>
-        <Advice>{t('workbook.notBackup')}</Advice>
-        <TemplateLine />
-      </Scrolling>
+        </ListGroup>
+        <Notice>{t('export.notBackup')}</Notice>
+        <BlankSpreadsheetRow />
+      </ScrollBody>
     </PageFrame>
   );
 }

@@ -1,50 +1,50 @@
 // Imports students: first the choice of a file, then its preview.
 import { useState } from 'react';
-import { PageWhenRead } from '@/components/common/ReadResult.jsx';
-import { useAttempt } from '@/components/common/actions.js';
-import { TemplateLine } from '@/components/import/BlankSpreadsheetRow.jsx';
+import { ReadPage } from '@/components/common/ReadResult.jsx';
+import { useAction } from '@/components/common/actions.js';
+import { BlankSpreadsheetRow } from '@/components/import/BlankSpreadsheetRow.jsx';
 import { ImportPreview } from '@/components/import/ImportPreview.jsx';
 import { readAcademyForImport } from '@/data/import/importStudents.js';
 import { chooseFile } from '@/device/files';
-import { openRoster } from '@/spreadsheet/import/file.js';
-import { showingProgress } from '@/state/progress.js';
-import { useWords } from '@/state/useLocale.js';
+import { openSpreadsheet } from '@/spreadsheet/import/file.js';
+import { withProgress } from '@/state/progress.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { NothingYet, PageFrame, PushButton, Scrolling } from '@/ui/index.js';
+import { AppButton, EmptyMessage, PageFrame, ScrollBody } from '@/ui/index.js';
 
-export default function RosterImportPage() {
-  const { t } = useWords();
-  const reading = useRead(readAcademyForImport);
+export default function ImportScreen() {
+  const { t } = useLocale();
+  const result = useRead(readAcademyForImport);
   const [opened, setOpened] = useState(null);
-  const [pick, picking] = useAttempt(async () => {
+  const [pick, picking] = useAction(async () => {
     const file = await chooseFile();
     if (file)
-      setOpened(await showingProgress('readingRoster', (report) => openRoster(file, report)));
+      setOpened(await withProgress('readingFile', (report) => openSpreadsheet(file, report)));
   });
   const title = t('settings.importStudents');
 
   if (opened) {
     return (
-      <PageWhenRead reading={reading} title={title}>
+      <ReadPage result={result} title={title}>
         {(academy) => (
           <ImportPreview opened={opened} academy={academy} onAnother={() => setOpened(null)} />
         )}
-      </PageWhenRead>
+      </ReadPage>
     );
   }
   return (
     <PageFrame title={title}>
-      <Scrolling>
-        <NothingYet icon="grid-outline" title={t('roster.intro')} detail={t('roster.introHint')}>
-          <PushButton
+      <ScrollBody>
+        <EmptyMessage icon="grid-outline" title={t('import.intro')} detail={t('import.introHint')}>
+          <AppButton
             icon="folder-open-outline"
-            title={t('roster.choose')}
+            title={t('import.choose')}
             busy={picking}
             onPress={pick}
           />
-        </NothingYet>
-        <TemplateLine />
-      </Scrolling>
+        </EmptyMessage>
+        <BlankSpreadsheetRow />
+      </ScrollBody>
     </PageFrame>
   );
 }

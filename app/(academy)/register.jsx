@@ -2,63 +2,71 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
-import { MarkCounts } from '@/components/attendance/AttendanceCounts.jsx';
-import { EmptyRoll, RollLine } from '@/components/classes/ClassStudentRow.jsx';
+import { AttendanceCounts } from '@/components/attendance/AttendanceCounts.jsx';
+import { ClassStudentRow, NoClassStudents } from '@/components/classes/ClassStudentRow.jsx';
 import { DayStepper, useRouteDay } from '@/components/common/DayStepper.jsx';
 import { DraftPage } from '@/components/common/DraftPage.jsx';
-import { PageWhenRead } from '@/components/common/ReadResult.jsx';
-import { tryAndTell } from '@/components/common/actions.js';
-import { keepRegister, readRegister } from '@/data/attendance/registers.js';
-import { countMarks } from '@/rules/attendance.js';
-import { writeBooks } from '@/state/database.js';
-import { drafted, openDraft, useDraftRow } from '@/state/drafts.js';
-import { useWords } from '@/state/useLocale.js';
+import { ReadPage } from '@/components/common/ReadResult.jsx';
+import { runAction } from '@/components/common/actions.js';
+import { readRegister, saveRegister } from '@/data/attendance/registers.js';
+import { countAttendance } from '@/rules/attendance.js';
+import { runWrite } from '@/state/database.js';
+import { draftValue, openDraft, useDraftRow } from '@/state/drafts.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { Across, LongList, PushButton, Segments, leavePage, useCramped } from '@/ui/index.js';
+import {
+  AppButton,
+  HStack,
+  SegmentedButtons,
+  VirtualList,
+  goBack,
+  useIsNarrow,
+} from '@/ui/index.js';
 
 const SEGMENTS_WIDTH = 165;
 const FILLS = { present: 'good', absent: 'bad', leave: 'gold' };
 
 async function readRegisterAndDraft(db, classId, date) {
   const register = await readRegister(db, classId, date);
-  return { ...register, draft: await openDraft(`register/${register.group.uuid}/${date}`) };
+  return { ...register, draft: await openDraft(`register/${register.classGroup.uuid}/${date}`) };
 }
 
 function marksOf(students, changes) {
-  return Object.fromEntries(students.map(({ id, mark }) => [id, drafted(changes, id, mark)]));
+  return Object.fromEntries(students.map(({ id, mark }) => [id, draftValue(changes, id, mark)]));
 }
 
-export default function DayRegister() {
-  const { t } = useWords();
+export default function RegisterScreen() {
+  const { t } = useLocale();
   const [date, setDate] = useRouteDay();
-  const reading = useRead(readRegisterAndDraft, Number(useLocalSearchParams().classId), date);
+  const result = useRead(readRegisterAndDraft, Number(useLocalSearchParams().classId), date);
   return (
-    <PageWhenRead reading={reading} title={t('more.attendance')}>
-      {(register) => <OpenRegister {...register} onDate={setDate} />}
-    </PageWhenRead>
+    <ReadPage result={result} title={t('more.attendance')}>
+      {(register) => <RegisterForm {...register} onDate={setDate} />}
+    </ReadPage>
   );
 }
 
-function OpenRegister({ group, date, saved, students, draft, onDate }) {
-  const { t, dotted } = useWords();
+function RegisterForm({ classGroup, date, saved, students, draft, onDate }) {
+  const { t, joinDetails } = useLocale();
   const markAllPresent = () =>
-    tryAndTell(() => draft.change(Object.fromEntries(students.map(({ id }) => [id, 'present']))));
+    runAction(() => draft.change(Object.fromEntries(students.map(({ id }) => [id, 'present']))));
 
   async function writeRegister() {
     const marks = marksOf(students, draft.store.getState());
-    await writeBooks(keepRegister, group.id, date, marks);
-    return countMarks(Object.values(marks));
+    await runWrite(saveRegister, classGroup.id, date, marks);
+    return countAttendance(Object.values(marks));
   }
 
   function moveOn({ absent }) {
-    if (absent > 0) router.replace({ pathname: '/absentees', params: { classId: group.id, date } });
-    else leavePage();
+    if (absent > 0)
+      router.replace({ pathname: '/absentees', params: { classId: classGroup.id, date } });
+    else goBack();
   }
 
   return (
     <DraftPage
-      title={group.name}
-      detail={dotted(t('more.attendance'), saved && t('register.savedBefore'))}
+      title={classGroup.name}
+      detail={joinDetails(t('more.attendance'), saved && t('attendance.savedBefore'))}
       draft={draft}
       savable={students.length > 0}
       save={writeRegister}
@@ -66,22 +74,22 @@ function OpenRegister({ group, date, saved, students, draft, onDate }) {
       pinned={
         <>
           <DayStepper value={date} onChange={onDate} />
-          <Across>
+          <HStack>
             <RunningCounts students={students} draft={draft} />
-            <PushButton
+            <AppButton
               kind="outline"
-              title={t('register.allPresent')}
+              title={t('attendance.allPresent')}
               disabled={students.length === 0}
               onPress={markAllPresent}
             />
-          </Across>
+          </HStack>
         </>
       }
     >
-      <LongList
+      <VirtualList
         items={students}
-        empty={<EmptyRoll classId={group.id} />}
-        renderLine={(student) => <RegisterLine student={student} draft={draft} />}
+        empty={<NoClassStudents classId={classGroup.id} />}
+        renderRow={(student) => <AttendanceRow student={student} draft={draft} />}
       />
     </DraftPage>
   );
@@ -89,26 +97,31 @@ function OpenRegister({ group, date, saved, students, draft, onDate }) {
 
 function RunningCounts({ students, draft }) {
   const marks = Object.values(marksOf(students, useStore(draft.store)));
-  return <MarkCounts counts={countMarks(marks)} unmarked={marks.filter((mark) => !mark).length} />;
+  return (
+    <AttendanceCounts
+      counts={countAttendance(marks)}
+      unmarked={marks.filter((mark) => !mark).length}
+    />
+  );
 }
 
-function RegisterLine({ student, draft }) {
-  const { t } = useWords();
+function AttendanceRow({ student, draft }) {
+  const { t } = useLocale();
   const { fontScale } = useWindowDimensions();
-  const wideEnough = { width: useCramped() ? '100%' : SEGMENTS_WIDTH * fontScale };
+  const wideEnough = { width: useIsNarrow() ? '100%' : SEGMENTS_WIDTH * fontScale };
   return (
-    <RollLine student={student}>
-      <Segments
+    <ClassStudentRow student={student}>
+      <SegmentedButtons
         label={student.name}
         options={Object.entries(FILLS).map(([value, fill]) => ({
           value,
           fill,
-          label: t(`register.${value}`),
+          label: t(`attendance.${value}`),
         }))}
         value={useDraftRow(draft, student.id, student.mark)}
-        onChange={(mark) => tryAndTell(() => draft.change({ [student.id]: mark }))}
+        onChange={(mark) => runAction(() => draft.change({ [student.id]: mark }))}
         style={wideEnough}
       />
-    </RollLine>
+    </ClassStudentRow>
   );
 }

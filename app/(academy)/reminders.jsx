@@ -1,13 +1,13 @@
 // Bulk reminders: choose among the overdue, then go round their parents one at a time.
-import { PageWhenRead } from '@/components/common/ReadResult.jsx';
-import { OverdueTicks } from '@/components/messages/ReminderChecklist.jsx';
-import { ParentsTurn, RoundFinished } from '@/components/messages/RoundSteps.jsx';
+import { ReadPage } from '@/components/common/ReadResult.jsx';
+import { ReminderChecklist } from '@/components/messages/ReminderChecklist.jsx';
+import { RoundFinished, RoundStep } from '@/components/messages/RoundSteps.jsx';
 import { ProOnly } from '@/components/pro/ProOnly.jsx';
 import { readReminderRound } from '@/state/reminderRound.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 
-export default function BulkReminders() {
+export default function RemindersScreen() {
   return (
     <ProOnly feature="bulkReminders">
       <ReminderRound />
@@ -16,17 +16,17 @@ export default function BulkReminders() {
 }
 
 function ReminderRound() {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
-    <PageWhenRead reading={useRead(readReminderRound)} title={t('more.reminders')}>
+    <ReadPage result={useRead(readReminderRound)} title={t('more.reminders')}>
       {({ overdue, progress, next }) => {
-        if (next) return <ParentsTurn progress={progress} next={next} />;
+        if (next) return <RoundStep progress={progress} next={next} />;
         return progress ? (
           <RoundFinished progress={progress} />
         ) : (
-          <OverdueTicks students={overdue} />
+          <ReminderChecklist students={overdue} />
         );
       }}
-    </PageWhenRead>
+    </ReadPage>
   );
 }

@@ -3,18 +3,26 @@ import { router } from 'expo-router';
 import { NoClasses } from '@/components/classes/NoClasses.jsx';
 import { MonthStepper } from '@/components/common/MonthStepper.jsx';
 import { ReadList } from '@/components/common/ReadResult.jsx';
-import { usePaperButton } from '@/components/common/usePdfButton.js';
+import { usePdfButton } from '@/components/common/usePdfButton.js';
 import { useRouteMonth } from '@/components/common/useRouteMonth.js';
 import { ProOnly } from '@/components/pro/ProOnly.jsx';
-import { ClassPresence } from '@/components/reports/ClassAttendanceRow.jsx';
+import { ClassAttendanceRow } from '@/components/reports/ClassAttendanceRow.jsx';
 import { MonthFigures } from '@/components/reports/MonthFigures.jsx';
 import { TrendChart } from '@/components/reports/TrendChart.jsx';
 import { readMonthReport } from '@/data/reports/monthReport.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { Ink, PageFrame, PushButton, Slab, Subheading, Tallies, Tally } from '@/ui/index.js';
+import {
+  AppButton,
+  AppText,
+  FigureGroup,
+  FigureText,
+  PageFrame,
+  Subheading,
+  Surface,
+} from '@/ui/index.js';
 
-export default function MonthlyReports() {
+export default function ReportsScreen() {
   return (
     <ProOnly feature="reports">
       <MonthReport />
@@ -23,68 +31,68 @@ export default function MonthlyReports() {
 }
 
 function MonthReport() {
-  const { t } = useWords();
+  const { t } = useLocale();
   const [month, setMonth] = useRouteMonth();
-  const reading = useRead(readMonthReport, month);
+  const result = useRead(readMonthReport, month);
   return (
     <PageFrame
       title={t('more.reports')}
       pinned={<MonthStepper value={month} onChange={setMonth} />}
-      footer={<PushButton {...usePaperButton('report', month)} title={t('papers.share')} />}
+      footer={<AppButton {...usePdfButton('report', month)} title={t('pdf.share')} />}
     >
       <ReadList
-        reading={reading}
+        result={result}
         itemsOf={({ classes }) => classes}
-        header={reading.data && <MonthsMoney {...reading.data} onMonth={setMonth} />}
+        header={result.data && <MoneySummary {...result.data} onMonth={setMonth} />}
         empty={<NoClasses />}
-        renderLine={(group) => <ClassPresence group={group} month={month} />}
+        renderRow={(classGroup) => <ClassAttendanceRow classGroup={classGroup} month={month} />}
       />
     </PageFrame>
   );
 }
 
-function MonthsMoney({ figures, adjustments, trend, onMonth }) {
-  const { t, money } = useWords();
+function MoneySummary({ figures, adjustments, trend, onMonth }) {
+  const { t, money } = useLocale();
   const { month, expenses, net } = figures;
   const visitExpenses = () => router.push(`/expenses?month=${month}`);
   return (
     <>
-      <Slab>
-        <Subheading>{t('report.fees')}</Subheading>
+      <Surface>
+        <Subheading>{t('reports.fees')}</Subheading>
         <MonthFigures figures={figures} />
-      </Slab>
-      <Slab>
-        <Tallies>
-          <Tally
+      </Surface>
+      <Surface>
+        <FigureGroup>
+          <FigureText
             kind="figure"
             label={t('figures.expenses')}
             value={money(expenses)}
             onPress={visitExpenses}
           />
-          <Tally
+          <FigureText
             kind="figure"
             label={t('figures.net')}
             value={money(net)}
             tone={net < 0 ? 'bad' : 'good'}
             onPress={visitExpenses}
           />
-        </Tallies>
-      </Slab>
+        </FigureGroup>
+      </Surface>
       <TrendChart trend={trend} onMonth={onMonth} />
-      <Slab>
-        <Tallies>
+      <Surface>
+        <FigureGroup>
           {Object.entries(adjustments).map(([kind, amount]) => (
-            <Tally
+            <FigureText
               key={kind}
-              label={t(`report.${kind}`)}
+              label={t(`reports.${kind}`)}
               value={money(amount)}
               onPress={() => router.push({ pathname: '/adjustments', params: { kind, month } })}
             />
           ))}
-        </Tallies>
-        <Ink kind="secondary">{t('report.adjustmentsHint')}</Ink>
-      </Slab>
-      <Subheading>{t('report.attendance')}</Subheading>
+        </FigureGroup>
+        <AppText kind="secondary">{t('reports.adjustmentsHint')}</AppText>
+      </Surface>
+      <Subheading>{t('reports.attendance')}</Subheading>
     </>
   );
 }

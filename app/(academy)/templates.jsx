@@ -1,112 +1,117 @@
 // Message templates: the four kinds in each language, and which language and app messages use.
 import { useState } from 'react';
-import { WhenRead } from '@/components/common/ReadResult.jsx';
-import { tryAndTell } from '@/components/common/actions.js';
+import { ReadResult } from '@/components/common/ReadResult.jsx';
+import { runAction } from '@/components/common/actions.js';
 import { InLanguage, useMessageLanguage } from '@/components/messages/InLanguage.jsx';
-import { WordingSheet } from '@/components/messages/TemplateSheet.jsx';
+import { TemplateSheet } from '@/components/messages/TemplateSheet.jsx';
 import { LANGUAGE_OPTIONS } from '@/components/settings/LanguagePicker.jsx';
 import {
-  chooseMessageChannel,
-  chooseMessageLanguage,
-  readOwnWording,
+  readCustomTemplates,
+  updateMessageChannel,
+  updateMessageLanguage,
 } from '@/data/messages/templates.js';
-import { standardWording } from '@/i18n/messageText.js';
+import { defaultTemplate } from '@/i18n/messageText.js';
 import { MESSAGE_CHANNELS, MESSAGE_KINDS } from '@/rules/templates.js';
-import { useAcademy, writeBooks } from '@/state/database.js';
-import { useWords, wordsNow } from '@/state/useLocale.js';
+import { runWrite, useAcademy } from '@/state/database.js';
+import { getLocale, useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
-  Across,
-  Glyph,
-  Ink,
-  Labelled,
+  AppIcon,
+  AppText,
+  FieldFrame,
+  HStack,
   PageFrame,
-  Scrolling,
-  Segments,
-  Slab,
+  ScrollBody,
+  SegmentedButtons,
   StatusTag,
-  Touch,
+  Surface,
+  Touchable,
   UnderlinedTabs,
-  flash,
-  raiseSheet,
+  openSheet,
+  showSnackbar,
 } from '@/ui/index.js';
 
-export default function MessageWording() {
-  const { t } = useWords();
+export default function TemplatesScreen() {
+  const { t } = useLocale();
   const inUse = useMessageLanguage();
   const [lookedAt, setLookedAt] = useState(null);
   const language = lookedAt ?? inUse;
   return (
     <PageFrame title={t('more.templates')}>
-      <Scrolling>
-        <Slab>
+      <ScrollBody>
+        <Surface>
           <MessageChoice
-            label={t('wording.language')}
-            options={[{ value: null, label: t('wording.likeApp') }, ...LANGUAGE_OPTIONS]}
+            label={t('templates.language')}
+            options={[{ value: null, label: t('templates.likeApp') }, ...LANGUAGE_OPTIONS]}
             setting="messageLanguage"
-            write={chooseMessageLanguage}
+            write={updateMessageLanguage}
           />
           <MessageChoice
-            label={t('wording.channel')}
-            hint={t('wording.channelHint')}
+            label={t('templates.channel')}
+            hint={t('templates.channelHint')}
             options={MESSAGE_CHANNELS.map((value) => ({
               value,
               label: t(`messages.channels.${value}`),
             }))}
             setting="messageChannel"
-            write={chooseMessageChannel}
+            write={updateMessageChannel}
           />
-        </Slab>
+        </Surface>
         <UnderlinedTabs options={LANGUAGE_OPTIONS} value={language} onChange={setLookedAt} />
-        <WordingCards key={language} language={language} />
-      </Scrolling>
+        <TemplateCards key={language} language={language} />
+      </ScrollBody>
     </PageFrame>
   );
 }
 
 function MessageChoice({ label, hint, options, setting, write }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   const choose = (value) =>
-    tryAndTell(async () => {
-      await writeBooks(write, value);
-      flash(t('common.saved'));
+    runAction(async () => {
+      await runWrite(write, value);
+      showSnackbar(t('common.saved'));
     });
   return (
-    <Labelled label={label} hint={hint}>
-      <Segments label={label} options={options} value={useAcademy()[setting]} onChange={choose} />
-    </Labelled>
+    <FieldFrame label={label} hint={hint}>
+      <SegmentedButtons
+        label={label}
+        options={options}
+        value={useAcademy()[setting]}
+        onChange={choose}
+      />
+    </FieldFrame>
   );
 }
 
-function WordingCards({ language }) {
+function TemplateCards({ language }) {
   return (
-    <WhenRead reading={useRead(readOwnWording, language)}>
-      {(own) =>
+    <ReadResult result={useRead(readCustomTemplates, language)}>
+      {(isolate) =>
         MESSAGE_KINDS.map((kind) => (
-          <WordingCard key={kind} kind={kind} language={language} ownBody={own[kind]} />
+          <MessageTemplateCard key={kind} kind={kind} language={language} ownBody={isolate[kind]} />
         ))
       }
-    </WhenRead>
+    </ReadResult>
   );
 }
 
-function WordingCard({ kind, language, ownBody }) {
-  const { t } = useWords();
-  const body = ownBody ?? standardWording(kind, wordsNow(language));
+function MessageTemplateCard({ kind, language, ownBody }) {
+  const { t } = useLocale();
+  const body = ownBody ?? defaultTemplate(kind, getLocale(language));
   return (
-    <Touch onPress={() => raiseSheet(WordingSheet, { kind, language, body })}>
-      <Slab>
-        <Across>
-          <Ink kind="heading" grow>
-            {t(`wording.kinds.${kind}`)}
-          </Ink>
-          {ownBody ? <StatusTag tone="info">{t('wording.changed')}</StatusTag> : null}
-          <Glyph name="create-outline" tone="brand" />
-        </Across>
+    <Touchable onPress={() => openSheet(TemplateSheet, { kind, language, body })}>
+      <Surface>
+        <HStack>
+          <AppText kind="heading" grow>
+            {t(`templates.kinds.${kind}`)}
+          </AppText>
+          {ownBody ? <StatusTag tone="info">{t('templates.changed')}</StatusTag> : null}
+          <AppIcon name="create-outline" tone="brand" />
+        </HStack>
         <InLanguage language={language}>
-          <Ink kind="secondary">{body}</Ink>
+          <AppText kind="secondary">{body}</AppText>
         </InLanguage>
-      </Slab>
-    </Touch>
+      </Surface>
+    </Touchable>
   );
 }

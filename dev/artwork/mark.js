@@ -18,7 +18,7 @@ function flower() {
 }
 
 /** `share` is the mark's height as a part of the square picture's side. */
-export function mark({ share, opaque = false, monochrome = false }) {
+export function appMark({ share, opaque = false, monochrome = false }) {
   const side = 100 / share;
   const edge = 50 - side / 2;
   return `<svg viewBox="${edge} ${edge} ${side} ${side}">

@@ -3,7 +3,7 @@
 const LIFETIME = { lifetime: true, expiresAt: null };
 
 /** AsyncStorage's keys and values for an owner with these choices. */
-export function keptOnPhone({ language = 'en', theme = 'light', pro = false }) {
+export function storedValues({ language = 'en', theme = 'light', pro = false }) {
   const kept = {
     preferences: { language, theme, accent: 'navy' },
     ...(pro && {
@@ -14,15 +14,15 @@ export function keptOnPhone({ language = 'en', theme = 'light', pro = false }) {
   return Object.entries(kept).map(([key, value]) => [`qalamdan/${key}`, JSON.stringify(value)]);
 }
 
-/** `database` is the address of a SQLite file for the 'prepared' build to start from. */
-export function prepareProfile(page, { database, ...choices }) {
+/** `databaseUrl` is the address of a SQLite file for the 'prepared' build to start from. */
+export function prepareProfile(page, { databaseUrl, ...choices }) {
   return page.addInitScript(
     (given) => {
       if (window !== window.top) return;
-      globalThis.preparedDatabase = given.database;
+      globalThis.preparedDatabase = given.databaseUrl;
       if (localStorage.length === 0)
         given.kept.forEach(([key, value]) => localStorage.setItem(key, value));
     },
-    { database, kept: keptOnPhone(choices) },
+    { databaseUrl, kept: storedValues(choices) },
   );
 }

@@ -1,4 +1,4 @@
-// `npm run -s replay -- FILE…`: plays each history and prints its closing books as a line of JSON.
+// `npm run -s replay -- FILE…`: plays each history and prints its closing ledgers as a line of JSON.
 import { readFileSync } from 'node:fs';
 import { replayHistory } from './history.js';
 

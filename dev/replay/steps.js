@@ -1,16 +1,26 @@
 // Turns each step of a written history into the call that the app's own screen would make.
-import { amendClass, openClass, readEnrolledIds } from '../../src/data/classes/classes.js';
-import { catchUp } from '../../src/data/fees/billing.js';
-import { addCharge, addPastDue, editDue, undoWaiver, waiveDue } from '../../src/data/fees/dues.js';
+import {
+  createClassGroup,
+  readEnrolledIds,
+  updateClassGroup,
+} from '../../src/data/classes/classes.js';
+import { catchUpBilling } from '../../src/data/fees/billing.js';
+import {
+  createCharge,
+  createPastDue,
+  undoWaiver,
+  updateDueAmount,
+  waiveDue,
+} from '../../src/data/fees/dues.js';
 import { repriceThisMonth } from '../../src/data/fees/feePlans.js';
 import { readLedger } from '../../src/data/fees/ledger.js';
-import { removePayment, takePayment } from '../../src/data/payments/payments.js';
-import { giveRefund } from '../../src/data/payments/refunds.js';
-import { amendAcademy } from '../../src/data/settings/academy.js';
+import { createPayment, deletePayment } from '../../src/data/payments/payments.js';
+import { createRefund } from '../../src/data/payments/refunds.js';
+import { updateAcademy } from '../../src/data/settings/academy.js';
 import { readFamily } from '../../src/data/students/families.js';
-import { bringBack, markLeft } from '../../src/data/students/leaving.js';
-import { admitStudent, amendStudent } from '../../src/data/students/students.js';
-import { stillThere } from '../../src/rules/refusal.js';
+import { markLeft, restoreStudent } from '../../src/data/students/leaving.js';
+import { createStudentWithCharge, updateStudentDetails } from '../../src/data/students/students.js';
+import { requireRecord } from '../../src/rules/refusal.js';
 
 const TIMETABLE = { days: [1, 2, 3, 4, 5], startTime: '16:00', endTime: '17:00' };
 
@@ -19,7 +29,7 @@ function given(fields) {
 }
 
 async function idNamed(db, table, name) {
-  return stillThere(await db.first(`SELECT id FROM ${table} WHERE name = ?`, [name])).id;
+  return requireRecord(await db.first(`SELECT id FROM ${table} WHERE name = ?`, [name])).id;
 }
 
 function studentOf(db, step) {
@@ -28,7 +38,7 @@ function studentOf(db, step) {
 
 export async function dueOf(db, step) {
   const dues = await readLedger(db, await studentOf(db, step));
-  return stillThere(
+  return requireRecord(
     dues.find((due) => due.month === step.month && due.name === (step.name ?? null)),
   ).id;
 }
@@ -48,16 +58,17 @@ async function studentFields(db, step) {
 }
 
 export const STEPS = {
-  open: catchUp,
-  settings: (db, { feeDay, graceDays }) => amendAcademy(db, given({ feeDay, graceDays })),
-  addClass: (db, step) => openClass(db, { ...TIMETABLE, name: step.class, monthlyFee: step.fee }),
+  open: catchUpBilling,
+  settings: (db, { feeDay, graceDays }) => updateAcademy(db, given({ feeDay, graceDays })),
+  addClass: (db, step) =>
+    createClassGroup(db, { ...TIMETABLE, name: step.class, monthlyFee: step.fee }),
   async editClass(db, step) {
     const classId = await idNamed(db, 'ClassGroup', step.class);
-    await amendClass(db, classId, given({ monthlyFee: step.fee, active: step.active }));
+    await updateClassGroup(db, classId, given({ monthlyFee: step.fee, active: step.active }));
     if (step.thisMonth) await repriceThisMonth(db, await readEnrolledIds(db, classId));
   },
   addStudent: async (db, step) =>
-    admitStudent(db, {
+    createStudentWithCharge(db, {
       ...(await studentFields(db, step)),
       name: step.student,
       joinDate: step.joined ?? db.today,
@@ -65,20 +76,20 @@ export const STEPS = {
     }),
   async editStudent(db, step) {
     const studentId = await studentOf(db, step);
-    await amendStudent(db, studentId, await studentFields(db, step));
+    await updateStudentDetails(db, studentId, await studentFields(db, step));
     if (step.thisMonth) await repriceThisMonth(db, [studentId]);
   },
   leave: async (db, step) => markLeft(db, [await studentOf(db, step)]),
-  restore: async (db, step) => bringBack(db, await studentOf(db, step)),
+  restore: async (db, step) => restoreStudent(db, await studentOf(db, step)),
   async pay(db, step) {
     const family = (await readFamily(db, await studentOf(db, step))).map(({ id }) => id);
-    return takePayment(db, step.family ? family : family.slice(0, 1), step);
+    return createPayment(db, step.family ? family : family.slice(0, 1), step);
   },
-  deleteReceipt: (db, step) => removePayment(db, step.receipt),
-  pastDue: async (db, step) => addPastDue(db, await studentOf(db, step), step),
-  editMonth: async (db, step) => editDue(db, await dueOf(db, step), step),
+  deleteReceipt: (db, step) => deletePayment(db, step.receipt),
+  pastDue: async (db, step) => createPastDue(db, await studentOf(db, step), step),
+  editMonth: async (db, step) => updateDueAmount(db, await dueOf(db, step), step),
   waive: async (db, step) => waiveDue(db, await dueOf(db, step), step),
   unwaive: async (db, step) => undoWaiver(db, await dueOf(db, step)),
-  charge: async (db, step) => addCharge(db, [await studentOf(db, step)], step),
-  refund: async (db, step) => giveRefund(db, await studentOf(db, step), step),
+  charge: async (db, step) => createCharge(db, [await studentOf(db, step)], step),
+  refund: async (db, step) => createRefund(db, await studentOf(db, step), step),
 };

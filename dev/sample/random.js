@@ -1,7 +1,7 @@
 // Random choices that repeat for the same seed.
 import seedrandom from 'seedrandom/lib/alea.js';
 
-export function seededChance(seed) {
+export function seededRandom(seed) {
   const next = seedrandom(seed);
   const upTo = (count) => Math.floor(next() * count);
   return {

@@ -1,7 +1,7 @@
 // Many rows in one statement. Each call to SQLite is a round trip, so lists travel as JSON.
 
-/** SQL for the values of a list bound as JSON text: `id IN ${listed('$ids')}`. */
-export function listed(parameter) {
+/** SQL for the values of a list bound as JSON text: `id IN ${jsonList('$ids')}`. */
+export function jsonList(parameter) {
   return `(SELECT value FROM json_each(${parameter}))`;
 }
 

@@ -1,7 +1,7 @@
-// The store: all that the app asks of SQLite. expoStore.js is the phone's and the browser's.
+// The connection: all that the app asks of SQLite. expoConnection.js is the phone's and the browser's.
 
 /**
- * @typedef {object} Store One connection. Parameters are an array for `?`, or an object for `$name`.
+ * @typedef {object} Connection One connection. Parameters are an array for `?`, or an object for `$name`.
  * @property {(sql: string, params?: object) => Promise<object[]>} all
  * @property {(sql: string, params?: object) => Promise<object | null>} first
  * @property {(sql: string, params?: object) => Promise<void>} run
@@ -16,15 +16,15 @@ export const CONNECTION_SETTINGS = `
   PRAGMA foreign_keys = ON;`;
 
 /** Runs `work` so that either all of it is stored or none. */
-export async function atomically(store, work) {
-  await store.script('BEGIN IMMEDIATE');
+export async function inTransaction(connection, work) {
+  await connection.script('BEGIN IMMEDIATE');
   try {
     const result = await work();
-    await store.script('COMMIT');
+    await connection.script('COMMIT');
     return result;
   } catch (error) {
     // After a full disk SQLite has already rolled back, and objects to being asked again.
-    await store
+    await connection
       .script('ROLLBACK')
       .catch((rollbackError) => Object.assign(error, { rollbackError }));
     throw error;

@@ -1,4 +1,4 @@
-// The store over expo-sqlite, on Android, on iOS and in the browser.
+// The connection over expo-sqlite, on Android, on iOS and in the browser.
 import { backupDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { DATA_NAME } from './dataName.js';
 
@@ -9,8 +9,8 @@ function bindable(params = []) {
   return Object.fromEntries(Object.entries(params).map(([name, value]) => [`$${name}`, value]));
 }
 
-/** @returns {import('./store.js').Store} with expo-sqlite's own handle as `database` */
-export function storeOver(database) {
+/** @returns {import('./connection.js').Connection} with expo-sqlite's own handle as `database` */
+export function wrapExpoDatabase(database) {
   const all = (sql, params) => database.getAllAsync(sql, bindable(params));
   return {
     database,
@@ -24,11 +24,14 @@ export function storeOver(database) {
 }
 
 /** Without a `directory`, the file is in expo-sqlite's own. */
-export async function openExpoStore(fileName, directory = undefined) {
-  return storeOver(await openDatabaseAsync(fileName, {}, directory));
+export async function openExpoConnection(fileName, directory = undefined) {
+  return wrapExpoDatabase(await openDatabaseAsync(fileName, {}, directory));
 }
 
-/** Makes `store` a copy of `source`, in one transaction. */
-export function overwriteStore(store, source) {
-  return backupDatabaseAsync({ sourceDatabase: source.database, destDatabase: store.database });
+/** Makes `connection` a copy of `source`, in one transaction. */
+export function overwriteDatabase(connection, source) {
+  return backupDatabaseAsync({
+    sourceDatabase: source.database,
+    destDatabase: connection.database,
+  });
 }

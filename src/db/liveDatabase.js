@@ -1,16 +1,16 @@
 // Opens the academy's database. One that cannot be opened is left exactly as it is.
 import { CONNECTION_SETTINGS } from './connection.js';
-import { LIVE_FILE, openExpoStore } from './expoConnection.js';
+import { LIVE_FILE, openExpoConnection } from './expoConnection.js';
 import { upgradeSchema } from './migrate.js';
 
-export async function openLiveStore() {
-  const store = await openExpoStore(LIVE_FILE);
+export async function openLiveDatabase() {
+  const connection = await openExpoConnection(LIVE_FILE);
   try {
-    await store.script(CONNECTION_SETTINGS);
-    await upgradeSchema(store);
-    return store;
+    await connection.script(CONNECTION_SETTINGS);
+    await upgradeSchema(connection);
+    return connection;
   } catch (error) {
-    await store.close();
+    await connection.close();
     throw error;
   }
 }

@@ -11,7 +11,7 @@ import { Refusal } from '../rules/refusal.js';
 const WIDTH = 320;
 const SQUARE = { mediaTypes: ['images'], allowsEditing: true, aspect: [1, 1] };
 
-async function shrunk(picked) {
+async function resizePicture(picked) {
   if (!picked?.assets?.length) return null;
   try {
     const image = await ImageManipulator.manipulate(picked.assets[0].uri)
@@ -25,12 +25,12 @@ async function shrunk(picked) {
 
 /** `source` is 'camera' or 'gallery'. Gives a temporary uri, or null if the owner cancels. */
 export async function takePicture(source) {
-  if (source === 'gallery') return shrunk(await launchImageLibraryAsync(SQUARE));
+  if (source === 'gallery') return resizePicture(await launchImageLibraryAsync(SQUARE));
   if (!(await requestCameraPermissionsAsync()).granted) throw new Refusal('cameraDenied');
-  return shrunk(await launchCameraAsync(SQUARE));
+  return resizePicture(await launchCameraAsync(SQUARE));
 }
 
 /** The picture that was taken while Android had closed the app, if there is one. */
 export async function recoverPicture() {
-  return shrunk(await getPendingResultAsync());
+  return resizePicture(await getPendingResultAsync());
 }

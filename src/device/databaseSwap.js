@@ -3,9 +3,9 @@
 import { File } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 import { LIVE_FILE } from '../db/expoConnection.js';
-import { SET_ASIDE } from '../db/fileStore.js';
-import { copyToStaging, ownFile } from './disk.js';
-import { vault } from './fileStore';
+import { UNREADABLE } from '../db/fileStore.js';
+import { appFile, copyToStaging } from './disk.js';
+import { fileStore } from './fileStore';
 
 // The database itself goes last, so that a resumed swap gives all its files the same number.
 const ENDINGS = ['-wal', '-shm', '-journal', ''];
@@ -22,11 +22,12 @@ export async function queueSwap(source) {
 export async function completeSwap() {
   const next = liveFile('.next');
   if (!next.exists) return;
-  const number = 1 + (await vault.list(SET_ASIDE)).filter((name) => name.endsWith('.db')).length;
+  const number =
+    1 + (await fileStore.list(UNREADABLE)).filter((name) => name.endsWith('.db')).length;
   for (const ending of ENDINGS) {
     const old = liveFile(ending);
     if (old.exists)
-      await old.move(ownFile(SET_ASIDE, `${number}.db${ending}`), { overwrite: true });
+      await old.move(appFile(UNREADABLE, `${number}.db${ending}`), { overwrite: true });
   }
   await next.move(liveFile(''));
 }

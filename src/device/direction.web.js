@@ -1,8 +1,8 @@
 // Turns the page to match the language. A browser needs no reload.
 
-export const TURNS_BY_RELOADING = false;
+export const DIRECTION_NEEDS_RELOAD = false;
 
-export async function faceDirection(rtl) {
+export async function applyDirection(rtl) {
   document.documentElement.dir = rtl ? 'rtl' : 'ltr';
   document.documentElement.lang = rtl ? 'ur' : 'en';
 }

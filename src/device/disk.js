@@ -5,20 +5,20 @@ import { OUTBOX, STAGING } from '../db/fileStore.js';
 
 const PIECE_BYTES = 2 ** 20;
 
-/** One of the vault's folders. The phone may empty its cache at any time, so only the outbox is there. */
-export function ownFolder(name) {
+/** One of the file store's folders. The phone may empty its cache at any time, so only the outbox is there. */
+export function appFolder(name) {
   const root = name === OUTBOX ? Paths.cache : Paths.document;
   const folder = new Directory(root, `${DATA_NAME}-${name}`);
   folder.create({ idempotent: true });
   return folder;
 }
 
-export function ownFile(folder, name) {
-  return new File(ownFolder(folder), name);
+export function appFile(folder, name) {
+  return new File(appFolder(folder), name);
 }
 
 /** Gives `file`, with anything that stood in its place deleted. */
-export function vacated(file) {
+export function deleteIfExists(file) {
   if (file.exists) file.delete();
   return file;
 }
@@ -48,7 +48,7 @@ export async function readBytes(file) {
 
 /** Unlike `File.write` on Android, a handle throws when the disk has room for only a part. */
 export function writePieces(file, pieces) {
-  vacated(file).create();
+  deleteIfExists(file).create();
   withHandle(file, FileMode.WriteOnly, (handle) => {
     for (const piece of pieces) handle.writeBytes(piece);
   });
@@ -62,7 +62,7 @@ export function plainPath({ uri }) {
 
 /** Copies a database to a file in the staging folder, and gives that file. */
 export async function copyToStaging(db) {
-  const file = vacated(ownFile(STAGING, 'snapshot'));
+  const file = deleteIfExists(appFile(STAGING, 'snapshot'));
   await db.run('VACUUM INTO ?', [plainPath(file)]);
   return file;
 }

@@ -1,31 +1,31 @@
-// The vault on a phone: folders in the app's own storage.
-import { openExpoStore, overwriteStore } from '../db/expoConnection.js';
+// The file store on a phone: folders in the app's own storage.
+import { openExpoConnection, overwriteDatabase } from '../db/expoConnection.js';
 import { STAGING } from '../db/fileStore.js';
 import {
+  appFile,
+  appFolder,
   copyToStaging,
-  ownFile,
-  ownFolder,
+  deleteIfExists,
   plainPath,
   readBytes,
-  vacated,
   writePieces,
 } from './disk.js';
 
-/** @type {import('../db/vault.js').Vault} with `locate`, which gives a file that can be shared */
-export const vault = {
-  locate: async (folder, name) => ownFile(folder, name),
-  list: async (folder) => Array.from(ownFolder(folder).list(), ({ name }) => name),
-  read: (folder, name) => readBytes(ownFile(folder, name)),
-  write: async (folder, name, pieces) => void writePieces(ownFile(folder, name), pieces),
-  move: (folder, name, to) => ownFile(folder, name).move(ownFile(to, name)),
-  remove: async (folder, name) => void vacated(ownFile(folder, name)),
+/** @type {import('../db/fileStore.js').FileStore} with `locate`, which gives a file that can be shared */
+export const fileStore = {
+  locate: async (folder, name) => appFile(folder, name),
+  list: async (folder) => Array.from(appFolder(folder).list(), ({ name }) => name),
+  read: (folder, name) => readBytes(appFile(folder, name)),
+  write: async (folder, name, pieces) => void writePieces(appFile(folder, name), pieces),
+  move: (folder, name, to) => appFile(folder, name).move(appFile(to, name)),
+  remove: async (folder, name) => void deleteIfExists(appFile(folder, name)),
   async snapshot(db) {
     const file = await copyToStaging(db);
     return readBytes(file).finally(() => file.delete());
   },
   async stage(pieces) {
-    const { name } = writePieces(ownFile(STAGING, 'staged'), pieces);
-    return openExpoStore(name, plainPath(ownFolder(STAGING)));
+    const { name } = writePieces(appFile(STAGING, 'staged'), pieces);
+    return openExpoConnection(name, plainPath(appFolder(STAGING)));
   },
-  overwrite: overwriteStore,
+  overwrite: overwriteDatabase,
 };

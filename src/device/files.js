@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { Refusal } from '../rules/refusal.js';
-import { eachPiece, readBytes, vacated, writePieces } from './disk.js';
+import { deleteIfExists, eachPiece, readBytes, writePieces } from './disk.js';
 
 /** True in a browser, which has neither a share sheet nor folders. */
 export const ONLY_DOWNLOADS = false;
@@ -25,7 +25,7 @@ export async function chooseFile() {
 export function outgoingFile(name) {
   const folder = new Directory(Paths.cache, 'outgoing');
   folder.create({ idempotent: true });
-  return vacated(new File(folder, name));
+  return deleteIfExists(new File(folder, name));
 }
 
 function sourceOf({ name, bytes, file }) {
@@ -33,10 +33,10 @@ function sourceOf({ name, bytes, file }) {
 }
 
 /**
- * Takes a `name`, a `mimeType`, and either `bytes` or a `file` that the vault has located. Resolves
+ * Takes a `name`, a `mimeType`, and either `bytes` or a `file` that the file store has located. Resolves
  * when the share sheet closes, which it does alike after a share and after a cancel.
  */
-export async function offerFile(outgoing) {
+export async function shareFile(outgoing) {
   const { name, mimeType } = outgoing;
   await shareAsync(sourceOf(outgoing).uri, { mimeType, dialogTitle: name });
 }
@@ -63,7 +63,7 @@ export async function saveToFolder(outgoing) {
     if (copy.md5 !== source.md5) throw new Error('The copy differs from its source');
     return true;
   } catch (cause) {
-    vacated(copy);
+    deleteIfExists(copy);
     throw new Refusal('notSavedToFolder', {}, { cause });
   }
 }

@@ -16,13 +16,13 @@ export async function chooseFile() {
   };
 }
 
-export async function offerFile({ name, bytes, file, mimeType }) {
+export async function shareFile({ name, bytes, file, mimeType }) {
   const href = URL.createObjectURL(new Blob([file ?? bytes], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTS_WITHIN_MS);
 }
 
 export async function saveToFolder(outgoing) {
-  await offerFile(outgoing);
+  await shareFile(outgoing);
   return true;
 }

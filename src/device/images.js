@@ -1,7 +1,7 @@
 // On a phone the app's pictures are installed with it, so they are always at hand.
 
-export async function keepAtHand() {}
+export async function preloadImages() {}
 
-export function atHand(picture) {
+export function cachedImage(picture) {
   return picture;
 }

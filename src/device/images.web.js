@@ -7,10 +7,10 @@ async function hold(picture) {
   held.set(picture, { uri: URL.createObjectURL(await response.blob()) });
 }
 
-export function keepAtHand(pictures) {
+export function preloadImages(pictures) {
   return Promise.all(pictures.filter((picture) => !held.has(picture)).map(hold));
 }
 
-export function atHand(picture) {
+export function cachedImage(picture) {
   return held.get(picture) ?? picture;
 }

@@ -36,7 +36,7 @@ function triggerFor({ day, weekday, hour, minute }) {
  * Makes `planned` the only notifications to come, and with `ask` seeks permission first. Gives
  * 'allowed' or 'denied'. Android lists them in its settings under `channelName`.
  */
-export async function scheduleOnly(planned, { channelName, ask }) {
+export async function replaceNotifications(planned, { channelName, ask }) {
   // Android shows its permission prompt only once there is a channel.
   const channel =
     Platform.OS === 'android'

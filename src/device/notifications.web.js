@@ -1,6 +1,6 @@
 // A closed browser tab cannot be woken without a server, so a browser has no notifications.
 
-export async function scheduleOnly() {
+export async function replaceNotifications() {
   return 'unsupported';
 }
 

@@ -17,7 +17,7 @@ export async function base64At(uri) {
 // Some browsers return from print() while their view still needs the frame, so it stays until the next.
 let frame = null;
 
-export async function handOver({ html, name }) {
+export async function sharePdf({ html, name }) {
   frame?.remove();
   frame = Object.assign(document.createElement('iframe'), {
     srcdoc: html,

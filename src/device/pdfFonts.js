@@ -10,6 +10,6 @@ async function readFont(font) {
 }
 
 /** Gives `{ regular, bold }` in base64. */
-export async function readPaperFonts() {
+export async function loadPdfFonts() {
   return { regular: await readFont(regular), bold: await readFont(bold) };
 }

@@ -7,19 +7,19 @@ function stored(key) {
 }
 
 /** Null if nothing is kept under `key`. */
-export async function recall(key) {
+export async function readStored(key) {
   return JSON.parse(await AsyncStorage.getItem(stored(key)));
 }
 
-export function retain(key, value) {
+export function saveStored(key, value) {
   return AsyncStorage.setItem(stored(key), JSON.stringify(value));
 }
 
-export function forget(key) {
+export function deleteStored(key) {
   return AsyncStorage.removeItem(stored(key));
 }
 
-export async function forgetAllUnder(prefix) {
+export async function deleteStoredUnder(prefix) {
   const keys = await AsyncStorage.getAllKeys();
   await Promise.all(
     keys.filter((key) => key.startsWith(stored(prefix))).map((key) => AsyncStorage.removeItem(key)),

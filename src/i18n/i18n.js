@@ -5,10 +5,10 @@ import { URDU } from './ur/index.js';
 
 export const LANGUAGES = ['en', 'ur'];
 
-export const translator = createInstance();
+export const i18n = createInstance();
 
 // Nothing here is HTML; the code that builds documents escapes for itself.
-translator.init({
+i18n.init({
   lng: 'en',
   initAsync: false,
   resources: {},
@@ -16,5 +16,5 @@ translator.init({
 });
 
 for (const [language, areas] of Object.entries({ en: ENGLISH, ur: URDU })) {
-  areas.forEach((area) => translator.addResourceBundle(language, 'translation', area, true));
+  areas.forEach((area) => i18n.addResourceBundle(language, 'translation', area, true));
 }

@@ -1,28 +1,30 @@
-// How a roster's rows, faults and notes are written, for the preview and for `npm run roster`.
+// How an import's rows, faults and notes are written, for the preview and for `npm run roster`.
 
 const MOST_LISTED = 8;
 
-/** Takes what `wordsFor` gives. */
-export function rosterWords({ t, own, list, money, problem }) {
+/** Takes what `createLocale` gives. */
+export function importText({ t, isolate, list, money, errorText }) {
   /** The first few of a list that may be very long. */
   function some(items) {
     const shown = list(items.slice(0, MOST_LISTED).map(String));
     const more = items.length - MOST_LISTED;
-    return more > 0 ? t('roster.andMore', { shown, more }) : shown;
+    return more > 0 ? t('import.andMore', { shown, more }) : shown;
   }
 
   function place({ sheet, row }) {
-    return sheet ? t('roster.rowOnSheet', { row, sheet: own(sheet) }) : t('roster.row', { row });
+    return sheet
+      ? t('import.rowOnSheet', { row, sheet: isolate(sheet) })
+      : t('import.row', { row });
   }
 
   function faults(row) {
-    const labelOf = (field) => (field ? `${t(`roster.meanings.${field}`)}: ` : '');
-    return row.faults.map(({ field, refusal }) => labelOf(field) + problem(refusal)).join('\n');
+    const labelOf = (field) => (field ? `${t(`import.meanings.${field}`)}: ` : '');
+    return row.faults.map(({ field, refusal }) => labelOf(field) + errorText(refusal)).join('\n');
   }
 
   function note({ kind, sheet, items = [] }) {
-    const text = t(`roster.notes.${kind}`, { items: some(items) });
-    return sheet ? t('roster.noteOnSheet', { sheet: own(sheet), text }) : text;
+    const text = t(`import.notes.${kind}`, { items: some(items) });
+    return sheet ? t('import.noteOnSheet', { sheet: isolate(sheet), text }) : text;
   }
 
   function names(named) {
@@ -31,10 +33,10 @@ export function rosterWords({ t, own, list, money, problem }) {
 
   /** One of the answers that a question offers. */
   function choice({ value, child, row, amount }) {
-    if (child?.student) return t('roster.choices.sameAsHere');
-    if (child) return t('roster.choices.sameAsRow', { place: place(child.rows[0]) });
-    if (amount === undefined) return row ? place(row) : t('roster.choices.another');
-    return t(value === 'sum' ? 'roster.choices.sum' : 'roster.choices.only', {
+    if (child?.student) return t('import.choices.sameAsHere');
+    if (child) return t('import.choices.sameAsRow', { place: place(child.rows[0]) });
+    if (amount === undefined) return row ? place(row) : t('import.choices.another');
+    return t(value === 'sum' ? 'import.choices.sum' : 'import.choices.only', {
       amount: money(amount),
     });
   }

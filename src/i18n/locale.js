@@ -1,23 +1,23 @@
 // How amounts, dates and errors are written in each language. Digits are always Western.
 import { monthOf, weekdayOf } from '../rules/days.js';
-import { groupedAmount } from '../rules/money.js';
+import { formatAmount } from '../rules/money.js';
 import { Refusal } from '../rules/refusal.js';
 import { URDU_LETTER } from '../rules/text.js';
-import { translator } from './i18n.js';
+import { i18n } from './i18n.js';
 
 export function isRightToLeft(language) {
   return language === 'ur';
 }
 
 /** `t` and the formatters for one language. */
-export function wordsFor(language, { currency = '', walletA, walletB, today } = {}) {
-  const t = translator.getFixedT(language);
+export function createLocale(language, { currency = '', walletA, walletB, today } = {}) {
+  const t = i18n.getFixedT(language);
   const rtl = isRightToLeft(language);
 
   /** Keeps a phone number, a score or a sum in its left-to-right order inside Urdu. */
   const ltr = (text) => (rtl ? `\u2066${text}\u2069` : String(text));
   /** Keeps the owner's text, in either script, from reordering what stands around it. */
-  const own = (text) => (rtl || URDU_LETTER.test(text) ? `\u2068${text}\u2069` : text);
+  const isolate = (text) => (rtl || URDU_LETTER.test(text) ? `\u2068${text}\u2069` : text);
 
   const monthName = (value) => t(`calendar.months.${Number(value.slice(5, 7)) - 1}`);
   const month = (value) => `${monthName(value)} ${value.slice(0, 4)}`;
@@ -26,17 +26,17 @@ export function wordsFor(language, { currency = '', walletA, walletB, today } = 
 
   function money(amount) {
     const sign = amount < 0 ? '−' : '';
-    const digits = groupedAmount(Math.abs(amount));
-    if (URDU_LETTER.test(currency)) return own(`${ltr(sign + digits)}\u00A0${currency}`);
+    const digits = formatAmount(Math.abs(amount));
+    if (URDU_LETTER.test(currency)) return isolate(`${ltr(sign + digits)}\u00A0${currency}`);
     return ltr(`${sign}${currency}\u00A0${digits}`);
   }
 
   const weekday = (day) => t(`calendar.weekdays.${weekdayOf(day)}`);
   const briefDate = (day) => (day.slice(0, 4) === today.slice(0, 4) ? dayAndMonth(day) : date(day));
   /** "Today", or "6 January" with the year once that differs. */
-  const nearDay = (day) => (day === today ? t('calendar.today') : briefDate(day));
+  const shortDay = (day) => (day === today ? t('calendar.today') : briefDate(day));
   /** "Today, 7 January" or "Wednesday, 6 January". */
-  const namedDay = (day) =>
+  const longDay = (day) =>
     (day === today ? t('calendar.today') : weekday(day)) + t('common.comma') + briefDate(day);
 
   function clock(time) {
@@ -54,13 +54,13 @@ export function wordsFor(language, { currency = '', walletA, walletB, today } = 
 
   /** "Owes Rs 4,000", "Advance Rs 500" or "Nothing owed". */
   function balance({ owes, credit }) {
-    if (owes > 0) return t('ledger.owes', { amount: money(owes) });
-    return credit > 0 ? t('ledger.hasAdvance', { amount: money(credit) }) : t('ledger.nothingOwed');
+    if (owes > 0) return t('fees.owes', { amount: money(owes) });
+    return credit > 0 ? t('fees.hasAdvance', { amount: money(credit) }) : t('fees.nothingOwed');
   }
 
-  function problem(error) {
+  function errorText(error) {
     if (!(error instanceof Refusal)) return t('refused.unexpected');
-    const formats = { amount: money, month, date, value: own };
+    const formats = { amount: money, month, date, value: isolate };
     const values = Object.entries(error.values).map(([key, value]) => [
       key,
       formats[key]?.(value) ?? value,
@@ -73,33 +73,33 @@ export function wordsFor(language, { currency = '', walletA, walletB, today } = 
     language,
     rtl,
     ltr,
-    own,
+    isolate,
     money,
     monthName,
     month,
     dayAndMonth,
     date,
-    nearDay,
+    shortDay,
     timeSpan,
     balance,
-    problem,
+    errorText,
     weekday,
-    namedDay,
+    longDay,
     time: (time) => t('calendar.time', clock(time)),
     percent: (number) => (number === null ? '—' : ltr(`${number}%`)),
     method: (method) =>
       ({ wallet_a: walletA, wallet_b: walletB })[method] ?? t(`methods.${method}`),
     /** A ledger row's title: a charge's name, "Previous balance", or its month. */
-    dueName: (due) => due.name ?? (due.carried ? t('ledger.previousBalance') : month(due.month)),
+    dueName: (due) => due.name ?? (due.carried ? t('fees.previousBalance') : month(due.month)),
     /** One student's name, or how many there are. */
     who: (students) =>
       students.length === 1 ? students[0].name : t('students.count', { count: students.length }),
-    list: (parts) => parts.map(own).join(t('common.comma')),
+    list: (parts) => parts.map(isolate).join(t('common.comma')),
     /** A row's secondary line. Empty parts are left out. */
-    dotted: (...parts) =>
+    joinDetails: (...parts) =>
       parts
         .filter(Boolean)
-        .map(own)
+        .map(isolate)
         .join(rtl ? '\u200F · ' : ' · '),
   };
 }

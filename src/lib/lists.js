@@ -1,11 +1,11 @@
 // Sums and groups, which Hermes has no built-ins for.
 
-export function sumOf(items, pick) {
+export function sumBy(items, pick) {
   return items.reduce((total, item) => total + pick(item), 0);
 }
 
 /** A Map from each key to its items, both in the order met. */
-export function groupedBy(items, keyOf) {
+export function groupBy(items, keyOf) {
   const groups = new Map();
   for (const item of items) {
     const key = keyOf(item);

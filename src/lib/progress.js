@@ -4,14 +4,14 @@
 const FEWEST_IN_BATCH = 50;
 const MOST_BATCHES = 20;
 
-export function unreported() {}
+export function ignoreProgress() {}
 
 /** The `report` for a step that takes the whole job from one share to another. */
-export function stretch(report, from, to) {
+export function progressRange(report, from, to) {
   return (share) => report(from + (to - from) * share);
 }
 
-export async function eachReported(items, report, work) {
+export async function eachWithProgress(items, report, work) {
   for (const [index, item] of items.entries()) {
     await report(index / items.length);
     await work(item);

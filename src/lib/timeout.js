@@ -1,10 +1,10 @@
 // Giving up on something slow. It is not stopped, only no longer waited for.
 
 /** Settles as `work` does, or after `ms` rejects with the error that `tooLate` makes. */
-export function within(ms, work, tooLate) {
+export function withTimeout(ms, work, tooLate) {
   let timer;
-  const patience = new Promise((resolve, reject) => {
+  const timeout = new Promise((resolve, reject) => {
     timer = setTimeout(() => reject(tooLate()), ms);
   });
-  return Promise.race([work, patience]).finally(() => clearTimeout(timer));
+  return Promise.race([work, timeout]).finally(() => clearTimeout(timer));
 }

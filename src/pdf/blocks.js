@@ -9,17 +9,17 @@ function labelledValue([label, value]) {
 }
 
 /** `[label, value]` pairs in two columns. Those with no value are left out. */
-export function factGrid(facts) {
+export function detailsGrid(facts) {
   return markup`<dl class="facts">${facts.filter(([, value]) => value).map(labelledValue)}</dl>`;
 }
 
-/** Who a document is about, as pairs for `factGrid`. */
-export function studentFacts({ name, fatherName, rollNo, classNames }, { t, own, list }) {
+/** Who a document is about, as pairs for `detailsGrid`. */
+export function studentDetails({ name, fatherName, rollNo, classNames }, { t, isolate, list }) {
   return [
-    [t('student.name'), own(name)],
-    [t('student.father'), fatherName && own(fatherName)],
+    [t('student.name'), isolate(name)],
+    [t('student.father'), fatherName && isolate(fatherName)],
     [t('classes.one'), list(classNames)],
-    [t('student.rollNo'), rollNo && own(rollNo)],
+    [t('student.rollNo'), rollNo && isolate(rollNo)],
   ];
 }
 
@@ -38,7 +38,7 @@ export function figureBoxes(figures) {
  * `columns` are `{ title, width, figure }`, with widths in per cent. `rows` are `{ cells, kind }`,
  * where a `kind` of 'lead' opens a group and 'total' closes the table.
  */
-export function ruledTable({ words, repeatsHeadings }, columns, rows) {
+export function pdfTable({ locale, repeatsHeadings }, columns, rows) {
   const alignment = (index) => columns[index].figure && 'figure';
   const heading = columns.map(
     ({ title, width }, index) =>
@@ -53,7 +53,7 @@ export function ruledTable({ words, repeatsHeadings }, columns, rows) {
   if (repeatsHeadings) return tableOf(lines);
 
   // A run of short tables that never split also starts every page with a heading.
-  const size = ROWS_UNDER_A_HEADING[words.language];
+  const size = ROWS_UNDER_A_HEADING[locale.language];
   const entries = rows.filter(({ kind }) => kind !== 'total');
   const length = Math.max(1, Math.ceil(entries.length / size));
   return Array.from({ length }, (_, part) => {

@@ -1,12 +1,12 @@
 // What all documents share: the page, the letterhead, the title band, the signature and the file name.
 import safeFileName from 'sanitize-filename';
-import { tidy } from '../rules/text.js';
+import { cleanText } from '../rules/text.js';
 import { markup } from './markup.js';
-import { paperStyles } from './styles.js';
+import { pdfStyles } from './styles.js';
 
 /**
- * @typedef {object} Stationery What every document needs besides its own records.
- * @property {object} words from `wordsFor`
+ * @typedef {object} PdfContext What every document needs besides its own records.
+ * @property {object} words from `createLocale`
  * @property {{ name: string, currency: string }} academy
  * @property {string} today
  * @property {string} colour of the letterhead and the title band
@@ -26,7 +26,7 @@ function fileNameOf(parts) {
     .filter(Boolean)
     .join(' - ')
     .replace(/[[\]{}^`#%]/g, ' ');
-  const letters = Array.from(tidy(safeFileName(plain, { replacement: ' ' })));
+  const letters = Array.from(cleanText(safeFileName(plain, { replacement: ' ' })));
   return letters.slice(0, LONGEST_FILE_NAME).join('').trim();
 }
 
@@ -34,30 +34,30 @@ function fileNameOf(parts) {
  * Puts each of `bodies` on a new sheet under the letterhead. `reference` stands across from the
  * `title`, `named` follows the title in the file's name, and `signers` each get a line to sign on.
  *
- * @param {Stationery} stationery
+ * @param {PdfContext} pdfContext
  * @returns {{ html: string, name: string, page: object }} `name` has no extension
  */
 export function onLetterhead(
-  { words, academy, today, colour },
+  { locale, academy, today, colour },
   { title, reference, named, bodies, page = A4, numbered = false, signers = ['office'] },
 ) {
-  const { t, own, date, language, rtl } = words;
+  const { t, isolate, date, language, rtl } = locale;
   const name = fileNameOf([title, ...named]);
   const sheets = bodies.map(
     (body) => markup`
       <article>
-        <h1>${own(academy.name)}</h1>
+        <h1>${isolate(academy.name)}</h1>
         <div class="band"><h2>${title}</h2><p>${reference}</p></div>
         ${body}
         <footer>
-          <span class="aside">${t('papers.issuedOn', { date: date(today) })}</span>
-          ${signers.map((signer) => markup`<span class="signature">${t(`papers.signers.${signer}`)}</span>`)}
+          <span class="aside">${t('pdf.issuedOn', { date: date(today) })}</span>
+          ${signers.map((signer) => markup`<span class="signature">${t(`pdf.signers.${signer}`)}</span>`)}
         </footer>
       </article>`,
   );
   const { source } = markup`<title>${name}</title></head><body>${sheets}</body>`;
   const html = `<!doctype html><html lang="${language}" dir="${rtl ? 'rtl' : 'ltr'}">
     <head><meta charset="utf-8">
-    <style>${paperStyles({ page, colour, rtl, numbered })}</style>${source}</html>`;
+    <style>${pdfStyles({ page, colour, rtl, numbered })}</style>${source}</html>`;
   return { html, name, page };
 }

@@ -1,8 +1,8 @@
 // The monthly report: the month's figures, what made them up, the trend and attendance.
-import { ATTENDANCE_MARKS, presenceRate } from '../rules/attendance.js';
-import { EXPENSE_KINDS } from '../rules/expenses.js';
+import { ATTENDANCE_MARKS, attendancePercent } from '../rules/attendance.js';
+import { EXPENSE_CATEGORY_KEYS } from '../rules/expenses.js';
 import { TREND_SERIES, withBars } from '../rules/trend.js';
-import { MAIN, figureBoxes, ruledTable } from './blocks.js';
+import { MAIN, figureBoxes, pdfTable } from './blocks.js';
 import { onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
 
@@ -17,11 +17,11 @@ function headline(figures, { t, money }) {
     <p class="aside">${notes.join(' ')}</p>`;
 }
 
-function breakdown({ byMethod, spending, adjustments }, stationery) {
-  const { t, own, money, method } = stationery.words;
+function breakdownTable({ byMethod, spending, adjustments }, pdfContext) {
+  const { t, isolate, money, method } = pdfContext.locale;
   const amounts = (title, pairs) =>
-    ruledTable(
-      stationery,
+    pdfTable(
+      pdfContext,
       [{ title: t(title) }, { width: 46, figure: true }],
       pairs.map(([label, amount]) => ({ cells: [label, money(amount)] })),
     );
@@ -29,20 +29,20 @@ function breakdown({ byMethod, spending, adjustments }, stationery) {
   const tables = [
     amounts(
       'figures.collected',
-      Object.entries(byMethod).map(([name, sum]) => [own(method(name)), sum]),
+      Object.entries(byMethod).map(([name, sum]) => [isolate(method(name)), sum]),
     ),
     amounts(
       'figures.expenses',
-      EXPENSE_KINDS.map((kind) => [t(`expenses.kinds.${kind}`), spent(kind)]),
+      EXPENSE_CATEGORY_KEYS.map((kind) => [t(`expenses.kinds.${kind}`), spent(kind)]),
     ),
     amounts(
-      'report.adjustments',
-      Object.entries(adjustments).map(([kind, sum]) => [t(`report.${kind}`), sum]),
+      'reports.adjustments',
+      Object.entries(adjustments).map(([kind, sum]) => [t(`reports.${kind}`), sum]),
     ),
   ];
   return markup`
     <div class="abreast">${tables.map((table) => markup`<div>${table}</div>`)}</div>
-    <p class="aside">${t('report.adjustmentsHint')}</p>`;
+    <p class="aside">${t('reports.adjustmentsHint')}</p>`;
 }
 
 function trendChart(trend, { t, money, month: monthTitle }) {
@@ -60,43 +60,43 @@ function trendChart(trend, { t, money, month: monthTitle }) {
         ${bars.map(({ series, amount }) => markup`<small>${swatch(series)}${money(amount)}</small>`)}
       </div>`,
   );
-  return markup`<div class="whole"><h3>${t('report.trend')} ${key}</h3><div class="chart">${months}</div></div>`;
+  return markup`<div class="whole"><h3>${t('reports.trend')} ${key}</h3><div class="chart">${months}</div></div>`;
 }
 
-function classAttendance(classes, stationery) {
-  const { t, own, percent } = stationery.words;
+function classAttendance(classes, pdfContext) {
+  const { t, isolate, percent } = pdfContext.locale;
   const counted = [
-    'report.days',
-    ...ATTENDANCE_MARKS.map((mark) => `register.${mark}`),
+    'reports.days',
+    ...ATTENDANCE_MARKS.map((mark) => `attendance.${mark}`),
     'more.attendance',
   ];
   const columns = [
     { title: t('classes.one') },
     ...counted.map((title) => ({ title: t(title), width: 13, figure: true })),
   ];
-  const rows = classes.map((group) => ({
+  const rows = classes.map((classGroup) => ({
     cells: [
-      own(group.name),
-      group.registers,
-      ...ATTENDANCE_MARKS.map((mark) => group[mark]),
-      markup`<b>${percent(presenceRate(group))}</b>`,
+      isolate(classGroup.name),
+      classGroup.registers,
+      ...ATTENDANCE_MARKS.map((mark) => classGroup[mark]),
+      markup`<b>${percent(attendancePercent(classGroup))}</b>`,
     ],
   }));
-  return markup`<h3>${t('report.attendance')}</h3>${ruledTable(stationery, columns, rows)}`;
+  return markup`<h3>${t('reports.attendance')}</h3>${pdfTable(pdfContext, columns, rows)}`;
 }
 
 /** `report` comes from `readMonthReport`. */
-export function monthReportPaper(report, stationery) {
-  const { words } = stationery;
-  const month = words.month(report.figures.month);
+export function monthReportPdf(report, pdfContext) {
+  const { locale } = pdfContext;
+  const month = locale.month(report.figures.month);
   const body = [
-    headline(report.figures, words),
-    breakdown(report, stationery),
-    trendChart(report.trend, words),
-    report.classes.length > 0 && classAttendance(report.classes, stationery),
+    headline(report.figures, locale),
+    breakdownTable(report, pdfContext),
+    trendChart(report.trend, locale),
+    report.classes.length > 0 && classAttendance(report.classes, pdfContext),
   ];
-  return onLetterhead(stationery, {
-    title: words.t('papers.report'),
+  return onLetterhead(pdfContext, {
+    title: locale.t('pdf.report'),
     reference: month,
     named: [month],
     bodies: [body],

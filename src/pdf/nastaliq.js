@@ -9,9 +9,9 @@ function fontFace(weight, font) {
 }
 
 /** `readFonts` gives `{ regular, bold }` in base64. They are large, so only Urdu text calls for them. */
-export async function withNastaliq(paper, readFonts) {
-  if (!URDU_LETTER.test(paper.html)) return paper;
+export async function withNastaliq(pdf, readFonts) {
+  if (!URDU_LETTER.test(pdf.html)) return pdf;
   const { regular, bold } = await readFonts();
   const faces = fontFace(400, regular) + fontFace(700, bold);
-  return { ...paper, html: paper.html.replace('<style>', (tag) => tag + faces) };
+  return { ...pdf, html: pdf.html.replace('<style>', (tag) => tag + faces) };
 }

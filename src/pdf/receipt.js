@@ -1,34 +1,34 @@
 // The fee receipt, for one student or a family, with the lines and balance it was issued with.
-import { spelledAmount } from './amountInWords.js';
-import { factGrid, ruledTable, studentFacts } from './blocks.js';
+import { detailsGrid, pdfTable, studentDetails } from './blocks.js';
 import { A5, onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
+import { spellAmount } from './spellAmount.js';
 
 // Past this many rows, smaller type keeps a family's receipt on one sheet.
 const ROOMY_ROWS = 7;
 const TIGHT_A5 = { ...A5, margin: 20, fontSize: 8 };
 
-function paidRows({ lines, advance }, { t, own, money, dueName }) {
+function paidRows({ lines, advance }, { t, isolate, money, dueName }) {
   const rows = lines.map((line) => [
-    own(dueName(line)),
-    line.left ? t('papers.remaining', { amount: money(line.left) }) : t('status.paid'),
+    isolate(dueName(line)),
+    line.left ? t('pdf.remaining', { amount: money(line.left) }) : t('status.paid'),
     money(line.amount),
   ]);
-  if (advance > 0) rows.push([t('payment.forLater'), t('status.advance'), money(advance)]);
+  if (advance > 0) rows.push([t('payments.forLater'), t('status.advance'), money(advance)]);
   return rows.map((cells) => ({ cells }));
 }
 
-function childRows(part, words) {
+function childRows(part, locale) {
   const { student, balance: owes, credit, amount } = part;
-  const who = markup`${words.own(student.name)} <span class="aside">${words.list(student.classNames)}</span>`;
-  const cells = [who, words.balance({ owes, credit }), words.money(amount)];
-  return [{ kind: 'lead', cells }, ...paidRows(part, words)];
+  const who = markup`${locale.isolate(student.name)} <span class="aside">${locale.list(student.classNames)}</span>`;
+  const cells = [who, locale.balance({ owes, credit }), locale.money(amount)];
+  return [{ kind: 'lead', cells }, ...paidRows(part, locale)];
 }
 
-function familyFacts(students, { t, own }) {
+function familyDetails(students, { t, isolate }) {
   const father = students.find(({ fatherName }) => fatherName)?.fatherName;
   return [
-    [t('student.father'), father && own(father)],
+    [t('student.father'), father && isolate(father)],
     [t('tabs.students'), students.length],
   ];
 }
@@ -36,43 +36,43 @@ function familyFacts(students, { t, own }) {
 function closingRows({ balance, credit }, { t, money }) {
   const closing = (label, amount) => ({ kind: 'total', cells: [t(label), '', money(amount)] });
   return [
-    (balance > 0 || credit === 0) && closing('papers.balanceAfter', balance),
-    credit > 0 && closing('papers.advanceHeld', credit),
+    (balance > 0 || credit === 0) && closing('pdf.balanceAfter', balance),
+    credit > 0 && closing('pdf.advanceHeld', credit),
   ].filter(Boolean);
 }
 
 /** `receipt` comes from `readReceipt`. */
-export function receiptPaper(receipt, stationery) {
-  const { words, academy } = stationery;
-  const { t, own, money } = words;
+export function receiptPdf(receipt, pdfContext) {
+  const { locale, academy } = pdfContext;
+  const { t, isolate, money } = locale;
   const { receiptNo, parts, amount, note } = receipt;
   const students = parts.map((part) => part.student);
   const family = parts.length > 1;
   const facts = [
-    [t('common.date'), words.date(receipt.date)],
-    [t('payment.method'), own(words.method(receipt.method))],
-    ...(family ? familyFacts(students, words) : studentFacts(students[0], words)),
+    [t('common.date'), locale.date(receipt.date)],
+    [t('payments.method'), isolate(locale.method(receipt.method))],
+    ...(family ? familyDetails(students, locale) : studentDetails(students[0], locale)),
   ];
   const columns = [
-    { title: t('papers.paidFor') },
-    { title: t('papers.standing'), width: 30 },
+    { title: t('pdf.paidFor') },
+    { title: t('pdf.standing'), width: 30 },
     { title: t('common.amount'), width: 22, figure: true },
   ];
-  const rows = parts.flatMap((part) => (family ? childRows : paidRows)(part, words));
+  const rows = parts.flatMap((part) => (family ? childRows : paidRows)(part, locale));
   const body = markup`
-    ${factGrid(facts)}
+    ${detailsGrid(facts)}
     <div class="sum">
       <div>
-        <div class="aside">${t('papers.received')}</div>
-        <b>${spelledAmount(amount, academy.currency, words)}</b>
+        <div class="aside">${t('pdf.received')}</div>
+        <b>${spellAmount(amount, academy.currency, locale)}</b>
       </div>
       <strong>${money(amount)}</strong>
     </div>
-    ${ruledTable(stationery, columns, [...rows, ...closingRows(receipt, words)])}
-    ${note && markup`<p class="aside">${t('papers.note', { note: own(note) })}</p>`}`;
-  return onLetterhead(stationery, {
-    title: t('papers.receipt'),
-    reference: t('papers.number', { number: receiptNo }),
+    ${pdfTable(pdfContext, columns, [...rows, ...closingRows(receipt, locale)])}
+    ${note && markup`<p class="aside">${t('pdf.note', { note: isolate(note) })}</p>`}`;
+  return onLetterhead(pdfContext, {
+    title: t('pdf.receipt'),
+    reference: t('pdf.number', { number: receiptNo }),
     named: [receiptNo, students.map(({ name }) => name).join(t('common.comma'))],
     bodies: [body],
     page: rows.length > ROOMY_ROWS ? TIGHT_A5 : A5,

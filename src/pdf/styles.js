@@ -2,7 +2,7 @@
 
 const GOLD = '#C9961A';
 
-export function paperStyles({ page, colour, rtl, numbered }) {
+export function pdfStyles({ page, colour, rtl, numbered }) {
   const pageNumber = `@bottom-center { content: counter(page) ' / ' counter(pages); direction: ltr;
     font: 8pt Roboto, sans-serif; color: #475569; }`;
   // Nastaliq climbs far above its line, so Urdu has tall lines, padded only from above.

@@ -1,8 +1,8 @@
 // How money is shared out between what students owe, and how it is taken back.
-import { groupedBy, sumOf } from '../lib/lists.js';
+import { groupBy, sumBy } from '../lib/lists.js';
 
 /** Takes `amount` from `items` in order, up to `room(item)` each; `rest` is what none could take. */
-export function pour(amount, items, room) {
+export function takeInOrder(amount, items, room) {
   const portions = [];
   let rest = amount;
   for (const item of items) {
@@ -15,18 +15,20 @@ export function pour(amount, items, room) {
 }
 
 /**
- * Fills each student's open dues, oldest first, from their spare money, lowest receipt first.
+ * Fills each student's open dues, oldest first, from their credit, lowest receipt first.
  * Both lists arrive in those orders.
  */
 export function matchCredit(payments, dues) {
-  const duesOf = groupedBy(dues, (due) => due.studentId);
+  const duesOf = groupBy(dues, (due) => due.studentId);
   const room = new Map(dues.map((due) => [due, due.unpaid]));
   return payments.flatMap((payment) => {
     const open = duesOf.get(payment.studentId) ?? [];
-    return pour(payment.spare, open, (due) => room.get(due)).portions.map(({ item, amount }) => {
-      room.set(item, room.get(item) - amount);
-      return { paymentId: payment.id, feeMonthId: item.id, amount };
-    });
+    return takeInOrder(payment.spare, open, (due) => room.get(due)).portions.map(
+      ({ item, amount }) => {
+        room.set(item, room.get(item) - amount);
+        return { paymentId: payment.id, feeMonthId: item.id, amount };
+      },
+    );
   });
 }
 
@@ -34,8 +36,8 @@ export function matchCredit(payments, dues) {
  * What a payment does for each of `students` (`{ id, credit }`, the payer first), given all their
  * open `dues` in paying order. The sheet shows these parts, and the receipt keeps them.
  */
-export function planPayment(amount, students, dues) {
-  const { portions, rest } = pour(amount, dues, (due) => due.unpaid);
+export function previewPayment(amount, students, dues) {
+  const { portions, rest } = takeInOrder(amount, dues, (due) => due.unpaid);
   return students.map((student, index) => {
     const lines = portions
       .filter(({ item }) => item.studentId === student.id)
@@ -46,8 +48,8 @@ export function planPayment(amount, students, dues) {
         amount: share,
         left: item.unpaid - share,
       }));
-    const applied = sumOf(lines, (line) => line.amount);
-    const owed = sumOf(dues, (due) => (due.studentId === student.id ? due.unpaid : 0));
+    const applied = sumBy(lines, (line) => line.amount);
+    const owed = sumBy(dues, (due) => (due.studentId === student.id ? due.unpaid : 0));
     const advance = index === 0 ? rest : 0;
     return {
       studentId: student.id,

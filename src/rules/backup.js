@@ -6,22 +6,22 @@ import { wholeBetween } from './inputs.js';
 import { Refusal } from './refusal.js';
 
 /** 2,000 students with three years of records and a photo each come to about 150 MB. */
-export const MOST_MEGABYTES = 500;
+export const MAX_BACKUP_MB = 500;
 export const SAFETY_COPIES_KEPT = 3;
-export const NUDGE_AFTER = { days: 7, payments: 20 };
+export const BACKUP_DUE_AFTER = { days: 7, payments: 20 };
 
-export function refuseOversize(bytes) {
-  if (bytes > MOST_MEGABYTES * 1e6) throw new Refusal('backupTooLarge', { most: MOST_MEGABYTES });
+export function checkBackupSize(bytes) {
+  if (bytes > MAX_BACKUP_MB * 1e6) throw new Refusal('backupTooLarge', { most: MAX_BACKUP_MB });
 }
 
 /** `payments` were taken `since` the day a copy last left the phone, or the first day here. */
-export function copyIsDue({ since, payments, hasStudents }, today) {
+export function needsBackup({ since, payments, hasStudents }, today) {
   // A day still to come was written by a wrong clock, and must not put the next copy off.
-  const stale = since > today || shiftDay(since, NUDGE_AFTER.days) <= today;
-  return Boolean(hasStudents) && (stale || payments >= NUDGE_AFTER.payments);
+  const stale = since > today || shiftDay(since, BACKUP_DUE_AFTER.days) <= today;
+  return Boolean(hasStudents) && (stale || payments >= BACKUP_DUE_AFTER.payments);
 }
 
 /** The last receipt given out on the old phone, which cannot be below the backup's own. */
-export function lastReceiptEntry({ nextReceiptNo }) {
+export function lastReceiptSchema({ nextReceiptNo }) {
   return v.object({ lastReceiptNo: wholeBetween(nextReceiptNo - 1, LAST_RECEIPT_NO - 1) });
 }

@@ -7,14 +7,14 @@ import { MINOR, shareOf } from './money.js';
  *
  * Gives `{ skipped: why }`, or the due's new `amount` and `waived` with the money it `keeps`.
  */
-export function planClassWaiver({ due, otherFees }, group, whole) {
+export function planClassWaiver({ due, otherFees }, classGroup, whole) {
   if (!due) return { skipped: 'noFee' };
   if (due.waived) return { skipped: 'waived' };
   if (due.edited) return { skipped: 'edited' };
   if (!whole && due.paid === due.amount) return { skipped: 'paid' };
   if (otherFees === 0) return { amount: due.amount, waived: 1, keeps: whole ? 0 : due.paid };
 
-  const fee = group.active ? group.monthlyFee : 0;
+  const fee = classGroup.active ? classGroup.monthlyFee : 0;
   const lowered = due.amount - shareOf(due.amount, fee / MINOR, (fee + otherFees) / MINOR);
   if (lowered === due.amount) return { skipped: 'noShare' };
   const amount = whole ? lowered : Math.max(lowered, due.paid);

@@ -1,15 +1,22 @@
 // What a class accepts, in its form and in the write behind it.
 import * as v from 'valibot';
-import { LONGEST_NAME, amountField, numberSet, readBy, requiredText, together } from './inputs.js';
-import { groupedAmount } from './money.js';
+import {
+  LONGEST_NAME,
+  amountField,
+  crossFieldRule,
+  numberSet,
+  parsedBy,
+  requiredText,
+} from './inputs.js';
+import { formatAmount } from './money.js';
 import { Refusal } from './refusal.js';
 
-const timeField = readBy((time) => {
+const timeField = parsedBy((time) => {
   if (!/^([01]\d|2[0-3]):[0-5]\d$/.test(time)) throw new Refusal('badTime');
   return time;
 });
 
-export const classEntry = v.pipe(
+export const classSchema = v.pipe(
   v.object({
     name: requiredText(LONGEST_NAME),
     days: numberSet,
@@ -18,10 +25,14 @@ export const classEntry = v.pipe(
     monthlyFee: amountField,
     active: v.optional(v.boolean(), true),
   }),
-  together(['startTime', 'endTime'], (times) => times.endTime > times.startTime, 'endsBeforeStart'),
+  crossFieldRule(
+    ['startTime', 'endTime'],
+    (times) => times.endTime > times.startTime,
+    'endsBeforeStart',
+  ),
 );
 
 /** A stored class, as the form holds one. */
-export function classAsTyped({ name, days, startTime, endTime, monthlyFee, active }) {
-  return { name, days, startTime, endTime, monthlyFee: groupedAmount(monthlyFee), active };
+export function classFormValues({ name, days, startTime, endTime, monthlyFee, active }) {
+  return { name, days, startTime, endTime, monthlyFee: formatAmount(monthlyFee), active };
 }

@@ -65,18 +65,18 @@ export function laterOf(one, other) {
   return one > other ? one : other;
 }
 
-export function readDay(day) {
+export function parseDay(day) {
   const real = typeof day === 'string' && dayOf(day) === day;
   if (!real || day < EARLIEST_DAY || day > LATEST_DAY) throw new Refusal('badDate');
   return day;
 }
 
-export function readMonth(month) {
-  return monthOf(readDay(`${month}-01`));
+export function parseMonth(month) {
+  return monthOf(parseDay(`${month}-01`));
 }
 
 /** A day that is today or earlier. */
-export function readPastDay(day, today) {
-  if (readDay(day) > today) throw new Refusal('futureDate');
+export function parsePastDay(day, today) {
+  if (parseDay(day) > today) throw new Refusal('futureDate');
   return day;
 }

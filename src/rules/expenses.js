@@ -2,11 +2,11 @@
 import * as v from 'valibot';
 import { amountField, oneOf, pastDayField, reasonField } from './inputs.js';
 
-export const EXPENSE_KINDS = ['rent', 'salary', 'bills', 'other'];
+export const EXPENSE_CATEGORY_KEYS = ['rent', 'salary', 'bills', 'other'];
 
-export function expenseEntry(today) {
+export function expenseSchema(today) {
   return v.object({
-    category: oneOf(EXPENSE_KINDS),
+    category: oneOf(EXPENSE_CATEGORY_KEYS),
     amount: amountField,
     date: pastDayField(today),
     note: reasonField,

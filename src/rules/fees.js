@@ -1,10 +1,10 @@
 // What a month costs, and when it becomes overdue.
-import { sumOf } from '../lib/lists.js';
+import { sumBy } from '../lib/lists.js';
 import { dayInMonth, laterOf, monthOf, shiftDay } from './days.js';
 import { shareOf } from './money.js';
 
 /** The classes' fees less the discount; null, for no fee at all, when `gross` is null. */
-export function discounted(gross, { discountType, discountValue }) {
+export function applyDiscount(gross, { discountType, discountValue }) {
   if (gross === null) return null;
   if (discountType === 'percent') return shareOf(gross, 100 - discountValue, 100);
   return Math.max(0, gross - discountValue);
@@ -12,8 +12,8 @@ export function discounted(gross, { discountType, discountValue }) {
 
 /** What the active ones among `classes` cost together, or null if none is active. */
 export function grossFee(classes) {
-  const running = classes.filter((group) => group.active);
-  return running.length ? sumOf(running, (group) => group.monthlyFee) : null;
+  const running = classes.filter((classGroup) => classGroup.active);
+  return running.length ? sumBy(running, (classGroup) => classGroup.monthlyFee) : null;
 }
 
 /** Grace never starts before a student joins, or before a late bill was raised. */
@@ -26,16 +26,16 @@ export function graceStart(month, joinDate, billedLateOn = '') {
  * Grace counts from the later of the fee day and `graceFrom`, which lies in the due's own month,
  * so one comparison settles it in SQL as in JavaScript.
  */
-export function lateBefore({ feeDay, graceDays }, today) {
+export function overdueCutoff({ feeDay, graceDays }, today) {
   const cutoff = shiftDay(today, -graceDays);
   const month = monthOf(cutoff);
   return dayInMonth(month, feeDay) < cutoff ? cutoff : dayInMonth(month, 1);
 }
 
 /** A stored due with what depends on today: `status`, `unpaid` and `overdue`. */
-export function assessDue(due, lateLine) {
+export function withDueStatus(due, cutoff) {
   const unpaid = due.waived ? 0 : due.amount - due.paid;
-  const overdue = due.graceFrom < lateLine ? unpaid : 0;
+  const overdue = due.graceFrom < cutoff ? unpaid : 0;
   return { ...due, unpaid, overdue, status: statusOf(due, unpaid, overdue) };
 }
 
@@ -47,7 +47,7 @@ function statusOf(due, unpaid, overdue) {
 }
 
 /** Which of the list's chips a student's balance falls under. */
-export function standingOf({ owes, overdue }) {
+export function balanceStatus({ owes, overdue }) {
   if (overdue > 0) return 'overdue';
   return owes > 0 ? 'pending' : 'paid';
 }

@@ -1,22 +1,22 @@
 // The pieces from which each input's rules are declared once, for its form and for its write.
 import * as v from 'valibot';
-import { readPastDay } from './days.js';
-import { readAmount, readWhole } from './money.js';
+import { parsePastDay } from './days.js';
+import { parseAmount, parseWholeNumber } from './money.js';
 import { Refusal } from './refusal.js';
-import { tidy } from './text.js';
+import { cleanText } from './text.js';
 
 // A schema's issue carries only a string, so the refusal travels in it as JSON.
-export function asIssue({ code, values }) {
+export function refusalToIssue({ code, values }) {
   return JSON.stringify({ code, values });
 }
 
-export function refusalIn(issueMessage) {
+export function issueToRefusal(issueMessage) {
   const { code, values } = JSON.parse(issueMessage);
   return new Refusal(code, values);
 }
 
 /** `{ value }` if `read` accepts, `{ refusal }` if it refuses. Any other error is thrown. */
-export function tryReading(read) {
+export function tryParse(read) {
   try {
     return { value: read() };
   } catch (error) {
@@ -26,66 +26,66 @@ export function tryReading(read) {
 }
 
 /** A field that `read` turns into its stored value, or refuses. A missing field reads as ''. */
-export function readBy(read) {
+export function parsedBy(read) {
   return v.pipe(
     v.nullish(v.unknown(), ''),
     v.rawTransform(({ dataset, addIssue, NEVER }) => {
-      const { value, refusal } = tryReading(() => read(dataset.value));
+      const { value, refusal } = tryParse(() => read(dataset.value));
       if (!refusal) return value;
-      addIssue({ message: asIssue(refusal) });
+      addIssue({ message: refusalToIssue(refusal) });
       return NEVER;
     }),
   );
 }
 
 /** A rule over several fields, reported beside the last of them. */
-export function together(fields, holds, code, values) {
+export function crossFieldRule(fields, holds, code, values) {
   const paths = fields.map((field) => [field]);
-  return v.forward(v.partialCheck(paths, holds, asIssue({ code, values })), paths.at(-1));
+  return v.forward(v.partialCheck(paths, holds, refusalToIssue({ code, values })), paths.at(-1));
 }
 
-export function limited(text, most) {
+export function checkLength(text, most) {
   if (text.length > most) throw new Refusal('tooLong', { most });
   return text;
 }
 
 export function requiredText(most, missing = 'nameMissing') {
-  return readBy((typed) => {
-    if (tidy(typed) === '') throw new Refusal(missing);
-    return limited(tidy(typed), most);
+  return parsedBy((typed) => {
+    if (cleanText(typed) === '') throw new Refusal(missing);
+    return checkLength(cleanText(typed), most);
   });
 }
 
 export function optionalText(most) {
-  return readBy((typed) => limited(tidy(typed), most) || null);
+  return parsedBy((typed) => checkLength(cleanText(typed), most) || null);
 }
 
 export function wholeBetween(least, most) {
-  return readBy((typed) => {
-    const number = readWhole(typed);
+  return parsedBy((typed) => {
+    const number = parseWholeNumber(typed);
     if (number < least || number > most) throw new Refusal('outOfRange', { least, most });
     return number;
   });
 }
 
 export function oneOf(choices, fallback) {
-  return readBy((typed) => {
+  return parsedBy((typed) => {
     const choice = typed === '' ? fallback : typed;
     if (!choices.includes(choice)) throw new Refusal('choiceMissing');
     return choice;
   });
 }
 
-export const amountField = readBy(readAmount);
+export const amountField = parsedBy(parseAmount);
 
 export function pastDayField(today) {
-  return readBy((day) => readPastDay(day || today, today));
+  return parsedBy((day) => parsePastDay(day || today, today));
 }
 
 /** What was typed, as it will be stored. Throws the first refusal. */
-export function accept(schema, typed) {
+export function parseInput(schema, typed) {
   const result = v.safeParse(schema, typed, { abortEarly: true });
-  if (!result.success) throw refusalIn(result.issues[0].message);
+  if (!result.success) throw issueToRefusal(result.issues[0].message);
   return result.output;
 }
 
@@ -93,6 +93,6 @@ export const LONGEST_NAME = 80;
 
 export const reasonField = optionalText(200);
 
-export const reasonEntry = v.object({ reason: reasonField });
+export const reasonSchema = v.object({ reason: reasonField });
 
-export const numberSet = readBy((numbers) => [...new Set(numbers)].sort((a, b) => a - b));
+export const numberSet = parsedBy((numbers) => [...new Set(numbers)].sort((a, b) => a - b));

@@ -1,26 +1,26 @@
 // Tests and their marks. Marks are held in hundredths, so that ties and sums are exact.
 import * as v from 'valibot';
-import { sumOf } from '../lib/lists.js';
-import { readDay } from './days.js';
-import { readBy, requiredText, wholeBetween } from './inputs.js';
+import { sumBy } from '../lib/lists.js';
+import { parseDay } from './days.js';
+import { parsedBy, requiredText, wholeBetween } from './inputs.js';
 import { divideHalfUp, plainNumber } from './money.js';
 import { Refusal } from './refusal.js';
 
 /** What a marks sheet holds for an absent student, in place of typed text. */
 export const WAS_ABSENT = null;
 
-export const testEntry = v.object({
+export const testSchema = v.object({
   title: requiredText(80, 'titleMissing'),
-  classId: readBy((classId) => {
+  classId: parsedBy((classId) => {
     if (!classId) throw new Refusal('choiceMissing');
     return classId;
   }),
-  date: readBy(readDay),
+  date: parsedBy(parseDay),
   maxMarks: wholeBetween(1, 10_000),
 });
 
 /** Typed marks in hundredths, or null for a blank. */
-export function readMarks(typed, maxMarks) {
+export function parseMarks(typed, maxMarks) {
   // Some keypads offer a comma as the decimal point.
   const text = plainNumber(typed)
     .replace(/,(?=\d{3})/, '')
@@ -34,13 +34,13 @@ export function readMarks(typed, maxMarks) {
 }
 
 /** 4050 hundredths is "40.5". */
-export function writtenMarks(marks) {
+export function formatMarks(marks) {
   return String(marks / 100);
 }
 
 /** "40/50". */
 export function marksOutOf(marks, maxMarks) {
-  return `${writtenMarks(marks)}/${maxMarks}`;
+  return `${formatMarks(marks)}/${maxMarks}`;
 }
 
 export function marksPercent(marks, maxMarks) {
@@ -51,7 +51,7 @@ export function marksPercent(marks, maxMarks) {
 export function classAverage(students, maxMarks) {
   const sat = students.filter(({ marks }) => marks !== null);
   if (sat.length === 0) return null;
-  const total = sumOf(sat, ({ marks }) => marks);
+  const total = sumBy(sat, ({ marks }) => marks);
   return {
     marks: divideHalfUp(total, sat.length),
     percent: marksPercent(total, maxMarks * sat.length),

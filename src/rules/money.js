@@ -1,6 +1,6 @@
 // Money is held in integer minor units, and typed and shown in whole ones.
 import { Refusal } from './refusal.js';
-import { tidy, westernDigits } from './text.js';
+import { cleanText, westernDigits } from './text.js';
 
 export const MINOR = 100;
 export const LARGEST_AMOUNT = 10_000_000 * MINOR;
@@ -20,14 +20,14 @@ export function shareOf(amount, part, whole) {
 
 /** A typed number in Western digits, commas and points, without its spaces. */
 export function plainNumber(typed) {
-  return westernDigits(tidy(typed))
+  return westernDigits(cleanText(typed))
     .replace(/ /g, '')
     .replace(/[\u066C\u060C]/g, ',')
     .replace(/\u066B/g, '.');
 }
 
 /** A whole number, zero included, in any of the three scripts and with or without separators. */
-export function readWhole(typed) {
+export function parseWholeNumber(typed) {
   const text = plainNumber(typed);
   if (text === '') throw new Refusal('numberMissing');
   if (/^[-−][\d.,]+$/.test(text)) throw new Refusal('negative');
@@ -36,14 +36,14 @@ export function readWhole(typed) {
 }
 
 /** A typed amount, in minor units. */
-export function readAmount(typed) {
-  const amount = readWhole(typed) * MINOR;
+export function parseAmount(typed) {
+  const amount = parseWholeNumber(typed) * MINOR;
   if (amount === 0) throw new Refusal('amountZero');
   if (amount > LARGEST_AMOUNT) throw new Refusal('amountTooLarge', { amount: LARGEST_AMOUNT });
   return amount;
 }
 
 /** Whole units with separators: 150000 minor units is "1,500". */
-export function groupedAmount(amount) {
+export function formatAmount(amount) {
   return String(amount / MINOR).replace(/\B(?=(\d{3})+$)/g, ',');
 }

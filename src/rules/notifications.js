@@ -2,15 +2,15 @@
 
 export const BACKUP_WEEKDAY = 0;
 
-export const REMINDERS = {
-  feeDay: { usualTime: '09:00', opens: '/dues' },
-  backup: { usualTime: '19:00', opens: '/settings/backup' },
+export const NOTIFICATIONS = {
+  feeDay: { defaultTime: '09:00', opens: '/dues' },
+  backup: { defaultTime: '19:00', opens: '/settings/backup' },
 };
 
 /** Those that are switched on, each with a `day` of the month or a `weekday` (0 for Sunday). */
-export function planReminders(choices, feeDay) {
+export function planNotifications(choices, feeDay) {
   const days = { feeDay: { day: feeDay }, backup: { weekday: BACKUP_WEEKDAY } };
-  return Object.keys(REMINDERS)
+  return Object.keys(NOTIFICATIONS)
     .filter((kind) => choices[kind].on)
     .map((kind) => {
       const [hour, minute] = choices[kind].time.split(':').map(Number);

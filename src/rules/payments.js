@@ -9,10 +9,10 @@ function moneyDetails(today) {
 }
 
 /** A payment or a refund. */
-export function paymentEntry(today) {
+export function paymentSchema(today) {
   return v.object({ amount: amountField, ...moneyDetails(today) });
 }
 
-export function paymentCorrectionEntry(today) {
+export function paymentCorrectionSchema(today) {
   return v.object({ ...moneyDetails(today), reason: reasonField });
 }

@@ -1,6 +1,6 @@
 // Phone numbers: one international form, however they were typed.
 import { getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { tidy, westernDigits } from './text.js';
+import { cleanText, westernDigits } from './text.js';
 
 const DIALLED = /^\+?[\d ()./-]+$/;
 
@@ -22,17 +22,17 @@ export const PHONE_COUNTRIES = [
   'AU',
 ];
 
-export function tidyPhone(typed) {
-  return westernDigits(tidy(typed)).replace(/[\u2010-\u2015]/g, '-');
+export function cleanPhone(typed) {
+  return westernDigits(cleanText(typed)).replace(/[\u2010-\u2015]/g, '-');
 }
 
 export function looksLikePhone(typed) {
-  return DIALLED.test(tidyPhone(typed));
+  return DIALLED.test(cleanPhone(typed));
 }
 
 /** '+923000000001', or null for a number that no message could reach. */
 export function internationalPhone(typed, country) {
-  const text = tidyPhone(typed);
+  const text = cleanPhone(typed);
   const number = text ? parsePhoneNumberFromString(text, country) : undefined;
   return number?.isValid() ? number.number : null;
 }
@@ -42,7 +42,7 @@ export function internationalPhone(typed, country) {
  * A query that starts the way a number is dialled matches only the start of a number.
  */
 export function phoneFragment(query, country) {
-  const text = tidyPhone(query).replace(/[^\d+]/g, '');
+  const text = cleanPhone(query).replace(/[^\d+]/g, '');
   if (!looksLikePhone(query) || text.length < 3) return null;
   const code = getCountryCallingCode(country);
   const start = new RegExp(`^((\\+|00)${code}0?|0(?=[1-9]))`);

@@ -1,4 +1,4 @@
-// The free tier's limit, and how a store can fail.
+// The free tier's limit, and how an app store can fail.
 
 export const FREE_STUDENTS = 30;
 
@@ -7,7 +7,7 @@ export function placesLeft(activeCount, pro) {
   return pro ? Infinity : Math.max(0, FREE_STUDENTS - activeCount);
 }
 
-export class BillingFailure extends Error {
+export class PurchaseError extends Error {
   /** @param {'cancelled' | 'refused' | 'unreachable' | 'offline' | 'unavailable'} reason */
   constructor(reason, options) {
     super(`Billing: ${reason}`, options);

@@ -2,7 +2,7 @@
 
 export class Refusal extends Error {
   /**
-   * @param {string} code the key of its wording, under `refused` in the language files
+   * @param {string} code the key of its text, under `refused` in the language files
    * @param {object} values what the wording mentions. `amount`, `month` and `date` get formatted,
    *   and `field` names the form field that the message belongs beside.
    */
@@ -15,7 +15,7 @@ export class Refusal extends Error {
 }
 
 /** A record that was looked up by its id, which may have been deleted since. */
-export function stillThere(record) {
+export function requireRecord(record) {
   if (!record) throw new Refusal('gone');
   return record;
 }

@@ -1,5 +1,5 @@
 // Bulk reminders go round the parents one at a time. This works out whose turn it is.
-import { groupedBy } from '../lib/lists.js';
+import { groupBy } from '../lib/lists.js';
 
 /**
  * `overdue` is who is overdue now, so a parent who has paid since the round began drops out of it.
@@ -7,11 +7,11 @@ import { groupedBy } from '../lib/lists.js';
  */
 export function roundProgress({ studentIds, skippedIds }, overdue, openedIds) {
   const [chosen, skipped, opened] = [studentIds, skippedIds, openedIds].map((ids) => new Set(ids));
-  const families = groupedBy(
+  const families = groupBy(
     overdue.filter(({ id, phoneKey }) => phoneKey && chosen.has(id)),
     (student) => (student.notSibling ? student.id : student.phoneKey),
   );
-  const parents = groupedBy(families.values(), (children) => {
+  const parents = groupBy(families.values(), (children) => {
     if (children.some(({ id }) => opened.has(id))) return 'opened';
     return children.some(({ id }) => skipped.has(id)) ? 'skipped' : 'waiting';
   });

@@ -1,21 +1,21 @@
 // What a student accepts, in their form and in the write behind it.
 import * as v from 'valibot';
-import { readDay } from './days.js';
+import { parseDay } from './days.js';
 import {
   LONGEST_NAME,
-  limited,
+  checkLength,
+  crossFieldRule,
   numberSet,
   oneOf,
   optionalText,
-  readBy,
+  parsedBy,
   requiredText,
-  together,
   wholeBetween,
 } from './inputs.js';
-import { LARGEST_AMOUNT, MINOR, readAmount, readWhole } from './money.js';
-import { looksLikePhone, tidyPhone } from './phones.js';
+import { LARGEST_AMOUNT, MINOR, parseAmount, parseWholeNumber } from './money.js';
+import { cleanPhone, looksLikePhone } from './phones.js';
 import { Refusal } from './refusal.js';
-import { tidy, westernDigits } from './text.js';
+import { cleanText, westernDigits } from './text.js';
 
 export const DISCOUNT_TYPES = ['none', 'flat', 'percent'];
 
@@ -26,8 +26,8 @@ export const NEUTRAL_CARTOONS = 8;
 
 export const LONGEST_NOTES = 2000;
 
-const phoneField = readBy((typed) => {
-  const phone = limited(tidyPhone(typed), 30);
+const phoneField = parsedBy((typed) => {
+  const phone = checkLength(cleanPhone(typed), 30);
   if (phone && !looksLikePhone(phone)) throw new Refusal('badPhone');
   return phone || null;
 });
@@ -47,19 +47,23 @@ function studentWith(extra) {
       name: requiredText(LONGEST_NAME),
       fatherName: optionalText(LONGEST_NAME),
       phone: phoneField,
-      rollNo: readBy((typed) => limited(westernDigits(tidy(typed)), 20) || null),
+      rollNo: parsedBy((typed) => checkLength(westernDigits(cleanText(typed)), 20) || null),
       classIds: numberSet,
       discountType: oneOf(DISCOUNT_TYPES, 'none'),
-      discountValue: readBy((typed) => readWhole(tidy(typed) || 0)),
-      joinDate: readBy(readDay),
-      notes: readBy((typed) => limited(typed.trim(), LONGEST_NOTES) || null),
+      discountValue: parsedBy((typed) => parseWholeNumber(cleanText(typed) || 0)),
+      joinDate: parsedBy(parseDay),
+      notes: parsedBy((typed) => checkLength(typed.trim(), LONGEST_NOTES) || null),
       photoUri: optionalText(100),
       avatarIndex: v.nullish(wholeBetween(0, CARTOON_COUNT - 1)),
       ...extra,
     }),
-    together(DISCOUNT, (e) => e.discountType === 'none' || e.discountValue > 0, 'discountMissing'),
-    together(DISCOUNT, discountAtMost('percent', 100), 'discountOver100'),
-    together(DISCOUNT, discountAtMost('flat', LARGEST_AMOUNT / MINOR), 'amountTooLarge', {
+    crossFieldRule(
+      DISCOUNT,
+      (e) => e.discountType === 'none' || e.discountValue > 0,
+      'discountMissing',
+    ),
+    crossFieldRule(DISCOUNT, discountAtMost('percent', 100), 'discountOver100'),
+    crossFieldRule(DISCOUNT, discountAtMost('flat', LARGEST_AMOUNT / MINOR), 'amountTooLarge', {
       amount: LARGEST_AMOUNT,
     }),
     v.transform((entry) => ({ ...entry, ...storedDiscount(entry) })),
@@ -71,14 +75,14 @@ function storedDiscount({ discountType, discountValue }) {
   return { discountType, discountValue: discountValue * DISCOUNT_UNIT[discountType] };
 }
 
-export const studentEntry = studentWith({});
+export const studentSchema = studentWith({});
 
-export const admissionEntry = studentWith({
-  admissionFee: readBy((typed) => (tidy(typed) ? readAmount(typed) : null)),
+export const admissionSchema = studentWith({
+  admissionFee: parsedBy((typed) => (cleanText(typed) ? parseAmount(typed) : null)),
 });
 
 /** A stored student, as the form holds one. */
-export function studentAsTyped(student) {
+export function studentFormValues(student) {
   const { name, classIds, discountType, discountValue, joinDate, photoUri, avatarIndex } = student;
   return {
     name,

@@ -1,32 +1,32 @@
 // Message templates: their kinds, their placeholders, and how one is filled in.
 import * as v from 'valibot';
-import { limited, readBy } from './inputs.js';
+import { checkLength, parsedBy } from './inputs.js';
 import { Refusal } from './refusal.js';
-import { tidy } from './text.js';
+import { cleanText } from './text.js';
 
 const PLACEHOLDER = /\{([^{}]*)\}/g;
 const LONGEST_TEMPLATE = 1000;
 const ALWAYS_FILLED = ['student', 'father', 'class', 'month', 'date', 'balance', 'academy'];
 
 /** The placeholders that have a value in each kind of message. The others come out empty. */
-export const FILLED_IN = {
+export const PLACEHOLDERS_BY_KIND = {
   reminder: ['amount', ...ALWAYS_FILLED],
   absence: ALWAYS_FILLED,
   receipt: ['amount', ...ALWAYS_FILLED],
   result: ['marks', 'test', ...ALWAYS_FILLED],
 };
 
-export const MESSAGE_KINDS = Object.keys(FILLED_IN);
+export const MESSAGE_KINDS = Object.keys(PLACEHOLDERS_BY_KIND);
 export const MESSAGE_CHANNELS = ['messaging_app', 'sms'];
 
-const KNOWN = new Set(Object.values(FILLED_IN).flat());
+const KNOWN = new Set(Object.values(PLACEHOLDERS_BY_KIND).flat());
 
-export const templateEntry = v.object({
-  body: readBy((typed) => {
-    if (tidy(typed) === '') throw new Refusal('templateEmpty');
+export const templateSchema = v.object({
+  body: parsedBy((typed) => {
+    if (cleanText(typed) === '') throw new Refusal('templateEmpty');
     const placeholder = typed.match(PLACEHOLDER)?.find((found) => !KNOWN.has(found.slice(1, -1)));
     if (placeholder) throw new Refusal('unknownPlaceholder', { placeholder });
-    return limited(typed.trim(), LONGEST_TEMPLATE);
+    return checkLength(typed.trim(), LONGEST_TEMPLATE);
   }),
 });
 

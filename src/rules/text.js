@@ -1,7 +1,7 @@
 // Text as people type it: digits in three scripts, stray spaces, and look-alike letters.
 
 export const URDU_LETTER = /[\u0600-\u06FF]/;
-const UNSEEN = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
+const INVISIBLE = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 const VOWEL_MARKS = /[\u064B-\u065F]|\u0670|\u0640|\u200C|\u200D/g;
 const URDU_FORM = { ي: 'ی', ى: 'ی', ك: 'ک', ه: 'ہ', ة: 'ہ', ۃ: 'ہ', ۂ: 'ہ', أ: 'ا', إ: 'ا' };
 const ARABIC_FORMS = new RegExp(`[${Object.keys(URDU_FORM).join('')}]`, 'g');
@@ -12,16 +12,16 @@ export function westernDigits(text) {
 }
 
 /** One line, with single spaces and no invisible direction marks. */
-export function tidy(text) {
+export function cleanText(text) {
   return String(text ?? '')
-    .replace(UNSEEN, '')
+    .replace(INVISIBLE, '')
     .replace(/[\s\0]+/g, ' ')
     .trim();
 }
 
 /** The form in which text is searched, sorted and compared. */
-export function foldText(text) {
-  return westernDigits(tidy(text))
+export function normalizeText(text) {
+  return westernDigits(cleanText(text))
     .toLowerCase()
     .replace(VOWEL_MARKS, '')
     .replace(ARABIC_FORMS, (letter) => URDU_FORM[letter]);

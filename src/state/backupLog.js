@@ -1,6 +1,6 @@
 // What this phone remembers of backups and restores. It is no part of a backup.
 import { create } from 'zustand';
-import { recall, retain } from '../device/storage.js';
+import { readStored, saveStored } from '../device/storage.js';
 
 const LOG = 'backupLog';
 
@@ -19,11 +19,11 @@ const BLANK = {
 export const useBackupLog = create(() => BLANK);
 
 export async function loadBackupLog() {
-  useBackupLog.setState({ ...BLANK, ...(await recall(LOG)) });
+  useBackupLog.setState({ ...BLANK, ...(await readStored(LOG)) });
 }
 
 /** Stores all the `changes` in one write. */
-export async function noteInLog(changes) {
-  await retain(LOG, { ...useBackupLog.getState(), ...changes });
+export async function updateBackupLog(changes) {
+  await saveStored(LOG, { ...useBackupLog.getState(), ...changes });
   useBackupLog.setState(changes);
 }

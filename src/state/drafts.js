@@ -1,14 +1,14 @@
 // A half-filled register or marks sheet. It is kept on the phone at every tap, apart from the
 // records, so it outlives the app being closed and counts for nothing until it is saved.
 import { createStore, useStore } from 'zustand';
-import { forget, forgetAllUnder, recall, retain } from '../device/storage.js';
+import { deleteStored, deleteStoredUnder, readStored, saveStored } from '../device/storage.js';
 
 const DRAFTS = 'draft/';
 
 /** Holds only the rows that the owner changed, by student id. `resumed` if some were waiting. */
 export async function openDraft(name) {
   const key = DRAFTS + name;
-  const waiting = await recall(key);
+  const waiting = await readStored(key);
   const store = createStore(() => waiting ?? {});
   return {
     name,
@@ -16,23 +16,23 @@ export async function openDraft(name) {
     resumed: waiting !== null,
     change(rows) {
       store.setState(rows);
-      return retain(key, store.getState());
+      return saveStored(key, store.getState());
     },
     discard() {
       store.setState({}, true);
-      return forget(key);
+      return deleteStored(key);
     },
   };
 }
 
 /** A row's value: its change if there is one, else what is `stored`. */
-export function drafted(changes, id, stored) {
+export function draftValue(changes, id, stored) {
   return id in changes ? changes[id] : stored;
 }
 
 /** Redraws its component only when this one row changes. */
 export function useDraftRow(draft, id, stored) {
-  return useStore(draft.store, (changes) => drafted(changes, id, stored));
+  return useStore(draft.store, (changes) => draftValue(changes, id, stored));
 }
 
 export function useDraftChanged(draft) {
@@ -41,5 +41,5 @@ export function useDraftChanged(draft) {
 
 /** For when the records that the drafts belong to have been replaced. */
 export function discardAllDrafts() {
-  return forgetAllUnder(DRAFTS);
+  return deleteStoredUnder(DRAFTS);
 }

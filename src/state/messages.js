@@ -1,34 +1,34 @@
 // Writes a message from the records as they stand, opens it, and logs that it was opened.
 import dayjs from 'dayjs';
-import { readMessageFacts } from '../data/messages/messageData.js';
-import { noteOpening } from '../data/messages/messageLog.js';
-import { readOwnWording } from '../data/messages/templates.js';
+import { readMessageData } from '../data/messages/messageData.js';
+import { logOpenedMessage } from '../data/messages/messageLog.js';
+import { readCustomTemplates } from '../data/messages/templates.js';
 import { readAcademy } from '../data/settings/academy.js';
 import { openComposer } from '../device/messenger';
-import { messageText, standardWording } from '../i18n/messageText.js';
+import { defaultTemplate, messageText } from '../i18n/messageText.js';
 import { Refusal } from '../rules/refusal.js';
-import { readBooks, writeBooks } from './database.js';
-import { wordsNow } from './useLocale.js';
+import { runRead, runWrite } from './database.js';
+import { getLocale } from './useLocale.js';
 
-/** `subject` is as `readMessageFacts` takes it. Gives `{ text, students, phone, channel }`. */
+/** `subject` is as `readMessageData` takes it. Gives `{ text, students, phone, channel }`. */
 export async function readMessage(db, subject) {
   const academy = await readAcademy(db);
-  const words = wordsNow(academy.messageLanguage ?? undefined);
-  const facts = await readMessageFacts(db, subject);
-  const own = await readOwnWording(db, words.language);
-  const body = own[subject.kind] ?? standardWording(subject.kind, words);
+  const locale = getLocale(academy.messageLanguage ?? undefined);
+  const data = await readMessageData(db, subject);
+  const own = await readCustomTemplates(db, locale.language);
+  const body = own[subject.kind] ?? defaultTemplate(subject.kind, locale);
   return {
-    text: messageText(body, facts, { words, academy }),
-    students: facts.students,
-    phone: facts.students[0].phoneKey,
+    text: messageText(body, data, { locale, academy }),
+    students: data.students,
+    phone: data.students[0].phoneKey,
     channel: academy.messageChannel,
   };
 }
 
 export async function openMessage(subject) {
-  const { students, ...message } = await readBooks(readMessage, subject);
+  const { students, ...message } = await runRead(readMessage, subject);
   if (!message.phone) throw new Refusal('noPhone');
   const channel = await openComposer(message);
   const studentIds = students.map(({ id }) => id);
-  await writeBooks(noteOpening, { ...subject, studentIds }, channel, dayjs().format('HH:mm'));
+  await runWrite(logOpenedMessage, { ...subject, studentIds }, channel, dayjs().format('HH:mm'));
 }

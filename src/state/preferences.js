@@ -2,9 +2,9 @@
 import { getLocales } from 'expo-localization';
 import * as v from 'valibot';
 import { create } from 'zustand';
-import { recall, retain } from '../device/storage.js';
-import { LANGUAGES, translator } from '../i18n/i18n.js';
-import { REMINDERS } from '../rules/notifications.js';
+import { readStored, saveStored } from '../device/storage.js';
+import { LANGUAGES, i18n } from '../i18n/i18n.js';
+import { NOTIFICATIONS } from '../rules/notifications.js';
 
 const PREFERENCES = 'preferences';
 
@@ -14,38 +14,38 @@ function phoneLanguage() {
   return getLocales()[0]?.languageCode === 'ur' ? 'ur' : 'en';
 }
 
-function reminderChoice({ usualTime }) {
+function reminderChoice({ defaultTime }) {
   const choice = v.object({ on: v.boolean(), time: v.pipe(v.string(), v.isoTime()) });
-  return v.fallback(choice, { on: true, time: usualTime });
+  return v.fallback(choice, { on: true, time: defaultTime });
 }
 
 const reminderChoices = v.object({
-  feeDay: reminderChoice(REMINDERS.feeDay),
-  backup: reminderChoice(REMINDERS.backup),
+  feeDay: reminderChoice(NOTIFICATIONS.feeDay),
+  backup: reminderChoice(NOTIFICATIONS.backup),
 });
 
 // Whatever is missing, or unknown to this version, is as on a first run.
-const preferencesShape = v.object({
+const preferencesSchema = v.object({
   language: v.fallback(v.picklist(LANGUAGES), phoneLanguage),
   theme: v.fallback(v.picklist(THEMES), 'system'),
   accent: v.fallback(v.string(), 'navy'),
   reminders: v.fallback(reminderChoices, v.parse(reminderChoices, {})),
 });
 
-export const usePreferences = create(() => v.parse(preferencesShape, {}));
+export const usePreferences = create(() => v.parse(preferencesSchema, {}));
 
-async function adopt(preferences) {
-  await translator.changeLanguage(preferences.language);
+async function applyPreferences(preferences) {
+  await i18n.changeLanguage(preferences.language);
   usePreferences.setState(preferences);
 }
 
 export async function loadPreferences() {
-  await adopt(v.parse(preferencesShape, { ...(await recall(PREFERENCES)) }));
+  await applyPreferences(v.parse(preferencesSchema, { ...(await readStored(PREFERENCES)) }));
 }
 
 /** Changes the preferences given, once they are safely stored. */
-export async function prefer(changes) {
-  const preferences = v.parse(preferencesShape, { ...usePreferences.getState(), ...changes });
-  await retain(PREFERENCES, preferences);
-  await adopt(preferences);
+export async function savePreferences(changes) {
+  const preferences = v.parse(preferencesSchema, { ...usePreferences.getState(), ...changes });
+  await saveStored(PREFERENCES, preferences);
+  await applyPreferences(preferences);
 }

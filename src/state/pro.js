@@ -1,12 +1,12 @@
-// Whether the owner has Pro. Only an answer from the store changes it; an error never does.
+// Whether the owner has Pro. Only an answer from the app store changes it; an error never does.
 import { create } from 'zustand';
-import { billing } from '../device/purchases.js';
-import { recall, retain } from '../device/storage.js';
-import { within } from '../lib/timeout.js';
-import { BillingFailure } from '../rules/pro.js';
+import { purchases } from '../device/purchases.js';
+import { readStored, saveStored } from '../device/storage.js';
+import { withTimeout } from '../lib/timeout.js';
+import { PurchaseError } from '../rules/pro.js';
 
 const ENTITLEMENT = 'entitlement';
-const STORE_PATIENCE_MS = 10_000;
+const PURCHASE_TIMEOUT_MS = 10_000;
 const FREE = { active: false, lifetime: false, expiresAt: null, verifiedAt: null };
 
 export const useEntitlement = create(() => FREE);
@@ -16,50 +16,50 @@ export function usePro() {
 }
 
 export async function loadEntitlement() {
-  useEntitlement.setState((await recall(ENTITLEMENT)) ?? FREE);
+  useEntitlement.setState((await readStored(ENTITLEMENT)) ?? FREE);
 }
 
-async function believe({ active, lifetime, expiresAt }) {
+async function saveEntitlement({ active, lifetime, expiresAt }) {
   const entitlement = { active, lifetime, expiresAt, verifiedAt: Date.now() };
   useEntitlement.setState(entitlement);
-  await retain(ENTITLEMENT, entitlement);
+  await saveStored(ENTITLEMENT, entitlement);
   return entitlement;
 }
 
-/** Stops waiting for a slow store. The request goes on, so a late answer still counts. */
-function patiently(request) {
-  return within(STORE_PATIENCE_MS, request, () => new BillingFailure('unreachable'));
+/** Stops waiting for a slow app store. The request goes on, so a late answer still counts. */
+function withPurchaseTimeout(request) {
+  return withTimeout(PURCHASE_TIMEOUT_MS, request, () => new PurchaseError('unreachable'));
 }
 
-/** Checks with the store in the background. No signal is normal, and keeps the cached state. */
+/** Checks with the app store in the background. No signal is normal, and keeps the cached state. */
 export async function recheckEntitlement() {
   const before = useEntitlement.getState();
   try {
-    const answer = await billing.currentEntitlement();
+    const answer = await purchases.currentEntitlement();
     // A purchase made while this was on its way is the newer answer.
-    if (useEntitlement.getState() === before) await believe(answer);
+    if (useEntitlement.getState() === before) await saveEntitlement(answer);
   } catch (error) {
-    if (!(error instanceof BillingFailure)) throw error;
+    if (!(error instanceof PurchaseError)) throw error;
   }
 }
 
 export function fetchProProducts() {
-  return patiently(billing.getProducts());
+  return withPurchaseTimeout(purchases.getProducts());
 }
 
 let purchaseUnderWay = null;
 
-/** Trying again while the store still has a purchase waits for that one, and buys nothing more. */
+/** Trying again while the app store still has a purchase waits for that one, and buys nothing more. */
 export function buyPro(productId) {
-  purchaseUnderWay ??= billing
+  purchaseUnderWay ??= purchases
     .purchase(productId)
-    .then(believe)
+    .then(saveEntitlement)
     .finally(() => {
       purchaseUnderWay = null;
     });
-  return patiently(purchaseUnderWay);
+  return withPurchaseTimeout(purchaseUnderWay);
 }
 
 export function restorePro() {
-  return patiently(billing.restore().then(believe));
+  return withPurchaseTimeout(purchases.restore().then(saveEntitlement));
 }

@@ -4,17 +4,17 @@ import { create } from 'zustand';
 const DRAW_EVERY_MS = 100;
 
 /** `step` is a key of the `work` texts, or null when nothing is under way. */
-export const useLongWork = create(() => ({ step: null, percent: 0 }));
+export const useProgress = create(() => ({ step: null, percent: 0 }));
 
 function letScreenDraw() {
   return new Promise((resolve) => setTimeout(resolve));
 }
 
 /** Runs `work(report)`. */
-export async function showingProgress(step, work) {
+export async function withProgress(step, work) {
   let drawnAt = -Infinity;
   async function report(share) {
-    useLongWork.setState({ step, percent: Math.round(share * 100) });
+    useProgress.setState({ step, percent: Math.round(share * 100) });
     if (performance.now() - drawnAt < DRAW_EVERY_MS) return;
     await letScreenDraw();
     drawnAt = performance.now();
@@ -23,6 +23,6 @@ export async function showingProgress(step, work) {
     await report(0);
     return await work(report);
   } finally {
-    useLongWork.setState({ step: null });
+    useProgress.setState({ step: null });
   }
 }

@@ -2,9 +2,9 @@
 // from the log, so the round outlives the app being closed behind WhatsApp.
 import { v4 as uuid } from 'uuid';
 import { readOpenedIds, readOverdueToRemind } from '../data/messages/messageLog.js';
-import { forget, recall, retain } from '../device/storage.js';
+import { deleteStored, readStored, saveStored } from '../device/storage.js';
 import { roundProgress } from '../rules/reminderRound.js';
-import { readAgain } from './database.js';
+import { refreshScreens } from './database.js';
 import { readMessage } from './messages.js';
 
 const ROUND = 'draft/reminders';
@@ -15,7 +15,7 @@ const ROUND = 'draft/reminders';
  */
 export async function readReminderRound(db) {
   const overdue = await readOverdueToRemind(db);
-  const round = await recall(ROUND);
+  const round = await readStored(ROUND);
   if (!round) return { overdue };
   const subjectFor = (studentIds) => ({ kind: 'reminder', round: round.id, studentIds });
   const openedIds = await readOpenedIds(db, subjectFor(round.studentIds));
@@ -26,17 +26,17 @@ export async function readReminderRound(db) {
 }
 
 export async function beginRound(studentIds) {
-  await retain(ROUND, { id: uuid(), studentIds, skippedIds: [] });
-  readAgain();
+  await saveStored(ROUND, { id: uuid(), studentIds, skippedIds: [] });
+  refreshScreens();
 }
 
 export async function skipInRound(studentIds) {
-  const round = await recall(ROUND);
-  await retain(ROUND, { ...round, skippedIds: [...round.skippedIds, ...studentIds] });
-  readAgain();
+  const round = await readStored(ROUND);
+  await saveStored(ROUND, { ...round, skippedIds: [...round.skippedIds, ...studentIds] });
+  refreshScreens();
 }
 
 export async function endRound() {
-  await forget(ROUND);
-  readAgain();
+  await deleteStored(ROUND);
+  refreshScreens();
 }

@@ -1,28 +1,28 @@
 // Keeps a student's photo file in step with their record.
 import { v4 as uuid } from 'uuid';
 import { recoverPicture, takePicture } from '../device/camera.js';
-import { discardPhoto, keepPhoto } from '../device/photos';
-import { forget, recall, retain } from '../device/storage.js';
+import { deletePhotoFile, savePhotoFile } from '../device/photos';
+import { deleteStored, readStored, saveStored } from '../device/storage.js';
 
 const INTERRUPTED = 'draft/student';
 
-/** A cheap phone may close the app while its camera is open, so the `form` is put by first. */
+/** A cheap phone may close the app while its camera is open, so the `form` is stored first. */
 export async function takePictureFor(form, source) {
-  await retain(INTERRUPTED, form);
+  await saveStored(INTERRUPTED, form);
   try {
     return await takePicture(source);
   } finally {
-    await forget(INTERRUPTED);
+    await deleteStored(INTERRUPTED);
   }
 }
 
 let recovered = null;
 
-/** The form that was put by, or null. Its values, with the picture, wait for the form to open. */
+/** The form that was stored, or null. Its values, with the picture, wait for the form to open. */
 export async function recoverStudentForm() {
-  const form = await recall(INTERRUPTED);
+  const form = await readStored(INTERRUPTED);
   if (!form) return null;
-  await forget(INTERRUPTED);
+  await deleteStored(INTERRUPTED);
   recovered = { ...form.values, picture: (await recoverPicture()) ?? form.values.picture };
   return form;
 }
@@ -39,11 +39,11 @@ export function takeRecoveredValues() {
  */
 export async function writeWithPhoto({ picture, photoUri, before }, write) {
   const name = picture ? `${uuid()}.jpg` : photoUri;
-  if (picture) await keepPhoto(name, picture);
+  if (picture) await savePhotoFile(name, picture);
   const result = await write(name).catch(async (error) => {
-    if (picture) await discardPhoto(name);
+    if (picture) await deletePhotoFile(name);
     throw error;
   });
-  if (before && before !== name) await discardPhoto(before);
+  if (before && before !== name) await deletePhotoFile(before);
   return result;
 }

@@ -1,8 +1,8 @@
-// The app's wording in its current language, with the academy's currency and wallet names.
+// The app's text and formats in its current language, with the academy's currency and wallet names.
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { wordsFor } from '../i18n/locale.js';
-import { useBooks } from './database.js';
+import { createLocale } from '../i18n/locale.js';
+import { useDatabase } from './database.js';
 import { usePreferences } from './preferences.js';
 
 function labelsOf({ academy, today }) {
@@ -14,14 +14,14 @@ function labelsOf({ academy, today }) {
   };
 }
 
-/** See `wordsFor`. */
-export function useWords() {
+/** See `createLocale`. */
+export function useLocale() {
   const language = usePreferences((preferences) => preferences.language);
-  const labels = useBooks(useShallow(labelsOf));
-  return useMemo(() => wordsFor(language, labels), [language, labels]);
+  const labels = useDatabase(useShallow(labelsOf));
+  return useMemo(() => createLocale(language, labels), [language, labels]);
 }
 
 /** The same outside a component, and optionally in the other language. */
-export function wordsNow(language = usePreferences.getState().language) {
-  return wordsFor(language, labelsOf(useBooks.getState()));
+export function getLocale(language = usePreferences.getState().language) {
+  return createLocale(language, labelsOf(useDatabase.getState()));
 }

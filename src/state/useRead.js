@@ -2,7 +2,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { Refusal } from '../rules/refusal.js';
-import { useBooks } from './database.js';
+import { useDatabase } from './database.js';
 
 const FIRST_SCREENFUL = 20;
 
@@ -13,8 +13,8 @@ const FIRST_SCREENFUL = 20;
  */
 export function useRead(job, ...args) {
   const focused = useIsFocused();
-  const revision = useBooks((books) => (focused ? books.revision : null));
-  const gate = useBooks((books) => books.gate);
+  const revision = useDatabase((state) => (focused ? state.revision : null));
+  const gate = useDatabase((state) => state.gate);
   const key = JSON.stringify(args);
   const asked = useRef(null);
   const [outcome, setOutcome] = useState({});
@@ -43,7 +43,7 @@ export function usePagedRead(job, options) {
   const key = JSON.stringify(options);
   const [grown, setGrown] = useState({});
   const limit = grown.key === key ? grown.limit : FIRST_SCREENFUL;
-  const reading = useRead(job, { ...options, limit });
+  const result = useRead(job, { ...options, limit });
   const more = (shown) => shown >= limit && setGrown({ key, limit: limit * 2 });
-  return { ...reading, more };
+  return { ...result, more };
 }

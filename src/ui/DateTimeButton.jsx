@@ -4,14 +4,14 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Touch } from './buttons.jsx';
-import { askOwner } from './overlays.js';
-import { useLook } from './theme.jsx';
+import { Touchable } from './buttons.jsx';
+import { showDialog } from './overlays.js';
+import { useTheme } from './theme.jsx';
 
 const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
 /** `latest` is the last day that can be picked. */
-export function MomentPicker({ label, mode = 'date', value, latest, onChange, children }) {
+export function DateTimeButton({ label, mode = 'date', value, latest, onChange, children }) {
   const { t } = useTranslation();
 
   async function pick() {
@@ -28,7 +28,7 @@ export function MomentPicker({ label, mode = 'date', value, latest, onChange, ch
     let turnedTo = picker.value;
     const wheel = <Wheel {...picker} onTurn={(moment) => (turnedTo = moment)} />;
     if (
-      await askOwner({
+      await showDialog({
         title: label,
         content: wheel,
         choices: [{ title: t('common.done'), value: true }],
@@ -39,9 +39,9 @@ export function MomentPicker({ label, mode = 'date', value, latest, onChange, ch
   }
 
   return (
-    <Touch label={label} aria-valuetext={value} onPress={pick}>
+    <Touchable label={label} aria-valuetext={value} onPress={pick}>
       {children}
-    </Touch>
+    </Touchable>
   );
 }
 
@@ -55,7 +55,7 @@ function Wheel({ value, onTurn, ...picker }) {
     <DateTimePicker
       {...picker}
       display="spinner"
-      themeVariant={useLook().mode}
+      themeVariant={useTheme().mode}
       value={moment}
       onValueChange={turn}
     />

@@ -1,8 +1,8 @@
 // Lays the browser's own date or time input, unseen, over its children.
 import { StyleSheet, View } from 'react-native';
-import { TARGET } from './tokens.js';
+import { TOUCH_TARGET } from './tokens.js';
 
-const UNSEEN = {
+const INVISIBLE = {
   position: 'absolute',
   inset: 0,
   width: '100%',
@@ -12,7 +12,7 @@ const UNSEEN = {
   cursor: 'pointer',
 };
 
-export function MomentPicker({ label, mode = 'date', value, latest, onChange, children }) {
+export function DateTimeButton({ label, mode = 'date', value, latest, onChange, children }) {
   return (
     <View style={styles.target}>
       {children}
@@ -23,10 +23,10 @@ export function MomentPicker({ label, mode = 'date', value, latest, onChange, ch
         max={latest}
         onClick={(event) => event.target.showPicker()}
         onChange={(event) => event.target.value && onChange(event.target.value)}
-        style={UNSEEN}
+        style={INVISIBLE}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ target: { minHeight: TARGET, justifyContent: 'center' } });
+const styles = StyleSheet.create({ target: { minHeight: TOUCH_TARGET, justifyContent: 'center' } });

@@ -1,7 +1,7 @@
 // A layer of the app. While `covered`, neither a finger nor a screen reader reaches it.
 import { StyleSheet, View } from 'react-native';
 
-export function Covered({ covered, children }) {
+export function Layer({ covered, children }) {
   return (
     // Never flattened, so that covering it does not move its native views to a new parent.
     <View

@@ -9,7 +9,7 @@ const LAYER = {
   isolation: 'isolate',
 };
 
-export function Covered({ covered, children }) {
+export function Layer({ covered, children }) {
   return (
     <div inert={covered} aria-hidden={covered} style={LAYER}>
       {children}

@@ -3,37 +3,37 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Glyph, Ink, Subheading } from './AppText.jsx';
-import { Covered } from './Layer';
-import { PushButton } from './buttons.jsx';
-import { Down } from './layout.jsx';
+import { AppIcon, AppText, Subheading } from './AppText.jsx';
+import { Layer } from './Layer';
+import { AppButton } from './buttons.jsx';
+import { VStack } from './layout.jsx';
 import { useOverlays } from './overlays.js';
-import { RaisedSheet } from './sheets.jsx';
-import { stylesFrom } from './theme.jsx';
-import { CORNER, GAP } from './tokens.js';
+import { SheetHost } from './sheets.jsx';
+import { makeStyles } from './theme.jsx';
+import { GAP, RADIUS } from './tokens.js';
 import { useBackKey } from './useBackKey';
 
-const FLASH_MS = 2800;
+const SNACKBAR_MS = 2800;
 
-export function Overlaid({ children }) {
-  const { sheet, questions, flash } = useOverlays();
+export function OverlayHost({ children }) {
+  const { sheet, questions, snackbar } = useOverlays();
   const [question] = questions;
   return (
     <>
-      <Covered covered={Boolean((sheet && !sheet.closing) || question)}>{children}</Covered>
+      <Layer covered={Boolean((sheet && !sheet.closing) || question)}>{children}</Layer>
       {sheet && (
         // A sheet on its way down takes no more taps, so a second tap cannot save again.
-        <Covered key={sheet.key} covered={sheet.closing || Boolean(question)}>
-          <RaisedSheet sheet={sheet} />
-        </Covered>
+        <Layer key={sheet.key} covered={sheet.closing || Boolean(question)}>
+          <SheetHost sheet={sheet} />
+        </Layer>
       )}
-      {question && <Question key={question.key} question={question} />}
-      {flash && <Confirmation key={flash.key} text={flash.text} />}
+      {question && <ChoiceDialog key={question.key} question={question} />}
+      {snackbar && <Snackbar key={snackbar.key} text={snackbar.text} />}
     </>
   );
 }
 
-function Question({ question: { title, body, content, choices, dismiss, answer } }) {
+function ChoiceDialog({ question: { title, body, content, choices, dismiss, answer } }) {
   const { t } = useTranslation();
   const styles = useStyles();
   useBackKey(() => answer());
@@ -42,53 +42,53 @@ function Question({ question: { title, body, content, choices, dismiss, answer }
       <View role="alertdialog" aria-label={title} aria-modal style={styles.dialog}>
         <Subheading>{title}</Subheading>
         <ScrollView contentContainerStyle={styles.body} tabIndex={0}>
-          {body ? <Ink>{body}</Ink> : null}
+          {body ? <AppText>{body}</AppText> : null}
           {content}
         </ScrollView>
-        <Down gap="sm">
+        <VStack gap="sm">
           {choices.map(({ value, ...choice }) => (
-            <PushButton key={choice.title} onPress={() => answer(value)} {...choice} />
+            <AppButton key={choice.title} onPress={() => answer(value)} {...choice} />
           ))}
-          <PushButton
+          <AppButton
             kind={choices.length ? 'quiet' : 'solid'}
             title={dismiss ?? t(choices.length ? 'common.cancel' : 'common.ok')}
             onPress={answer}
           />
-        </Down>
+        </VStack>
       </View>
     </View>
   );
 }
 
-function Confirmation({ text }) {
+function Snackbar({ text }) {
   const clearOfStatusBar = { top: useSafeAreaInsets().top + GAP.sm };
   useEffect(() => {
-    const timer = setTimeout(() => useOverlays.setState({ flash: null }), FLASH_MS);
+    const timer = setTimeout(() => useOverlays.setState({ snackbar: null }), SNACKBAR_MS);
     return () => clearTimeout(timer);
   }, []);
   return (
-    <View role="status" aria-live="polite" style={[useStyles().flash, clearOfStatusBar]}>
-      <Glyph name="checkmark-circle" size={20} tone="onFill" />
-      <Ink kind="small" tone="onFill">
+    <View role="status" aria-live="polite" style={[useStyles().snackbar, clearOfStatusBar]}>
+      <AppIcon name="checkmark-circle" size={20} tone="onFill" />
+      <AppText kind="small" tone="onFill">
         {text}
-      </Ink>
+      </AppText>
     </View>
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   scrim: { backgroundColor: palette.scrim, justifyContent: 'center', padding: GAP.lg },
   dialog: {
     maxHeight: '88%',
     gap: GAP.md,
     padding: GAP.lg,
-    borderRadius: CORNER.lg,
+    borderRadius: RADIUS.lg,
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
   body: { gap: GAP.md },
-  flash: {
+  snackbar: {
     position: 'absolute',
     start: GAP.lg,
     end: GAP.lg,
@@ -98,7 +98,7 @@ const useStyles = stylesFrom((palette) => ({
     minHeight: 48,
     paddingHorizontal: GAP.lg,
     paddingVertical: GAP.sm,
-    borderRadius: CORNER.md,
+    borderRadius: RADIUS.md,
     backgroundColor: palette.fill.good,
     boxShadow: '0 3px 10px #00000040',
     pointerEvents: 'none',

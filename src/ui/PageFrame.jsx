@@ -4,23 +4,23 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Ink } from './AppText.jsx';
-import { GlyphButton } from './buttons.jsx';
-import { Across, Down } from './layout.jsx';
-import { agreesToDiscard } from './overlays.js';
-import { stylesFrom } from './theme.jsx';
+import { AppText } from './AppText.jsx';
+import { IconOnlyButton } from './buttons.jsx';
+import { HStack, VStack } from './layout.jsx';
+import { confirmDiscard } from './overlays.js';
+import { makeStyles } from './theme.jsx';
 import { GAP } from './tokens.js';
 
 /** Goes back, or Home from a screen that a link opened. */
-export function leavePage() {
+export function goBack() {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
 
 /**
  * `tab` is for the five screens over the tab bar, which have no Back. `actions` are header buttons
- * as `{ icon, label, onPress }`. `pinned` stays above the body. The body is a `LongList` or a
- * `Scrolling`. While `unsaved`, leaving asks first.
+ * as `{ icon, label, onPress }`. `pinned` stays above the body. The body is a `VirtualList` or a
+ * `ScrollBody`. While `unsaved`, leaving asks first.
  */
 export function PageFrame({
   title,
@@ -41,7 +41,7 @@ export function PageFrame({
   const overHomeBar = { height: tab ? 0 : insets.bottom };
 
   usePreventRemove(unsaved, async ({ data }) => {
-    if (!(await agreesToDiscard(t))) return;
+    if (!(await confirmDiscard(t))) return;
     onDiscard?.();
     navigation.dispatch(data.action);
   });
@@ -49,40 +49,40 @@ export function PageFrame({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={[styles.header, underStatusBar]}>
-        <Across gap="xs" style={[styles.bar, tab && styles.barWithoutBack]}>
+        <HStack gap="xs" style={[styles.bar, tab && styles.barWithoutBack]}>
           {!tab && (
-            <GlyphButton
+            <IconOnlyButton
               icon="arrow-back"
               tone="onFill"
               label={t('common.back')}
-              onPress={leavePage}
+              onPress={goBack}
             />
           )}
-          <Down grow>
-            <Ink kind="figure" tone="onFill" role="heading" lines={1}>
+          <VStack grow>
+            <AppText kind="figure" tone="onFill" role="heading" lines={1}>
               {title}
-            </Ink>
+            </AppText>
             {detail ? (
-              <Ink kind="secondary" tone="onFillSoft" lines={1}>
+              <AppText kind="secondary" tone="onFillSoft" lines={1}>
                 {detail}
-              </Ink>
+              </AppText>
             ) : null}
-          </Down>
+          </VStack>
           {actions.map((action) => (
-            <GlyphButton key={action.label} tone="onFill" {...action} />
+            <IconOnlyButton key={action.label} tone="onFill" {...action} />
           ))}
-        </Across>
+        </HStack>
       </View>
       {pinned ? (
-        <Down gap="xs" style={styles.pinned}>
+        <VStack gap="xs" style={styles.pinned}>
           {pinned}
-        </Down>
+        </VStack>
       ) : null}
-      <Down grow>{children}</Down>
+      <VStack grow>{children}</VStack>
       {footer ? (
-        <Down gap="sm" style={[styles.raised, styles.footer]}>
+        <VStack gap="sm" style={[styles.raised, styles.footer]}>
           {footer}
-        </Down>
+        </VStack>
       ) : null}
       <View style={[overHomeBar, footer && styles.raised]} />
     </KeyboardAvoidingView>
@@ -90,7 +90,7 @@ export function PageFrame({
 }
 
 /** The body of a screen that is not a long list. */
-export function Scrolling({ children }) {
+export function ScrollBody({ children }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().content}>
       {children}
@@ -98,7 +98,7 @@ export function Scrolling({ children }) {
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   header: { backgroundColor: palette.header },
   bar: { minHeight: 64, padding: GAP.xs },

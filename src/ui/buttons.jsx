@@ -1,11 +1,11 @@
 // Things to press. Each is at least 48 dp and dims under the thumb.
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
-import { Glyph, Ink } from './AppText.jsx';
-import { stylesFrom, useLook } from './theme.jsx';
-import { CORNER, GAP, TARGET } from './tokens.js';
+import { AppIcon, AppText } from './AppText.jsx';
+import { makeStyles, useTheme } from './theme.jsx';
+import { GAP, RADIUS, TOUCH_TARGET } from './tokens.js';
 
 /** `onPress` is called with no arguments. */
-export function Touch({ label, role = 'button', disabled, onPress, style, ...pressable }) {
+export function Touchable({ label, role = 'button', disabled, onPress, style, ...pressable }) {
   return (
     <Pressable
       role={role}
@@ -33,12 +33,12 @@ const TEXT_TONE = {
 };
 
 /** `kind` is 'solid', 'outline', 'quiet' or 'gold'; 'warning' leads to a deletion, 'danger' does it. */
-export function PushButton({ title, icon, kind = 'solid', busy, disabled, style, ...touch }) {
+export function AppButton({ title, icon, kind = 'solid', busy, disabled, style, ...touch }) {
   const styles = useStyles();
-  const { palette } = useLook();
+  const { palette } = useTheme();
   const tone = TEXT_TONE[kind];
   return (
-    <Touch
+    <Touchable
       disabled={disabled || busy}
       aria-busy={busy}
       style={[plain.button, styles[kind], style]}
@@ -47,46 +47,46 @@ export function PushButton({ title, icon, kind = 'solid', busy, disabled, style,
       {busy ? (
         <ActivityIndicator color={palette[tone]} aria-hidden />
       ) : (
-        icon && <Glyph name={icon} size={20} tone={tone} />
+        icon && <AppIcon name={icon} size={20} tone={tone} />
       )}
-      <Ink kind="strong" tone={tone} centred>
+      <AppText kind="strong" tone={tone} centered>
         {title}
-      </Ink>
-    </Touch>
+      </AppText>
+    </Touchable>
   );
 }
 
-export function GlyphButton({ icon, tone = 'brand', ...touch }) {
+export function IconOnlyButton({ icon, tone = 'brand', ...touch }) {
   return (
-    <Touch style={plain.square} {...touch}>
-      <Glyph name={icon} size={24} tone={tone} />
-    </Touch>
+    <Touchable style={plain.square} {...touch}>
+      <AppIcon name={icon} size={24} tone={tone} />
+    </Touchable>
   );
 }
 
 export function DeleteButton(button) {
-  return <PushButton kind="warning" icon="trash-outline" {...button} />;
+  return <AppButton kind="warning" icon="trash-outline" {...button} />;
 }
 
 /** The gold button that floats over a list. */
-export function FloatingAdd(button) {
-  return <PushButton kind="gold" icon="add" style={plain.floating} {...button} />;
+export function FloatingAddButton(button) {
+  return <AppButton kind="gold" icon="add" style={plain.floating} {...button} />;
 }
 
 /** A solid tile with a gold icon over its title. */
 export function QuickTile({ title, icon, ...touch }) {
   return (
-    <Touch style={[plain.tile, useStyles().solid]} {...touch}>
-      <Glyph name={icon} size={24} tone="goldOnFill" />
-      <Ink kind="label" tone="onFill" centred>
+    <Touchable style={[plain.tile, useStyles().solid]} {...touch}>
+      <AppIcon name={icon} size={24} tone="goldOnFill" />
+      <AppText kind="label" tone="onFill" centered>
         {title}
-      </Ink>
-    </Touch>
+      </AppText>
+    </Touchable>
   );
 }
 
 const plain = StyleSheet.create({
-  target: { minHeight: TARGET, justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
   button: {
@@ -95,16 +95,16 @@ const plain = StyleSheet.create({
     gap: GAP.sm,
     paddingHorizontal: GAP.md,
     paddingVertical: GAP.xs,
-    borderRadius: CORNER.sm,
+    borderRadius: RADIUS.sm,
   },
-  square: { width: TARGET, alignItems: 'center' },
+  square: { width: TOUCH_TARGET, alignItems: 'center' },
   floating: {
     position: 'absolute',
     bottom: GAP.lg,
     end: GAP.lg,
     minHeight: 52,
     paddingHorizontal: 20,
-    borderRadius: CORNER.pill,
+    borderRadius: RADIUS.pill,
     boxShadow: '0 3px 10px #00000040',
   },
   tile: {
@@ -114,11 +114,11 @@ const plain = StyleSheet.create({
     gap: GAP.xs,
     paddingHorizontal: 2,
     paddingVertical: GAP.sm,
-    borderRadius: CORNER.md,
+    borderRadius: RADIUS.md,
   },
 });
 
-const useStyles = stylesFrom((palette) => {
+const useStyles = makeStyles((palette) => {
   const outline = { borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.card };
   return {
     solid: { backgroundColor: palette.fill.brand },

@@ -1,26 +1,26 @@
 // Ways to choose. Each takes `options` as `{ value, label }`, the chosen `value` and `onChange`.
 import { ScrollView, Switch, View } from 'react-native';
-import { Ink } from './AppText.jsx';
-import { GlyphButton, Touch } from './buttons.jsx';
-import { Across, Down } from './layout.jsx';
-import { stylesFrom, useLook } from './theme.jsx';
-import { CORNER, GAP, TARGET } from './tokens.js';
+import { AppText } from './AppText.jsx';
+import { IconOnlyButton, Touchable } from './buttons.jsx';
+import { HStack, VStack } from './layout.jsx';
+import { makeStyles, useTheme } from './theme.jsx';
+import { GAP, RADIUS, TOUCH_TARGET } from './tokens.js';
 
-function Lozenge({ label, chosen, role, onPress }) {
+function ChoiceChip({ label, chosen, role, onPress }) {
   const styles = useStyles();
   return (
-    <Touch role={role} aria-checked={chosen} onPress={onPress} style={styles.lozengeTarget}>
-      <View style={[styles.lozenge, chosen && styles.lozengeChosen]}>
-        <Ink kind="small" tone={chosen ? 'onFill' : 'text'} centred lines={1}>
+    <Touchable role={role} aria-checked={chosen} onPress={onPress} style={styles.chipTarget}>
+      <View style={[styles.chip, chosen && styles.chipChosen]}>
+        <AppText kind="small" tone={chosen ? 'onFill' : 'text'} centered lines={1}>
           {label}
-        </Ink>
+        </AppText>
       </View>
-    </Touch>
+    </Touchable>
   );
 }
 
 /** One of several, on a line that scrolls to the edges of the page. */
-export function ChipLine({ label, options, value, onChange }) {
+export function ChipRow({ label, options, value, onChange }) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -30,10 +30,10 @@ export function ChipLine({ label, options, value, onChange }) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bleed}
-      contentContainerStyle={styles.chipLine}
+      contentContainerStyle={styles.chipRow}
     >
       {options.map((option) => (
-        <Lozenge
+        <ChoiceChip
           key={option.value}
           role="radio"
           label={option.label}
@@ -46,21 +46,21 @@ export function ChipLine({ label, options, value, onChange }) {
 }
 
 /** The list with `one` taken out if it was there, and added if not. */
-export function toggled(list, one) {
+export function toggleItem(list, one) {
   return list.includes(one) ? list.filter((other) => other !== one) : [...list, one];
 }
 
 /** Any of several. `value` is a list. */
-export function ChipSet({ label, options, value, onChange }) {
+export function ChipGroup({ label, options, value, onChange }) {
   return (
     <View role="group" aria-label={label} style={useStyles().chipSet}>
       {options.map((option) => (
-        <Lozenge
+        <ChoiceChip
           key={option.value}
           role="checkbox"
           label={option.label}
           chosen={value.includes(option.value)}
-          onPress={() => onChange(toggled(value, option.value))}
+          onPress={() => onChange(toggleItem(value, option.value))}
         />
       ))}
     </View>
@@ -68,7 +68,7 @@ export function ChipSet({ label, options, value, onChange }) {
 }
 
 /** Equal segments. An option's `fill` is its colour when chosen: 'brand', 'good', 'bad' or 'gold'. */
-export function Segments({ label, options, value, onChange, style }) {
+export function SegmentedButtons({ label, options, value, onChange, style }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.segments, style]}>
@@ -76,17 +76,21 @@ export function Segments({ label, options, value, onChange, style }) {
         const chosen = option.value === value;
         const onFill = fill === 'gold' ? 'onGold' : 'onFill';
         return (
-          <Touch
+          <Touchable
             key={option.value}
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles[fill]]}
           >
-            <Ink kind={chosen ? 'small' : 'secondary'} tone={chosen ? onFill : 'secondary'} centred>
+            <AppText
+              kind={chosen ? 'small' : 'secondary'}
+              tone={chosen ? onFill : 'secondary'}
+              centered
+            >
               {option.label}
-            </Ink>
-          </Touch>
+            </AppText>
+          </Touchable>
         );
       })}
     </View>
@@ -97,16 +101,16 @@ export function Segments({ label, options, value, onChange, style }) {
 export function ToggleButton({ title, on, ...touch }) {
   const styles = useStyles();
   return (
-    <Touch
+    <Touchable
       role="checkbox"
       aria-checked={on}
       style={[styles.box, styles.toggle, on && styles.bad]}
       {...touch}
     >
-      <Ink kind="secondary" tone={on ? 'onFill' : 'secondary'}>
+      <AppText kind="secondary" tone={on ? 'onFill' : 'secondary'}>
         {title}
-      </Ink>
-    </Touch>
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -118,22 +122,22 @@ export function UnderlinedTabs({ options, value, onChange }) {
       role="tablist"
       showsHorizontalScrollIndicator={false}
       style={styles.tabs}
-      contentContainerStyle={styles.tabLine}
+      contentContainerStyle={styles.tabRow}
     >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Touch
+          <Touchable
             key={option.value}
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
             style={[styles.tab, chosen && styles.tabChosen]}
           >
-            <Ink kind="small" tone={chosen ? 'brand' : 'secondary'} centred lines={1}>
+            <AppText kind="small" tone={chosen ? 'brand' : 'secondary'} centered lines={1}>
               {option.label}
-            </Ink>
-          </Touch>
+            </AppText>
+          </Touchable>
         );
       })}
     </ScrollView>
@@ -141,26 +145,26 @@ export function UnderlinedTabs({ options, value, onChange }) {
 }
 
 /** Back and forward around a day or a month. Either is `{ label, onPress, disabled }`. */
-export function BackAndForth({ back, forward, children }) {
+export function ArrowStepper({ back, forward, children }) {
   const styles = useStyles();
   return (
-    <Across style={styles.box} gap="xs">
-      <GlyphButton icon="chevron-back" {...back} />
-      <Down grow>{children}</Down>
-      <GlyphButton icon="chevron-forward" {...forward} />
-    </Across>
+    <HStack style={styles.box} gap="xs">
+      <IconOnlyButton icon="chevron-back" {...back} />
+      <VStack grow>{children}</VStack>
+      <IconOnlyButton icon="chevron-forward" {...forward} />
+    </HStack>
   );
 }
 
-export function SwitchLine({ label, detail, value, onChange }) {
-  const { palette } = useLook();
+export function SwitchRow({ label, detail, value, onChange }) {
+  const { palette } = useTheme();
   const styles = useStyles();
   return (
-    <Across gap="md" style={styles.switchLine}>
-      <Down grow>
-        <Ink>{label}</Ink>
-        {detail ? <Ink kind="secondary">{detail}</Ink> : null}
-      </Down>
+    <HStack gap="md" style={styles.switchRow}>
+      <VStack grow>
+        <AppText>{label}</AppText>
+        {detail ? <AppText kind="secondary">{detail}</AppText> : null}
+      </VStack>
       {/* The browser's switch draws its thumb outside the track when right to left. */}
       <View dir="ltr">
         <Switch
@@ -172,11 +176,11 @@ export function SwitchLine({ label, detail, value, onChange }) {
           activeThumbColor={palette.onFill}
         />
       </View>
-    </Across>
+    </HStack>
   );
 }
 
-const useStyles = stylesFrom((palette) => {
+const useStyles = makeStyles((palette) => {
   const boxed = { borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.card };
   const fills = Object.entries(palette.fill).map(([name, backgroundColor]) => [
     name,
@@ -184,33 +188,33 @@ const useStyles = stylesFrom((palette) => {
   ]);
   return {
     ...Object.fromEntries(fills),
-    lozengeTarget: { maxWidth: '100%' },
-    lozenge: {
+    chipTarget: { maxWidth: '100%' },
+    chip: {
       ...boxed,
-      minWidth: TARGET,
+      minWidth: TOUCH_TARGET,
       minHeight: 36,
       justifyContent: 'center',
       paddingHorizontal: GAP.md,
-      borderRadius: CORNER.pill,
+      borderRadius: RADIUS.pill,
     },
-    lozengeChosen: { backgroundColor: palette.fill.brand, borderColor: palette.fill.brand },
+    chipChosen: { backgroundColor: palette.fill.brand, borderColor: palette.fill.brand },
     bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GAP.lg },
-    chipLine: { gap: 6, paddingHorizontal: GAP.lg },
+    chipRow: { gap: 6, paddingHorizontal: GAP.lg },
     chipSet: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP.sm },
-    segments: { ...boxed, flexDirection: 'row', borderRadius: CORNER.sm, overflow: 'hidden' },
+    segments: { ...boxed, flexDirection: 'row', borderRadius: RADIUS.sm, overflow: 'hidden' },
     segment: { flex: 1, paddingHorizontal: 1 },
-    tabLine: { flexGrow: 1 },
+    tabRow: { flexGrow: 1 },
     tabs: { flexGrow: 0, borderBottomWidth: 1, borderBottomColor: palette.border },
     tab: {
       flexGrow: 1,
-      minWidth: TARGET,
+      minWidth: TOUCH_TARGET,
       paddingHorizontal: GAP.xs,
       borderBottomWidth: 3,
       borderBottomColor: 'transparent',
     },
     tabChosen: { borderBottomColor: palette.fill.gold },
-    box: { ...boxed, borderRadius: CORNER.sm },
+    box: { ...boxed, borderRadius: RADIUS.sm },
     toggle: { paddingHorizontal: GAP.sm },
-    switchLine: { minHeight: TARGET },
+    switchRow: { minHeight: TOUCH_TARGET },
   };
 });

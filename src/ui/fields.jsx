@@ -3,30 +3,30 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
-import { Glyph, Ink } from './AppText.jsx';
-import { MomentPicker } from './DateTimeButton';
-import { GlyphButton, Touch } from './buttons.jsx';
-import { Down } from './layout.jsx';
-import { stylesFrom, typeface, useLook } from './theme.jsx';
-import { CORNER, GAP, TARGET } from './tokens.js';
+import { AppIcon, AppText } from './AppText.jsx';
+import { DateTimeButton } from './DateTimeButton';
+import { IconOnlyButton, Touchable } from './buttons.jsx';
+import { VStack } from './layout.jsx';
+import { makeStyles, typeface, useTheme } from './theme.jsx';
+import { GAP, RADIUS, TOUCH_TARGET } from './tokens.js';
 
-export function Labelled({ label, error, hint, children }) {
+export function FieldFrame({ label, error, hint, children }) {
   return (
-    <Down gap="xs">
-      {label ? <Ink kind="label">{label}</Ink> : null}
+    <VStack gap="xs">
+      {label ? <AppText kind="label">{label}</AppText> : null}
       {children}
       {error ? (
-        <Ink kind="secondary" tone="bad" role="alert">
+        <AppText kind="secondary" tone="bad" role="alert">
           {error}
-        </Ink>
+        </AppText>
       ) : null}
-      {hint && !error ? <Ink kind="secondary">{hint}</Ink> : null}
-    </Down>
+      {hint && !error ? <AppText kind="secondary">{hint}</AppText> : null}
+    </VStack>
   );
 }
 
 /** A bare input. `digits` keeps a number or a phone in left-to-right order in Urdu. */
-export function WritingBox({
+export function InputBox({
   label,
   invalid,
   lead,
@@ -65,7 +65,7 @@ export function WritingBox({
       {lead}
       <TextInput
         aria-label={label}
-        placeholderTextColor={useLook().palette.secondary}
+        placeholderTextColor={useTheme().palette.secondary}
         autoCorrect={false}
         autoComplete="off"
         onChangeText={onChange}
@@ -85,18 +85,18 @@ export function WritingBox({
   );
 }
 
-export function TextEntry({ label, error, hint, ...box }) {
+export function TextField({ label, error, hint, ...box }) {
   return (
-    <Labelled label={label} error={error} hint={hint}>
-      <WritingBox label={label} invalid={Boolean(error)} {...box} />
-    </Labelled>
+    <FieldFrame label={label} error={error} hint={hint}>
+      <InputBox label={label} invalid={Boolean(error)} {...box} />
+    </FieldFrame>
   );
 }
 
-export function SearchEntry({ label, value, onChange, ...box }) {
+export function SearchInput({ label, value, onChange, ...box }) {
   const { t } = useTranslation();
   const clear = (
-    <GlyphButton
+    <IconOnlyButton
       icon="close-circle"
       tone="secondary"
       label={t('common.clear')}
@@ -104,14 +104,14 @@ export function SearchEntry({ label, value, onChange, ...box }) {
     />
   );
   return (
-    <WritingBox
+    <InputBox
       label={label}
       placeholder={label}
       value={value}
       onChange={onChange}
       returnKeyType="search"
       autoCapitalize="none"
-      lead={<Glyph name="search" size={20} />}
+      lead={<AppIcon name="search" size={20} />}
       trail={value ? clear : null}
       style={useStyles().search}
       {...box}
@@ -119,37 +119,37 @@ export function SearchEntry({ label, value, onChange, ...box }) {
   );
 }
 
-function Chosen({ icon, invalid, children }) {
+function PickerBox({ icon, invalid, children }) {
   const styles = useStyles();
   return (
     <View style={[styles.box, invalid && styles.invalid]}>
-      <Ink grow>{children}</Ink>
-      <Glyph name={icon} size={20} />
+      <AppText grow>{children}</AppText>
+      <AppIcon name={icon} size={20} />
     </View>
   );
 }
 
 /** The platform's own picker: unseen over the box, or on iOS a wheel that opens under it. */
-export function ChoiceEntry({ label, error, hint, options, value, onChange }) {
+export function PickerField({ label, error, hint, options, value, onChange }) {
   const styles = useStyles();
   const [wheelOpen, setWheelOpen] = useState(false);
   const ios = Platform.OS === 'ios';
   const box = (
-    <Chosen icon="chevron-down" invalid={Boolean(error)}>
+    <PickerBox icon="chevron-down" invalid={Boolean(error)}>
       {options.find((option) => option.value === value)?.label}
-    </Chosen>
+    </PickerBox>
   );
   return (
-    <Labelled label={label} error={error} hint={hint}>
+    <FieldFrame label={label} error={error} hint={hint}>
       <View>
-        {ios ? <Touch onPress={() => setWheelOpen(!wheelOpen)}>{box}</Touch> : box}
+        {ios ? <Touchable onPress={() => setWheelOpen(!wheelOpen)}>{box}</Touchable> : box}
         <Picker
           aria-label={label}
           accessibilityLabel={label}
           mode="dropdown"
           selectedValue={value}
           onValueChange={(picked, index) => index >= 0 && onChange(options[index].value)}
-          style={ios ? !wheelOpen && styles.closed : styles.unseen}
+          style={ios ? !wheelOpen && styles.closed : styles.invisible}
           itemStyle={styles.option}
         >
           {options.map((option) => (
@@ -162,36 +162,36 @@ export function ChoiceEntry({ label, error, hint, options, value, onChange }) {
           ))}
         </Picker>
       </View>
-    </Labelled>
+    </FieldFrame>
   );
 }
 
 /** A day ('YYYY-MM-DD') or, with `mode` 'time', a time ('HH:mm'). `shown` is how it is written. */
-export function MomentEntry({ label, error, hint, shown, mode = 'date', ...picker }) {
+export function DateTimeField({ label, error, hint, shown, mode = 'date', ...picker }) {
   return (
-    <Labelled label={label} error={error} hint={hint}>
-      <MomentPicker label={label} mode={mode} {...picker}>
-        <Chosen
+    <FieldFrame label={label} error={error} hint={hint}>
+      <DateTimeButton label={label} mode={mode} {...picker}>
+        <PickerBox
           icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
           invalid={Boolean(error)}
         >
           {shown}
-        </Chosen>
-      </MomentPicker>
-    </Labelled>
+        </PickerBox>
+      </DateTimeButton>
+    </FieldFrame>
   );
 }
 
-const useStyles = stylesFrom((palette, rtl) => ({
+const useStyles = makeStyles((palette, rtl) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP.sm,
-    minHeight: TARGET + 2,
+    minHeight: TOUCH_TARGET + 2,
     paddingHorizontal: GAP.md,
     borderWidth: 1,
     borderColor: palette.outline,
-    borderRadius: CORNER.sm,
+    borderRadius: RADIUS.sm,
     backgroundColor: palette.card,
   },
   focused: { borderColor: palette.brand, boxShadow: `0 0 0 1px ${palette.brand}` },
@@ -201,7 +201,7 @@ const useStyles = stylesFrom((palette, rtl) => ({
     ...typeface('body', rtl),
     flex: 1,
     minWidth: 0,
-    minHeight: TARGET,
+    minHeight: TOUCH_TARGET,
     padding: 0,
     color: palette.text,
     textAlign: rtl ? 'right' : 'left',
@@ -211,7 +211,7 @@ const useStyles = stylesFrom((palette, rtl) => ({
   large: { ...typeface('title', rtl), minHeight: 54 },
   digits: { writingDirection: 'ltr' },
   tall: { minHeight: 88, paddingVertical: GAP.md, textAlignVertical: 'top' },
-  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  invisible: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
   closed: { display: 'none' },
   option: { color: palette.text, backgroundColor: palette.card },
 }));

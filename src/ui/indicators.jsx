@@ -2,20 +2,20 @@
 import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Glyph, Ink } from './AppText.jsx';
-import { PushButton, Touch } from './buttons.jsx';
-import { Across, Down } from './layout.jsx';
-import { stylesFrom, useLook } from './theme.jsx';
-import { CORNER, GAP, TONES } from './tokens.js';
+import { AppIcon, AppText } from './AppText.jsx';
+import { AppButton, Touchable } from './buttons.jsx';
+import { HStack, VStack } from './layout.jsx';
+import { makeStyles, useTheme } from './theme.jsx';
+import { GAP, RADIUS, TONES } from './tokens.js';
 
 /** A status, as a word on its tint. */
 export function StatusTag({ tone, children }) {
   const styles = useStyles();
   return (
     <View style={[styles.tag, styles[tone]]}>
-      <Ink kind="label" tone={tone} lines={1}>
+      <AppText kind="label" tone={tone} lines={1}>
         {children}
-      </Ink>
+      </AppText>
     </View>
   );
 }
@@ -26,9 +26,9 @@ function fillFor(percent) {
 }
 
 /** A bar: green from 70% and amber from 40%, unless `fill` names its colour. */
-export function Gauge({ label, percent, fill = fillFor(percent) }) {
+export function PercentBar({ label, percent, fill = fillFor(percent) }) {
   const styles = useStyles();
-  const filled = { width: `${percent}%`, backgroundColor: useLook().palette.fill[fill] };
+  const filled = { width: `${percent}%`, backgroundColor: useTheme().palette.fill[fill] };
   return (
     <View
       role="progressbar"
@@ -43,12 +43,12 @@ export function Gauge({ label, percent, fill = fillFor(percent) }) {
   );
 }
 
-function ReadAsOne({ name, onPress, children }) {
+function AccessibleGroup({ name, onPress, children }) {
   if (onPress)
     return (
-      <Touch label={name} onPress={onPress}>
+      <Touchable label={name} onPress={onPress}>
         {children}
-      </Touch>
+      </Touchable>
     );
   return (
     <View accessible role="group" aria-label={name}>
@@ -58,46 +58,46 @@ function ReadAsOne({ name, onPress, children }) {
 }
 
 /** A label over its value. With `onPress` it opens the list behind the figure. */
-export function Tally({ label, value, tone, kind = 'strong', onPress }) {
+export function FigureText({ label, value, tone, kind = 'strong', onPress }) {
   return (
-    <ReadAsOne name={`${label} ${value}`} onPress={onPress}>
-      <Ink kind="secondary">{label}</Ink>
-      <Ink kind={kind} tone={tone}>
+    <AccessibleGroup name={`${label} ${value}`} onPress={onPress}>
+      <AppText kind="secondary">{label}</AppText>
+      <AppText kind={kind} tone={tone}>
         {value}
-      </Ink>
-    </ReadAsOne>
+      </AppText>
+    </AccessibleGroup>
   );
 }
 
 /** Tallies side by side. One that has no room drops below, so that no amount breaks in two. */
-export function Tallies({ children }) {
+export function FigureGroup({ children }) {
   const styles = useStyles();
   return (
-    <Across wrap style={styles.tallies}>
+    <HStack wrap style={styles.tallies}>
       {Children.map(children, (tally) => (
         <View style={styles.share}>{tally}</View>
       ))}
-    </Across>
+    </HStack>
   );
 }
 
 /** A tally on one line, with the value at its end. */
-export function TallyLine({ label, value, tone, kind = 'strong', onPress }) {
+export function FigureRow({ label, value, tone, kind = 'strong', onPress }) {
   return (
-    <ReadAsOne name={`${label} ${value}`} onPress={onPress}>
-      <Across>
-        <Ink kind="secondary" grow>
+    <AccessibleGroup name={`${label} ${value}`} onPress={onPress}>
+      <HStack>
+        <AppText kind="secondary" grow>
           {label}
-        </Ink>
-        <Ink kind={kind} tone={tone}>
+        </AppText>
+        <AppText kind={kind} tone={tone}>
           {value}
-        </Ink>
-      </Across>
-    </ReadAsOne>
+        </AppText>
+      </HStack>
+    </AccessibleGroup>
   );
 }
 
-const ADVICE_ICONS = {
+const NOTICE_ICONS = {
   bad: 'alert-circle',
   warn: 'warning',
   info: 'information-circle',
@@ -105,69 +105,69 @@ const ADVICE_ICONS = {
 };
 
 /** A tinted message, with an optional `action` as `{ title, onPress }`. */
-export function Advice({ tone = 'info', action, children }) {
+export function Notice({ tone = 'info', action, children }) {
   const styles = useStyles();
   return (
-    <View role={tone === 'bad' ? 'alert' : undefined} style={[styles.advice, styles[tone]]}>
-      <Across>
-        <Glyph name={ADVICE_ICONS[tone]} size={20} tone={tone} />
-        <Ink kind="secondary" tone="text" grow>
+    <View role={tone === 'bad' ? 'alert' : undefined} style={[styles.notice, styles[tone]]}>
+      <HStack>
+        <AppIcon name={NOTICE_ICONS[tone]} size={20} tone={tone} />
+        <AppText kind="secondary" tone="text" grow>
           {children}
-        </Ink>
-      </Across>
-      {action ? <PushButton kind="outline" {...action} /> : null}
+        </AppText>
+      </HStack>
+      {action ? <AppButton kind="outline" {...action} /> : null}
     </View>
   );
 }
 
 /** What a list shows when it is empty. Its children are the buttons for the next step. */
-export function NothingYet({ icon, title, detail, children }) {
+export function EmptyMessage({ icon, title, detail, children }) {
   const styles = useStyles();
   return (
-    <Down gap="sm" align="centre" style={styles.nothing}>
+    <VStack gap="sm" align="centre" style={styles.nothing}>
       <View style={[styles.halo, styles.brand]}>
-        <Glyph name={icon} size={32} tone="brand" />
+        <AppIcon name={icon} size={32} tone="brand" />
       </View>
-      <Ink kind="heading" centred>
+      <AppText kind="heading" centered>
         {title}
-      </Ink>
+      </AppText>
       {detail ? (
-        <Ink kind="secondary" centred>
+        <AppText kind="secondary" centered>
           {detail}
-        </Ink>
+        </AppText>
       ) : null}
-      <Down gap="sm" style={styles.nextSteps}>
+      <VStack gap="sm" style={styles.nextSteps}>
         {children}
-      </Down>
-    </Down>
+      </VStack>
+    </VStack>
   );
 }
 
-export function Waiting() {
+export function LoadingIndicator() {
   const { t } = useTranslation();
   return (
     <ActivityIndicator
       aria-label={t('common.waiting')}
-      color={useLook().palette.brand}
+      color={useTheme().palette.brand}
       style={useStyles().nothing}
     />
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   ...Object.fromEntries(TONES.map((tone) => [tone, { backgroundColor: palette.wash[tone] }])),
-  tag: { paddingHorizontal: 9, paddingVertical: 2, borderRadius: CORNER.pill },
+  tag: { paddingHorizontal: 9, paddingVertical: 2, borderRadius: RADIUS.pill },
   track: {
     height: 8,
-    borderRadius: CORNER.pill,
+    borderRadius: RADIUS.pill,
     backgroundColor: palette.border,
     overflow: 'hidden',
   },
-  bar: { height: 8, borderRadius: CORNER.pill },
+  bar: { height: 8, borderRadius: RADIUS.pill },
   tallies: { columnGap: GAP.lg },
   share: { flexGrow: 1 },
-  advice: { padding: GAP.md, gap: GAP.sm, borderRadius: CORNER.sm },
+  notice: { padding: GAP.md, gap: GAP.sm, borderRadius: RADIUS.sm },
   nothing: { padding: GAP.xl },
-  halo: { padding: GAP.lg, borderRadius: CORNER.pill },
+  halo: { padding: GAP.lg, borderRadius: RADIUS.pill },
   nextSteps: { marginTop: GAP.xs, minWidth: 200 },
 }));

@@ -2,11 +2,11 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Subheading } from './AppText.jsx';
-import { stylesFrom } from './theme.jsx';
-import { CORNER, GAP } from './tokens.js';
+import { makeStyles } from './theme.jsx';
+import { GAP, RADIUS } from './tokens.js';
 
 /** A row. `even` gives its children equal widths, aligned at the top. */
-export function Across({ gap = 'sm', wrap, spread, even, grow, style, children }) {
+export function HStack({ gap = 'sm', wrap, spread, even, grow, style, children }) {
   return (
     <View
       style={[
@@ -27,24 +27,24 @@ export function Across({ gap = 'sm', wrap, spread, even, grow, style, children }
 }
 
 /** A column. `align` is 'start', 'centre' or 'end'; without it, children fill the width. */
-export function Down({ gap, align, grow, style, ...view }) {
+export function VStack({ gap, align, grow, style, ...view }) {
   return <View style={[gaps[gap], plain[align], grow && plain.grow, style]} {...view} />;
 }
 
 /** A flat, bordered card. `today` gives it the gold edge. */
-export function Slab({ today, style, ...view }) {
+export function Surface({ today, style, ...view }) {
   const styles = useStyles();
-  return <View style={[styles.slab, plain.padded, today && styles.today, style]} {...view} />;
+  return <View style={[styles.surface, plain.padded, today && styles.today, style]} {...view} />;
 }
 
-/** A card of a few rows with a line between each. A list that can grow long uses `LongList`. */
-export function Ruled({ children, ...view }) {
+/** A card of a few rows with a line between each. A list that can grow long uses `VirtualList`. */
+export function ListGroup({ children, ...view }) {
   const styles = useStyles();
   return (
-    <View style={styles.slab} {...view}>
+    <View style={styles.surface} {...view}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
-          {index > 0 && <Hairline />}
+          {index > 0 && <Separator />}
           {child}
         </Fragment>
       ))}
@@ -52,17 +52,17 @@ export function Ruled({ children, ...view }) {
   );
 }
 
-export function Hairline() {
+export function Separator() {
   return <View style={useStyles().line} />;
 }
 
 /** A heading over its content. */
-export function Headed({ title, children }) {
+export function TitledSection({ title, children }) {
   return (
-    <Down gap="sm">
+    <VStack gap="sm">
       <Subheading>{title}</Subheading>
       {children}
-    </Down>
+    </VStack>
   );
 }
 
@@ -82,12 +82,12 @@ const plain = StyleSheet.create({
   padded: { paddingHorizontal: GAP.lg, paddingVertical: GAP.md, gap: GAP.sm },
 });
 
-const useStyles = stylesFrom((palette) => ({
-  slab: {
+const useStyles = makeStyles((palette) => ({
+  surface: {
     backgroundColor: palette.card,
     borderColor: palette.border,
     borderWidth: 1,
-    borderRadius: CORNER.md,
+    borderRadius: RADIUS.md,
     overflow: 'hidden',
   },
   today: { borderStartWidth: 4, borderStartColor: palette.fill.gold },

@@ -1,40 +1,40 @@
 // Rows, and the virtualised list that draws them as one card.
 import { FlatList, View } from 'react-native';
-import { Glyph, Ink } from './AppText.jsx';
-import { Touch } from './buttons.jsx';
-import { Down } from './layout.jsx';
-import { stylesFrom } from './theme.jsx';
-import { CORNER, GAP, TARGET } from './tokens.js';
+import { AppIcon, AppText } from './AppText.jsx';
+import { Touchable } from './buttons.jsx';
+import { VStack } from './layout.jsx';
+import { makeStyles } from './theme.jsx';
+import { GAP, RADIUS, TOUCH_TARGET } from './tokens.js';
 
 /**
  * A title over a `detail`, between `lead` (or an `icon`) and `trail`. With `onPress` and no `trail`
  * it ends in a chevron. With `ticked` true or false it is a checkbox.
  */
-export function ListLine({ title, detail, icon, lead, trail, tone, ticked, onPress, ...touch }) {
+export function ListItem({ title, detail, icon, lead, trail, tone, ticked, onPress, ...touch }) {
   const styles = useStyles();
   const tickable = ticked !== undefined;
   const content = (
     <>
       {tickable && (
-        <Glyph
+        <AppIcon
           name={ticked ? 'checkbox' : 'square-outline'}
           size={24}
           tone={ticked ? 'brand' : 'secondary'}
         />
       )}
-      {icon ? <Glyph name={icon} tone={tone ?? 'brand'} /> : lead}
-      <Down style={styles.titles}>
-        <Ink kind="strong" tone={tone} lines={2}>
+      {icon ? <AppIcon name={icon} tone={tone ?? 'brand'} /> : lead}
+      <VStack style={styles.titles}>
+        <AppText kind="strong" tone={tone} lines={2}>
           {title}
-        </Ink>
+        </AppText>
         {detail ? (
-          <Ink kind="secondary" lines={lead ? 1 : undefined}>
+          <AppText kind="secondary" lines={lead ? 1 : undefined}>
             {detail}
-          </Ink>
+          </AppText>
         ) : null}
-      </Down>
+      </VStack>
       {trail === undefined && onPress && !tickable ? (
-        <Glyph name="chevron-forward" size={18} />
+        <AppIcon name="chevron-forward" size={18} />
       ) : (
         trail
       )}
@@ -47,7 +47,7 @@ export function ListLine({ title, detail, icon, lead, trail, tone, ticked, onPre
       </View>
     );
   return (
-    <Touch
+    <Touchable
       role={tickable ? 'checkbox' : 'button'}
       aria-checked={ticked}
       onPress={onPress}
@@ -55,18 +55,18 @@ export function ListLine({ title, detail, icon, lead, trail, tone, ticked, onPre
       {...touch}
     >
       {content}
-    </Touch>
+    </Touchable>
   );
 }
 
 /** A row that is one choice of several, inside a `radiogroup`. */
-export function RadioLine({ chosen, trail = null, ...line }) {
+export function RadioItem({ chosen, trail = null, ...line }) {
   const icon = chosen ? 'radio-button-on' : 'radio-button-off';
-  return <ListLine role="radio" aria-checked={chosen} icon={icon} trail={trail} {...line} />;
+  return <ListItem role="radio" aria-checked={chosen} icon={icon} trail={trail} {...line} />;
 }
 
 /** One row's slice of the list's card. */
-export function CardSlice({ index, count, children }) {
+export function ListItemFrame({ index, count, children }) {
   const styles = useStyles();
   return (
     <View style={[styles.slice, index === 0 && styles.first, index === count - 1 && styles.last]}>
@@ -90,14 +90,14 @@ export function useListProps({
     data: items,
     keyExtractor: (item) => String(keyOf(item)),
     ListHeaderComponent: header ? (
-      <Down gap="md" style={styles.header}>
+      <VStack gap="md" style={styles.header}>
         {header}
-      </Down>
+      </VStack>
     ) : null,
     ListFooterComponent: footer ? (
-      <Down gap="md" style={styles.footer}>
+      <VStack gap="md" style={styles.footer}>
         {footer}
-      </Down>
+      </VStack>
     ) : null,
     ListEmptyComponent: empty,
     onEndReached: more && (() => more(items.length)),
@@ -110,24 +110,24 @@ export function useListProps({
 }
 
 /**
- * Draws `items` with `renderLine(item, index)`. It also takes `header`, `footer`, `empty`, `keyOf`,
+ * Draws `items` with `renderRow(item, index)`. It also takes `header`, `footer`, `empty`, `keyOf`,
  * `more` from `usePagedRead`, `floating` to clear a floating button, and FlatList's own `list` props.
  */
-export function LongList({ renderLine, list, ...shared }) {
+export function VirtualList({ renderRow, list, ...shared }) {
   return (
     <FlatList
       {...useListProps(shared)}
       renderItem={({ item, index }) => (
-        <CardSlice index={index} count={shared.items.length}>
-          {renderLine(item, index)}
-        </CardSlice>
+        <ListItemFrame index={index} count={shared.items.length}>
+          {renderRow(item, index)}
+        </ListItemFrame>
       )}
       {...list}
     />
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -135,7 +135,7 @@ const useStyles = stylesFrom((palette) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: GAP.md,
-    minHeight: TARGET + GAP.xs,
+    minHeight: TOUCH_TARGET + GAP.xs,
     paddingHorizontal: GAP.md,
     paddingVertical: 10,
   },
@@ -148,8 +148,8 @@ const useStyles = stylesFrom((palette) => ({
     borderTopWidth: 0,
     overflow: 'hidden',
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: CORNER.md, borderTopRightRadius: CORNER.md },
-  last: { borderBottomLeftRadius: CORNER.md, borderBottomRightRadius: CORNER.md },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
+  last: { borderBottomLeftRadius: RADIUS.md, borderBottomRightRadius: RADIUS.md },
   header: { marginBottom: GAP.md },
   footer: { marginTop: GAP.md },
   content: { padding: GAP.lg },

@@ -2,17 +2,17 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-export const useOverlays = create(() => ({ sheet: null, questions: [], flash: null }));
+export const useOverlays = create(() => ({ sheet: null, questions: [], snackbar: null }));
 
 let serial = 0;
 
 /** Shows `Content`, which draws a `SheetFrame`, in place of any sheet that is open. */
-export function raiseSheet(Content, props = {}) {
+export function openSheet(Content, props = {}) {
   Keyboard.dismiss();
   useOverlays.setState({ sheet: { key: (serial += 1), Content, props, closing: false } });
 }
 
-export function lowerSheet() {
+export function closeSheet() {
   useOverlays.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, closing: true } }));
 }
 
@@ -20,7 +20,7 @@ export function lowerSheet() {
  * Asks in a dialog, and gives the `value` of the choice made, or undefined for none. `choices` are
  * `{ title, value, kind }`. `body` is text, `content` any element, and `dismiss` names the way out.
  */
-export function askOwner({ choices = [], ...wording }) {
+export function showDialog({ choices = [], ...wording }) {
   Keyboard.dismiss();
   return new Promise((resolve) => {
     const key = (serial += 1);
@@ -37,8 +37,8 @@ export function askOwner({ choices = [], ...wording }) {
 }
 
 /** Whether the owner agrees to lose what they typed. */
-export function agreesToDiscard(t) {
-  return askOwner({
+export function confirmDiscard(t) {
+  return showDialog({
     title: t('common.discardTitle'),
     body: t('common.discardBody'),
     choices: [{ title: t('common.discard'), value: true, kind: 'danger' }],
@@ -47,6 +47,6 @@ export function agreesToDiscard(t) {
 }
 
 /** Confirms, for a moment, that something was done. */
-export function flash(text) {
-  useOverlays.setState({ flash: { key: (serial += 1), text } });
+export function showSnackbar(text) {
+  useOverlays.setState({ snackbar: { key: (serial += 1), text } });
 }

@@ -4,19 +4,19 @@ import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
-import { Ink, Subheading } from './AppText.jsx';
-import { GlyphButton } from './buttons.jsx';
-import { Across, Down, Ruled } from './layout.jsx';
-import { ListLine } from './lists.jsx';
-import { agreesToDiscard, lowerSheet, useOverlays } from './overlays.js';
-import { stylesFrom } from './theme.jsx';
-import { CORNER, GAP } from './tokens.js';
+import { AppText, Subheading } from './AppText.jsx';
+import { IconOnlyButton } from './buttons.jsx';
+import { HStack, ListGroup, VStack } from './layout.jsx';
+import { ListItem } from './lists.jsx';
+import { closeSheet, confirmDiscard, useOverlays } from './overlays.js';
+import { makeStyles } from './theme.jsx';
+import { GAP, RADIUS } from './tokens.js';
 import { useBackKey } from './useBackKey';
 
-const Sheet = createContext(null);
+const SheetContext = createContext(null);
 const BACKDROP = { accessible: false, focusable: false, tabIndex: -1 };
 
-export function RaisedSheet({ sheet: { key, Content, props, closing } }) {
+export function SheetHost({ sheet: { key, Content, props, closing } }) {
   const { t } = useTranslation();
   const drawer = useRef(null);
   const [unsaved, setUnsaved] = useState(false);
@@ -27,7 +27,7 @@ export function RaisedSheet({ sheet: { key, Content, props, closing } }) {
   }, [closing]);
 
   async function dismiss() {
-    if (!unsaved || (await agreesToDiscard(t))) lowerSheet();
+    if (!unsaved || (await confirmDiscard(t))) closeSheet();
   }
   useBackKey(dismiss);
 
@@ -45,9 +45,9 @@ export function RaisedSheet({ sheet: { key, Content, props, closing } }) {
       backdropProps={BACKDROP}
       containerStyle={useStyles().drawer}
     >
-      <Sheet value={{ dismiss, setUnsaved }}>
+      <SheetContext value={{ dismiss, setUnsaved }}>
         <Content {...props} />
-      </Sheet>
+      </SheetContext>
     </ActionSheet>
   );
 }
@@ -56,18 +56,18 @@ export function RaisedSheet({ sheet: { key, Content, props, closing } }) {
 export function SheetFrame({ title, detail, lead, unsaved = false, footer, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { dismiss, setUnsaved } = useContext(Sheet);
+  const { dismiss, setUnsaved } = useContext(SheetContext);
   useEffect(() => setUnsaved(unsaved), [setUnsaved, unsaved]);
   return (
     <View role="dialog" aria-label={title} aria-modal style={styles.frame}>
-      <Across gap="md" style={styles.heading}>
+      <HStack gap="md" style={styles.heading}>
         {lead}
-        <Down grow>
+        <VStack grow>
           <Subheading lines={2}>{title}</Subheading>
-          {detail ? <Ink kind="secondary">{detail}</Ink> : null}
-        </Down>
-        <GlyphButton icon="close" tone="secondary" label={t('common.close')} onPress={dismiss} />
-      </Across>
+          {detail ? <AppText kind="secondary">{detail}</AppText> : null}
+        </VStack>
+        <IconOnlyButton icon="close" tone="secondary" label={t('common.close')} onPress={dismiss} />
+      </HStack>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.body}
@@ -76,30 +76,30 @@ export function SheetFrame({ title, detail, lead, unsaved = false, footer, child
         {children}
       </ScrollView>
       {footer ? (
-        <Down gap="sm" style={styles.footer}>
+        <VStack gap="sm" style={styles.footer}>
           {footer}
-        </Down>
+        </VStack>
       ) : null}
     </View>
   );
 }
 
-/** A card of `actions`, each a ListLine's props. Falsy ones are left out. */
+/** A card of `actions`, each a ListItem's props. Falsy ones are left out. */
 export function ActionList({ actions }) {
   return (
-    <Ruled>
+    <ListGroup>
       {actions.filter(Boolean).map((action) => (
-        <ListLine key={action.title} trail={null} {...action} />
+        <ListItem key={action.title} trail={null} {...action} />
       ))}
-    </Ruled>
+    </ListGroup>
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   drawer: {
     backgroundColor: palette.card,
-    borderTopLeftRadius: CORNER.sheet,
-    borderTopRightRadius: CORNER.sheet,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
   },
   frame: { flexShrink: 1 },
   heading: { paddingStart: GAP.lg, paddingEnd: GAP.xs, paddingTop: GAP.md, paddingBottom: GAP.xs },

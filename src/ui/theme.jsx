@@ -11,28 +11,28 @@ export const FONTS = {
   Ionicons: require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
 };
 
-const Look = createContext(null);
+const ThemeContext = createContext(null);
 
-export function LookProvider({ mode, accent, rtl, children }) {
-  const look = useMemo(
+export function ThemeProvider({ mode, accent, rtl, children }) {
+  const theme = useMemo(
     () => ({ palette: paletteFor(mode, accent), mode, rtl }),
     [mode, accent, rtl],
   );
-  return <Look value={look}>{children}</Look>;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 /** Gives `{ palette, mode, rtl }`. */
-export function useLook() {
-  return useContext(Look);
+export function useTheme() {
+  return useContext(ThemeContext);
 }
 
-/** Makes a hook for styles that depend on the look. They are built once for each look. */
-export function stylesFrom(build) {
+/** Makes a hook for styles that depend on the theme. They are built once for each theme. */
+export function makeStyles(build) {
   const built = new WeakMap();
   return function useStyles() {
-    const look = useLook();
-    if (!built.has(look)) built.set(look, StyleSheet.create(build(look.palette, look.rtl)));
-    return built.get(look);
+    const theme = useTheme();
+    if (!built.has(theme)) built.set(theme, StyleSheet.create(build(theme.palette, theme.rtl)));
+    return built.get(theme);
   };
 }
 
@@ -44,7 +44,7 @@ export function typeface(kind, rtl) {
 }
 
 /** True on a narrow phone or with large text, where a row's controls go under its name. */
-export function useCramped() {
+export function useIsNarrow() {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < 340;
 }

@@ -1,8 +1,8 @@
-// The look as values: colours for each mode and accent, type, gaps and corners.
+// The theme as values: colours for each mode and accent, type, gaps and corners.
 
 export const GAP = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
-export const CORNER = { sm: 8, md: 12, lg: 16, sheet: 20, pill: 999 };
-export const TARGET = 48;
+export const RADIUS = { sm: 8, md: 12, lg: 16, sheet: 20, pill: 999 };
+export const TOUCH_TARGET = 48;
 export const COLUMN_WIDTH = 480;
 
 export const TYPE = {
@@ -68,10 +68,10 @@ function blend(colour, ground, strength) {
 export function paletteFor(mode, accent) {
   const { deep, bright, tint } = ACCENTS[accent] ?? ACCENTS.navy;
   const dark = mode === 'dark';
-  const inks = { ...MODES[mode], brand: dark ? tint : deep };
+  const colours = { ...MODES[mode], brand: dark ? tint : deep };
   return {
-    ...inks,
-    wash: Object.fromEntries(TONES.map((tone) => [tone, blend(inks[tone], inks.card, 0.11)])),
+    ...colours,
+    wash: Object.fromEntries(TONES.map((tone) => [tone, blend(colours[tone], colours.card, 0.11)])),
     header: deep,
     // Solid grounds. Text on gold is `onGold`; on the rest, and on the header, `onFill`.
     fill: { brand: dark ? bright : deep, good: '#15803D', bad: '#B91C1C', gold: '#C9961A' },

@@ -1,6 +1,6 @@
 // Registers, marks and rankings in Chromium.
 import { CARTOON_COUNT } from '../../src/rules/students.js';
-import { aClass, aStudent, booksAfter } from '../support/academy.js';
+import { aClass, aStudent, databaseAfter } from '../support/academy.js';
 import {
   control,
   countTaps,
@@ -18,7 +18,7 @@ const CLASS = [aClass(), ...['Ali', 'Hira', 'Omar', 'Sana'].map((name) => aStude
 test('Acceptance 6: leave is left out of the percentage, for a student added today', async ({
   page,
 }) => {
-  await openApp(page, { books: await booksAfter([aClass(), aStudent('Ali')]) });
+  await openApp(page, { database: await databaseAfter([aClass(), aStudent('Ali')]) });
   await tap(page, 'Take attendance');
   const days = { '06': 'Present', '07': 'Present', '08': 'Leave', '09': 'Present', 10: 'Absent' };
   for (const [day, kind] of Object.entries(days).sort()) {
@@ -46,7 +46,7 @@ test('Acceptance 12: with the network off everything saves, and no other host is
     (request) => request.url().includes('/cartoons/') && cartoons.push(request),
   );
   context.on('request', (request) => asked.add(new URL(request.url()).origin));
-  await openApp(page, { books: await booksAfter([aClass()]) });
+  await openApp(page, { database: await databaseAfter([aClass()]) });
   // A phone has the cartoons installed; a browser has to finish fetching them.
   await expect.poll(() => cartoons.length).toBe(CARTOON_COUNT);
   await context.setOffline(true);
@@ -72,7 +72,7 @@ test('Acceptance 12: with the network off everything saves, and no other host is
 });
 
 test('today’s register with two absent takes 4 taps', async ({ page }) => {
-  await openApp(page, { books: await booksAfter(CLASS) });
+  await openApp(page, { database: await databaseAfter(CLASS) });
   const taps = await countTaps(page);
   await tap(page, /Not marked$/);
   await mark(page, 'Hira', 'Absent');
@@ -85,7 +85,7 @@ test('today’s register with two absent takes 4 taps', async ({ page }) => {
 });
 
 test('a register cannot be taken for tomorrow', async ({ page }) => {
-  await openApp(page, { books: await booksAfter(CLASS), path: '/register?classId=1' });
+  await openApp(page, { database: await databaseAfter(CLASS), path: '/register?classId=1' });
   await expect(control(page, 'Next day')).toBeDisabled();
   await fill(page, { Date: '2027-03-11' });
   await expect(page.getByRole('alertdialog')).toContainText('Choose today or an earlier day.');

@@ -1,8 +1,14 @@
 // Backup and restore in Chromium, on its own SQLite, IndexedDB and downloads.
 import { AxeBuilder } from '@axe-core/playwright';
-import { takePayment } from '../../src/data/payments/payments.js';
-import { everyRow, sampleBooks } from '../support/academy.js';
-import { ALBUM, BAD_FILES, archiveOf, contentsOf, smallAcademy } from '../support/backups.js';
+import { createPayment } from '../../src/data/payments/payments.js';
+import { everyRow, sampleDatabase } from '../support/academy.js';
+import {
+  BAD_FILES,
+  PHOTO_FOLDER,
+  archiveOf,
+  contentsOf,
+  smallAcademy,
+} from '../support/backups.js';
 import {
   control,
   downloadFile,
@@ -37,19 +43,19 @@ async function expectAccessible(page) {
 
 /** The academy, and a backup from before Sana paid Rs 600 more. */
 async function academyAheadOfBackup() {
-  const books = await smallAcademy();
-  const archive = await archiveOf(books);
-  await books.write(takePayment, [2], { amount: 600 });
-  return { books, archive };
+  const database = await smallAcademy();
+  const archive = await archiveOf(database);
+  await database.write(createPayment, [2], { amount: 600 });
+  return { database, archive };
 }
 
 test('Acceptance 10: a backup restores every table and photo into a new profile', async ({
   page,
   browser,
 }) => {
-  const books = await smallAcademy();
+  const database = await smallAcademy();
   await openApp(page);
-  await pickBackup(page, await archiveOf(books));
+  await pickBackup(page, await archiveOf(database));
   await tap(page, 'Restore');
   await tap(page, 'Done');
   await expectFigure(page, 'Outstanding Rs 1,000');
@@ -68,17 +74,17 @@ test('Acceptance 10: a backup restores every table and photo into a new profile'
     Promise.all(pictures.map(async ({ src }) => (await (await fetch(src)).blob()).size));
   await expect
     .poll(() => newPhone.locator('img').evaluateAll(sizesOf))
-    .toEqual(expect.arrayContaining(Object.values(ALBUM).map(({ length }) => length)));
+    .toEqual(expect.arrayContaining(Object.values(PHOTO_FOLDER).map(({ length }) => length)));
   const { rows, photos } = await contentsOf(await downloadBackup(newPhone));
-  expect({ rows, photos }).toEqual({ rows: await books.read(everyRow), photos: ALBUM });
+  expect({ rows, photos }).toEqual({ rows: await database.read(everyRow), photos: PHOTO_FOLDER });
   await newPhone.context().close();
 });
 
 test('a restore shows the payment it would lose, and Undo brings it back after a reload', async ({
   page,
 }) => {
-  const { books, archive } = await academyAheadOfBackup();
-  await openApp(page, { books, path: '/settings' });
+  const { database, archive } = await academyAheadOfBackup();
+  await openApp(page, { database, path: '/settings' });
   await tap(page, /Backup and restore/);
   await pickBackup(page, archive);
   await expect(page.getByText(/1 payment of Rs\s600 is not in the backup/)).toBeVisible();
@@ -97,14 +103,16 @@ test('a restore shows the payment it would lose, and Undo brings it back after a
 });
 
 test('each kind of bad file has its own message and changes nothing', async ({ page }) => {
-  const { books, archive } = await academyAheadOfBackup();
-  await openApp(page, { books, path: BACKUP_SCREEN });
+  const { database, archive } = await academyAheadOfBackup();
+  await openApp(page, { database, path: BACKUP_SCREEN });
   for (const [spoil, message] of Object.values(BAD_FILES)) {
     await pickBackup(page, await spoil(archive));
     await expect(page.getByText(message)).toBeVisible();
     await tap(page, 'OK');
   }
-  expect((await contentsOf(await downloadBackup(page))).rows).toEqual(await books.read(everyRow));
+  expect((await contentsOf(await downloadBackup(page))).rows).toEqual(
+    await database.read(everyRow),
+  );
 });
 
 test('storage that fills while the database is being replaced leaves the old records whole', async ({
@@ -112,18 +120,20 @@ test('storage that fills while the database is being replaced leaves the old rec
   baseURL,
   faults,
 }) => {
-  const books = await smallAcademy();
-  const larger = await archiveOf(await sampleBooks({ students: 200, months: 10 }));
+  const database = await smallAcademy();
+  const larger = await archiveOf(await sampleDatabase({ students: 200, months: 10 }));
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 2e6 });
-  await openApp(page, { books, path: BACKUP_SCREEN });
+  await openApp(page, { database, path: BACKUP_SCREEN });
   await pickBackup(page, larger);
   await tap(page, 'Replace my records');
   await expect(page.getByText(/may be out of space/)).toBeVisible();
   // SQLite logs the refused write.
   faults.length = 0;
   await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
-  expect((await contentsOf(await downloadBackup(page))).rows).toEqual(await books.read(everyRow));
+  expect((await contentsOf(await downloadBackup(page))).rows).toEqual(
+    await database.read(everyRow),
+  );
 });
 
 test.describe('records that will not open', () => {
@@ -160,8 +170,8 @@ test.describe('records that will not open', () => {
     ['a newer version’s database', 60, /Update the app to open them/],
   ]) {
     test(`${what} says so, and a backup can take its place`, async ({ page }) => {
-      const { books, archive } = await academyAheadOfBackup();
-      await openApp(page, { books });
+      const { database, archive } = await academyAheadOfBackup();
+      await openApp(page, { database });
       await openAfterSpoiling(page, at, [0, 0, 3, 9]);
       await tap(page, 'Try again');
       await expect(page.getByText(message)).toBeVisible();
@@ -178,7 +188,7 @@ test.describe('records that will not open', () => {
     page,
     context,
   }) => {
-    await openApp(page, { books: await smallAcademy() });
+    await openApp(page, { database: await smallAcademy() });
     const second = await context.newPage();
     await second.goto('/');
     await expect(second.getByText(/open in another tab/)).toBeVisible();

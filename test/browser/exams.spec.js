@@ -1,11 +1,11 @@
 // Tests and rankings in Chromium.
-import { aClass, aStudent, booksAfter } from '../support/academy.js';
+import { aClass, aStudent, databaseAfter } from '../support/academy.js';
 import { control, expect, expectFigure, fill, openApp, tap, test } from './support/app.js';
 
 const CLASS = [aClass(), ...['Ali', 'Hira', 'Omar', 'Sana'].map((name) => aStudent(name))];
 
 test('Acceptance 7: ties share a rank, and the absentee is last and unranked', async ({ page }) => {
-  await openApp(page, { books: await booksAfter(CLASS), path: '/more' });
+  await openApp(page, { database: await databaseAfter(CLASS), path: '/more' });
   await tap(page, 'Tests');
   await tap(page, 'Add test');
   await fill(page, { Title: 'Algebra', 'Maximum marks': '50' });

@@ -1,5 +1,5 @@
-// The fee desk in Chromium.
-import { aClass, aStudent, booksAfter } from '../support/academy.js';
+// Fees in Chromium.
+import { aClass, aStudent, databaseAfter } from '../support/academy.js';
 import { control, expect, expectFigure, fill, openApp, swipe, tap, test } from './support/app.js';
 
 const ALI = [aClass(), aStudent('Ali Raza')];
@@ -28,7 +28,9 @@ test('Acceptance 1: a fee comes from the class and the discount, and it all surv
 });
 
 test('Acceptance 4: a waiver lowers what is outstanding', async ({ page }) => {
-  await openApp(page, { books: await booksAfter([...ALI, aStudent('Sana', { discount: 500 })]) });
+  await openApp(page, {
+    database: await databaseAfter([...ALI, aStudent('Sana', { discount: 500 })]),
+  });
   await tap(page, 'Outstanding Rs 3,500');
   await tap(page, /^Ali Raza/);
   await tap(page, 'March 2027 Rs 2,000 Pending');
@@ -46,7 +48,7 @@ for (const [language, towards, pay] of [
   ['ur', 1, 'وصولی'],
 ]) {
   test(`a swipe uncovers a row’s actions (${language})`, async ({ page }) => {
-    await openApp(page, { books: await booksAfter(ALI), path: '/students', language });
+    await openApp(page, { database: await databaseAfter(ALI), path: '/students', language });
     await swipe(page, control(page, /^Ali Raza/), towards * 160);
     await tap(page, pay);
     await expect(control(page, 'Ali Raza', 'dialog')).toBeVisible();

@@ -1,8 +1,8 @@
 // Moving in from a spreadsheet, and out again, in Chromium.
 import { AxeBuilder } from '@axe-core/playwright';
 import { readSheet } from 'read-excel-file/node';
-import { booksAfter } from '../support/academy.js';
-import { longRoster, rosterCase } from '../support/spreadsheets.js';
+import { databaseAfter } from '../support/academy.js';
+import { importCase, longCsvFile } from '../support/spreadsheets.js';
 import {
   control,
   downloadFile,
@@ -16,7 +16,7 @@ import {
 } from './support/app.js';
 
 async function openRowsOf(page, file, profile) {
-  await openApp(page, { books: await booksAfter([]), path: '/students', ...profile });
+  await openApp(page, { database: await databaseAfter([]), path: '/students', ...profile });
   await tap(page, 'Import students');
   await pickFile(page, 'Choose a file', file);
   await tap(page, 'Next');
@@ -45,7 +45,7 @@ test('150 students move in, Home agrees with the preview, and their export moves
   page,
   browser,
 }) => {
-  const first = await moveInAndOut(page, longRoster(150));
+  const first = await moveInAndOut(page, longCsvFile(150));
   const otherPhone = await browser.newPage();
   const second = await moveInAndOut(otherPhone, first);
   await otherPhone.close();
@@ -55,7 +55,7 @@ test('150 students move in, Home agrees with the preview, and their export moves
 });
 
 test('buying Pro from the preview makes room for everyone', async ({ page }) => {
-  await openRowsOf(page, longRoster(40));
+  await openRowsOf(page, longCsvFile(40));
   await expect(control(page, 'No room 10', 'radio')).toBeVisible();
   await tap(page, 'Get Pro');
   await tap(page, /^Purchase/);
@@ -63,7 +63,7 @@ test('buying Pro from the preview makes room for everyone', async ({ page }) => 
 });
 
 test('a row is corrected or left out, and leaving the preview asks first', async ({ page }) => {
-  await openRowsOf(page, rosterCase('bad-rows.csv'));
+  await openRowsOf(page, importCase('bad-rows.csv'));
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   await tap(page, /^Row 3 · Sana Raza/);
   await fill(page, { Phone: '0300 0000009' });

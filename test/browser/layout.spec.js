@@ -1,16 +1,16 @@
 // Every route and sheet, in English light and Urdu dark, at 320 dp with 130% text and a long name.
 import fs from 'node:fs';
-import { keepRegister } from '../../src/data/attendance/registers.js';
-import { amendClass } from '../../src/data/classes/classes.js';
-import { addPastDue, editDue } from '../../src/data/fees/dues.js';
-import { correctPayment, takePayment } from '../../src/data/payments/payments.js';
-import { amendStudent } from '../../src/data/students/students.js';
-import { wordsFor } from '../../src/i18n/locale.js';
-import { sampleBooks } from '../support/academy.js';
+import { saveRegister } from '../../src/data/attendance/registers.js';
+import { updateClassGroup } from '../../src/data/classes/classes.js';
+import { createPastDue, updateDueAmount } from '../../src/data/fees/dues.js';
+import { createPayment, updatePaymentDetails } from '../../src/data/payments/payments.js';
+import { updateStudentDetails } from '../../src/data/students/students.js';
+import { createLocale } from '../../src/i18n/locale.js';
+import { sampleDatabase } from '../support/academy.js';
 import { archiveOf } from '../support/backups.js';
-import { csvRoster } from '../support/spreadsheets.js';
+import { csvFile } from '../support/spreadsheets.js';
 import { expect, openApp, test } from './support/app.js';
-import { enlargeText, seriousFindings, wordsOnShow } from './support/inspection.js';
+import { enlargeText, seriousFindings, visibleWords } from './support/inspection.js';
 
 const LONG = {
   en: [
@@ -24,11 +24,11 @@ const KEPT_IN_URDU = /Rs|JazzCash|Easypaisa|English|DELETE|CSV|Qalamdan|records|
 
 // Each visit is a link, then the controls to tap on it, named by their text's key or by a pattern.
 const TOURS = {
-  desk: [
+  gate: [
     ['/'],
     ['/students'],
     ['/pay', /Bukhari|بخاری/, 'family.payForAll'],
-    ['/collection', /Bukhari|بخاری/, 'payment.correct'],
+    ['/collection', /Bukhari|بخاری/, 'payments.correct'],
     ['/collected', /Bukhari|بخاری/, 'common.delete'],
     ['/dues'],
     ['/expenses', 'expenses.kinds.rent', 'common.delete'],
@@ -39,14 +39,14 @@ const TOURS = {
       '/student/1',
       ...['payments', 'attendance', 'results', 'history'].map((tab) => `student.tabs.${tab}`),
     ],
-    ['/student/1', 'status.partial', 'ledger.editAmount', 'common.close', 'ledger.addPastDue'],
+    ['/student/1', 'status.partial', 'fees.editAmount', 'common.close', 'fees.addPastDue'],
     [
       '/student/1',
       /Siblings|بہن بھائی/,
       'common.close',
       'common.moreActions',
-      'erasure.erase',
-      'erasure.leaveInstead',
+      'deleteStudent.title',
+      'deleteStudent.leaveInstead',
     ],
     ['/student/3', 'common.moreActions', 'refund.give'],
     ['/student/form', 'student.discounts.percent', 'admission.saveAndAdd', 'student.cartoon'],
@@ -74,9 +74,9 @@ const TOURS = {
   ],
   parents: [
     ['/absentees?classId=1'],
-    ['/reminders', 'round.begin', 'round.skip', 'round.stop'],
-    ['/templates', 'wording.kinds.reminder'],
-    ['/student/1', 'student.tabs.results', 'cards.share'],
+    ['/reminders', 'bulkReminders.begin', 'bulkReminders.skip', 'bulkReminders.stop'],
+    ['/templates', 'templates.kinds.reminder'],
+    ['/student/1', 'student.tabs.results', 'resultCards.share'],
     ['/dues-list'],
     ['/reports'],
     ['/adjustments'],
@@ -88,52 +88,56 @@ const TOURS = {
       '/settings/backup',
       'backup.now',
       'backup.notYet',
-      'restoring.start',
-      'restoring.replace',
+      'restore.start',
+      'restore.replace',
       'common.done',
     ],
-    ['/export', 'workbook.make'],
+    ['/export', 'export.make'],
     [
       '/import',
-      'roster.choose',
-      'roster.next',
-      'roster.next',
-      'roster.skip',
-      'roster.confirmFees',
-      'roster.included',
+      'import.choose',
+      'import.next',
+      'import.next',
+      'import.skip',
+      'import.confirmFees',
+      'import.included',
     ],
   ],
   free: [['/paywall?feature=students'], ['/']],
   'first run': [['/onboarding']],
 };
 
-async function awkwardBooks(language) {
+async function awkwardDatabase(language) {
   const [name, className] = LONG[language];
-  const books = await sampleBooks({ students: 40, months: 3, language });
-  await books.write(amendClass, 1, { name: className });
-  await books.write(amendStudent, 1, { name, fatherName: name, phone: '0300-0000099' });
-  await books.write(amendStudent, 2, { phone: '0300-0000099' });
-  await books.write(addPastDue, 1, { month: '2026-09', amount: 125_000 });
-  await books.write(keepRegister, 1, books.today, { 1: 'absent' });
-  await books.write(editDue, 1, { amount: 100 });
-  await books.write(takePayment, [3], { amount: 20_000 });
-  await books.write(correctPayment, await books.write(takePayment, [1], { amount: 12_500 }), {
-    method: 'wallet_b',
-  });
-  return books;
+  const database = await sampleDatabase({ students: 40, months: 3, language });
+  await database.write(updateClassGroup, 1, { name: className });
+  await database.write(updateStudentDetails, 1, { name, fatherName: name, phone: '0300-0000099' });
+  await database.write(updateStudentDetails, 2, { phone: '0300-0000099' });
+  await database.write(createPastDue, 1, { month: '2026-09', amount: 125_000 });
+  await database.write(saveRegister, 1, database.today, { 1: 'absent' });
+  await database.write(updateDueAmount, 1, { amount: 100 });
+  await database.write(createPayment, [3], { amount: 20_000 });
+  await database.write(
+    updatePaymentDetails,
+    await database.write(createPayment, [1], { amount: 12_500 }),
+    {
+      method: 'wallet_b',
+    },
+  );
+  return database;
 }
 
-function awkwardRoster(language) {
+function awkwardFile(language) {
   const [name, className] = LONG[language];
   const headings = { en: 'Name,Class,Fee,Balance', ur: 'نام,کلاس,فیس,بقایا' }[language];
-  return csvRoster(headings, `${name} 2,${className} 2,12500,125000`, `${name} 3,,,-1`).bytes;
+  return csvFile(headings, `${name} 2,${className} 2,12500,125000`, `${name} 3,,,-1`).bytes;
 }
 
 async function inspect(page, language, where) {
   await expect(page.locator('[role=progressbar]:not([aria-valuenow]):visible')).toHaveCount(0);
   await enlargeText(page, 1.3);
   const findings = await seriousFindings(page);
-  const words = await wordsOnShow(page);
+  const words = await visibleWords(page);
   const untranslated = language === 'ur' ? /[a-z]/i : /[a-z]\.[a-z]+[A-Z.]|undefined|NaN|null/;
   const faults = [
     ...findings,
@@ -156,19 +160,19 @@ for (const [language, theme] of [
   for (const [tour, visits] of Object.entries(TOURS)) {
     test(`the ${tour} screens hold (${language}, ${theme})`, async ({ page }) => {
       test.slow();
-      const { t } = wordsFor(language);
+      const { t } = createLocale(language);
       const controlFor = (key) =>
         ['tab', 'button', 'checkbox', 'radio']
           .map((role) => page.getByRole(role, { name: typeof key === 'string' ? t(key) : key }))
           .reduce((one, other) => one.or(other))
           .first();
-      const books = tour === 'first run' ? undefined : await awkwardBooks(language);
+      const database = tour === 'first run' ? undefined : await awkwardDatabase(language);
       await page.setViewportSize({ width: 320, height: 740 });
-      await openApp(page, { books, language, theme, pro: tour !== 'free' });
+      await openApp(page, { database, language, theme, pro: tour !== 'free' });
       page.on('filechooser', async (chooser) => {
         const buffer = page.url().endsWith('/import')
-          ? awkwardRoster(language)
-          : await archiveOf(books);
+          ? awkwardFile(language)
+          : await archiveOf(database);
         await chooser.setFiles({ name: '1', mimeType: 'application/octet-stream', buffer });
       });
       for (const [link, ...taps] of visits) {

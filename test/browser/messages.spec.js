@@ -1,12 +1,12 @@
 // Messages to parents, their templates and bulk reminders, in Chromium.
-import { keepMarks, setTest } from '../../src/data/exams/tests.js';
+import { createTest, saveTestMarks } from '../../src/data/exams/tests.js';
 import { TODAY, aPayment, aStudent } from '../support/academy.js';
 import {
   AWKWARD_NAME,
   REMINDER_FOR_ALI,
-  aChild,
-  overdueBooks,
-  siblingBooks,
+  aSibling,
+  overdueDatabase,
+  siblingDatabase,
 } from '../support/messages.js';
 import { control, expect, fill, mark, openApp, swipe, tap } from './support/app.js';
 import { test } from './support/outbox.js';
@@ -15,7 +15,7 @@ test('Acceptance 9: a reminder opens with the name and 1500 filled in, and nothi
   page,
   outbox,
 }) => {
-  await openApp(page, { books: await overdueBooks(), path: '/student/1' });
+  await openApp(page, { database: await overdueDatabase(), path: '/student/1' });
   await expect(page.getByText('No message opened yet')).toBeVisible();
   expect(await outbox.waiting('links')).toBe(0);
   await tap(page, 'Send reminder');
@@ -29,7 +29,7 @@ test('Acceptance 9: a reminder opens with the name and 1500 filled in, and nothi
 test('Acceptance 11: in Urdu the layout is right to left and the templates are Urdu', async ({
   page,
 }) => {
-  await openApp(page, { books: await overdueBooks(), path: '/more' });
+  await openApp(page, { database: await overdueDatabase(), path: '/more' });
   await tap(page, 'Settings');
   await tap(page, 'اردو', 'radio');
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
@@ -41,7 +41,10 @@ test('Acceptance 11: in Urdu the layout is right to left and the templates are U
 });
 
 test('a swipe sends a reminder with the name exactly as it was typed', async ({ page, outbox }) => {
-  await openApp(page, { books: await overdueBooks([aChild(AWKWARD_NAME, 1)]), path: '/students' });
+  await openApp(page, {
+    database: await overdueDatabase([aSibling(AWKWARD_NAME, 1)]),
+    path: '/students',
+  });
   await swipe(page, page.getByRole('button', { name: AWKWARD_NAME }), -160);
   await tap(page, 'Send reminder');
   expect((await outbox.nextMessage()).text).toContain(`Rs 1500 is due for ${AWKWARD_NAME} (`);
@@ -52,7 +55,7 @@ test('one reminder covers the family, and a child who has paid cannot be reminde
   outbox,
 }) => {
   await openApp(page, {
-    books: await siblingBooks([aChild('Omar', 1), aPayment('Omar', 1500)]),
+    database: await siblingDatabase([aSibling('Omar', 1), aPayment('Omar', 1500)]),
     path: '/student/3',
   });
   await expect(control(page, 'Send reminder')).toBeDisabled();
@@ -67,12 +70,12 @@ test('an unusable number leads to the form, and the PDF can still be shared', as
   outbox,
 }) => {
   await openApp(page, {
-    books: await overdueBooks([aStudent('Ali', { phone: '123' })]),
+    database: await overdueDatabase([aStudent('Ali', { phone: '123' })]),
     path: '/student/1',
   });
   await expect(control(page, 'Send reminder')).toBeDisabled();
   await tap(page, 'Share statement');
-  await expect.poll(() => outbox.waiting('papers')).toBe(1);
+  await expect.poll(() => outbox.waiting('pdfs')).toBe(1);
   await tap(page, /Add a valid phone number/);
   await fill(page, { Phone: '۰۳۰۰۰۰۰۰۰۰۱' });
   await tap(page, 'Save');
@@ -82,7 +85,7 @@ test('an unusable number leads to the form, and the PDF can still be shared', as
 
 test('a blocked tab is owned up to, and nothing is logged', async ({ page }) => {
   await page.addInitScript(() => (window.open = () => null));
-  await openApp(page, { books: await overdueBooks(), path: '/student/1' });
+  await openApp(page, { database: await overdueDatabase(), path: '/student/1' });
   await tap(page, 'Send reminder');
   await expect(page.getByRole('alertdialog')).toContainText('The browser blocked the message');
   await tap(page, 'OK');
@@ -90,10 +93,10 @@ test('a blocked tab is owned up to, and nothing is logged', async ({ page }) => 
 });
 
 test('absentees and results are ticked once their message is opened', async ({ page, outbox }) => {
-  const books = await siblingBooks();
-  await books.write(setTest, { title: 'Algebra', classId: 1, date: TODAY, maxMarks: 50 });
-  await books.write(keepMarks, 1, { 1: '40', 2: '35' });
-  await openApp(page, { books, path: '/register?classId=1' });
+  const database = await siblingDatabase();
+  await database.write(createTest, { title: 'Algebra', classId: 1, date: TODAY, maxMarks: 50 });
+  await database.write(saveTestMarks, 1, { 1: '40', 2: '35' });
+  await openApp(page, { database, path: '/register?classId=1' });
   for (const name of ['Ali', 'Sara']) await mark(page, name, 'Absent');
   await tap(page, 'Save');
   await tap(page, 'Notify: Sara');
@@ -115,14 +118,14 @@ test('bulk reminders open one message a parent, skip, and carry on after a reloa
   outbox,
 }) => {
   const children = [
-    aChild('Ali', 1),
-    aChild('Bilal', 2),
-    aChild('Hira', 3),
-    aChild('Omar', 4),
-    aChild('Sara', 1),
+    aSibling('Ali', 1),
+    aSibling('Bilal', 2),
+    aSibling('Hira', 3),
+    aSibling('Omar', 4),
+    aSibling('Sara', 1),
     aStudent('Zain'),
   ];
-  await openApp(page, { books: await overdueBooks(children), path: '/reminders', pro: true });
+  await openApp(page, { database: await overdueDatabase(children), path: '/reminders', pro: true });
   await expect(control(page, /^Zain/, 'checkbox')).toBeDisabled();
   await tap(page, /^Omar/, 'checkbox');
   await tap(page, 'Start reminders');
@@ -146,7 +149,7 @@ test('the owner rewords a template, sets messages to Urdu by SMS, and resets it'
   page,
   outbox,
 }) => {
-  await openApp(page, { books: await overdueBooks(), path: '/templates' });
+  await openApp(page, { database: await overdueDatabase(), path: '/templates' });
   await tap(page, 'SMS', 'radio');
   await tap(page, 'اردو', 'radio');
   await expect(page.getByText(/^السلام علیکم/)).toHaveCount(4);

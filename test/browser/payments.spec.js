@@ -1,5 +1,5 @@
 // Payments and Collection in Chromium.
-import { aClass, aPayment, aStudent, booksAfter, manyStudents } from '../support/academy.js';
+import { aClass, aPayment, aStudent, databaseAfter, manyStudents } from '../support/academy.js';
 import {
   control,
   countTaps,
@@ -16,7 +16,11 @@ import {
 const ALI = [aClass(), aStudent('Ali Raza')];
 
 test('Acceptance 2: a payment settles the oldest month first', async ({ page }) => {
-  await openApp(page, { books: await booksAfter(ALI), today: '2027-04-06', path: '/student/1' });
+  await openApp(page, {
+    database: await databaseAfter(ALI),
+    today: '2027-04-06',
+    path: '/student/1',
+  });
   await tap(page, 'Add payment');
   await fill(page, { Amount: '3000' });
   await expect(control(page, 'This pays', 'group')).toHaveText(
@@ -30,7 +34,7 @@ test('Acceptance 2: a payment settles the oldest month first', async ({ page }) 
 
 test('Acceptance 3: an advance pays next month as the day turns', async ({ page }) => {
   await openApp(page, {
-    books: await booksAfter([...ALI, aPayment('Ali Raza', 2000)]),
+    database: await databaseAfter([...ALI, aPayment('Ali Raza', 2000)]),
     path: '/student/1',
   });
   await tap(page, 'Add payment');
@@ -44,7 +48,7 @@ test('Acceptance 3: an advance pays next month as the day turns', async ({ page 
 });
 
 test('Acceptance 5: the day’s collection is split by method', async ({ page }) => {
-  await openApp(page, { books: await booksAfter(ALI) });
+  await openApp(page, { database: await databaseAfter(ALI) });
   for (const [Amount, Method] of [
     ['1000', 'Cash'],
     ['1000', 'Cash'],
@@ -68,7 +72,7 @@ test('Acceptance 5: the day’s collection is split by method', async ({ page })
 
 test('one of 150 who owe pays in full in 3 taps', async ({ page }) => {
   await openApp(page, {
-    books: await booksAfter([aClass(), ...manyStudents(149), aStudent('Zainab Shah')]),
+    database: await databaseAfter([aClass(), ...manyStudents(149), aStudent('Zainab Shah')]),
   });
   const taps = await countTaps(page);
   await tap(page, 'Add payment');
@@ -82,7 +86,7 @@ test('one of 150 who owe pays in full in 3 taps', async ({ page }) => {
 
 test('a father pays for three children in 4 taps, with one receipt', async ({ page }) => {
   const children = ['Ali', 'Hira', 'Sana'].map((name) => aStudent(name, { phone: '0300-0000001' }));
-  await openApp(page, { books: await booksAfter([aClass(), ...children]) });
+  await openApp(page, { database: await databaseAfter([aClass(), ...children]) });
   const taps = await countTaps(page);
   await tap(page, 'Add payment');
   await tap(page, /^Hira/);
@@ -96,7 +100,7 @@ test('a father pays for three children in 4 taps, with one receipt', async ({ pa
 });
 
 test('a double tap on Save makes one payment', async ({ page }) => {
-  await openApp(page, { books: await booksAfter(ALI), path: '/student/1' });
+  await openApp(page, { database: await databaseAfter(ALI), path: '/student/1' });
   await tap(page, 'Add payment');
   await control(page, 'Save Rs 2,000 cash').evaluate((save) => [save.click(), save.click()]);
   await tap(page, 'Done');
@@ -108,7 +112,7 @@ test('totals past 32 bits stay exact', async ({ page }) => {
   const payments = [10_000_000, 10_000_000, 9_999_999].map((amount) =>
     aPayment('Ali Raza', amount),
   );
-  await openApp(page, { books: await booksAfter([...ALI, ...payments]) });
+  await openApp(page, { database: await databaseAfter([...ALI, ...payments]) });
   await expectFigure(page, 'Collected Rs 29,999,999');
 });
 
@@ -117,7 +121,7 @@ for (const [language, towards, pay] of [
   ['ur', 1, 'وصولی'],
 ]) {
   test(`a swipe uncovers a row’s actions (${language})`, async ({ page }) => {
-    await openApp(page, { books: await booksAfter(ALI), path: '/students', language });
+    await openApp(page, { database: await databaseAfter(ALI), path: '/students', language });
     await swipe(page, control(page, /^Ali Raza/), towards * 160);
     await tap(page, pay);
     await expect(control(page, 'Ali Raza', 'dialog')).toBeVisible();

@@ -1,7 +1,7 @@
 // The documents as real PDFs, Reports, and the Pro gates on both, in Chromium.
-import { keepMarks, setTest } from '../../src/data/exams/tests.js';
-import { TODAY, aClass, aStudent, booksAfter, manyStudents } from '../support/academy.js';
-import { AWKWARD_NAME, siblingBooks, twicePaidBooks } from '../support/messages.js';
+import { createTest, saveTestMarks } from '../../src/data/exams/tests.js';
+import { TODAY, aClass, aStudent, databaseAfter, manyStudents } from '../support/academy.js';
+import { AWKWARD_NAME, siblingDatabase, twicePaidDatabase } from '../support/messages.js';
 import { control, expect, expectFigure, openApp, tap } from './support/app.js';
 import { test } from './support/outbox.js';
 
@@ -9,13 +9,13 @@ test('the list, the page, the reminder, the receipt and the statement all say 5,
   page,
   outbox,
 }) => {
-  await openApp(page, { books: await twicePaidBooks(), path: '/students' });
+  await openApp(page, { database: await twicePaidDatabase(), path: '/students' });
   await tap(page, /^Ali.*Rs\s5,500/);
   await expectFigure(page, 'Owes Rs 5,500');
   await tap(page, 'Send reminder');
   expect((await outbox.nextMessage()).text).toContain('The total balance is Rs 5500.');
   await tap(page, 'Share statement');
-  expect((await outbox.nextPaper()).text).toContain('Total Rs 10,000 Rs 4,500 Rs 5,500');
+  expect((await outbox.nextPdf()).text).toContain('Total Rs 10,000 Rs 4,500 Rs 5,500');
 
   await tap(page, 'Payments', 'tab');
   for (const [receiptNo, thousands] of [
@@ -24,7 +24,7 @@ test('the list, the page, the reminder, the receipt and the statement all say 5,
   ]) {
     await tap(page, new RegExp(`Receipt ${receiptNo}`));
     await tap(page, 'Share receipt');
-    expect((await outbox.nextPaper()).text).toContain(
+    expect((await outbox.nextPdf()).text).toContain(
       `Balance after this payment Rs ${thousands},500`,
     );
     await tap(page, 'Send message');
@@ -35,7 +35,7 @@ test('the list, the page, the reminder, the receipt and the statement all say 5,
   }
 });
 
-const LONG_PAPERS = [
+const LONG_PDFS = [
   { language: 'en', statement: 'Share statement', list: 'Share PDF', heading: /Balance|Owes/ },
   // Nastaliq's letters come out of a PDF with gaps between them.
   {
@@ -46,22 +46,22 @@ const LONG_PAPERS = [
   },
 ];
 
-for (const { language, statement, list, heading } of LONG_PAPERS) {
+for (const { language, statement, list, heading } of LONG_PDFS) {
   test(`36 months and 150 names run over pages under their headings, in ${language}`, async ({
     page,
     outbox,
   }) => {
-    const books = await booksAfter([
+    const database = await databaseAfter([
       aClass(),
       aStudent(AWKWARD_NAME, { joined: '2024-04-01' }),
       ...manyStudents(149),
     ]);
-    await openApp(page, { books, language, path: '/student/1' });
+    await openApp(page, { database, language, path: '/student/1' });
     await tap(page, statement);
-    const ledger = await outbox.nextPaper();
+    const ledger = await outbox.nextPdf();
     await page.goto('/dues-list');
     await tap(page, list);
-    const names = await outbox.nextPaper();
+    const names = await outbox.nextPdf();
 
     expect(ledger.text).toContain(AWKWARD_NAME);
     expect(ledger.pages.at(-1)).toContain('Rs 72,000');
@@ -79,26 +79,26 @@ test('result cards need Pro, and come for a class, a student or a period', async
   page,
   outbox,
 }) => {
-  const books = await siblingBooks();
+  const database = await siblingDatabase();
   for (const [title, date] of [
     ['Sets', '2027-02-10'],
     ['Algebra', TODAY],
   ]) {
-    const testId = await books.write(setTest, { title, date, classId: 1, maxMarks: 50 });
-    await books.write(keepMarks, testId, { 1: '30', 2: '45' });
+    const testId = await database.write(createTest, { title, date, classId: 1, maxMarks: 50 });
+    await database.write(saveTestMarks, testId, { 1: '30', 2: '45' });
   }
-  await openApp(page, { books, path: '/tests/2' });
+  await openApp(page, { database, path: '/tests/2' });
   await tap(page, 'All result cards');
   await expect(page.getByText('Result card PDFs come with Pro.')).toBeVisible();
-  expect(await outbox.waiting('papers')).toBe(0);
+  expect(await outbox.waiting('pdfs')).toBe(0);
   await tap(page, /^Purchase/);
-  expect((await outbox.nextPaper()).pages).toEqual([
+  expect((await outbox.nextPdf()).pages).toEqual([
     expect.stringMatching(/Sara.*45\/50 90% 1 of 2/),
     expect.stringMatching(/Ali.*30\/50 60% 2 of 2/),
   ]);
 
   await tap(page, 'Result card PDF: Ali');
-  expect((await outbox.nextPaper()).text).not.toMatch(/Sara|Sets/);
+  expect((await outbox.nextPdf()).text).not.toMatch(/Sara|Sets/);
 
   await tap(page, /^Rank 2 Ali/);
   await tap(page, 'Results', 'tab');
@@ -107,11 +107,11 @@ test('result cards need Pro, and come for a class, a student or a period', async
   await expect(page.getByText('The card will hold 1 test.')).toBeVisible();
   await tap(page, '6 months', 'radio');
   await tap(page, 'Share PDF');
-  expect((await outbox.nextPaper()).text).toMatch(/Sets.*Algebra.*Total 60\/100 60%/);
+  expect((await outbox.nextPdf()).text).toMatch(/Sets.*Algebra.*Total 60\/100 60%/);
 });
 
 test('no link passes the gates on bulk reminders and reports', async ({ page }) => {
-  await openApp(page, { books: await siblingBooks(), path: '/reminders' });
+  await openApp(page, { database: await siblingDatabase(), path: '/reminders' });
   await expect(page.getByText('Bulk reminders come with Pro.')).toBeVisible();
   for (const path of ['/adjustments?kind=waived', '/reports']) {
     await page.goto(path);
@@ -122,13 +122,13 @@ test('no link passes the gates on bulk reminders and reports', async ({ page }) 
 });
 
 test('each figure in Reports opens the list behind it', async ({ page, outbox }) => {
-  const books = await siblingBooks([
+  const database = await siblingDatabase([
     { do: 'charge', student: 'Ali', name: 'Lab fee', amount: 300 },
     { do: 'waive', student: 'Sara', month: '2027-03' },
     { do: 'pay', student: 'Ali', amount: 4000 },
     { do: 'refund', student: 'Ali', amount: 200 },
   ]);
-  await openApp(page, { books, path: '/reports', pro: true });
+  await openApp(page, { database, path: '/reports', pro: true });
   const rowBehind = {
     'Due Rs 1,800': /^Ali.*1,800/,
     'Collected Rs 3,800': /Ali.*4,000/,
@@ -145,7 +145,7 @@ test('each figure in Reports opens the list behind it', async ({ page, outbox })
   await tap(page, /^February 2027, Collected/);
   await expectFigure(page, 'Outstanding Rs 1,500');
   await tap(page, 'Share PDF');
-  expect((await outbox.nextPaper()).text).toMatch(
+  expect((await outbox.nextPdf()).text).toMatch(
     /Monthly report February 2027 .* Rs 3,000 Rs 1,500/,
   );
 });

@@ -1,17 +1,17 @@
-// The free limit and the paywall in Chromium, against the local store.
-import { aClass, booksAfter, manyStudents } from '../support/academy.js';
+// The free limit and the paywall in Chromium, against the local purchases.
+import { aClass, databaseAfter, manyStudents } from '../support/academy.js';
 import { control, expect, fill, openApp, setDay, tap, test } from './support/app.js';
 
-const fullBooks = () => booksAfter([aClass(), ...manyStudents(30)]);
+const fullDatabase = () => databaseAfter([aClass(), ...manyStudents(30)]);
 
-function storeWill(page, behaviour) {
+function purchasesWill(page, behaviour) {
   return page.evaluate((how) => globalThis.localStore.behave(how), behaviour);
 }
 
 test('Acceptance 8: the 31st student opens the paywall, until one is marked left', async ({
   page,
 }) => {
-  await openApp(page, { books: await fullBooks(), path: '/students' });
+  await openApp(page, { database: await fullDatabase(), path: '/students' });
   await tap(page, 'Add');
   await expect(page.getByText('The free plan holds 30 active students.')).toBeVisible();
   await tap(page, 'Back');
@@ -35,7 +35,7 @@ for (const [product, status] of Object.entries({
   test(`buying ${product} goes on to the form, removes the banner and outlasts a reload`, async ({
     page,
   }) => {
-    await openApp(page, { books: await fullBooks() });
+    await openApp(page, { database: await fullDatabase() });
     await expect(page.getByText('Advertisement')).toBeVisible();
     await tap(page, 'Add student');
     await tap(page, new RegExp(`^${product} .* Rs`), 'radio');
@@ -50,12 +50,12 @@ for (const [product, status] of Object.entries({
 }
 
 test('Restore purchases brings back what the store knows of', async ({ page }) => {
-  await openApp(page, { books: await fullBooks(), path: '/settings', pro: true });
-  await storeWill(page, 'offline');
+  await openApp(page, { database: await fullDatabase(), path: '/settings', pro: true });
+  await purchasesWill(page, 'offline');
   await page.evaluate(() => localStorage.removeItem('qalamdan/entitlement'));
   await page.reload();
   await expect(control(page, /^Get Pro/)).toBeVisible();
-  await storeWill(page, 'normal');
+  await purchasesWill(page, 'normal');
   await tap(page, 'Restore purchases');
   await expect(page.getByText('Pro for life')).toBeVisible();
 });
@@ -70,10 +70,10 @@ const SETBACKS = {
 
 for (const [behaviour, messages] of Object.entries(SETBACKS)) {
   test(`a purchase that meets "${behaviour}" changes nothing`, async ({ page }) => {
-    await openApp(page, { books: await fullBooks(), path: '/settings' });
+    await openApp(page, { database: await fullDatabase(), path: '/settings' });
     await tap(page, /^Get Pro/);
     await expect(control(page, 'Purchase')).toBeVisible();
-    await storeWill(page, behaviour);
+    await purchasesWill(page, behaviour);
     await tap(page, 'Purchase');
     await page.clock.fastForward(11_000);
     await expect(control(page, 'Purchase')).toBeEnabled();
@@ -86,16 +86,16 @@ for (const [behaviour, messages] of Object.entries(SETBACKS)) {
 test('offline, Pro stays even past its expiry, and ends only when the store says so', async ({
   page,
 }) => {
-  await openApp(page, { books: await fullBooks(), path: '/settings' });
+  await openApp(page, { database: await fullDatabase(), path: '/settings' });
   await tap(page, /^Get Pro/);
   await tap(page, /^Monthly/, 'radio');
   await tap(page, 'Purchase');
   await expect(page.getByText('Pro until 10 April 2027')).toBeVisible();
-  await storeWill(page, 'offline');
+  await purchasesWill(page, 'offline');
   await setDay(page, '2027-04-20');
   await page.reload();
   await expect(page.getByText('Last checked with the store on 10 March 2027')).toBeVisible();
-  await storeWill(page, 'normal');
+  await purchasesWill(page, 'normal');
   await page.reload();
   await expect(control(page, /^Get Pro/)).toBeVisible();
 });

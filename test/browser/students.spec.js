@@ -1,5 +1,5 @@
 // The students list and photos in Chromium.
-import { aClass, aStudent, booksAfter, manyStudents } from '../support/academy.js';
+import { aClass, aStudent, databaseAfter, manyStudents } from '../support/academy.js';
 import { control, expect, expectFigure, openApp, swipe, tap, test } from './support/app.js';
 
 const ALI = [aClass(), aStudent('Ali Raza')];
@@ -9,7 +9,7 @@ for (const [language, towards, pay] of [
   ['ur', 1, 'وصولی'],
 ]) {
   test(`a swipe uncovers a row’s actions (${language})`, async ({ page }) => {
-    await openApp(page, { books: await booksAfter(ALI), path: '/students', language });
+    await openApp(page, { database: await databaseAfter(ALI), path: '/students', language });
     await swipe(page, control(page, /^Ali Raza/), towards * 160);
     await tap(page, pay);
     await expect(control(page, 'Ali Raza', 'dialog')).toBeVisible();
@@ -18,7 +18,7 @@ for (const [language, towards, pay] of [
 
 test('scrolling reaches the last of 150 students', async ({ page }) => {
   await openApp(page, {
-    books: await booksAfter([aClass(), ...manyStudents(150)]),
+    database: await databaseAfter([aClass(), ...manyStudents(150)]),
     path: '/students',
   });
   await control(page, /^Student 003/).hover();
@@ -29,7 +29,7 @@ test('scrolling reaches the last of 150 students', async ({ page }) => {
 });
 
 test('a photo from the gallery is kept through a reload', async ({ page }) => {
-  await openApp(page, { books: await booksAfter(ALI), path: '/student/1' });
+  await openApp(page, { database: await databaseAfter(ALI), path: '/student/1' });
   await tap(page, 'Edit student');
   const chooser = page.waitForEvent('filechooser');
   await tap(page, 'Gallery');

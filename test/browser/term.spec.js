@@ -7,7 +7,7 @@
 //   Hira          -   2,000  2,400  2,400    6,800    5,000  1,800
 //   Zain          -   3,650  3,510  3,510   10,670    7,160  3,510   10% off, Rs 500 admission
 //             4,000  10,650 10,210 11,710   36,570   30,260  6,310
-import { csvRoster } from '../support/spreadsheets.js';
+import { csvFile } from '../support/spreadsheets.js';
 import {
   control,
   downloadFile,
@@ -33,7 +33,7 @@ for (const language of ['en', 'ur']) {
 
   test(`a whole term adds up (${language})`, async ({ page, outbox, browser }) => {
     test.slow();
-    const { t, press, open, type, sees, collects, takesRegister, visits, ...words } = ownerAt(
+    const { t, press, open, type, sees, collects, takesRegister, visits, ...locale } = ownerAt(
       page,
       language,
     );
@@ -41,20 +41,20 @@ for (const language of ['en', 'ur']) {
     await test.step('move in from a spreadsheet', async () => {
       await openApp(page, { today: '2027-03-03', language });
       await type({ 'academy.name': 'Roshni' });
-      await press('start.begin', 'tabs.students', 'settings.importStudents');
-      const roster = csvRoster(
+      await press('onboarding.begin', 'tabs.students', 'settings.importStudents');
+      const spreadsheet = csvFile(
         headings,
         `${ali},0300-0000001,${maths},2000,1000`,
         `${sara},0300-0000001,${maths},1500,0`,
         `${omar},0300-0000002,${physics},1500,3000`,
         `${hira},0300-0000003,${maths},2000,0`,
       );
-      await pickFile(page, t('roster.choose'), roster);
-      await press('roster.next');
+      await pickFile(page, t('import.choose'), spreadsheet);
+      await press('import.next');
       await expect(page.getByText(omar)).toBeVisible();
-      await press('roster.next', 'roster.confirmFees');
-      await open(t('roster.notIncluded'), 'radio');
-      await open(t('roster.import', { count: 4 }));
+      await press('import.next', 'import.confirmFees');
+      await open(t('import.notIncluded'), 'radio');
+      await open(t('import.import', { count: 4 }));
       await sees({ due: 7000, arrears: 4000 });
     });
 
@@ -64,7 +64,7 @@ for (const language of ['en', 'ur']) {
       await open(t('student.discounts.percent'), 'radio');
       await type({ 'student.name': zain, 'student.percentOff': '10', 'admission.fee': '500' });
       await press('common.save');
-      await expectFigure(page, `${t('ledger.owed')} ${words.rupees(3650)}`);
+      await expectFigure(page, `${t('fees.owed')} ${locale.rupees(3650)}`);
       await press('common.back');
       await collects(ali, 3000);
       await collects(sara, 1500);
@@ -111,7 +111,7 @@ for (const language of ['en', 'ur']) {
     await test.step('lose a student', async () => {
       await visits('tabs.students', omar, async () => {
         await press('common.moreActions', 'leaving.mark');
-        await open(words.rupees(1500), 'checkbox');
+        await open(locale.rupees(1500), 'checkbox');
         await press('leaving.confirm');
       });
       await collects(ali, 2400);
@@ -144,8 +144,8 @@ for (const language of ['en', 'ur']) {
       await visits('tabs.more', t('more.reports'), async () => {
         await press('pro.purchase');
         await sees({ ...MAY, expenses: 3000, net: 8200 });
-        await press('papers.share');
-        expect((await outbox.nextPaper()).text).toContain('Rs 8,200');
+        await press('pdf.share');
+        expect((await outbox.nextPdf()).text).toContain('Rs 8,200');
       });
     });
 
@@ -163,10 +163,10 @@ for (const language of ['en', 'ur']) {
       await owner.collects(hira, 1800);
       await owner.sees({ collected: 13_000, outstanding: 4510 });
       await owner.press('tabs.collection');
-      await expect(newPhone.getByText(t('payment.receipt', { number: 9 }))).toBeVisible();
+      await expect(newPhone.getByText(t('payments.receipt', { number: 9 }))).toBeVisible();
       await owner.visits('tabs.students', ali, async () => {
         await owner.press('student.tabs.attendance');
-        await expectFigure(newPhone, `${t('register.rate')} ${words.percent(67)}`);
+        await expectFigure(newPhone, `${t('attendance.rate')} ${locale.percent(67)}`);
       });
       await newPhone.close();
     });

@@ -1,8 +1,8 @@
 // What the five documents say, read from the records and laid out under Node.
-import { keepRegister } from '../../src/data/attendance/registers.js';
+import { saveRegister } from '../../src/data/attendance/registers.js';
 import { readResultCards } from '../../src/data/exams/resultCards.js';
-import { keepMarks, setTest } from '../../src/data/exams/tests.js';
-import { keepExpense } from '../../src/data/expenses/expenses.js';
+import { createTest, saveTestMarks } from '../../src/data/exams/tests.js';
+import { saveExpense } from '../../src/data/expenses/expenses.js';
 import { readStatement } from '../../src/data/fees/statement.js';
 import { readReceipt } from '../../src/data/payments/receipts.js';
 import { readDuesList } from '../../src/data/reports/duesList.js';
@@ -13,32 +13,32 @@ import {
   readMonthReport,
 } from '../../src/data/reports/monthReport.js';
 import { readAcademy } from '../../src/data/settings/academy.js';
-import { wordsFor } from '../../src/i18n/locale.js';
-import { sumOf } from '../../src/lib/lists.js';
-import { spelledAmount } from '../../src/pdf/amountInWords.js';
-import { duesListPaper } from '../../src/pdf/duesList.js';
-import { monthReportPaper } from '../../src/pdf/monthReport.js';
+import { createLocale } from '../../src/i18n/locale.js';
+import { sumBy } from '../../src/lib/lists.js';
+import { duesListPdf } from '../../src/pdf/duesList.js';
+import { monthReportPdf } from '../../src/pdf/monthReport.js';
 import { withNastaliq } from '../../src/pdf/nastaliq.js';
-import { receiptPaper } from '../../src/pdf/receipt.js';
-import { resultCardsPaper } from '../../src/pdf/resultCards.js';
-import { statementPaper } from '../../src/pdf/statement.js';
+import { receiptPdf } from '../../src/pdf/receipt.js';
+import { resultCardsPdf } from '../../src/pdf/resultCards.js';
+import { spellAmount } from '../../src/pdf/spellAmount.js';
+import { statementPdf } from '../../src/pdf/statement.js';
 import { WAS_ABSENT } from '../../src/rules/marks.js';
 import {
   TODAY,
   aClass,
   aPayment,
   aStudent,
-  booksAfter,
+  databaseAfter,
   manyStudents,
-  sampleBooks,
+  sampleDatabase,
 } from '../support/academy.js';
-import { AWKWARD_NAME, siblingBooks, wordsOn } from '../support/messages.js';
+import { AWKWARD_NAME, localeOn, siblingDatabase } from '../support/messages.js';
 
-const RECEIPT = [readReceipt, receiptPaper];
-const STATEMENT = [readStatement, statementPaper];
-const CARDS = [readResultCards, resultCardsPaper];
-const DUES = [readDuesList, duesListPaper];
-const REPORT = [readMonthReport, monthReportPaper];
+const RECEIPT = [readReceipt, receiptPdf];
+const STATEMENT = [readStatement, statementPdf];
+const CARDS = [readResultCards, resultCardsPdf];
+const DUES = [readDuesList, duesListPdf];
+const REPORT = [readMonthReport, monthReportPdf];
 
 const EVENTFUL_MARCH = [
   { do: 'charge', student: 'Ali', name: 'Notes', amount: 300 },
@@ -49,34 +49,36 @@ const EVENTFUL_MARCH = [
 ];
 
 async function laidOut(
-  books,
-  [read, layOut],
+  ledgers,
+  [read, render],
   which,
   { language = 'en', repeatsHeadings = true } = {},
 ) {
-  const academy = await books.read(readAcademy);
-  const bare = layOut(await books.read(read, which), {
+  const academy = await ledgers.read(readAcademy);
+  const bare = render(await ledgers.read(read, which), {
     academy,
     repeatsHeadings,
-    today: books.today,
-    words: wordsFor(language, academy),
+    today: ledgers.today,
+    locale: createLocale(language, academy),
     colour: 'navy',
   });
-  const paper = await withNastaliq(bare, () => ({ regular: 'REGULAR', bold: 'BOLD' }));
-  return { ...paper, text: wordsOn(paper.html) };
+  const pdf = await withNastaliq(bare, () => ({ regular: 'REGULAR', bold: 'BOLD' }));
+  return { ...pdf, text: localeOn(pdf.html) };
 }
 
-async function holdTest(books, title, date, marks) {
-  await books.write(
-    keepMarks,
-    await books.write(setTest, { title, date, classId: 1, maxMarks: 50 }),
+async function createMarkedTest(ledgers, title, date, marks) {
+  await ledgers.write(
+    saveTestMarks,
+    await ledgers.write(createTest, { title, date, classId: 1, maxMarks: 50 }),
     marks,
   );
 }
 
 test('a family’s receipt lists each child, and the money once', async () => {
-  const books = await siblingBooks([aPayment('Ali', 5000, { family: true, method: 'wallet_a' })]);
-  const { text, name, page } = await laidOut(books, RECEIPT, 1);
+  const ledgers = await siblingDatabase([
+    aPayment('Ali', 5000, { family: true, method: 'wallet_a' }),
+  ]);
+  const { text, name, page } = await laidOut(ledgers, RECEIPT, 1);
   expect([name, page.name]).toEqual(['Fee receipt - 1 - Ali, Sara', 'A5']);
   expect(text).toMatch(/No\. 1 .* Method JazzCash .* Five Thousand Rupees only Rs 5,000/);
   expect(text).toMatch(
@@ -89,7 +91,7 @@ test('a family’s receipt lists each child, and the money once', async () => {
 });
 
 test('a receipt for more than was owed shows the advance', async () => {
-  const { text } = await laidOut(await siblingBooks([aPayment('Ali', 3500)]), RECEIPT, 1);
+  const { text } = await laidOut(await siblingDatabase([aPayment('Ali', 3500)]), RECEIPT, 1);
   expect(text).toMatch('For coming months Advance Rs 500 Advance after this payment Rs 500');
 });
 
@@ -98,11 +100,11 @@ test.each([
   ['en', 'AED', 'One Lakh Twenty Five Thousand AED only'],
   ['ur', 'Rs', 'مبلغ ایک لاکھ پچیس ہزار روپے صرف'],
 ])('125,000 is written out in %s with %s', (language, currency, spelled) => {
-  expect(spelledAmount(12_500_000, currency, wordsFor(language))).toBe(spelled);
+  expect(spellAmount(12_500_000, currency, createLocale(language))).toBe(spelled);
 });
 
 test('a statement shows charges, waivers and refunds in its running balance', async () => {
-  const { text } = await laidOut(await siblingBooks(EVENTFUL_MARCH), STATEMENT, 1);
+  const { text } = await laidOut(await siblingDatabase(EVENTFUL_MARCH), STATEMENT, 1);
   expect(text).toMatch(
     [
       '1 February 2027 Fee for February 2027 Rs 1,500 Rs 1,500',
@@ -118,57 +120,57 @@ test('a statement shows charges, waivers and refunds in its running balance', as
 });
 
 test('statements, the dues list and the chart agree with the rest of the app', async () => {
-  const books = await sampleBooks({ students: 30, months: 7 });
-  for (const { id } of await books.store.all('SELECT id FROM Student')) {
-    const { student, lines } = await books.read(readStatement, id);
+  const ledgers = await sampleDatabase({ students: 30, months: 7 });
+  for (const { id } of await ledgers.connection.all('SELECT id FROM Student')) {
+    const { student, lines } = await ledgers.read(readStatement, id);
     expect(lines.at(-1).balance).toBe(student.owes - student.credit);
   }
-  const { figures, trend } = await books.read(readMonthReport, '2027-03');
-  expect((await books.read(readDuesList)).owe).toBe(figures.outstanding + figures.arrears);
+  const { figures, trend } = await ledgers.read(readMonthReport, '2027-03');
+  expect((await ledgers.read(readDuesList)).owe).toBe(figures.outstanding + figures.arrears);
   expect(trend).toHaveLength(6);
   for (const bars of trend)
-    expect(await books.read(readMonthFigures, bars.month)).toMatchObject(bars);
+    expect(await ledgers.read(readMonthFigures, bars.month)).toMatchObject(bars);
 });
 
 test('the monthly report gives the figures, a loss, and a class’s pooled attendance', async () => {
-  const books = await siblingBooks([...EVENTFUL_MARCH, aClass('B')]);
-  await books.write(keepExpense, { category: 'rent', amount: 4000 });
-  await books.write(keepRegister, 1, '2027-02-26', { 1: 'absent', 2: 'absent' });
-  await books.write(keepRegister, 1, '2027-03-01', { 1: 'present', 2: 'leave' });
-  await books.write(keepRegister, 1, '2027-03-02', { 1: 'present', 2: 'absent' });
-  const { text } = await laidOut(books, REPORT, '2027-03');
+  const ledgers = await siblingDatabase([...EVENTFUL_MARCH, aClass('B')]);
+  await ledgers.write(saveExpense, { category: 'rent', amount: 4000 });
+  await ledgers.write(saveRegister, 1, '2027-02-26', { 1: 'absent', 2: 'absent' });
+  await ledgers.write(saveRegister, 1, '2027-03-01', { 1: 'present', 2: 'leave' });
+  await ledgers.write(saveRegister, 1, '2027-03-02', { 1: 'present', 2: 'absent' });
+  const { text } = await laidOut(ledgers, REPORT, '2027-03');
   expect(text).toMatch('Due Rs 2,300 Outstanding Rs 1,500 Arrears from earlier months Rs 1,500');
   expect(text).toMatch('Collected Rs 2,800 Expenses Rs 4,000 Net −Rs 1,200');
   expect(text).toMatch('Cash Rs 1,800 JazzCash Rs 0 Easypaisa Rs 0 Bank Rs 1,000');
   expect(text).toMatch('Charges Rs 300 Waived Rs 1,000 Refunds Rs 200');
   expect(text).toMatch('A 2 2 1 1 67% B 0 0 0 0 —');
 
-  const { adjustments } = await books.read(readMonthReport, '2027-03');
+  const { adjustments } = await ledgers.read(readMonthReport, '2027-03');
   for (const kind of ADJUSTMENT_KINDS) {
-    const behind = await books.read(readAdjustments, { kind, month: '2027-03' });
-    expect(sumOf(behind, (entry) => entry.part)).toBe(adjustments[kind]);
+    const behind = await ledgers.read(readAdjustments, { kind, month: '2027-03' });
+    expect(sumBy(behind, (entry) => entry.part)).toBe(adjustments[kind]);
   }
 });
 
 test('result cards hold one test or a period, with the 30 days up to today', async () => {
-  const books = await siblingBooks([aStudent('Unmarked')]);
-  await holdTest(books, 'Sets', '2027-02-10', { 1: '30', 2: '45' });
-  await holdTest(books, 'Algebra', '2027-03-01', { 1: '40.5', 2: '40.5' });
-  await holdTest(books, 'Angles', '2027-03-05', { 1: WAS_ABSENT });
+  const ledgers = await siblingDatabase([aStudent('Unmarked')]);
+  await createMarkedTest(ledgers, 'Sets', '2027-02-10', { 1: '30', 2: '45' });
+  await createMarkedTest(ledgers, 'Algebra', '2027-03-01', { 1: '40.5', 2: '40.5' });
+  await createMarkedTest(ledgers, 'Angles', '2027-03-05', { 1: WAS_ABSENT });
   for (const [date, mark] of [
     ['2027-02-08', 'absent'],
     ['2027-02-09', 'absent'],
     [TODAY, 'present'],
   ])
-    await books.write(keepRegister, 1, date, { 1: mark });
+    await ledgers.write(saveRegister, 1, date, { 1: mark });
 
-  const wholeClass = await laidOut(books, CARDS, { studentIds: [1, 2, 3], testId: 2 });
+  const wholeClass = await laidOut(ledgers, CARDS, { studentIds: [1, 2, 3], testId: 2 });
   expect(wholeClass.name).toBe('Result card - A - Algebra');
   expect(wholeClass.text.match(/Marks 40.5\/50 Percentage 81% Rank 1 of 2/g)).toHaveLength(2);
   expect(wholeClass.text).toMatch('Present 1 Absent 1 Leave 0 Attendance 50%');
   expect(wholeClass.text).not.toMatch(/Sets|Unmarked/);
 
-  const since = (first) => laidOut(books, CARDS, { studentIds: [1], first, last: TODAY });
+  const since = (first) => laidOut(ledgers, CARDS, { studentIds: [1], first, last: TODAY });
   expect((await since('2027-02-10')).text).toMatch(
     /Sets .* 2 of 2 Algebra .* Absent — — Total 70.5\/100 71%/,
   );
@@ -177,15 +179,15 @@ test('result cards hold one test or a period, with the 30 days up to today', asy
 });
 
 test('a class’s dues list keeps its leavers, and leaves out the paid and other classes', async () => {
-  const books = await siblingBooks([
+  const ledgers = await siblingDatabase([
     aClass('B'),
     aStudent('Bilal', { classes: ['B'] }),
     aPayment('Ali', 3000),
     { do: 'leave', student: 'Sara' },
   ]);
-  const { text } = await laidOut(books, DUES, { classId: 1 });
+  const { text } = await laidOut(ledgers, DUES, { classId: 1 });
   expect(text).toMatch('1 Sara · Left A 0300-0000001 Rs 1,500 Rs 3,000 Total Rs 1,500 Rs 3,000');
-  expect(await books.read(readDuesList, { limit: 1 })).toMatchObject({
+  expect(await ledgers.read(readDuesList, { limit: 1 })).toMatchObject({
     count: 2,
     owe: 500_000,
     students: [{ name: 'Bilal' }],
@@ -193,8 +195,8 @@ test('a class’s dues list keeps its leavers, and leaves out the paid and other
 });
 
 test('where the printer repeats no headings, a long list brings its own and loses no one', async () => {
-  const books = await booksAfter([aClass(), ...manyStudents(30)]);
-  const { text } = await laidOut(books, DUES, {}, { repeatsHeadings: false });
+  const ledgers = await databaseAfter([aClass(), ...manyStudents(30)]);
+  const { text } = await laidOut(ledgers, DUES, {}, { repeatsHeadings: false });
   expect(text.match(/Father’s name/g)).toHaveLength(3);
   expect(new Set(text.match(/Student \d{3}/g)).size).toBe(30);
 });
@@ -202,22 +204,22 @@ test('where the printer repeats no headings, a long list brings its own and lose
 test.each(['en', 'ur'])(
   'what the owner typed stays text in every document in %s',
   async (language) => {
-    const books = await booksAfter([
+    const ledgers = await databaseAfter([
       aClass(AWKWARD_NAME),
       aStudent(AWKWARD_NAME, { classes: [AWKWARD_NAME] }),
       { do: 'charge', student: AWKWARD_NAME, name: AWKWARD_NAME, amount: 500 },
       aPayment(AWKWARD_NAME, 2200, { note: AWKWARD_NAME }),
     ]);
-    await holdTest(books, AWKWARD_NAME, TODAY, { 1: '1' });
-    const papers = [
+    await createMarkedTest(ledgers, AWKWARD_NAME, TODAY, { 1: '1' });
+    const pdfs = [
       [RECEIPT, 1],
       [STATEMENT, 1],
       [CARDS, { studentIds: [1], testId: 1 }],
       [DUES, { classId: 1 }],
       [REPORT, '2027-03'],
     ];
-    for (const [paper, which] of papers) {
-      const { html, text, name } = await laidOut(books, paper, which, { language });
+    for (const [pdf, which] of pdfs) {
+      const { html, text, name } = await laidOut(ledgers, pdf, which, { language });
       expect(text).toContain('&lt;b&gt;{amount}&lt;/b&gt; &amp; 50% #1/2');
       expect(text).not.toMatch(/undefined|null|NaN|[a-z]\.[a-z]/);
       expect(html).not.toContain('<b>{amount}');
@@ -228,8 +230,8 @@ test.each(['en', 'ur'])(
 );
 
 test('an English document carries the Urdu font for an Urdu name, under a name the phone can store', async () => {
-  const books = await booksAfter([aClass(), aStudent('ﷲعلی'.repeat(20))]);
-  const { html, name } = await laidOut(books, STATEMENT, 1);
+  const ledgers = await databaseAfter([aClass(), aStudent('ﷲعلی'.repeat(20))]);
+  const { html, name } = await laidOut(ledgers, STATEMENT, 1);
   expect(html).toContain('base64,BOLD');
   expect(Buffer.byteLength(`${name}.pdf`)).toBeLessThanOrEqual(255);
 });

@@ -1,4 +1,4 @@
-// Starts the real routes on the pretend phone, and works them the way an owner would.
+// Starts the real routes on the fake phone, and works them the way an owner would.
 import fs from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
@@ -8,8 +8,8 @@ import dayjs from 'dayjs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState, BackHandler, I18nManager, Platform } from 'react-native';
-import { keptOnPhone } from '../../dev/prepared/profile.js';
-import { closeBooks, useBooks } from '../../src/state/database.js';
+import { storedValues } from '../../dev/prepared/profile.js';
+import { closeAppDatabase, useDatabase } from '../../src/state/database.js';
 import { useOverlays } from '../../src/ui/overlays.js';
 import { TODAY } from '../support/academy.js';
 import { onDisk } from './disk.js';
@@ -45,16 +45,19 @@ export function setDay(day) {
   });
 }
 
-/** `books` is a desk to start from. Without it, or a `language`, the phone keeps what it has. */
+/** `database` is a gate to start from. Without it, or a `language`, the phone keeps what it has. */
 export async function openApp({
-  books,
-  today = books?.today ?? TODAY,
+  database,
+  today = database?.today ?? TODAY,
   path = '/',
   ...profile
 } = {}) {
-  if (books)
-    fs.writeFileSync(onDisk('document', 'SQLite', 'qalamdan.db'), books.store.database.serialize());
-  if (books || profile.language) await AsyncStorage.multiSet(keptOnPhone(profile));
+  if (database)
+    fs.writeFileSync(
+      onDisk('document', 'SQLite', 'qalamdan.db'),
+      database.connection.database.serialize(),
+    );
+  if (database || profile.language) await AsyncStorage.multiSet(storedValues(profile));
   I18nManager.isRTL = profile.language === 'ur';
   renderRouter('./app', { initialUrl: path });
   // renderRouter fakes every timer, but SQLite and the archives need real ones.
@@ -66,8 +69,9 @@ export async function openApp({
 /** As if the phone had closed the app: only the disk and AsyncStorage remain. */
 export async function closeApp() {
   cleanup();
-  await closeBooks();
-  for (const store of [useBooks, useOverlays]) store.setState(store.getInitialState());
+  await closeAppDatabase();
+  for (const connection of [useDatabase, useOverlays])
+    connection.setState(connection.getInitialState());
   jest.useRealTimers();
 }
 
@@ -93,7 +97,7 @@ export async function fill(fields) {
 }
 
 /** Picks 'YYYY-MM-DD', or 'YYYY-MM-DD HH:mm', in this phone's own picker. */
-export async function pickMoment(label, moment) {
+export async function pickDateTime(label, moment) {
   await tap(label);
   const picker =
     Platform.OS === 'android'

@@ -1,4 +1,4 @@
-// The pretend phone's storage: a real folder, new for each test.
+// The fake phone's storage: a real folder, new for each test.
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';

@@ -1,4 +1,4 @@
-// Makes the pretend phone's storage fail: at a chosen change, and at every one after it.
+// Makes the fake phone's storage fail: at a chosen change, and at every one after it.
 
 let fault = null;
 

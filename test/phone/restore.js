@@ -11,8 +11,8 @@ export async function quitApp() {
   await closeApp();
 }
 
-/** The files in one of the vault's folders. */
-export function keptIn(folder) {
+/** The files in one of the file store's folders. */
+export function filesInFolder(folder) {
   return filesIn(onDisk('document', `qalamdan-${folder}`));
 }
 

@@ -1,8 +1,8 @@
 // Both languages say everything, and the code asks for nothing that they do not say.
 import fs from 'node:fs';
 import path from 'node:path';
-import { translator } from '../../src/i18n/i18n.js';
-import { wordsFor } from '../../src/i18n/locale.js';
+import { i18n } from '../../src/i18n/i18n.js';
+import { createLocale } from '../../src/i18n/locale.js';
 
 const ROOT = path.join(__dirname, '../..');
 
@@ -13,7 +13,7 @@ function flattened(tree, prefix = '') {
 }
 
 const [english, urdu] = ['en', 'ur'].map(
-  (language) => new Map(flattened(translator.getResourceBundle(language, 'translation'))),
+  (language) => new Map(flattened(i18n.getResourceBundle(language, 'translation'))),
 );
 
 const code = ['app', 'src']
@@ -52,7 +52,7 @@ test('plurals work on Hermes, which has no Intl.PluralRules', () => {
   const { PluralRules } = Intl;
   delete Intl.PluralRules;
   try {
-    const { t } = wordsFor('en');
+    const { t } = createLocale('en');
     expect([0, 1, 2].map((count) => t('students.count', { count }))).toEqual([
       '0 students',
       '1 student',
@@ -64,7 +64,7 @@ test('plurals work on Hermes, which has no Intl.PluralRules', () => {
 });
 
 test('Urdu writes Western digits, and keeps an amount in its order', () => {
-  const { money, date, timeSpan } = wordsFor('ur', { currency: 'Rs' });
+  const { money, date, timeSpan } = createLocale('ur', { currency: 'Rs' });
   expect(money(-150_000)).toBe('\u2066−Rs\u00A01,500\u2069');
   expect(date('2027-01-07')).toBe('7 جنوری 2027');
   expect(timeSpan('16:00', '17:30')).toBe('شام 4:00 تا 5:30');

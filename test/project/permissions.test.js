@@ -35,9 +35,9 @@ function askedByPackages() {
 }
 
 test('Android is asked only for what the app uses', () => {
-  const listed = manifest['uses-permission'].map(({ $ }) => $);
-  const asked = new Set([...listed.map((entry) => entry['android:name']), ...askedByPackages()]);
-  for (const entry of listed)
+  const jsonList = manifest['uses-permission'].map(({ $ }) => $);
+  const asked = new Set([...jsonList.map((entry) => entry['android:name']), ...askedByPackages()]);
+  for (const entry of jsonList)
     if (entry['tools:node'] === 'remove') asked.delete(entry['android:name']);
   expect(asked).toEqual(new Set(USED));
 });

@@ -1,9 +1,9 @@
 // Filling in and checking message templates.
-import { accept, tryReading } from '../../src/rules/inputs.js';
-import { fillPlaceholders, templateEntry, withPlaceholder } from '../../src/rules/templates.js';
+import { parseInput, tryParse } from '../../src/rules/inputs.js';
+import { fillPlaceholders, templateSchema, withPlaceholder } from '../../src/rules/templates.js';
 
 function refusalOf(body) {
-  return tryReading(() => accept(templateEntry, { body })).refusal;
+  return tryParse(() => parseInput(templateSchema, { body })).refusal;
 }
 
 test('a name that looks like a placeholder stays as it was typed', () => {

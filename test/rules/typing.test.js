@@ -1,13 +1,13 @@
 // Numbers, marks, phones and dates as people type them.
-import { presenceRate } from '../../src/rules/attendance.js';
-import { readDay, weeksOf } from '../../src/rules/days.js';
-import { tryReading } from '../../src/rules/inputs.js';
-import { marksPercent, readMarks } from '../../src/rules/marks.js';
-import { groupedAmount, readAmount } from '../../src/rules/money.js';
+import { attendancePercent } from '../../src/rules/attendance.js';
+import { parseDay, weeksOf } from '../../src/rules/days.js';
+import { tryParse } from '../../src/rules/inputs.js';
+import { marksPercent, parseMarks } from '../../src/rules/marks.js';
+import { formatAmount, parseAmount } from '../../src/rules/money.js';
 import { internationalPhone } from '../../src/rules/phones.js';
 
 function outcomeOf(read) {
-  const { value, refusal } = tryReading(read);
+  const { value, refusal } = tryParse(read);
   return refusal ? refusal.code : value;
 }
 
@@ -32,11 +32,11 @@ test.each([
   ['0x10', 'notNumber'],
   ['five', 'notNumber'],
 ])('the amount %j reads as %j', (typed, outcome) => {
-  expect(outcomeOf(() => readAmount(typed))).toBe(outcome);
+  expect(outcomeOf(() => parseAmount(typed))).toBe(outcome);
 });
 
 test('amounts are written in threes', () => {
-  expect([0, 99_900, 150_000, 1_000_000_000].map(groupedAmount)).toEqual([
+  expect([0, 99_900, 150_000, 1_000_000_000].map(formatAmount)).toEqual([
     '0',
     '999',
     '1,500',
@@ -59,12 +59,12 @@ test.each([
   ['A', 'notNumber'],
   ['1e1', 'notNumber'],
 ])('the marks %j out of 50 read as %j', (typed, outcome) => {
-  expect(outcomeOf(() => readMarks(typed, 50))).toBe(outcome);
+  expect(outcomeOf(() => parseMarks(typed, 50))).toBe(outcome);
 });
 
 test('percentages round half up, and leave alone gives none', () => {
-  expect(presenceRate({ present: 1, absent: 7 })).toBe(13);
-  expect(presenceRate({ present: 0, absent: 0, leave: 3 })).toBeNull();
+  expect(attendancePercent({ present: 1, absent: 7 })).toBe(13);
+  expect(attendancePercent({ present: 0, absent: 0, leave: 3 })).toBeNull();
   expect(marksPercent(2900, 200)).toBe(15);
 });
 
@@ -87,7 +87,7 @@ test.each([null, '', '123', '0300000001', '030000000011'])(
 test.each(['2027-02-29', '2027-3-1', '0027-03-01', 'Invalid Date', undefined])(
   '%j is not a date',
   (day) => {
-    expect(outcomeOf(() => readDay(day))).toBe('badDate');
+    expect(outcomeOf(() => parseDay(day))).toBe('badDate');
   },
 );
 

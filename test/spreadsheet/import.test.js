@@ -1,33 +1,33 @@
 // Reading the lists that academies keep, however they were typed and saved.
 import fs from 'node:fs';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { previewRoster } from '../../dev/import/preview.js';
+import { previewImportFile } from '../../dev/import/preview.js';
 import { meaningOf, meaningsOf } from '../../src/spreadsheet/import/headings.js';
 import {
-  ROSTER_CASES,
-  csvRoster,
-  longRoster,
+  IMPORT_CASES,
+  csvFile,
+  importCase,
+  longCsvFile,
   pickedFile,
-  rosterCase,
-  xlsxRoster,
+  xlsxFile,
 } from '../support/spreadsheets.js';
 
-const twinOf = (name) => JSON.parse(rosterCase(name.replace(/\w+$/, 'json')).bytes);
-const previewOf = (...lines) => previewRoster(csvRoster(...lines));
+const twinOf = (name) => JSON.parse(importCase(name.replace(/\w+$/, 'json')).bytes);
+const previewOf = (...lines) => previewImportFile(csvFile(...lines));
 const classLists = ({ students }) =>
   students.map(({ name, classes }) => `${name}: ${classes.join(' + ')}`);
 const oneCell = (heading, cell) => previewOf(`Name\t${heading}`, `Ali\t${cell}`);
 
 describe('the worked examples', () => {
-  test.each(fs.readdirSync(ROSTER_CASES).filter((name) => !name.endsWith('.json')))(
+  test.each(fs.readdirSync(IMPORT_CASES).filter((name) => !name.endsWith('.json')))(
     '%s',
     async (name) => {
-      const { students, problems } = await previewRoster(rosterCase(name));
+      const { students, problems } = await previewImportFile(importCase(name));
       expect({ students, problems: problems.map(({ row }) => ({ row })) }).toEqual(twinOf(name));
     },
   );
 
-  const clean = String(rosterCase('clean.csv').bytes);
+  const clean = String(importCase('clean.csv').bytes);
   test.each(
     Object.entries({
       'semicolons under a title with commas': `Roshni Academy, Lahore, 2026\n\n${clean.replaceAll(',', ';')}`,
@@ -40,7 +40,7 @@ describe('the worked examples', () => {
       'an unlabelled total and a footnote': `${clean},,,,,,14000\nPrepared by: Office`,
     }),
   )('the same students come from a file with %s', async (_, saved) => {
-    const preview = await previewRoster(pickedFile('list.csv', Buffer.from(saved)));
+    const preview = await previewImportFile(pickedFile('list.csv', Buffer.from(saved)));
     expect(preview).toMatchObject(twinOf('clean.csv'));
   });
 });
@@ -160,8 +160,8 @@ describe('cells', () => {
       ['Name', 'Joined'],
       [name, joined],
     ];
-    const file = await xlsxRoster({ IX: list('Ali', '04/03/2026'), X: list('Sana', '11/24/2025') });
-    expect((await previewRoster(file)).students[0].joined).toBe('2026-04-03');
+    const file = await xlsxFile({ IX: list('Ali', '04/03/2026'), X: list('Sana', '11/24/2025') });
+    expect((await previewImportFile(file)).students[0].joined).toBe('2026-04-03');
   });
 
   test('one month-first date does not turn a day-first column round', async () => {
@@ -199,7 +199,7 @@ describe('cells', () => {
   test('a failed formula in a workbook is not read as nothing owed', async () => {
     const parts = unzipSync(
       (
-        await xlsxRoster({
+        await xlsxFile({
           IX: [
             ['Name', 'Balance'],
             ['Ali', 777],
@@ -209,7 +209,7 @@ describe('cells', () => {
     );
     const sheet = 'xl/worksheets/sheet1.xml';
     parts[sheet] = strToU8(strFromU8(parts[sheet]).replace('><v>777', ' t="e"><v>#REF!'));
-    const { problems } = await previewRoster(pickedFile('list.xlsx', zipSync(parts)));
+    const { problems } = await previewImportFile(pickedFile('list.xlsx', zipSync(parts)));
     expect(problems).toEqual([{ row: 2, message: expect.stringContaining('#REF!') }]);
   });
 });
@@ -280,8 +280,8 @@ describe('the shape of a register', () => {
   });
 
   test('a sheet of students with no name heading is reported', async () => {
-    const file = await xlsxRoster({ IX: [['Father', 'Phone']], X: [['Name'], ['Sana']] });
-    expect((await previewRoster(file)).problems).toEqual([
+    const file = await xlsxFile({ IX: [['Father', 'Phone']], X: [['Name'], ['Sana']] });
+    expect((await previewImportFile(file)).problems).toEqual([
       { row: 1, message: expect.stringMatching(/IX: No name column/) },
     ]);
   });
@@ -303,7 +303,7 @@ describe('the shape of a register', () => {
       Staff: list('Sir Asif'),
       Left: list('Omar'),
     };
-    const preview = await previewRoster(await xlsxRoster(sheets));
+    const preview = await previewImportFile(await xlsxFile(sheets));
     expect(classLists(preview)).toEqual(['Ali: ', 'Sana: FSc Physics', 'Omar: ']);
     expect(preview.students[2].left).toBe(true);
     expect(preview.remarks).toContain('Sheets not read: Staff.');
@@ -370,25 +370,25 @@ describe('files that are refused', () => {
     ['oldWorkbook', pickedFile('list.xls', oldContainer)],
     ['lockedWorkbook', pickedFile('list.xlsx', oldContainer)],
     [
-      'notARoster',
-      pickedFile('list.xlsx', rosterCase('sheet-per-class.xlsx').bytes.subarray(0, 900)),
+      'notASpreadsheet',
+      pickedFile('list.xlsx', importCase('sheet-per-class.xlsx').bytes.subarray(0, 900)),
     ],
-    ['notARoster', pickedFile('photo.png', fs.readFileSync('assets/favicon.png'))],
-    ['noNameColumn', csvRoster('Father Name,Phone', 'Tariq,03000000001')],
-    ['noNameColumn', csvRoster('Ali,Tariq,03000000001')],
-    ['rosterLettersLost', csvRoster('???,?????', '??? ???,???? ???')],
-    ['rosterEmpty', csvRoster('')],
-    ['rosterEmpty', csvRoster('Name,Class')],
-    ['strayQuote', csvRoster('Name,Class', '"Ali,IX', 'Sana,X')],
-    ['rosterTooLong', longRoster(10_001)],
-    ['rosterTooLarge', { name: 'list.csv', size: 11e6 }],
-    ['rosterUnpacksTooLarge', unpackingTo(1e9)],
+    ['notASpreadsheet', pickedFile('photo.png', fs.readFileSync('assets/favicon.png'))],
+    ['noNameColumn', csvFile('Father Name,Phone', 'Tariq,03000000001')],
+    ['noNameColumn', csvFile('Ali,Tariq,03000000001')],
+    ['importLettersLost', csvFile('???,?????', '??? ???,???? ???')],
+    ['importEmpty', csvFile('')],
+    ['importEmpty', csvFile('Name,Class')],
+    ['strayQuote', csvFile('Name,Class', '"Ali,IX', 'Sana,X')],
+    ['importTooLong', longCsvFile(10_001)],
+    ['importTooLarge', { name: 'list.csv', size: 11e6 }],
+    ['importUnpacksTooLarge', unpackingTo(1e9)],
     [
-      'rosterSprawls',
+      'importTooWide',
       pickedFile(
         'list.xlsx',
         zipSync({ 'xl/worksheets/sheet1.xml': strToU8('<c r="XFD1048576"><v>1</v></c>') }),
       ),
     ],
-  ])('%s', (code, file) => expect(previewRoster(file)).rejects.toMatchObject({ code }));
+  ])('%s', (code, file) => expect(previewImportFile(file)).rejects.toMatchObject({ code }));
 });

@@ -1,5 +1,5 @@
-// Books to start a test from, written in the steps that `npm run replay` takes.
-import { openDesk } from '../../dev/nodeDatabase.js';
+// Databases to start a test from, written in the steps that `npm run replay` takes.
+import { openNodeDatabase } from '../../dev/nodeDatabase.js';
 import { playHistory } from '../../dev/replay/history.js';
 import { fillSampleAcademy } from '../../dev/sample/academy.js';
 
@@ -17,19 +17,19 @@ export function manyStudents(count, more) {
   );
 }
 
-/** A desk on TODAY, or on the last step's day. Ids count from 1 in the order added. */
-export async function booksAfter(steps, store = undefined) {
+/** A gate on TODAY, or on the last step's day. Ids count from 1 in the order added. */
+export async function databaseAfter(steps, connection = undefined) {
   const academy = { name: 'Roshni Academy', feeDay: 5, graceDays: 10 };
   const opening = { on: steps[0]?.on ?? TODAY, do: 'open' };
-  const { desk, refused } = await playHistory({ academy, steps: [opening, ...steps] }, store);
+  const { gate, refused } = await playHistory({ academy, steps: [opening, ...steps] }, connection);
   if (refused.length > 0) throw new Error(`Step ${refused[0] - 1} of the set-up was refused`);
-  return desk;
+  return gate;
 }
 
-export async function sampleBooks(options, store = undefined) {
-  const desk = await openDesk({ today: TODAY, store });
-  await desk.write(fillSampleAcademy, { students: 78, months: 6, ...options });
-  return desk;
+export async function sampleDatabase(options, connection = undefined) {
+  const gate = await openNodeDatabase({ today: TODAY, connection });
+  await gate.write(fillSampleAcademy, { students: 78, months: 6, ...options });
+  return gate;
 }
 
 /** Every row of every table, for showing that nothing changed. */

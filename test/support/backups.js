@@ -3,25 +3,25 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import JSZip from 'jszip';
-import { openMemoryStore } from '../../dev/nodeDatabase.js';
-import { openFileVault } from '../../dev/nodeFileStore.js';
-import { keepRegister } from '../../src/data/attendance/registers.js';
-import { makeBackup } from '../../src/data/backup/create.js';
-import { keepMarks, setTest } from '../../src/data/exams/tests.js';
-import { keepExpense } from '../../src/data/expenses/expenses.js';
-import { amendStudent } from '../../src/data/students/students.js';
+import { openNodeConnection } from '../../dev/nodeDatabase.js';
+import { openNodeFileStore } from '../../dev/nodeFileStore.js';
+import { saveRegister } from '../../src/data/attendance/registers.js';
+import { createBackupFile } from '../../src/data/backup/create.js';
+import { createTest, saveTestMarks } from '../../src/data/exams/tests.js';
+import { saveExpense } from '../../src/data/expenses/expenses.js';
+import { updateStudentDetails } from '../../src/data/students/students.js';
 import { OUTBOX, PHOTOS } from '../../src/db/fileStore.js';
-import { aClass, aPayment, aStudent, booksAfter, everyRow } from './academy.js';
+import { aClass, aPayment, aStudent, databaseAfter, everyRow } from './academy.js';
 
-export const ALBUM = {
+export const PHOTO_FOLDER = {
   'ali.jpg': fs.readFileSync('assets/cartoons/16.png'),
   'sana.jpg': fs.readFileSync('assets/cartoons/08.png'),
 };
 
 /** Three students, with photos, a family's receipt, a charge and a refund. Sana owes Rs 1,000. */
-export async function smallAcademy(store = undefined) {
+export async function smallAcademy(connection = undefined) {
   const phone = '0300-0000001';
-  const books = await booksAfter(
+  const ledgers = await databaseAfter(
     [
       aClass(),
       aStudent('Ali', { phone }),
@@ -32,39 +32,40 @@ export async function smallAcademy(store = undefined) {
       aPayment('عمر', 3400, { method: 'bank' }),
       { do: 'refund', student: 'عمر', amount: 300 },
     ],
-    store,
+    connection,
   );
-  await books.write(async (db) => {
-    await amendStudent(db, 1, { photoUri: 'ali.jpg' });
-    await amendStudent(db, 2, { photoUri: 'sana.jpg' });
-    await keepRegister(db, 1, db.today, { 1: 'present', 2: 'absent', 3: 'leave' });
-    const testId = await setTest(db, {
+  await ledgers.write(async (db) => {
+    await updateStudentDetails(db, 1, { photoUri: 'ali.jpg' });
+    await updateStudentDetails(db, 2, { photoUri: 'sana.jpg' });
+    await saveRegister(db, 1, db.today, { 1: 'present', 2: 'absent', 3: 'leave' });
+    const testId = await createTest(db, {
       title: 'Algebra',
       classId: 1,
       date: db.today,
       maxMarks: 50,
     });
-    await keepMarks(db, testId, { 1: '40', 3: '37.5' });
-    await keepExpense(db, { category: 'rent', amount: 1500 });
+    await saveTestMarks(db, testId, { 1: '40', 3: '37.5' });
+    await saveExpense(db, { category: 'rent', amount: 1500 });
   });
-  return books;
+  return ledgers;
 }
 
 export function temporaryFolder() {
   return fs.mkdtempSync(path.join(os.tmpdir(), 'qalamdan-vault-'));
 }
 
-/** The bytes of a backup of `books`, made at nine in the morning of its day. */
-export async function archiveOf(books, { photos = ALBUM, ...preferences } = {}) {
+/** The bytes of a backup of `ledgers`, made at nine in the morning of its day. */
+export async function archiveOf(ledgers, { photos = PHOTO_FOLDER, ...preferences } = {}) {
   const root = temporaryFolder();
-  const vault = openFileVault(root);
+  const fileStore = openNodeFileStore(root);
   try {
-    for (const [name, bytes] of Object.entries(photos)) await vault.write(PHOTOS, name, [bytes]);
-    const name = await books.read(makeBackup, vault, {
-      madeAt: `${books.today} 09:00`,
+    for (const [name, bytes] of Object.entries(photos))
+      await fileStore.write(PHOTOS, name, [bytes]);
+    const name = await ledgers.read(createBackupFile, fileStore, {
+      madeAt: `${ledgers.today} 09:00`,
       preferences,
     });
-    return Buffer.from(await vault.read(OUTBOX, name));
+    return Buffer.from(await fileStore.read(OUTBOX, name));
   } finally {
     fs.rmSync(root, { recursive: true });
   }
@@ -73,12 +74,12 @@ export async function archiveOf(books, { photos = ALBUM, ...preferences } = {}) 
 /** An archive's `manifest`, `rows` and `photos`, read without the app's help. */
 export async function contentsOf(archive) {
   const zip = await JSZip.loadAsync(archive);
-  const store = openMemoryStore(await zip.file('records.db').async('nodebuffer'));
+  const connection = openNodeConnection(await zip.file('records.db').async('nodebuffer'));
   const photos = {};
   for (const entry of zip.file(/^photos\//))
     photos[path.basename(entry.name)] = await entry.async('nodebuffer');
   const manifest = JSON.parse(await zip.file('qalamdan.json').async('string'));
-  return { manifest, photos, rows: await everyRow(store).finally(store.close) };
+  return { manifest, photos, rows: await everyRow(connection).finally(connection.close) };
 }
 
 /** The files in a folder, by name. */
@@ -103,10 +104,10 @@ export function withManifest(archive, changes) {
 
 export function afterSql(archive, sql) {
   return rezipped(archive, async (zip) => {
-    const store = openMemoryStore(await zip.file('records.db').async('nodebuffer'));
-    await store.script(sql);
-    zip.file('records.db', store.database.serialize());
-    await store.close();
+    const connection = openNodeConnection(await zip.file('records.db').async('nodebuffer'));
+    await connection.script(sql);
+    zip.file('records.db', connection.database.serialize());
+    await connection.close();
   });
 }
 
@@ -126,7 +127,7 @@ function overstated(archive) {
 /** For each refusal: how a good archive comes to earn it, and what the owner is told. */
 export const BAD_FILES = {
   backupEmpty: [() => Buffer.alloc(0), /file is empty/],
-  backupNotZip: [() => ALBUM['ali.jpg'], /not a backup/],
+  backupNotZip: [() => PHOTO_FOLDER['ali.jpg'], /not a backup/],
   backupForeign: [
     () => new JSZip().file('manifest.json', '{}').generateAsync({ type: 'nodebuffer' }),
     /not made by Qalamdan/,

@@ -10,7 +10,7 @@ const amount = fc.constantFrom(1, 300, 473, 700, 1050, 2000, 2000, 3050, 5000, 9
 const method = fc.constantFrom('cash', 'wallet_a', 'wallet_b', 'bank');
 const classes = fc.constantFrom([], ['A'], ['A'], ['B'], ['A', 'B']);
 const discount = fc.constantFrom(0, 0, 500, 5000, '10%', '55%', '100%');
-const group = fc.constantFrom('A', 'B');
+const classGroup = fc.constantFrom('A', 'B');
 const name = fc.constantFrom(undefined, undefined, undefined, 'Notes');
 const flag = fc.boolean();
 // Days and months are drawn as distances from the step's own day.
@@ -21,8 +21,8 @@ const REPLAY_STEPS = [
   ['pay', { student, amount, method, date, family: flag }, 6],
   ['deleteReceipt', { receipt: fc.integer({ min: 1, max: 8 }) }, 2],
   ['settings', { feeDay: fc.constantFrom(1, 5, 28), graceDays: fc.constantFrom(0, 10, 45) }],
-  ['editClass', { class: group, fee: fc.constantFrom(900, 2500), thisMonth: flag }],
-  ['editClass', { class: group, active: flag, thisMonth: flag }],
+  ['editClass', { class: classGroup, fee: fc.constantFrom(900, 2500), thisMonth: flag }],
+  ['editClass', { class: classGroup, active: flag, thisMonth: flag }],
   ['editStudent', { student, classes, thisMonth: flag }],
   ['editStudent', { student, discount, thisMonth: flag }],
   ['leave', { student }],

@@ -1,5 +1,5 @@
-// Books and wording that the tests of messages and documents share.
-import { TODAY, aClass, aPayment, aStudent, booksAfter } from './academy.js';
+// Databases and text that the tests of messages and documents share.
+import { TODAY, aClass, aPayment, aStudent, databaseAfter } from './academy.js';
 
 export const AWKWARD_NAME = '<b>{amount}</b> & 50% #1/2';
 
@@ -11,39 +11,39 @@ export const REMINDER_FOR_ALI = [
 ].join('\n');
 
 /** A student whose parent has the number 0300-000000`parent`. */
-export const aChild = (name, parent, more) =>
+export const aSibling = (name, parent, more) =>
   aStudent(name, { phone: `0300-000000${parent}`, ...more });
 
 const FEBRUARY_CLASS = { ...aClass('A', 1500), on: '2027-02-01' };
 
 /** On 20 February, when the month's 1,500 is overdue for each of the `students`. */
-export function overdueBooks(students = [aChild('Ali', 1)]) {
-  return booksAfter([FEBRUARY_CLASS, ...students, { on: '2027-02-20', do: 'open' }]);
+export function overdueDatabase(students = [aSibling('Ali', 1)]) {
+  return databaseAfter([FEBRUARY_CLASS, ...students, { on: '2027-02-20', do: 'open' }]);
 }
 
 /** In March, when Ali and his sister Sara each owe 1,500 overdue and 1,500 pending. */
-export function siblingBooks(steps = []) {
-  return booksAfter([
+export function siblingDatabase(steps = []) {
+  return databaseAfter([
     FEBRUARY_CLASS,
-    aChild('Ali', 1),
-    aChild('Sara', 1),
+    aSibling('Ali', 1),
+    aSibling('Sara', 1),
     { on: TODAY, do: 'open' },
     ...steps,
   ]);
 }
 
 /** 10,000 billed, then 2,500 and 2,000 paid. */
-export function twicePaidBooks() {
-  return booksAfter([
+export function twicePaidDatabase() {
+  return databaseAfter([
     aClass('A', 10_000),
-    aChild('Ali', 1),
+    aSibling('Ali', 1),
     aPayment('Ali', 2500),
     aPayment('Ali', 2000),
   ]);
 }
 
 /** A document's words on one line, with its tags gone and its entities as they are. */
-export function wordsOn(html) {
+export function localeOn(html) {
   return html
     .slice(html.indexOf('<body>'))
     .replace(/<[^>]*>/g, ' ')

@@ -1,30 +1,30 @@
-// Roster files for tests, shaped as `chooseFile` gives them.
+// Spreadsheet files for tests, shaped as `chooseFile` gives them.
 import fs from 'node:fs';
 import writeExcelFile from 'write-excel-file/universal-single-thread';
 
-export const ROSTER_CASES = 'test/cases/roster';
+export const IMPORT_CASES = 'test/cases/roster';
 
 export function pickedFile(name, bytes) {
   return { name, bytes, size: bytes.length, read: async () => new Uint8Array(bytes) };
 }
 
-export function rosterCase(name) {
-  return pickedFile(name, fs.readFileSync(`${ROSTER_CASES}/${name}`));
+export function importCase(name) {
+  return pickedFile(name, fs.readFileSync(`${IMPORT_CASES}/${name}`));
 }
 
-export function csvRoster(...lines) {
+export function csvFile(...lines) {
   return pickedFile('students.csv', Buffer.from(lines.join('\n')));
 }
 
 /** Takes each sheet's rows under its name. */
-export async function xlsxRoster(sheets) {
+export async function xlsxFile(sheets) {
   const workbook = Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }));
   const bytes = await writeExcelFile(workbook, { dateFormat: 'dd/mm/yyyy' }).toArrayBuffer();
   return pickedFile('students.xlsx', new Uint8Array(bytes));
 }
 
 /** Three classes at Rs 2,000. Every tenth student pays Rs 1,500, and every third owes Rs 3,000. */
-export function longRoster(count) {
+export function longCsvFile(count) {
   const rows = Array.from({ length: count }, (_, at) =>
     [
       `Student ${at + 1}`,
@@ -34,5 +34,5 @@ export function longRoster(count) {
       at % 3 ? 0 : 3000,
     ].join(),
   );
-  return csvRoster('Name,Mobile,Class,Fee,Balance', ...rows);
+  return csvFile('Name,Mobile,Class,Fee,Balance', ...rows);
 }

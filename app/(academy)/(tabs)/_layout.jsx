@@ -2,7 +2,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { BottomTabs, TAB_ICONS } from '@/components/common/BottomTabs.jsx';
 
-export default function AcademyTabs() {
+export default function TabsLayout() {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <BottomTabs {...bar} />}>
       {Object.keys(TAB_ICONS).map((name) => (

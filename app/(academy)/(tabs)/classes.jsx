@@ -1,44 +1,46 @@
 // Classes, each with its timetable, size and fee.
 import { router } from 'expo-router';
 import { NoClasses } from '@/components/classes/NoClasses.jsx';
-import { timetableOf } from '@/components/classes/timetable.js';
+import { formatTimetable } from '@/components/classes/timetable.js';
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { readClasses } from '@/data/classes/classes.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { Down, FloatingAdd, Ink, ListLine, PageFrame, StatusTag } from '@/ui/index.js';
+import { AppText, FloatingAddButton, ListItem, PageFrame, StatusTag, VStack } from '@/ui/index.js';
 
-export default function ClassShelf() {
-  const { t } = useWords();
+export default function ClassesScreen() {
+  const { t } = useLocale();
   return (
     <PageFrame tab title={t('tabs.classes')}>
       <ReadList
         floating
-        reading={useRead(readClasses)}
+        result={useRead(readClasses)}
         empty={<NoClasses />}
-        renderLine={(group) => <ClassLine group={group} />}
+        renderRow={(classGroup) => <ClassListItem classGroup={classGroup} />}
       />
-      <FloatingAdd title={t('common.add')} onPress={() => router.push('/class/form')} />
+      <FloatingAddButton title={t('common.add')} onPress={() => router.push('/class/form')} />
     </PageFrame>
   );
 }
 
-function ClassLine({ group }) {
-  const words = useWords();
-  const { t, money } = words;
+function ClassListItem({ classGroup }) {
+  const locale = useLocale();
+  const { t, money } = locale;
   return (
-    <ListLine
-      title={group.name}
-      detail={timetableOf(group, words)}
+    <ListItem
+      title={classGroup.name}
+      detail={formatTimetable(classGroup, locale)}
       trail={
-        <Down align="end" gap="xs">
-          <Ink kind="strong">{money(group.monthlyFee)}</Ink>
-          <StatusTag tone={group.active ? 'brand' : 'secondary'}>
-            {group.active ? t('students.count', { count: group.headcount }) : t('classes.inactive')}
+        <VStack align="end" gap="xs">
+          <AppText kind="strong">{money(classGroup.monthlyFee)}</AppText>
+          <StatusTag tone={classGroup.active ? 'brand' : 'secondary'}>
+            {classGroup.active
+              ? t('students.count', { count: classGroup.headcount })
+              : t('classes.inactive')}
           </StatusTag>
-        </Down>
+        </VStack>
       }
-      onPress={() => router.push(`/class/${group.id}`)}
+      onPress={() => router.push(`/class/${classGroup.id}`)}
     />
   );
 }

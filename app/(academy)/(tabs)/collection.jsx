@@ -2,11 +2,11 @@
 import { DayStepper, useRouteDay } from '@/components/common/DayStepper.jsx';
 import { CollectionList } from '@/components/payments/CollectionList.jsx';
 import { useToday } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { PageFrame } from '@/ui/index.js';
 
-export default function DayCollection() {
-  const { t } = useWords();
+export default function CollectionScreen() {
+  const { t } = useLocale();
   const today = useToday();
   const [day, setDay] = useRouteDay();
   return (

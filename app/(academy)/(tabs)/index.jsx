@@ -2,83 +2,83 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { RegisterLink } from '@/components/attendance/RegisterLink.jsx';
-import { BackupNudge } from '@/components/backup/lastBackup.jsx';
-import { WhenRead } from '@/components/common/ReadResult.jsx';
-import { ClockAdvice } from '@/components/fees/ClockNotice.jsx';
-import { startAdmission } from '@/components/pro/paywall.js';
+import { BackupNotice } from '@/components/backup/lastBackup.jsx';
+import { ReadResult } from '@/components/common/ReadResult.jsx';
+import { ClockNotice } from '@/components/fees/ClockNotice.jsx';
+import { goToNewStudent } from '@/components/pro/paywall.js';
 import { MonthFigures } from '@/components/reports/MonthFigures.jsx';
 import { readHome } from '@/data/home/home.js';
 import { AdSlot } from '@/device/AdSlot.jsx';
 import { useAcademy, useToday } from '@/state/database.js';
 import { usePro } from '@/state/pro.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
-  Across,
-  Down,
-  Glyph,
-  Ink,
-  ListLine,
-  LongList,
+  AppIcon,
+  AppText,
+  HStack,
+  ListGroup,
+  ListItem,
   PageFrame,
   QuickTile,
-  Ruled,
-  Slab,
   StatusTag,
   Subheading,
-  Touch,
+  Surface,
+  Touchable,
+  VStack,
+  VirtualList,
 } from '@/ui/index.js';
 
 const CLASSES_IN_VIEW = 4;
 
-export default function FrontDesk() {
-  const { t, weekday, dayAndMonth } = useWords();
+export default function HomeScreen() {
+  const { t, weekday, dayAndMonth } = useLocale();
   const today = useToday();
-  const reading = useRead(readHome);
+  const result = useRead(readHome);
   return (
     <PageFrame
       tab
       title={useAcademy().name}
       detail={weekday(today) + t('common.comma') + dayAndMonth(today)}
     >
-      <Down grow>
-        <WhenRead reading={reading}>
+      <VStack grow>
+        <ReadResult result={result}>
           {(home) => (
-            <LongList
+            <VirtualList
               header={<Overview home={home} />}
               items={home.classes}
-              renderLine={(group) => <RegisterLink group={group} date={today} />}
+              renderRow={(classGroup) => <RegisterLink classGroup={classGroup} date={today} />}
               empty={<NoClassToday hasClasses={home.hasClasses} />}
               list={{ initialNumToRender: CLASSES_IN_VIEW }}
             />
           )}
-        </WhenRead>
-      </Down>
+        </ReadResult>
+      </VStack>
       <AdSlot pro={usePro()} />
     </PageFrame>
   );
 }
 
 function Overview({ home }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <>
-      <ClockAdvice futureFees={home.futureFees} />
+      <ClockNotice futureFees={home.futureFees} />
       <CollectedToday home={home} />
-      <Across even>
+      <HStack even>
         <QuickTile
           icon="checkmark-done"
-          title={t('register.take')}
+          title={t('attendance.take')}
           onPress={() => router.push('/attendance')}
         />
         <QuickTile
           icon="cash-outline"
-          title={t('payment.add')}
+          title={t('payments.add')}
           onPress={() => router.push('/pay')}
         />
-        <QuickTile icon="person-add-outline" title={t('students.add')} onPress={startAdmission} />
-      </Across>
-      <BackupNudge />
+        <QuickTile icon="person-add-outline" title={t('students.add')} onPress={goToNewStudent} />
+      </HStack>
+      <BackupNotice />
       <ThisMonth home={home} />
       <Subheading>{t('home.classesToday')}</Subheading>
     </>
@@ -86,59 +86,59 @@ function Overview({ home }) {
 }
 
 function CollectedToday({ home }) {
-  const { t, money, dotted } = useWords();
+  const { t, money, joinDetails } = useLocale();
   return (
-    <Touch onPress={() => router.navigate('/collection?date=')}>
-      <Slab today>
-        <Across>
-          <Down grow>
-            <Ink kind="secondary">
-              {dotted(
+    <Touchable onPress={() => router.navigate('/collection?date=')}>
+      <Surface today>
+        <HStack>
+          <VStack grow>
+            <AppText kind="secondary">
+              {joinDetails(
                 t('home.collectedToday'),
                 t('collection.payments', { count: home.paymentsToday }),
               )}
-            </Ink>
-            <Ink kind="hero">{money(home.collectedToday)}</Ink>
-          </Down>
-          <Glyph name="chevron-forward" size={20} />
-        </Across>
-      </Slab>
-    </Touch>
+            </AppText>
+            <AppText kind="hero">{money(home.collectedToday)}</AppText>
+          </VStack>
+          <AppIcon name="chevron-forward" size={20} />
+        </HStack>
+      </Surface>
+    </Touchable>
   );
 }
 
 function ThisMonth({ home: { figures, overdueCount } }) {
-  const { t, monthName } = useWords();
+  const { t, monthName } = useLocale();
   return (
-    <Slab style={styles.month}>
-      <Across spread>
+    <Surface style={styles.month}>
+      <HStack spread>
         <Subheading>{monthName(figures.month)}</Subheading>
-        <Touch onPress={() => router.navigate('/students?chip=overdue')}>
+        <Touchable onPress={() => router.navigate('/students?chip=overdue')}>
           <StatusTag tone={overdueCount ? 'bad' : 'good'}>
             {t('home.overdue', { students: overdueCount })}
           </StatusTag>
-        </Touch>
-      </Across>
+        </Touchable>
+      </HStack>
       <MonthFigures figures={figures} />
-    </Slab>
+    </Surface>
   );
 }
 
 function NoClassToday({ hasClasses }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
-    <Ruled>
+    <ListGroup>
       {hasClasses ? (
-        <ListLine icon="cafe-outline" title={t('home.noClassToday')} />
+        <ListItem icon="cafe-outline" title={t('home.noClassToday')} />
       ) : (
-        <ListLine
+        <ListItem
           icon="add-circle-outline"
           title={t('classes.addFirst')}
           detail={t('classes.noneHint')}
           onPress={() => router.push('/class/form')}
         />
       )}
-    </Ruled>
+    </ListGroup>
   );
 }
 

@@ -1,9 +1,9 @@
 // More: the jobs that are not done every day.
 import { router } from 'expo-router';
-import { offerPro } from '@/components/pro/paywall.js';
+import { openPaywall } from '@/components/pro/paywall.js';
 import { usePro } from '@/state/pro.js';
-import { useWords } from '@/state/useLocale.js';
-import { ListLine, PageFrame, Ruled, Scrolling, StatusTag } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { ListGroup, ListItem, PageFrame, ScrollBody, StatusTag } from '@/ui/index.js';
 
 const GROUPS = [
   [
@@ -22,16 +22,16 @@ const GROUPS = [
   [{ name: 'settings', route: '/settings', icon: 'settings-outline' }],
 ];
 
-export default function MoreJobs() {
-  const { t } = useWords();
+export default function MoreScreen() {
+  const { t } = useLocale();
   const pro = usePro();
   return (
     <PageFrame tab title={t('tabs.more')}>
-      <Scrolling>
+      <ScrollBody>
         {GROUPS.map((jobs) => (
-          <Ruled key={jobs[0].name}>
+          <ListGroup key={jobs[0].name}>
             {jobs.map(({ name, route, icon, needsPro }) => (
-              <ListLine
+              <ListItem
                 key={name}
                 icon={icon}
                 title={t(`more.${name}`)}
@@ -41,14 +41,14 @@ export default function MoreJobs() {
                 onPress={() => router.push(route)}
               />
             ))}
-          </Ruled>
+          </ListGroup>
         ))}
         {!pro && (
-          <Ruled>
-            <ListLine icon="star-outline" title={t('pro.get')} onPress={offerPro} />
-          </Ruled>
+          <ListGroup>
+            <ListItem icon="star-outline" title={t('pro.get')} onPress={openPaywall} />
+          </ListGroup>
         )}
-      </Scrolling>
+      </ScrollBody>
     </PageFrame>
   );
 }

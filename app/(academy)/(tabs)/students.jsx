@@ -1,42 +1,42 @@
 // Students: search, the five chips, and everyone's balance.
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { WhenRead } from '@/components/common/ReadResult.jsx';
-import { startAdmission } from '@/components/pro/paywall.js';
+import { ReadResult } from '@/components/common/ReadResult.jsx';
+import { goToNewStudent } from '@/components/pro/paywall.js';
 import { NoStudents } from '@/components/students/NoStudents.jsx';
 import { SwipeableStudents } from '@/components/students/SwipeableStudents.jsx';
 import { searchStudents } from '@/data/students/studentList.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { usePagedRead } from '@/state/useRead.js';
 import {
-  ChipLine,
-  FloatingAdd,
-  NothingYet,
+  AppButton,
+  ChipRow,
+  EmptyMessage,
+  FloatingAddButton,
   PageFrame,
-  PushButton,
-  SearchEntry,
+  SearchInput,
 } from '@/ui/index.js';
 
 const CHIPS = ['all', 'pending', 'paid', 'overdue', 'left'];
 
-export default function StudentRoll() {
-  const { t } = useWords();
+export default function StudentListScreen() {
+  const { t } = useLocale();
   const params = useLocalSearchParams();
   const chip = CHIPS.includes(params.chip) ? params.chip : 'all';
   const [query, setQuery] = useState('');
-  const reading = usePagedRead(searchStudents, { chip, query });
-  const counts = reading.data?.counts;
+  const result = usePagedRead(searchStudents, { chip, query });
+  const counts = result.data?.counts;
   const chooseChip = (chosen) => router.setParams({ chip: chosen });
 
   const empty =
     counts && counts.all + counts.left > 0 ? (
-      <NothingYet icon="people-outline" title={t(`students.noneUnder.${chip}`)}>
-        <PushButton
+      <EmptyMessage icon="people-outline" title={t(`students.noneUnder.${chip}`)}>
+        <AppButton
           kind="outline"
           title={t(counts.all ? 'students.showAll' : 'students.showLeft')}
           onPress={() => chooseChip(counts.all ? 'all' : 'left')}
         />
-      </NothingYet>
+      </EmptyMessage>
     ) : (
       <NoStudents query={query} onClear={() => setQuery('')} />
     );
@@ -53,8 +53,8 @@ export default function StudentRoll() {
       }
       pinned={
         <>
-          <SearchEntry label={t('students.search')} value={query} onChange={setQuery} />
-          <ChipLine
+          <SearchInput label={t('students.search')} value={query} onChange={setQuery} />
+          <ChipRow
             label={t('students.filter')}
             options={CHIPS.map((value) => ({
               value,
@@ -66,12 +66,12 @@ export default function StudentRoll() {
         </>
       }
     >
-      <WhenRead reading={reading}>
+      <ReadResult result={result}>
         {({ students }) => (
-          <SwipeableStudents floating items={students} more={reading.more} empty={empty} />
+          <SwipeableStudents floating items={students} more={result.more} empty={empty} />
         )}
-      </WhenRead>
-      <FloatingAdd title={t('common.add')} onPress={startAdmission} />
+      </ReadResult>
+      <FloatingAddButton title={t('common.add')} onPress={goToNewStudent} />
     </PageFrame>
   );
 }

@@ -2,33 +2,33 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { RegistersTab } from '@/components/attendance/RegistersTab.jsx';
-import { PupilsTab, TickedActions } from '@/components/classes/ClassStudentsTab.jsx';
-import { timetableOf } from '@/components/classes/timetable.js';
-import { PageWhenRead } from '@/components/common/ReadResult.jsx';
+import { ClassStudentsTab, TickedActions } from '@/components/classes/ClassStudentsTab.jsx';
+import { formatTimetable } from '@/components/classes/timetable.js';
+import { ReadPage } from '@/components/common/ReadResult.jsx';
 import { ClassTestsTab } from '@/components/exams/TestList.jsx';
 import { readClassPage } from '@/data/classes/classActions.js';
 import { useToday } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { Across, Ink, PageFrame, Slab, Tally, UnderlinedTabs } from '@/ui/index.js';
+import { AppText, FigureText, HStack, PageFrame, Surface, UnderlinedTabs } from '@/ui/index.js';
 
-const TABS = { students: PupilsTab, registers: RegistersTab, tests: ClassTestsTab };
+const TABS = { students: ClassStudentsTab, registers: RegistersTab, tests: ClassTestsTab };
 
-export default function ClassFile() {
-  const { t } = useWords();
+export default function ClassDetailScreen() {
+  const { t } = useLocale();
   return (
-    <PageWhenRead
-      reading={useRead(readClassPage, Number(useLocalSearchParams().id))}
+    <ReadPage
+      result={useRead(readClassPage, Number(useLocalSearchParams().id))}
       title={t('classes.one')}
     >
-      {(page) => <OpenClassFile {...page} />}
-    </PageWhenRead>
+      {(page) => <ClassPage {...page} />}
+    </ReadPage>
   );
 }
 
-function OpenClassFile({ group, students, totals }) {
-  const words = useWords();
-  const { t } = words;
+function ClassPage({ classGroup, students, totals }) {
+  const locale = useLocale();
+  const { t } = locale;
   const [tab, setTab] = useState('students');
   // Null until the owner starts to choose students.
   const [tickedIds, setTickedIds] = useState(null);
@@ -45,19 +45,19 @@ function OpenClassFile({ group, students, totals }) {
   );
   return (
     <PageFrame
-      title={group.name}
-      detail={group.active ? timetableOf(group, words) : t('classes.inactive')}
+      title={classGroup.name}
+      detail={classGroup.active ? formatTimetable(classGroup, locale) : t('classes.inactive')}
       actions={[
         {
           icon: 'create-outline',
           label: t('classes.edit'),
-          onPress: () => router.push(`/class/form?id=${group.id}`),
+          onPress: () => router.push(`/class/form?id=${classGroup.id}`),
         },
       ]}
       footer={
         tickedIds && (
           <TickedActions
-            group={group}
+            classGroup={classGroup}
             students={students.filter(({ id }) => tickedIds.has(id))}
             onSaved={() => setTickedIds(null)}
           />
@@ -65,7 +65,7 @@ function OpenClassFile({ group, students, totals }) {
       }
     >
       <Tab
-        group={group}
+        classGroup={classGroup}
         students={students}
         header={header}
         tickedIds={tickedIds}
@@ -76,20 +76,20 @@ function OpenClassFile({ group, students, totals }) {
 }
 
 function ClassTotals({ totals }) {
-  const { t, money, monthName } = useWords();
+  const { t, money, monthName } = useLocale();
   return (
-    <Slab>
-      <Ink kind="heading">{monthName(useToday())}</Ink>
-      <Across spread wrap>
-        <Tally label={t('figures.due')} value={money(totals.due)} />
-        <Tally label={t('status.paid')} value={money(totals.paid)} tone="good" />
-        <Tally
+    <Surface>
+      <AppText kind="heading">{monthName(useToday())}</AppText>
+      <HStack spread wrap>
+        <FigureText label={t('figures.due')} value={money(totals.due)} />
+        <FigureText label={t('status.paid')} value={money(totals.paid)} tone="good" />
+        <FigureText
           label={t('figures.outstanding')}
           value={money(totals.outstanding)}
           tone={totals.outstanding ? 'bad' : 'text'}
         />
-      </Across>
-      <Ink kind="secondary">{t('classes.totalsHint')}</Ink>
-    </Slab>
+      </HStack>
+      <AppText kind="secondary">{t('classes.totalsHint')}</AppText>
+    </Surface>
   );
 }

@@ -1,38 +1,38 @@
 // Opens a class, or with `id` changes or deletes one.
 import { router, useLocalSearchParams } from 'expo-router';
-import { PageWhenRead } from '@/components/common/ReadResult.jsx';
-import { confirmDeletion, useAttempt } from '@/components/common/actions.js';
+import { ReadPage } from '@/components/common/ReadResult.jsx';
+import { confirmDeletion, useAction } from '@/components/common/actions.js';
 import {
-  BoundAmount,
-  BoundOptions,
-  BoundText,
-  BoundTime,
+  FormAmount,
+  FormOptions,
+  FormText,
+  FormTime,
   SubmitButton,
-  useBound,
+  useFormField,
 } from '@/components/common/formFields.jsx';
-import { useEntryForm } from '@/components/common/useSchemaForm.js';
+import { useSchemaForm } from '@/components/common/useSchemaForm.js';
 import { offerRepricing } from '@/components/fees/offerRepricing.jsx';
 import {
-  amendClass,
-  openClass,
+  createClassGroup,
+  deleteClassGroup,
   readClass,
   readEnrolledIds,
-  removeClass,
+  updateClassGroup,
 } from '@/data/classes/classes.js';
-import { classAsTyped, classEntry } from '@/rules/classes.js';
+import { classFormValues, classSchema } from '@/rules/classes.js';
 import { WEEK } from '@/rules/days.js';
-import { readBooks, writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { runRead, runWrite } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
-  Across,
   DeleteButton,
+  HStack,
   PageFrame,
-  Scrolling,
-  SwitchLine,
-  askOwner,
-  flash,
-  leavePage,
+  ScrollBody,
+  SwitchRow,
+  goBack,
+  showDialog,
+  showSnackbar,
 } from '@/ui/index.js';
 
 const NEW_CLASS = {
@@ -45,45 +45,45 @@ const NEW_CLASS = {
 };
 
 async function readAsTyped(db, classId) {
-  return classId ? classAsTyped(await readClass(db, classId)) : NEW_CLASS;
+  return classId ? classFormValues(await readClass(db, classId)) : NEW_CLASS;
 }
 
-export default function ClassDetailsPage() {
-  const { t } = useWords();
+export default function ClassFormScreen() {
+  const { t } = useLocale();
   const classId = Number(useLocalSearchParams().id) || null;
   const title = t(classId ? 'classes.edit' : 'classes.add');
   return (
-    <PageWhenRead reading={useRead(readAsTyped, classId)} title={title}>
+    <ReadPage result={useRead(readAsTyped, classId)} title={title}>
       {(initial) => <ClassFields title={title} classId={classId} initial={initial} />}
-    </PageWhenRead>
+    </ReadPage>
   );
 }
 
 function ClassFields({ title, classId, initial }) {
-  const { t, own } = useWords();
-  const form = useEntryForm({
-    schema: classEntry,
+  const { t, isolate } = useLocale();
+  const form = useSchemaForm({
+    schema: classSchema,
     initial,
     save: (typed) =>
-      classId ? writeBooks(amendClass, classId, typed) : writeBooks(openClass, typed),
+      classId ? runWrite(updateClassGroup, classId, typed) : runWrite(createClassGroup, typed),
     async after(repricings) {
       if (classId) await offerRepricing(repricings);
-      flash(t('common.saved'));
-      leavePage();
+      showSnackbar(t('common.saved'));
+      goBack();
     },
   });
-  const [active] = useBound({ form, name: 'active' });
+  const [active] = useFormField({ form, name: 'active' });
 
-  const [remove] = useAttempt(async () => {
-    const { length: count } = await readBooks(readEnrolledIds, classId);
+  const [remove] = useAction(async () => {
+    const { length: count } = await runRead(readEnrolledIds, classId);
     if (count === 0) {
       await confirmDeletion(
         {
-          title: t('common.deleteNamed', { name: own(initial.name) }),
+          title: t('common.deleteNamed', { name: isolate(initial.name) }),
           body: t('classes.deleteEffect'),
         },
         async () => {
-          await writeBooks(removeClass, classId);
+          await runWrite(deleteClassGroup, classId);
           form.reset();
           router.dismissTo('/classes');
         },
@@ -92,7 +92,7 @@ function ClassFields({ title, classId, initial }) {
     }
     const choices = initial.active ? [{ title: t('classes.makeInactive'), value: true }] : [];
     if (
-      await askOwner({
+      await showDialog({
         title: t('classes.cannotDelete'),
         body: t('refused.classHasStudents', { count }),
         choices,
@@ -106,17 +106,17 @@ function ClassFields({ title, classId, initial }) {
   const days = WEEK.map((value) => ({ value, label: t(`calendar.shortWeekdays.${value}`) }));
   return (
     <PageFrame title={title} unsaved={form.unsaved} footer={<SubmitButton form={form} />}>
-      <Scrolling>
-        <BoundText form={form} name="name" label={t('classes.name')} autoCapitalize="words" />
-        <BoundAmount form={form} name="monthlyFee" label={t('classes.fee')} />
-        <BoundOptions several form={form} name="days" label={t('classes.days')} options={days} />
-        <Across even>
-          <BoundTime form={form} name="startTime" label={t('classes.starts')} />
-          <BoundTime form={form} name="endTime" label={t('classes.ends')} />
-        </Across>
-        <SwitchLine label={t('classes.active')} detail={t('classes.activeHint')} {...active} />
+      <ScrollBody>
+        <FormText form={form} name="name" label={t('classes.name')} autoCapitalize="words" />
+        <FormAmount form={form} name="monthlyFee" label={t('classes.fee')} />
+        <FormOptions several form={form} name="days" label={t('classes.days')} options={days} />
+        <HStack even>
+          <FormTime form={form} name="startTime" label={t('classes.starts')} />
+          <FormTime form={form} name="endTime" label={t('classes.ends')} />
+        </HStack>
+        <SwitchRow label={t('classes.active')} detail={t('classes.activeHint')} {...active} />
         {classId ? <DeleteButton title={t('classes.delete')} onPress={remove} /> : null}
-      </Scrolling>
+      </ScrollBody>
     </PageFrame>
   );
 }

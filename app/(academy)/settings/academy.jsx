@@ -1,32 +1,27 @@
 // The academy's name, fee settings, wallets, country and receipt numbers.
-import {
-  BoundChoice,
-  BoundNumber,
-  BoundText,
-  SubmitButton,
-} from '@/components/common/formFields.jsx';
-import { useEntryForm } from '@/components/common/useSchemaForm.js';
+import { FormNumber, FormPicker, FormText, SubmitButton } from '@/components/common/formFields.jsx';
+import { useSchemaForm } from '@/components/common/useSchemaForm.js';
 import { AcademyFields } from '@/components/settings/AcademyFields.jsx';
-import { amendAcademy } from '@/data/settings/academy.js';
-import { academyEntry } from '@/rules/academy.js';
+import { updateAcademy } from '@/data/settings/academy.js';
+import { academySchema } from '@/rules/academy.js';
 import { PHONE_COUNTRIES } from '@/rules/phones.js';
-import { useAcademy, writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
-import { Across, PageFrame, Scrolling, flash, leavePage } from '@/ui/index.js';
+import { runWrite, useAcademy } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
+import { HStack, PageFrame, ScrollBody, goBack, showSnackbar } from '@/ui/index.js';
 
-export default function AcademyDetails() {
-  const { t } = useWords();
+export default function AcademySettingsScreen() {
+  const { t } = useLocale();
   const academy = useAcademy();
-  const schema = academyEntry(academy);
-  const form = useEntryForm({
+  const schema = academySchema(academy);
+  const form = useSchemaForm({
     schema,
     initial: Object.fromEntries(
       Object.keys(schema.entries).map((name) => [name, String(academy[name])]),
     ),
-    save: (typed) => writeBooks(amendAcademy, typed),
+    save: (typed) => runWrite(updateAcademy, typed),
     after() {
-      flash(t('common.saved'));
-      leavePage();
+      showSnackbar(t('common.saved'));
+      goBack();
     },
   });
   const countries = PHONE_COUNTRIES.map((value) => ({
@@ -39,20 +34,20 @@ export default function AcademyDetails() {
       unsaved={form.unsaved}
       footer={<SubmitButton form={form} />}
     >
-      <Scrolling>
+      <ScrollBody>
         <AcademyFields form={form} />
-        <Across even>
-          <BoundText form={form} name="walletA" label={t('academy.walletA')} />
-          <BoundText form={form} name="walletB" label={t('academy.walletB')} />
-        </Across>
-        <BoundChoice form={form} name="country" label={t('academy.country')} options={countries} />
-        <BoundNumber
+        <HStack even>
+          <FormText form={form} name="walletA" label={t('academy.walletA')} />
+          <FormText form={form} name="walletB" label={t('academy.walletB')} />
+        </HStack>
+        <FormPicker form={form} name="country" label={t('academy.country')} options={countries} />
+        <FormNumber
           form={form}
           name="nextReceiptNo"
           label={t('academy.nextReceipt')}
           hint={t('academy.nextReceiptHint')}
         />
-      </Scrolling>
+      </ScrollBody>
     </PageFrame>
   );
 }

@@ -1,45 +1,45 @@
 // Backup and restore: when a copy last left the phone, making one, and going back to one.
-import { KeptCopies } from '@/components/backup/SafetyCopyList.jsx';
+import { SafetyCopyList } from '@/components/backup/SafetyCopyList.jsx';
 import { saveBackupToFolder, shareBackup } from '@/components/backup/backupActions.jsx';
-import { LastCopyCard } from '@/components/backup/lastBackup.jsx';
+import { LastBackupCard } from '@/components/backup/lastBackup.jsx';
 import { restorePickedFile } from '@/components/backup/restoreActions.jsx';
-import { useAttempt } from '@/components/common/actions.js';
+import { useAction } from '@/components/common/actions.js';
 import { ONLY_DOWNLOADS } from '@/device/files';
-import { useWords } from '@/state/useLocale.js';
-import { Ink, ListLine, PageFrame, PushButton, Ruled, Scrolling } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppButton, AppText, ListGroup, ListItem, PageFrame, ScrollBody } from '@/ui/index.js';
 
-export default function BackupDesk() {
-  const { t } = useWords();
-  const [attempt] = useAttempt((job) => job());
+export default function BackupScreen() {
+  const { t } = useLocale();
+  const [attempt] = useAction((job) => job());
   return (
     <PageFrame title={t('backup.title')}>
-      <Scrolling>
-        <LastCopyCard>
-          <Ink kind="secondary">{t('backup.why')}</Ink>
-          <PushButton
+      <ScrollBody>
+        <LastBackupCard>
+          <AppText kind="secondary">{t('backup.why')}</AppText>
+          <AppButton
             icon={ONLY_DOWNLOADS ? 'download-outline' : 'share-social-outline'}
             title={t('backup.now')}
             onPress={() => attempt(shareBackup)}
           />
-        </LastCopyCard>
-        <Ruled>
+        </LastBackupCard>
+        <ListGroup>
           {!ONLY_DOWNLOADS && (
-            <ListLine
+            <ListItem
               icon="folder-outline"
               title={t('backup.toFolder')}
               detail={t('backup.toFolderHint')}
               onPress={() => attempt(saveBackupToFolder)}
             />
           )}
-          <ListLine
+          <ListItem
             icon="cloud-download-outline"
-            title={t('restoring.start')}
-            detail={t('restoring.startHint')}
+            title={t('restore.start')}
+            detail={t('restore.startHint')}
             onPress={() => attempt(restorePickedFile)}
           />
-        </Ruled>
-        <KeptCopies attempt={attempt} />
-      </Scrolling>
+        </ListGroup>
+        <SafetyCopyList attempt={attempt} />
+      </ScrollBody>
     </PageFrame>
   );
 }

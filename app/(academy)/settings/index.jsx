@@ -1,64 +1,72 @@
-// Settings: the academy, backups, the look, reminders, the records and Pro.
+// Settings: the academy, backups, the theme, reminders, the records and Pro.
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
-import { useLastCopySentence } from '@/components/backup/lastBackup.jsx';
+import { useLastBackupText } from '@/components/backup/lastBackup.jsx';
 import { ProStatus } from '@/components/pro/ProStatus.jsx';
-import { LanguageChoice } from '@/components/settings/LanguagePicker.jsx';
-import { ReminderChoices } from '@/components/settings/NotificationSettings.jsx';
-import { LookChoices } from '@/components/settings/ThemeSettings.jsx';
+import { LanguagePicker } from '@/components/settings/LanguagePicker.jsx';
+import { NotificationToggles } from '@/components/settings/NotificationToggles.jsx';
+import { ThemeSettings } from '@/components/settings/ThemeSettings.jsx';
 import { useAcademy } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
-import { Headed, Ink, ListLine, PageFrame, Ruled, Scrolling, Slab } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import {
+  AppText,
+  ListGroup,
+  ListItem,
+  PageFrame,
+  ScrollBody,
+  Surface,
+  TitledSection,
+} from '@/ui/index.js';
 
-export default function SettingsHome() {
-  const { t, dotted } = useWords();
+export default function SettingsScreen() {
+  const { t, joinDetails } = useLocale();
   const academy = useAcademy();
   return (
     <PageFrame title={t('more.settings')}>
-      <Scrolling>
-        <Ruled>
-          <ListLine
+      <ScrollBody>
+        <ListGroup>
+          <ListItem
             icon="business-outline"
             title={t('academy.title')}
-            detail={dotted(
+            detail={joinDetails(
               academy.name,
               t('academy.summary', { feeDay: academy.feeDay, count: academy.graceDays }),
             )}
             onPress={() => router.push('/settings/academy')}
           />
-          <ListLine
+          <ListItem
             icon="cloud-upload-outline"
             title={t('backup.title')}
-            detail={useLastCopySentence()}
+            detail={useLastBackupText()}
             onPress={() => router.push('/settings/backup')}
           />
-        </Ruled>
-        <Slab>
-          <LanguageChoice />
-          <LookChoices />
-        </Slab>
-        <ReminderChoices />
-        <Headed title={t('settings.records')}>
-          <Ruled>
-            <ListLine
+        </ListGroup>
+        <Surface>
+          <LanguagePicker />
+          <ThemeSettings />
+        </Surface>
+        <NotificationToggles />
+        <TitledSection title={t('settings.records')}>
+          <ListGroup>
+            <ListItem
               icon="grid-outline"
               title={t('settings.importStudents')}
               onPress={() => router.push('/import')}
             />
-            <ListLine
+            <ListItem
               icon="download-outline"
               title={t('settings.exportRecords')}
               onPress={() => router.push('/export')}
             />
-          </Ruled>
-        </Headed>
-        <Headed title={t('pro.title')}>
+          </ListGroup>
+        </TitledSection>
+        <TitledSection title={t('pro.title')}>
           <ProStatus />
-        </Headed>
-        <Ink kind="secondary" centred>
+        </TitledSection>
+        <AppText kind="secondary" centered>
           {t('settings.version', { version: Constants.expoConfig?.version })}
-        </Ink>
-      </Scrolling>
+        </AppText>
+      </ScrollBody>
     </PageFrame>
   );
 }

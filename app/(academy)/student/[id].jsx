@@ -1,40 +1,40 @@
 // A student's page: their account, and a tab each for fees, payments, attendance, results and history.
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { PresenceTab } from '@/components/attendance/StudentAttendanceTab.jsx';
-import { PageWhenRead } from '@/components/common/ReadResult.jsx';
-import { MarksTab } from '@/components/exams/StudentResultsTab.jsx';
-import { LedgerTab } from '@/components/fees/StudentFeesTab.jsx';
-import { CorrectionsTab } from '@/components/history/StudentHistoryTab.jsx';
-import { ReceiptsTab } from '@/components/payments/StudentPaymentsTab.jsx';
-import { FamilyLine } from '@/components/students/FamilyRow.jsx';
+import { StudentAttendanceTab } from '@/components/attendance/StudentAttendanceTab.jsx';
+import { ReadPage } from '@/components/common/ReadResult.jsx';
+import { StudentResultsTab } from '@/components/exams/StudentResultsTab.jsx';
+import { StudentFeesTab } from '@/components/fees/StudentFeesTab.jsx';
+import { StudentHistoryTab } from '@/components/history/StudentHistoryTab.jsx';
+import { StudentPaymentsTab } from '@/components/payments/StudentPaymentsTab.jsx';
+import { FamilyRow } from '@/components/students/FamilyRow.jsx';
 import { StudentMenu } from '@/components/students/StudentMenu.jsx';
-import { AccountCard } from '@/components/students/StudentSummary.jsx';
+import { StudentSummary } from '@/components/students/StudentSummary.jsx';
 import { readStudentWithFamily } from '@/data/students/families.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { PageFrame, UnderlinedTabs, raiseSheet } from '@/ui/index.js';
+import { PageFrame, UnderlinedTabs, openSheet } from '@/ui/index.js';
 
 const TABS = {
-  fees: LedgerTab,
-  payments: ReceiptsTab,
-  attendance: PresenceTab,
-  results: MarksTab,
-  history: CorrectionsTab,
+  fees: StudentFeesTab,
+  payments: StudentPaymentsTab,
+  attendance: StudentAttendanceTab,
+  results: StudentResultsTab,
+  history: StudentHistoryTab,
 };
 
-export default function StudentFile() {
-  const { t } = useWords();
-  const reading = useRead(readStudentWithFamily, Number(useLocalSearchParams().id));
+export default function StudentDetailScreen() {
+  const { t } = useLocale();
+  const result = useRead(readStudentWithFamily, Number(useLocalSearchParams().id));
   return (
-    <PageWhenRead reading={reading} title={t('student.one')}>
-      {(file) => <OpenFile {...file} />}
-    </PageWhenRead>
+    <ReadPage result={result} title={t('student.one')}>
+      {(file) => <StudentPage {...file} />}
+    </ReadPage>
   );
 }
 
-function OpenFile({ student, family }) {
-  const { t, dotted } = useWords();
+function StudentPage({ student, family }) {
+  const { t, joinDetails } = useLocale();
   const [tab, setTab] = useState('fees');
   const Tab = TABS[tab];
   const actions = [
@@ -46,13 +46,13 @@ function OpenFile({ student, family }) {
     {
       icon: 'ellipsis-vertical',
       label: t('common.moreActions'),
-      onPress: () => raiseSheet(StudentMenu, { student }),
+      onPress: () => openSheet(StudentMenu, { student }),
     },
   ];
   const header = (
     <>
-      <AccountCard student={student} />
-      <FamilyLine family={family} />
+      <StudentSummary student={student} />
+      <FamilyRow family={family} />
       <UnderlinedTabs
         options={Object.keys(TABS).map((value) => ({ value, label: t(`student.tabs.${value}`) }))}
         value={tab}
@@ -61,7 +61,7 @@ function OpenFile({ student, family }) {
     </>
   );
   return (
-    <PageFrame title={student.name} detail={dotted(...student.classNames)} actions={actions}>
+    <PageFrame title={student.name} detail={joinDetails(...student.classNames)} actions={actions}>
       <Tab student={student} header={header} />
     </PageFrame>
   );

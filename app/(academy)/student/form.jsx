@@ -1,23 +1,35 @@
 // Admits a student, or with `id` changes one.
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { PageWhenRead } from '@/components/common/ReadResult.jsx';
-import { BoundText, SubmitButton } from '@/components/common/formFields.jsx';
-import { NOT_SAVED, useEntryForm } from '@/components/common/useSchemaForm.js';
+import { ReadPage } from '@/components/common/ReadResult.jsx';
+import { FormText, SubmitButton } from '@/components/common/formFields.jsx';
+import { NOT_SAVED, useSchemaForm } from '@/components/common/useSchemaForm.js';
 import { offerRepricing } from '@/components/fees/offerRepricing.jsx';
-import { offerPro } from '@/components/pro/paywall.js';
+import { openPaywall } from '@/components/pro/paywall.js';
 import { FeeFields, askFirstMonth } from '@/components/students/FeeFields.jsx';
 import { PhoneField } from '@/components/students/PhoneField.jsx';
 import { PictureField } from '@/components/students/PictureField.jsx';
 import { readClasses } from '@/data/classes/classes.js';
 import { readStudent } from '@/data/students/studentList.js';
-import { admitStudent, amendStudent, readPlacesLeft } from '@/data/students/students.js';
-import { NEUTRAL_CARTOONS, admissionEntry, studentAsTyped } from '@/rules/students.js';
-import { readBooks, useToday, writeBooks } from '@/state/database.js';
+import {
+  createStudentWithCharge,
+  readPlacesLeft,
+  updateStudentDetails,
+} from '@/data/students/students.js';
+import { NEUTRAL_CARTOONS, admissionSchema, studentFormValues } from '@/rules/students.js';
+import { runRead, runWrite, useToday } from '@/state/database.js';
 import { takeRecoveredValues, writeWithPhoto } from '@/state/studentPhotos.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { Across, Down, PageFrame, PushButton, Scrolling, flash, leavePage } from '@/ui/index.js';
+import {
+  AppButton,
+  HStack,
+  PageFrame,
+  ScrollBody,
+  VStack,
+  goBack,
+  showSnackbar,
+} from '@/ui/index.js';
 
 async function readForForm(db, studentId) {
   return {
@@ -26,16 +38,16 @@ async function readForForm(db, studentId) {
   };
 }
 
-export default function AdmissionPage() {
-  const { t } = useWords();
+export default function StudentFormScreen() {
+  const { t } = useLocale();
   const { id, classId } = useLocalSearchParams();
   // Each "Save and add another" starts a new form, with the classes last chosen.
   const [next, setNext] = useState({ turn: 0, classIds: [Number(classId)] });
   const title = t(id ? 'student.edit' : 'students.add');
   return (
-    <PageWhenRead reading={useRead(readForForm, id ? Number(id) : null)} title={title}>
+    <ReadPage result={useRead(readForForm, id ? Number(id) : null)} title={title}>
       {(records) => (
-        <AdmissionFields
+        <StudentFields
           key={next.turn}
           title={title}
           classIds={next.classIds}
@@ -43,12 +55,12 @@ export default function AdmissionPage() {
           {...records}
         />
       )}
-    </PageWhenRead>
+    </ReadPage>
   );
 }
 
-function newcomer(classes, classIds, today) {
-  const active = classes.filter((group) => group.active).map(({ id }) => id);
+function newStudent(classes, classIds, today) {
+  const active = classes.filter((classGroup) => classGroup.active).map(({ id }) => id);
   return {
     name: '',
     classIds: active.filter((id) => classIds.includes(id)),
@@ -59,33 +71,33 @@ function newcomer(classes, classIds, today) {
   };
 }
 
-function AdmissionFields({ title, student, classes, classIds, onAnother }) {
-  const words = useWords();
-  const { t } = words;
+function StudentFields({ title, student, classes, classIds, onAnother }) {
+  const locale = useLocale();
+  const { t } = locale;
   const today = useToday();
   const [initial] = useState(() => ({
-    ...studentAsTyped(student ?? newcomer(classes, classIds, today)),
+    ...studentFormValues(student ?? newStudent(classes, classIds, today)),
     admissionFee: '',
     picture: null,
   }));
 
   const admission = {
     async save(typed) {
-      if ((await readBooks(readPlacesLeft)) === 0) {
-        offerPro('students');
+      if ((await runRead(readPlacesLeft)) === 0) {
+        openPaywall('students');
         return NOT_SAVED;
       }
-      const billFrom = await askFirstMonth(typed, classes, today, words);
+      const billFrom = await askFirstMonth(typed, classes, today, locale);
       if (!billFrom) return NOT_SAVED;
       const charge = typed.admissionFee.trim()
         ? { name: t('charge.admission'), amount: typed.admissionFee }
         : null;
       return writeWithPhoto(typed, (photoUri) =>
-        writeBooks(admitStudent, { ...typed, photoUri, billFrom }, charge),
+        runWrite(createStudentWithCharge, { ...typed, photoUri, billFrom }, charge),
       );
     },
     after(studentId, typed, another) {
-      flash(t('admission.added', { name: words.own(typed.name) }));
+      showSnackbar(t('admission.added', { name: locale.isolate(typed.name) }));
       if (another) onAnother(typed.classIds);
       else router.replace(`/student/${studentId}`);
     },
@@ -93,16 +105,16 @@ function AdmissionFields({ title, student, classes, classIds, onAnother }) {
   const amendment = {
     save: (typed) =>
       writeWithPhoto({ ...typed, before: student.photoUri }, (photoUri) =>
-        writeBooks(amendStudent, student.id, { ...typed, photoUri }),
+        runWrite(updateStudentDetails, student.id, { ...typed, photoUri }),
       ),
     async after(repricings) {
       await offerRepricing(repricings);
-      flash(t('common.saved'));
-      leavePage();
+      showSnackbar(t('common.saved'));
+      goBack();
     },
   };
-  const form = useEntryForm({
-    schema: admissionEntry,
+  const form = useSchemaForm({
+    schema: admissionSchema,
     initial,
     ...(student ? amendment : admission),
   });
@@ -114,43 +126,43 @@ function AdmissionFields({ title, student, classes, classIds, onAnother }) {
   }, [reset]);
 
   const footer = (
-    <Across>
+    <HStack>
       {!student && (
-        <PushButton
+        <AppButton
           kind="outline"
           title={t('admission.saveAndAdd')}
           disabled={form.saving}
           onPress={() => form.submit(true)}
         />
       )}
-      <Down grow>
+      <VStack grow>
         <SubmitButton form={form} />
-      </Down>
-    </Across>
+      </VStack>
+    </HStack>
   );
   return (
     <PageFrame title={title} unsaved={form.unsaved} footer={footer}>
-      <Scrolling>
+      <ScrollBody>
         <PictureField form={form} studentId={student?.id} />
-        <BoundText form={form} name="name" label={t('student.name')} autoCapitalize="words" />
-        <BoundText
+        <FormText form={form} name="name" label={t('student.name')} autoCapitalize="words" />
+        <FormText
           form={form}
           name="fatherName"
           label={t('student.father')}
           autoCapitalize="words"
         />
-        <Across even>
+        <HStack even>
           <PhoneField form={form} />
-          <BoundText
+          <FormText
             form={form}
             name="rollNo"
             label={t('student.rollNo')}
             autoCapitalize="characters"
           />
-        </Across>
+        </HStack>
         <FeeFields form={form} classes={classes} admitting={!student} />
-        <BoundText form={form} name="notes" label={t('student.notes')} multiline />
-      </Scrolling>
+        <FormText form={form} name="notes" label={t('student.notes')} multiline />
+      </ScrollBody>
     </PageFrame>
   );
 }

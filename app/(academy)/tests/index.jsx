@@ -2,17 +2,17 @@
 import { useState } from 'react';
 import { ClassChips } from '@/components/classes/ClassChips.jsx';
 import { NoClasses } from '@/components/classes/NoClasses.jsx';
-import { TestList, startTest } from '@/components/exams/TestList.jsx';
+import { TestList, goToNewTest } from '@/components/exams/TestList.jsx';
 import { readClasses } from '@/data/classes/classes.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { FloatingAdd, PageFrame, PushButton } from '@/ui/index.js';
+import { AppButton, FloatingAddButton, PageFrame } from '@/ui/index.js';
 
-export default function TestShelf() {
-  const { t } = useWords();
+export default function TestsScreen() {
+  const { t } = useLocale();
   const [classId, setClassId] = useState(undefined);
   const { data: classes } = useRead(readClasses);
-  const addTest = () => startTest(classId);
+  const addTest = () => goToNewTest(classId);
   if (classes?.length === 0) {
     return (
       <PageFrame title={t('more.tests')}>
@@ -28,9 +28,9 @@ export default function TestShelf() {
       <TestList
         floating
         classId={classId}
-        nextStep={<PushButton icon="add" title={t('tests.add')} onPress={addTest} />}
+        nextStep={<AppButton icon="add" title={t('tests.add')} onPress={addTest} />}
       />
-      <FloatingAdd title={t('common.add')} onPress={addTest} />
+      <FloatingAddButton title={t('common.add')} onPress={addTest} />
     </PageFrame>
   );
 }

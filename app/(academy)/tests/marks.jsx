@@ -3,20 +3,20 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { EmptyRoll, RollLine } from '@/components/classes/ClassStudentRow.jsx';
+import { ClassStudentRow, NoClassStudents } from '@/components/classes/ClassStudentRow.jsx';
 import { DraftPage } from '@/components/common/DraftPage.jsx';
-import { PageWhenRead } from '@/components/common/ReadResult.jsx';
-import { tryAndTell } from '@/components/common/actions.js';
+import { ReadPage } from '@/components/common/ReadResult.jsx';
+import { runAction } from '@/components/common/actions.js';
 import { testHeading } from '@/components/exams/testHeading.js';
-import { keepMarks, readMarksSheet } from '@/data/exams/tests.js';
-import { tryReading } from '@/rules/inputs.js';
-import { WAS_ABSENT, readMarks, writtenMarks } from '@/rules/marks.js';
+import { readMarksSheet, saveTestMarks } from '@/data/exams/tests.js';
+import { tryParse } from '@/rules/inputs.js';
+import { WAS_ABSENT, formatMarks, parseMarks } from '@/rules/marks.js';
 import { Refusal } from '@/rules/refusal.js';
-import { writeBooks } from '@/state/database.js';
-import { drafted, openDraft, useDraftRow } from '@/state/drafts.js';
-import { useWords } from '@/state/useLocale.js';
+import { runWrite } from '@/state/database.js';
+import { draftValue, openDraft, useDraftRow } from '@/state/drafts.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { Ink, LongList, ToggleButton, WritingBox } from '@/ui/index.js';
+import { AppText, InputBox, ToggleButton, VirtualList } from '@/ui/index.js';
 
 async function readSheetAndDraft(db, testId) {
   const sheet = await readMarksSheet(db, testId);
@@ -25,31 +25,31 @@ async function readSheetAndDraft(db, testId) {
 
 function storedText({ absent, marks }) {
   if (absent) return WAS_ABSENT;
-  return marks === null ? '' : writtenMarks(marks);
+  return marks === null ? '' : formatMarks(marks);
 }
 
 function textsOf(students, changes) {
-  return students.map((student) => drafted(changes, student.id, storedText(student)));
+  return students.map((student) => draftValue(changes, student.id, storedText(student)));
 }
 
 function faultIn(text, test) {
-  return tryReading(() => readMarks(text, test.maxMarks)).refusal;
+  return tryParse(() => parseMarks(text, test.maxMarks)).refusal;
 }
 
-export default function MarksEntryPage() {
-  const { t } = useWords();
+export default function MarksScreen() {
+  const { t } = useLocale();
   return (
-    <PageWhenRead
-      reading={useRead(readSheetAndDraft, Number(useLocalSearchParams().id))}
+    <ReadPage
+      result={useRead(readSheetAndDraft, Number(useLocalSearchParams().id))}
       title={t('tests.enterMarks')}
     >
-      {(sheet) => <OpenMarksSheet {...sheet} />}
-    </PageWhenRead>
+      {(sheet) => <MarksForm {...sheet} />}
+    </ReadPage>
   );
 }
 
-function OpenMarksSheet({ test, students, draft }) {
-  const words = useWords();
+function MarksForm({ test, students, draft }) {
+  const locale = useLocale();
   const list = useRef(null);
   const fields = useRef([]);
   const textsNow = () => textsOf(students, draft.store.getState());
@@ -71,10 +71,10 @@ function OpenMarksSheet({ test, students, draft }) {
     const faulty = texts.findIndex((text) => faultIn(text, test));
     if (faulty !== -1) {
       bringUp(faulty);
-      throw new Refusal('markFlagged', { name: words.own(students[faulty].name) });
+      throw new Refusal('markFlagged', { name: locale.isolate(students[faulty].name) });
     }
-    return writeBooks(
-      keepMarks,
+    return runWrite(
+      saveTestMarks,
       test.id,
       Object.fromEntries(students.map(({ id }, at) => [id, texts[at]])),
     );
@@ -82,19 +82,19 @@ function OpenMarksSheet({ test, students, draft }) {
 
   return (
     <DraftPage
-      {...testHeading(test, words)}
+      {...testHeading(test, locale)}
       draft={draft}
       savable={students.length > 0}
       save={saveSheet}
       after={() => router.dismissTo(`/tests/${test.id}`)}
       pinned={<EnteredCount students={students} draft={draft} />}
     >
-      <LongList
+      <VirtualList
         items={students}
-        empty={<EmptyRoll classId={test.classId} />}
+        empty={<NoClassStudents classId={test.classId} />}
         list={{ ref: list, onScrollToIndexFailed: scrollNear, removeClippedSubviews: false }}
-        renderLine={(student, index) => (
-          <MarksLine
+        renderRow={(student, index) => (
+          <MarksRow
             ref={(field) => void (fields.current[index] = field)}
             student={student}
             test={test}
@@ -111,21 +111,21 @@ function OpenMarksSheet({ test, students, draft }) {
 function EnteredCount({ students, draft }) {
   const entered = textsOf(students, useStore(draft.store)).filter((text) => text !== '').length;
   return (
-    <Ink kind="secondary">
-      {useWords().t('tests.progress', { entered, students: students.length })}
-    </Ink>
+    <AppText kind="secondary">
+      {useLocale().t('tests.progress', { entered, students: students.length })}
+    </AppText>
   );
 }
 
-function MarksLine({ student, test, draft, ...field }) {
-  const { t, problem } = useWords();
+function MarksRow({ student, test, draft, ...field }) {
+  const { t, errorText } = useLocale();
   const text = useDraftRow(draft, student.id, storedText(student));
-  const change = (value) => tryAndTell(() => draft.change({ [student.id]: value }));
+  const change = (value) => runAction(() => draft.change({ [student.id]: value }));
   const absent = text === WAS_ABSENT;
   const fault = faultIn(text, test);
   return (
-    <RollLine student={student} error={fault && problem(fault)}>
-      <WritingBox
+    <ClassStudentRow student={student} error={fault && errorText(fault)}>
+      <InputBox
         digits
         label={`${t('tests.marks')}: ${student.name}`}
         inputMode="decimal"
@@ -140,12 +140,12 @@ function MarksLine({ student, test, draft, ...field }) {
         {...field}
       />
       <ToggleButton
-        title={t('register.absent')}
-        label={`${t('register.absent')}: ${student.name}`}
+        title={t('attendance.absent')}
+        label={`${t('attendance.absent')}: ${student.name}`}
         on={absent}
         onPress={() => change(absent ? '' : WAS_ABSENT)}
       />
-    </RollLine>
+    </ClassStudentRow>
   );
 }
 

@@ -1,27 +1,29 @@
 // How many were present, absent and on leave.
 import { ATTENDANCE_MARKS } from '@/rules/attendance.js';
-import { useWords } from '@/state/useLocale.js';
-import { Across, StatusTag } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { HStack, StatusTag } from '@/ui/index.js';
 
-export const MARK_TONES = { present: 'good', absent: 'bad', leave: 'warn' };
+export const ATTENDANCE_TONES = { present: 'good', absent: 'bad', leave: 'warn' };
 
-export function countsLine(counts, { t, dotted }) {
-  return dotted(...ATTENDANCE_MARKS.map((mark) => `${t(`register.${mark}`)} ${counts[mark]}`));
+export function formatAttendanceCounts(counts, { t, joinDetails }) {
+  return joinDetails(
+    ...ATTENDANCE_MARKS.map((mark) => `${t(`attendance.${mark}`)} ${counts[mark]}`),
+  );
 }
 
-export function MarkCounts({ counts, unmarked = 0 }) {
-  const { t } = useWords();
+export function AttendanceCounts({ counts, unmarked = 0 }) {
+  const { t } = useLocale();
   return (
-    <Across wrap gap="xs" grow>
+    <HStack wrap gap="xs" grow>
       {ATTENDANCE_MARKS.map((mark) => (
         <StatusTag
           key={mark}
-          tone={MARK_TONES[mark]}
-        >{`${t(`register.${mark}`)} ${counts[mark]}`}</StatusTag>
+          tone={ATTENDANCE_TONES[mark]}
+        >{`${t(`attendance.${mark}`)} ${counts[mark]}`}</StatusTag>
       ))}
       {unmarked > 0 && (
-        <StatusTag tone="secondary">{`${t('register.unmarked')} ${unmarked}`}</StatusTag>
+        <StatusTag tone="secondary">{`${t('attendance.unmarked')} ${unmarked}`}</StatusTag>
       )}
-    </Across>
+    </HStack>
   );
 }

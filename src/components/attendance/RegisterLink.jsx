@@ -1,28 +1,30 @@
 // A class on a given day: whether its register is taken, and the way to it.
 import { router } from 'expo-router';
-import { useWords } from '@/state/useLocale.js';
-import { ListLine, StatusTag } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { ListItem, StatusTag } from '@/ui/index.js';
 
-export function visitRegister(classId, date) {
+export function goToRegister(classId, date) {
   router.push({ pathname: '/register', params: { classId, date } });
 }
 
-export function RegisterLink({ group, date }) {
-  const { t, dotted, timeSpan } = useWords();
-  const taken = group.present !== null;
+export function RegisterLink({ classGroup, date }) {
+  const { t, joinDetails, timeSpan } = useLocale();
+  const taken = classGroup.present !== null;
   return (
-    <ListLine
-      title={group.name}
-      detail={dotted(
-        timeSpan(group.startTime, group.endTime),
-        t('students.count', { count: group.headcount }),
+    <ListItem
+      title={classGroup.name}
+      detail={joinDetails(
+        timeSpan(classGroup.startTime, classGroup.endTime),
+        t('students.count', { count: classGroup.headcount }),
       )}
       trail={
         <StatusTag tone={taken ? 'good' : 'warn'}>
-          {taken ? t('register.somePresent', { students: group.present }) : t('register.notTaken')}
+          {taken
+            ? t('attendance.somePresent', { students: classGroup.present })
+            : t('attendance.notTaken')}
         </StatusTag>
       }
-      onPress={() => visitRegister(group.id, date)}
+      onPress={() => goToRegister(classGroup.id, date)}
     />
   );
 }

@@ -1,16 +1,16 @@
 // One day's saved register, as a row: its counts and its percentage.
-import { presenceRate } from '@/rules/attendance.js';
-import { useWords } from '@/state/useLocale.js';
-import { Ink, ListLine } from '@/ui/index.js';
-import { countsLine } from './AttendanceCounts.jsx';
+import { attendancePercent } from '@/rules/attendance.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText, ListItem } from '@/ui/index.js';
+import { formatAttendanceCounts } from './AttendanceCounts.jsx';
 
-export function RegisterLine({ register, onPress }) {
-  const words = useWords();
+export function RegisterRow({ register, onPress }) {
+  const locale = useLocale();
   return (
-    <ListLine
-      title={words.namedDay(register.date)}
-      detail={countsLine(register, words)}
-      trail={<Ink kind="strong">{words.percent(presenceRate(register))}</Ink>}
+    <ListItem
+      title={locale.longDay(register.date)}
+      detail={formatAttendanceCounts(register, locale)}
+      trail={<AppText kind="strong">{locale.percent(attendancePercent(register))}</AppText>}
       onPress={onPress}
     />
   );

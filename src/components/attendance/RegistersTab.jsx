@@ -2,33 +2,36 @@
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { readClassRegisters } from '@/data/attendance/registers.js';
 import { useToday } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { usePagedRead } from '@/state/useRead.js';
-import { NothingYet, PushButton } from '@/ui/index.js';
-import { visitRegister } from './RegisterLink.jsx';
-import { RegisterLine } from './RegisterRow.jsx';
+import { AppButton, EmptyMessage } from '@/ui/index.js';
+import { goToRegister } from './RegisterLink.jsx';
+import { RegisterRow } from './RegisterRow.jsx';
 
-export function RegistersTab({ group, header }) {
-  const { t } = useWords();
+export function RegistersTab({ classGroup, header }) {
+  const { t } = useLocale();
   const today = useToday();
   return (
     <ReadList
-      reading={usePagedRead(readClassRegisters, { classId: group.id })}
+      result={usePagedRead(readClassRegisters, { classId: classGroup.id })}
       keyOf={(register) => register.date}
       header={
         <>
           {header}
-          <PushButton
+          <AppButton
             kind="outline"
             icon="checkmark-done"
-            title={t('register.take')}
-            onPress={() => visitRegister(group.id, today)}
+            title={t('attendance.take')}
+            onPress={() => goToRegister(classGroup.id, today)}
           />
         </>
       }
-      empty={<NothingYet icon="checkmark-done" title={t('register.none')} />}
-      renderLine={(register) => (
-        <RegisterLine register={register} onPress={() => visitRegister(group.id, register.date)} />
+      empty={<EmptyMessage icon="checkmark-done" title={t('attendance.none')} />}
+      renderRow={(register) => (
+        <RegisterRow
+          register={register}
+          onPress={() => goToRegister(classGroup.id, register.date)}
+        />
       )}
     />
   );

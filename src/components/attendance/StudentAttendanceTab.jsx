@@ -3,102 +3,102 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { MonthStepper } from '@/components/common/MonthStepper.jsx';
-import { WhenRead } from '@/components/common/ReadResult.jsx';
-import { readPresence } from '@/data/attendance/registers.js';
-import { groupedBy } from '@/lib/lists.js';
-import { presenceRate } from '@/rules/attendance.js';
+import { ReadResult } from '@/components/common/ReadResult.jsx';
+import { readStudentAttendance } from '@/data/attendance/registers.js';
+import { groupBy } from '@/lib/lists.js';
+import { attendancePercent } from '@/rules/attendance.js';
 import { WEEK, monthOf, weeksOf } from '@/rules/days.js';
 import { useToday } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
-  Across,
-  CORNER,
-  Down,
-  Gauge,
-  Ink,
-  PushButton,
-  Scrolling,
-  Slab,
-  TallyLine,
-  stylesFrom,
+  AppButton,
+  AppText,
+  FigureRow,
+  HStack,
+  PercentBar,
+  RADIUS,
+  ScrollBody,
+  Surface,
+  VStack,
+  makeStyles,
 } from '@/ui/index.js';
-import { MARK_TONES, MarkCounts } from './AttendanceCounts.jsx';
+import { ATTENDANCE_TONES, AttendanceCounts } from './AttendanceCounts.jsx';
 
-export function PresenceTab({ student, header }) {
+export function StudentAttendanceTab({ student, header }) {
   const [month, setMonth] = useState(monthOf(useToday()));
   return (
-    <Scrolling>
+    <ScrollBody>
       {header}
-      <WhenRead reading={useRead(readPresence, student.id, month)}>
+      <ReadResult result={useRead(readStudentAttendance, student.id, month)}>
         {({ counts, marks }) => (
           <>
-            <PresenceSummary counts={counts} />
+            <AttendanceSummary counts={counts} />
             <MonthStepper value={month} onChange={setMonth} />
-            <MarkedMonth month={month} marks={marks} />
+            <AttendanceCalendar month={month} marks={marks} />
           </>
         )}
-      </WhenRead>
-    </Scrolling>
+      </ReadResult>
+    </ScrollBody>
   );
 }
 
-function PresenceSummary({ counts }) {
-  const { t, percent } = useWords();
-  const rate = presenceRate(counts);
+function AttendanceSummary({ counts }) {
+  const { t, percent } = useLocale();
+  const rate = attendancePercent(counts);
   return (
-    <Slab>
-      <TallyLine kind="hero" label={t('register.rate')} value={percent(rate)} />
-      <Gauge label={t('register.rate')} percent={rate ?? 0} />
-      <Across>
-        <MarkCounts counts={counts} />
-      </Across>
+    <Surface>
+      <FigureRow kind="hero" label={t('attendance.rate')} value={percent(rate)} />
+      <PercentBar label={t('attendance.rate')} percent={rate ?? 0} />
+      <HStack>
+        <AttendanceCounts counts={counts} />
+      </HStack>
       {rate === null && (
-        <PushButton
+        <AppButton
           kind="outline"
-          title={t('register.take')}
+          title={t('attendance.take')}
           onPress={() => router.push('/attendance')}
         />
       )}
-    </Slab>
+    </Surface>
   );
 }
 
-function MarkedMonth({ month, marks }) {
-  const { t } = useWords();
-  const marksOn = groupedBy(marks, ({ date }) => date);
+function AttendanceCalendar({ month, marks }) {
+  const { t } = useLocale();
+  const marksOn = groupBy(marks, ({ date }) => date);
   return (
-    <Slab>
-      <Down gap="xs">
-        <Across even gap="none">
+    <Surface>
+      <VStack gap="xs">
+        <HStack even gap="none">
           {WEEK.map((day) => (
-            <Ink key={day} kind="label" centred lines={1}>
+            <AppText key={day} kind="label" centered lines={1}>
               {t(`calendar.shortWeekdays.${day}`)}
-            </Ink>
+            </AppText>
           ))}
-        </Across>
+        </HStack>
         {weeksOf(month).map((week, row) => (
-          <Across even gap="xs" key={row}>
+          <HStack even gap="xs" key={row}>
             {week.map((day, column) =>
               day ? (
-                <MarkedDay key={day} day={day} marks={marksOn.get(day)} />
+                <CalendarDay key={day} day={day} marks={marksOn.get(day)} />
               ) : (
                 <View key={column} />
               ),
             )}
-          </Across>
+          </HStack>
         ))}
-      </Down>
-    </Slab>
+      </VStack>
+    </Surface>
   );
 }
 
 /** A student in several classes can have different marks on one day, so each shows its letter. */
-function MarkedDay({ day, marks = [] }) {
-  const { t, dayAndMonth } = useWords();
+function CalendarDay({ day, marks = [] }) {
+  const { t, dayAndMonth } = useLocale();
   const styles = useStyles();
   const kinds = [...new Set(marks.map(({ mark }) => mark))];
-  const name = [dayAndMonth(day), ...kinds.map((mark) => t(`register.${mark}`))].join(
+  const name = [dayAndMonth(day), ...kinds.map((mark) => t(`attendance.${mark}`))].join(
     t('common.comma'),
   );
   return (
@@ -112,23 +112,23 @@ function MarkedDay({ day, marks = [] }) {
         day === useToday() && styles.today,
       ]}
     >
-      <Ink kind="small" centred>
+      <AppText kind="small" centered>
         {Number(day.slice(8))}
-      </Ink>
-      <Across gap="xs">
+      </AppText>
+      <HStack gap="xs">
         {kinds.map((mark) => (
-          <Ink key={mark} kind="label" tone={MARK_TONES[mark]}>
-            {t(`register.letters.${mark}`)}
-          </Ink>
+          <AppText key={mark} kind="label" tone={ATTENDANCE_TONES[mark]}>
+            {t(`attendance.letters.${mark}`)}
+          </AppText>
         ))}
-      </Across>
+      </HStack>
     </View>
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   ...Object.fromEntries(
-    Object.entries(MARK_TONES).map(([mark, tone]) => [
+    Object.entries(ATTENDANCE_TONES).map(([mark, tone]) => [
       mark,
       { backgroundColor: palette.wash[tone] },
     ]),
@@ -137,7 +137,7 @@ const useStyles = stylesFrom((palette) => ({
     flexGrow: 1,
     minHeight: 42,
     alignItems: 'center',
-    borderRadius: CORNER.sm,
+    borderRadius: RADIUS.sm,
     borderWidth: 2,
     borderColor: 'transparent',
   },

@@ -1,36 +1,38 @@
 // A backup beside what is on the phone now, with the payments that restoring it would lose.
 import { StyleSheet } from 'react-native';
-import { useWords } from '@/state/useLocale.js';
-import { Across, Advice, Down, Hairline, Ink, ListLine, Ruled } from '@/ui/index.js';
-import { madeWhen } from './formatBackupTime.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText, HStack, ListGroup, ListItem, Notice, Separator, VStack } from '@/ui/index.js';
+import { formatBackupTime } from './formatBackupTime.js';
 
 const COUNTED = ['students', 'classes', 'payments', 'registers', 'tests', 'expenses'];
 
-export function Comparison({ staged: { outline, manifest }, here, lost, unreadable }) {
-  const words = useWords();
-  const { t, money } = words;
+export function BackupComparison({ staged: { outline, manifest }, here, lost, unreadable }) {
+  const locale = useLocale();
+  const { t, money } = locale;
   return (
     <>
       {lost?.count > 0 && (
-        <Advice tone="bad">
-          {t('restoring.loses', { count: lost.count, amount: money(lost.total) })}
-        </Advice>
+        <Notice tone="bad">
+          {t('restore.loses', { count: lost.count, amount: money(lost.total) })}
+        </Notice>
       )}
       {here && here.uuid !== outline.uuid ? (
-        <Advice tone="warn">{t('restoring.otherAcademy')}</Advice>
+        <Notice tone="warn">{t('restore.otherAcademy')}</Notice>
       ) : null}
-      {unreadable ? <Advice tone="warn">{t('restoring.unreadable')}</Advice> : null}
-      <Across even gap="lg">
+      {unreadable ? <Notice tone="warn">{t('restore.unreadable')}</Notice> : null}
+      <HStack even gap="lg">
         <Side
           side="backup"
           outline={outline}
           against={here}
-          when={madeWhen(words, manifest.madeAt)}
+          when={formatBackupTime(locale, manifest.madeAt)}
         />
-        {here ? <Side side="here" outline={here} when={t('restoring.now')} /> : null}
-      </Across>
+        {here ? <Side side="here" outline={here} when={t('restore.now')} /> : null}
+      </HStack>
       {here ? (
-        <Ink kind="secondary">{t(lost.count ? 'restoring.canUndo' : 'restoring.losesNone')}</Ink>
+        <AppText kind="secondary">
+          {t(lost.count ? 'restore.canUndo' : 'restore.losesNone')}
+        </AppText>
       ) : null}
       {lost?.count > 0 && <LostPayments lost={lost} />}
     </>
@@ -39,65 +41,67 @@ export function Comparison({ staged: { outline, manifest }, here, lost, unreadab
 
 /** A count below the one it stands `against` is in red. */
 function Side({ side, outline, against, when }) {
-  const { t } = useWords();
-  const heading = t(`restoring.${side}`);
+  const { t } = useLocale();
+  const heading = t(`restore.${side}`);
   return (
-    <Down gap="xs" style={styles.filling}>
-      <Down style={styles.filling}>
-        <Ink kind="label" tone="brand">
+    <VStack gap="xs" style={styles.filling}>
+      <VStack style={styles.filling}>
+        <AppText kind="label" tone="brand">
           {heading}
-        </Ink>
-        <Ink kind="strong" lines={3}>
+        </AppText>
+        <AppText kind="strong" lines={3}>
           {outline.name}
-        </Ink>
-        <Ink kind="secondary">{when}</Ink>
-      </Down>
-      <Hairline />
+        </AppText>
+        <AppText kind="secondary">{when}</AppText>
+      </VStack>
+      <Separator />
       {COUNTED.map((what) => {
-        const label = t(`restoring.counted.${what}`);
+        const label = t(`restore.counted.${what}`);
         return (
-          <Down
+          <VStack
             key={what}
             accessible
             role="group"
             aria-label={`${heading}: ${label} ${outline[what]}`}
           >
-            <Across gap="xs" spread>
-              <Ink kind="secondary">{label}</Ink>
-              <Ink kind="small" tone={outline[what] < against?.[what] ? 'bad' : 'text'}>
+            <HStack gap="xs" spread>
+              <AppText kind="secondary">{label}</AppText>
+              <AppText kind="small" tone={outline[what] < against?.[what] ? 'bad' : 'text'}>
                 {outline[what]}
-              </Ink>
-            </Across>
-          </Down>
+              </AppText>
+            </HStack>
+          </VStack>
         );
       })}
-    </Down>
+    </VStack>
   );
 }
 
 function LostPayments({ lost: { count, newest } }) {
-  const { t, money, nearDay, list, dotted } = useWords();
+  const { t, money, shortDay, list, joinDetails } = useLocale();
   return (
-    <Down gap="xs">
-      <Ink kind="label">{t('restoring.lostPayments')}</Ink>
-      <Ruled>
+    <VStack gap="xs">
+      <AppText kind="label">{t('restore.lostPayments')}</AppText>
+      <ListGroup>
         {newest.map(({ receiptNo, names, date, amount }) => (
-          <ListLine
+          <ListItem
             key={receiptNo}
             title={list(names)}
-            detail={dotted(t('payment.receipt', { number: receiptNo }), nearDay(date))}
+            detail={joinDetails(t('payments.receipt', { number: receiptNo }), shortDay(date))}
             trail={
-              <Ink kind="strong" tone="bad">
+              <AppText kind="strong" tone="bad">
                 {money(amount)}
-              </Ink>
+              </AppText>
             }
           />
         ))}
-      </Ruled>
+      </ListGroup>
       {count > newest.length && (
-        <Ink kind="secondary">{t('restoring.andEarlier', { payments: count - newest.length })}</Ink>
+        <AppText kind="secondary">
+          {t('restore.andEarlier', { payments: count - newest.length })}
+        </AppText>
       )}
-    </Down>
+    </VStack>
   );
 }
 

@@ -2,39 +2,39 @@
 import { reloadAppAsync } from 'expo';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useAttempt } from '@/components/common/actions.js';
-import { openBooks, turnToToday } from '@/state/database.js';
+import { useAction } from '@/components/common/actions.js';
+import { openAppDatabase, startDay } from '@/state/database.js';
 import { resumeRestore } from '@/state/restore.js';
-import { useWords } from '@/state/useLocale.js';
-import { NothingYet, PushButton, stylesFrom } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppButton, EmptyMessage, makeStyles } from '@/ui/index.js';
 import { RestoreButton } from './restoreActions.jsx';
 
-export function BooksWontOpen({ failure }) {
-  const { t, problem } = useWords();
+export function DatabaseErrorScreen({ failure }) {
+  const { t, errorText } = useLocale();
   const styles = useStyles();
   const elsewhere = failure.code === 'openElsewhere';
   // Once another tab has refused it the files, the browser's SQLite never asks for them again.
-  const [retry, busy] = useAttempt(() =>
-    elsewhere ? reloadAppAsync() : openBooks().then(resumeRestore).then(turnToToday),
+  const [retry, busy] = useAction(() =>
+    elsewhere ? reloadAppAsync() : openAppDatabase().then(resumeRestore).then(startDay),
   );
   return (
     <>
       <SafeAreaView edges={['top']} style={styles.statusBar} />
       <ScrollView contentContainerStyle={styles.middle}>
-        <NothingYet
+        <EmptyMessage
           icon="alert-circle-outline"
-          title={t('start.wontOpen')}
-          detail={problem(failure)}
+          title={t('onboarding.wontOpen')}
+          detail={errorText(failure)}
         >
-          <PushButton title={t('common.tryAgain')} busy={busy} onPress={retry} />
+          <AppButton title={t('common.tryAgain')} busy={busy} onPress={retry} />
           {!elsewhere && <RestoreButton />}
-        </NothingYet>
+        </EmptyMessage>
       </ScrollView>
     </>
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   statusBar: { backgroundColor: palette.header },
   middle: { flexGrow: 1, justifyContent: 'center' },
 }));

@@ -1,36 +1,36 @@
 // What follows a restore: Undo, and on a new phone the last receipt number and Restore purchases.
 import { useEffect } from 'react';
-import { tryAndTell, useAttempt } from '@/components/common/actions.js';
-import { BoundNumber, SubmitButton } from '@/components/common/formFields.jsx';
-import { useEntryForm } from '@/components/common/useSchemaForm.js';
-import { restoreProAndTell } from '@/components/pro/purchaseResult.js';
+import { runAction, useAction } from '@/components/common/actions.js';
+import { FormNumber, SubmitButton } from '@/components/common/formFields.jsx';
+import { useSchemaForm } from '@/components/common/useSchemaForm.js';
+import { restorePurchasesAndReport } from '@/components/pro/purchaseResult.js';
 import { raiseReceiptNumber } from '@/data/settings/academy.js';
-import { lastReceiptEntry } from '@/rules/backup.js';
-import { accept } from '@/rules/inputs.js';
-import { noteInLog } from '@/state/backupLog.js';
-import { useAcademy, writeBooks } from '@/state/database.js';
+import { lastReceiptSchema } from '@/rules/backup.js';
+import { parseInput } from '@/rules/inputs.js';
+import { updateBackupLog } from '@/state/backupLog.js';
+import { runWrite, useAcademy } from '@/state/database.js';
 import { usePro } from '@/state/pro.js';
-import { useWords } from '@/state/useLocale.js';
-import { ActionList, Glyph, Ink, SheetFrame, lowerSheet, useOverlays } from '@/ui/index.js';
-import { goBackTo } from './restoreActions.jsx';
+import { useLocale } from '@/state/useLocale.js';
+import { ActionList, AppIcon, AppText, SheetFrame, closeSheet, useOverlays } from '@/ui/index.js';
+import { restoreSafetyCopy } from './restoreActions.jsx';
 
 export function RestoredSheet({ newPhone, safetyCopy }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   const academy = useAcademy();
   const pro = usePro();
-  const [restorePurchases, busy] = useAttempt(restoreProAndTell);
-  const schema = lastReceiptEntry(academy);
-  const form = useEntryForm({
+  const [restorePurchases, busy] = useAction(restorePurchasesAndReport);
+  const schema = lastReceiptSchema(academy);
+  const form = useSchemaForm({
     schema,
     initial: { lastReceiptNo: String(academy.nextReceiptNo - 1) },
-    save: (typed) => writeBooks(raiseReceiptNumber, accept(schema, typed).lastReceiptNo + 1),
-    after: lowerSheet,
+    save: (typed) => runWrite(raiseReceiptNumber, parseInput(schema, typed).lastReceiptNo + 1),
+    after: closeSheet,
   });
 
   // Only the owner ends this: if the app is closed instead, the sheet is there at the next start.
   const closing = useOverlays(({ sheet }) => sheet?.closing);
   useEffect(() => {
-    if (closing) tryAndTell(() => noteInLog({ justRestored: null }));
+    if (closing) runAction(() => updateBackupLog({ justRestored: null }));
   }, [closing]);
 
   const actions = [
@@ -38,35 +38,35 @@ export function RestoredSheet({ newPhone, safetyCopy }) {
       !pro && {
         icon: 'star-outline',
         title: t('pro.restore'),
-        detail: t(busy ? 'common.waiting' : 'restoring.proHint'),
+        detail: t(busy ? 'common.waiting' : 'restore.proHint'),
         disabled: busy,
         onPress: restorePurchases,
       },
     safetyCopy && {
       icon: 'arrow-undo-outline',
-      title: t('restoring.undo'),
-      detail: t('restoring.undoHint'),
+      title: t('restore.undo'),
+      detail: t('restore.undoHint'),
       onPress() {
-        tryAndTell(() => goBackTo(safetyCopy));
-        lowerSheet();
+        runAction(() => restoreSafetyCopy(safetyCopy));
+        closeSheet();
       },
     },
   ];
   return (
     <SheetFrame
-      title={t('restoring.done')}
+      title={t('restore.done')}
       detail={academy.name}
-      lead={<Glyph name="checkmark-circle" size={32} tone="good" />}
+      lead={<AppIcon name="checkmark-circle" size={32} tone="good" />}
       unsaved={form.unsaved}
       footer={<SubmitButton form={form} title={t('common.done')} disabled={busy} />}
     >
       {newPhone ? (
         <>
-          <Ink>{t('restoring.lastReceiptWhy')}</Ink>
-          <BoundNumber
+          <AppText>{t('restore.lastReceiptWhy')}</AppText>
+          <FormNumber
             form={form}
             name="lastReceiptNo"
-            label={t('restoring.lastReceipt')}
+            label={t('restore.lastReceipt')}
             selectTextOnFocus
           />
         </>

@@ -1,22 +1,22 @@
 // What restores have replaced: the safety copies, and any records that would not open.
 import { useEffect, useState } from 'react';
-import { tryAndTell } from '@/components/common/actions.js';
-import { offerFile } from '@/device/files';
+import { runAction } from '@/components/common/actions.js';
+import { shareFile } from '@/device/files';
 import { SAFETY_COPIES_KEPT } from '@/rules/backup.js';
-import { hasSetAside, setAsideAsFile } from '@/state/backup.js';
+import { exportUnreadableFiles, hasUnreadableFiles } from '@/state/backup.js';
 import { useBackupLog } from '@/state/backupLog.js';
-import { useWords } from '@/state/useLocale.js';
-import { Headed, Ink, ListLine, Ruled } from '@/ui/index.js';
-import { madeWhen } from './formatBackupTime.js';
-import { goBackTo } from './restoreActions.jsx';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText, ListGroup, ListItem, TitledSection } from '@/ui/index.js';
+import { formatBackupTime } from './formatBackupTime.js';
+import { restoreSafetyCopy } from './restoreActions.jsx';
 
 /** `attempt` runs a job, unless the screen has another at work. */
-export function KeptCopies({ attempt }) {
-  const words = useWords();
-  const { t, dotted, own } = words;
+export function SafetyCopyList({ attempt }) {
+  const locale = useLocale();
+  const { t, joinDetails, isolate } = locale;
   const copies = useBackupLog((log) => log.safetyCopies);
   const [unreadable, setUnreadable] = useState(false);
-  useEffect(() => void tryAndTell(() => hasSetAside().then(setUnreadable)), []);
+  useEffect(() => void runAction(() => hasUnreadableFiles().then(setUnreadable)), []);
   if (copies.length === 0 && !unreadable) return null;
 
   function summary({ name, students, payments }) {
@@ -24,31 +24,31 @@ export function KeptCopies({ attempt }) {
       t('students.count', { count: students }),
       t('collection.payments', { count: payments }),
     ];
-    return `${own(name)}\n${dotted(...counts)}`;
+    return `${isolate(name)}\n${joinDetails(...counts)}`;
   }
 
   return (
-    <Headed title={t('restoring.safetyCopies')}>
-      <Ink kind="secondary">{t('restoring.safetyHint', { most: SAFETY_COPIES_KEPT })}</Ink>
-      <Ruled>
+    <TitledSection title={t('restore.safetyCopies')}>
+      <AppText kind="secondary">{t('restore.safetyHint', { most: SAFETY_COPIES_KEPT })}</AppText>
+      <ListGroup>
         {copies.map((copy) => (
-          <ListLine
+          <ListItem
             key={copy.name}
             icon="arrow-undo-outline"
-            title={t('restoring.backTo', { when: madeWhen(words, copy.madeAt) })}
+            title={t('restore.backTo', { when: formatBackupTime(locale, copy.madeAt) })}
             detail={summary(copy.outline)}
-            onPress={() => attempt(() => goBackTo(copy))}
+            onPress={() => attempt(() => restoreSafetyCopy(copy))}
           />
         ))}
         {unreadable && (
-          <ListLine
+          <ListItem
             icon="medkit-outline"
-            title={t('restoring.setAside')}
-            detail={t('restoring.setAsideHint')}
-            onPress={() => attempt(() => setAsideAsFile().then(offerFile))}
+            title={t('restore.setAside')}
+            detail={t('restore.setAsideHint')}
+            onPress={() => attempt(() => exportUnreadableFiles().then(shareFile))}
           />
         )}
-      </Ruled>
-    </Headed>
+      </ListGroup>
+    </TitledSection>
   );
 }

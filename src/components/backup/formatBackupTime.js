@@ -1,7 +1,7 @@
 // When a backup was made, as it is written on screen.
 
 /** '2027-03-10 15:00' is "Today, 3:00 pm" or "10 March, 3:00 pm". */
-export function madeWhen({ t, nearDay, time }, madeAt) {
+export function formatBackupTime({ t, shortDay, time }, madeAt) {
   const [day, clock] = madeAt.split(' ');
-  return nearDay(day) + t('common.comma') + time(clock);
+  return shortDay(day) + t('common.comma') + time(clock);
 }

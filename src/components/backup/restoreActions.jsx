@@ -1,36 +1,36 @@
 // The ways into a restore. Each shows the comparison, and asks before anything is replaced.
-import { useAttempt } from '@/components/common/actions.js';
+import { useAction } from '@/components/common/actions.js';
 import { chooseFile } from '@/device/files';
-import { restoreFromFile, safetyFile } from '@/state/restore.js';
-import { useWords, wordsNow } from '@/state/useLocale.js';
-import { PushButton, askOwner } from '@/ui/index.js';
-import { Comparison } from './BackupComparison.jsx';
+import { restoreBackupFile, safetyFile } from '@/state/restore.js';
+import { getLocale, useLocale } from '@/state/useLocale.js';
+import { AppButton, showDialog } from '@/ui/index.js';
+import { BackupComparison } from './BackupComparison.jsx';
 
-function agreesToRestore(examined) {
-  const { t } = wordsNow();
+function confirmRestore(inspection) {
+  const { t } = getLocale();
   const yes =
-    examined.here || examined.unreadable
-      ? { title: t('restoring.replace'), kind: 'danger' }
-      : { title: t('restoring.go') };
-  return askOwner({
-    title: t(examined.undoing ? 'restoring.askUndo' : 'restoring.ask'),
-    content: <Comparison {...examined} />,
+    inspection.here || inspection.unreadable
+      ? { title: t('restore.replace'), kind: 'danger' }
+      : { title: t('restore.go') };
+  return showDialog({
+    title: t(inspection.undoing ? 'restore.askUndo' : 'restore.ask'),
+    content: <BackupComparison {...inspection} />,
     choices: [{ ...yes, value: true }],
   });
 }
 
 export async function restorePickedFile() {
   const file = await chooseFile();
-  if (file) await restoreFromFile(file, agreesToRestore);
+  if (file) await restoreBackupFile(file, confirmRestore);
 }
 
-export function goBackTo(safetyCopy) {
-  return restoreFromFile(safetyFile(safetyCopy), agreesToRestore);
+export function restoreSafetyCopy(safetyCopy) {
+  return restoreBackupFile(safetyFile(safetyCopy), confirmRestore);
 }
 
 /** For the screens that have no records behind them. */
 export function RestoreButton() {
-  const { t } = useWords();
-  const [restore, busy] = useAttempt(restorePickedFile);
-  return <PushButton kind="outline" title={t('restoring.start')} busy={busy} onPress={restore} />;
+  const { t } = useLocale();
+  const [restore, busy] = useAction(restorePickedFile);
+  return <AppButton kind="outline" title={t('restore.start')} busy={busy} onPress={restore} />;
 }

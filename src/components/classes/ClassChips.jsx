@@ -1,17 +1,17 @@
 // Narrows a list to one class. The value is undefined for all of them.
-import { useWords } from '@/state/useLocale.js';
-import { ChipLine } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { ChipRow } from '@/ui/index.js';
 
 const EVERY_CLASS = 0;
 
 export function ClassChips({ classes = [], value, onChange }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   const options = [{ id: EVERY_CLASS, name: t('classes.all') }, ...classes].map(({ id, name }) => ({
     value: id,
     label: name,
   }));
   return (
-    <ChipLine
+    <ChipRow
       label={t('classes.one')}
       options={options}
       value={value ?? EVERY_CLASS}

@@ -1,53 +1,53 @@
 // A student's row in a register or a marks sheet, with its control at the end or underneath.
 import { StyleSheet } from 'react-native';
-import { startAdmission } from '@/components/pro/paywall.js';
-import { Portrait } from '@/components/students/StudentAvatar.jsx';
-import { useWords } from '@/state/useLocale.js';
-import { Across, Down, GAP, Ink, NothingYet, PushButton, useCramped } from '@/ui/index.js';
+import { goToNewStudent } from '@/components/pro/paywall.js';
+import { StudentAvatar } from '@/components/students/StudentAvatar.jsx';
+import { useLocale } from '@/state/useLocale.js';
+import { AppButton, AppText, EmptyMessage, GAP, HStack, VStack, useIsNarrow } from '@/ui/index.js';
 
-export function RollLine({ student, error, children }) {
-  const { t, dotted } = useWords();
-  const detail = dotted(
+export function ClassStudentRow({ student, error, children }) {
+  const { t, joinDetails } = useLocale();
+  const detail = joinDetails(
     student.status === 'left' && t('status.left'),
     student.rollNo ?? student.fatherName,
   );
-  const cramped = useCramped();
+  const narrow = useIsNarrow();
   return (
-    <Down gap="xs" style={styles.line}>
-      <Across>
-        <Portrait student={student} size="small" />
-        <Down grow>
-          <Ink kind="strong" lines={2}>
+    <VStack gap="xs" style={styles.line}>
+      <HStack>
+        <StudentAvatar student={student} size="small" />
+        <VStack grow>
+          <AppText kind="strong" lines={2}>
             {student.name}
-          </Ink>
+          </AppText>
           {detail ? (
-            <Ink kind="secondary" lines={1}>
+            <AppText kind="secondary" lines={1}>
               {detail}
-            </Ink>
+            </AppText>
           ) : null}
-        </Down>
-        {!cramped && children}
-      </Across>
-      {cramped && <Across style={styles.under}>{children}</Across>}
+        </VStack>
+        {!narrow && children}
+      </HStack>
+      {narrow && <HStack style={styles.under}>{children}</HStack>}
       {error ? (
-        <Ink kind="secondary" tone="bad" role="alert">
+        <AppText kind="secondary" tone="bad" role="alert">
           {error}
-        </Ink>
+        </AppText>
       ) : null}
-    </Down>
+    </VStack>
   );
 }
 
-export function EmptyRoll({ classId }) {
-  const { t } = useWords();
+export function NoClassStudents({ classId }) {
+  const { t } = useLocale();
   return (
-    <NothingYet icon="people-outline" title={t('classes.noStudents')}>
-      <PushButton
+    <EmptyMessage icon="people-outline" title={t('classes.noStudents')}>
+      <AppButton
         icon="person-add-outline"
         title={t('students.add')}
-        onPress={() => startAdmission(classId)}
+        onPress={() => goToNewStudent(classId)}
       />
-    </NothingYet>
+    </EmptyMessage>
   );
 }
 

@@ -1,101 +1,101 @@
 // A class's students: a payment one tap from each, or ticks for acting on several at once.
-import { ChargeSheet } from '@/components/fees/ChargeSheet.jsx';
+import { AddChargeSheet } from '@/components/fees/AddChargeSheet.jsx';
 import { startPayment } from '@/components/payments/PaymentSheet.jsx';
-import { startAdmission } from '@/components/pro/paywall.js';
+import { goToNewStudent } from '@/components/pro/paywall.js';
 import { LeavingSheet } from '@/components/students/LeavingSheet.jsx';
-import { StudentLine, visitStudent } from '@/components/students/StudentListItem.jsx';
-import { useWords } from '@/state/useLocale.js';
+import { StudentListItem, goToStudent } from '@/components/students/StudentListItem.jsx';
+import { useLocale } from '@/state/useLocale.js';
 import {
-  Across,
-  Down,
-  GlyphButton,
-  ListLine,
-  LongList,
-  NothingYet,
-  PushButton,
-  raiseSheet,
-  toggled,
+  AppButton,
+  EmptyMessage,
+  HStack,
+  IconOnlyButton,
+  ListItem,
+  VStack,
+  VirtualList,
+  openSheet,
+  toggleItem,
 } from '@/ui/index.js';
 import { ClassWaiverSheet } from './ClassWaiverSheet.jsx';
 import { MoveSheet } from './MoveSheet.jsx';
 
 const ACTION_ROWS = [
-  { 'charge.add': ChargeSheet, 'classWaiver.title': ClassWaiverSheet },
+  { 'charge.add': AddChargeSheet, 'classWaiver.title': ClassWaiverSheet },
   { 'move.short': MoveSheet, 'leaving.mark': LeavingSheet },
 ];
 
-export function PupilsTab({ group, students, header, tickedIds, onTick }) {
-  const { t, dotted } = useWords();
+export function ClassStudentsTab({ classGroup, students, header, tickedIds, onTick }) {
+  const { t, joinDetails } = useLocale();
   if (tickedIds) return <TickList students={students} tickedIds={tickedIds} onTick={onTick} />;
   return (
-    <LongList
+    <VirtualList
       items={students}
       header={
         <>
           {header}
-          <Across even>
-            {group.active && (
-              <PushButton
+          <HStack even>
+            {classGroup.active && (
+              <AppButton
                 kind="outline"
                 title={t('students.add')}
-                onPress={() => startAdmission(group.id)}
+                onPress={() => goToNewStudent(classGroup.id)}
               />
             )}
             {students.length > 0 && (
-              <PushButton
+              <AppButton
                 kind="outline"
                 title={t('classes.select')}
                 onPress={() => onTick(new Set())}
               />
             )}
-          </Across>
+          </HStack>
         </>
       }
-      empty={<NothingYet icon="people-outline" title={t('classes.noStudents')} />}
-      renderLine={(student) => (
-        <Across gap="none">
-          <Down grow>
-            <StudentLine
+      empty={<EmptyMessage icon="people-outline" title={t('classes.noStudents')} />}
+      renderRow={(student) => (
+        <HStack gap="none">
+          <VStack grow>
+            <StudentListItem
               student={student}
-              detail={dotted(student.rollNo, student.fatherName)}
-              onPress={() => visitStudent(student.id)}
+              detail={joinDetails(student.rollNo, student.fatherName)}
+              onPress={() => goToStudent(student.id)}
             />
-          </Down>
-          <GlyphButton
+          </VStack>
+          <IconOnlyButton
             icon="cash-outline"
-            label={`${t('payment.add')}: ${student.name}`}
+            label={`${t('payments.add')}: ${student.name}`}
             onPress={() => startPayment(student.id)}
           />
-        </Across>
+        </HStack>
       )}
     />
   );
 }
 
 function TickList({ students, tickedIds, onTick }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   const everyone = tickedIds.size === students.length;
   return (
-    <LongList
+    <VirtualList
       items={students}
       header={
-        <Across>
-          <Down grow>
-            <ListLine
+        <HStack>
+          <VStack grow>
+            <ListItem
               title={t('common.selectAll')}
               detail={t('common.selected', { students: tickedIds.size })}
               ticked={everyone}
               onPress={() => onTick(new Set(everyone ? [] : students.map(({ id }) => id)))}
             />
-          </Down>
-          <PushButton kind="quiet" title={t('common.cancel')} onPress={() => onTick(null)} />
-        </Across>
+          </VStack>
+          <AppButton kind="quiet" title={t('common.cancel')} onPress={() => onTick(null)} />
+        </HStack>
       }
-      renderLine={(student) => (
-        <StudentLine
+      renderRow={(student) => (
+        <StudentListItem
           student={student}
           ticked={tickedIds.has(student.id)}
-          onPress={() => onTick(new Set(toggled([...tickedIds], student.id)))}
+          onPress={() => onTick(new Set(toggleItem([...tickedIds], student.id)))}
         />
       )}
     />
@@ -104,18 +104,18 @@ function TickList({ students, tickedIds, onTick }) {
 
 /** Each action opens a sheet that shows its effect before anything is saved. */
 export function TickedActions(ticked) {
-  const { t } = useWords();
+  const { t } = useLocale();
   return ACTION_ROWS.map((row, index) => (
-    <Across even key={index}>
+    <HStack even key={index}>
       {Object.entries(row).map(([title, Sheet]) => (
-        <PushButton
+        <AppButton
           key={title}
           kind="outline"
           title={t(title)}
           disabled={ticked.students.length === 0}
-          onPress={() => raiseSheet(Sheet, ticked)}
+          onPress={() => openSheet(Sheet, ticked)}
         />
       ))}
-    </Across>
+    </HStack>
   ));
 }

@@ -3,24 +3,24 @@ import { useState } from 'react';
 import { EffectList } from '@/components/common/EffectList.jsx';
 import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { MonthStepper } from '@/components/common/MonthStepper.jsx';
-import { WhenRead } from '@/components/common/ReadResult.jsx';
-import { BoundReason } from '@/components/common/formFields.jsx';
-import { foreseeClassWaiver, waiveClassMonth } from '@/data/classes/classActions.js';
-import { sumOf } from '@/lib/lists.js';
+import { ReadResult } from '@/components/common/ReadResult.jsx';
+import { FormReason } from '@/components/common/formFields.jsx';
+import { previewClassWaiver, waiveClassMonth } from '@/data/classes/classActions.js';
+import { sumBy } from '@/lib/lists.js';
 import { monthOf } from '@/rules/days.js';
-import { reasonEntry } from '@/rules/inputs.js';
-import { useToday, writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { reasonSchema } from '@/rules/inputs.js';
+import { runWrite, useToday } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { Labelled, Segments, TallyLine } from '@/ui/index.js';
+import { FieldFrame, FigureRow, SegmentedButtons } from '@/ui/index.js';
 
-export function ClassWaiverSheet({ group, students, onSaved }) {
-  const { t, money, who } = useWords();
+export function ClassWaiverSheet({ classGroup, students, onSaved }) {
+  const { t, money, who } = useLocale();
   const [month, setMonth] = useState(monthOf(useToday()));
   const [whole, setWhole] = useState(true);
-  const wanted = { classId: group.id, studentIds: students.map(({ id }) => id), month, whole };
-  const reading = useRead(foreseeClassWaiver, wanted);
-  const effects = reading.data ?? [];
+  const wanted = { classId: classGroup.id, studentIds: students.map(({ id }) => id), month, whole };
+  const result = useRead(previewClassWaiver, wanted);
+  const effects = result.data ?? [];
   const changes = effects.filter((effect) => !effect.skipped);
 
   function describeEffect({ skipped, waived, due, amount }) {
@@ -39,12 +39,12 @@ export function ClassWaiverSheet({ group, students, onSaved }) {
     <FormSheet
       title={t('classWaiver.title')}
       detail={who(students)}
-      schema={reasonEntry}
+      schema={reasonSchema}
       initial={{ reason: '' }}
-      save={(typed) => writeBooks(waiveClassMonth, { ...wanted, ...typed })}
+      save={(typed) => runWrite(waiveClassMonth, { ...wanted, ...typed })}
       button={{
         title: t('classWaiver.confirm', { count: changes.length }),
-        disabled: !reading.current || changes.length === 0,
+        disabled: !result.current || changes.length === 0,
       }}
       onSaved={onSaved}
     >
@@ -52,23 +52,28 @@ export function ClassWaiverSheet({ group, students, onSaved }) {
         <>
           <MonthStepper value={month} onChange={setMonth} />
           {effects.some(({ due }) => due?.paid > 0) && (
-            <Labelled label={paidLabel}>
-              <Segments label={paidLabel} options={paidOptions} value={whole} onChange={setWhole} />
-            </Labelled>
+            <FieldFrame label={paidLabel}>
+              <SegmentedButtons
+                label={paidLabel}
+                options={paidOptions}
+                value={whole}
+                onChange={setWhole}
+              />
+            </FieldFrame>
           )}
-          <WhenRead reading={reading}>
+          <ReadResult result={result}>
             {() => <EffectList students={effects} describe={describeEffect} />}
-          </WhenRead>
-          <TallyLine
+          </ReadResult>
+          <FigureRow
             label={t('classWaiver.total')}
             value={money(
-              sumOf(
+              sumBy(
                 changes,
                 ({ due, waived, keeps, amount }) => due.amount - (waived ? keeps : amount),
               ),
             )}
           />
-          <BoundReason form={form} />
+          <FormReason form={form} />
         </>
       )}
     </FormSheet>

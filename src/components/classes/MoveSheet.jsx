@@ -1,57 +1,58 @@
 // Moves the students ticked to another class, showing first what each will pay.
 import { useState } from 'react';
 import { EffectList } from '@/components/common/EffectList.jsx';
-import { WhenRead } from '@/components/common/ReadResult.jsx';
-import { useAttempt } from '@/components/common/actions.js';
-import { foreseeMove, moveToClass } from '@/data/classes/classActions.js';
+import { ReadResult } from '@/components/common/ReadResult.jsx';
+import { useAction } from '@/components/common/actions.js';
+import { moveToClass, previewMove } from '@/data/classes/classActions.js';
 import { readClasses } from '@/data/classes/classes.js';
-import { useToday, writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { runWrite, useToday } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
-  Advice,
-  ChoiceEntry,
-  Labelled,
-  ListLine,
-  PushButton,
-  Ruled,
+  AppButton,
+  FieldFrame,
+  ListGroup,
+  ListItem,
+  Notice,
+  PickerField,
   SheetFrame,
-  flash,
-  lowerSheet,
+  closeSheet,
+  showSnackbar,
 } from '@/ui/index.js';
 
-export function MoveSheet({ group, students, onSaved }) {
-  const { t } = useWords();
+export function MoveSheet({ classGroup, students, onSaved }) {
+  const { t } = useLocale();
   return (
-    <WhenRead reading={useRead(readClasses)}>
+    <ReadResult result={useRead(readClasses)}>
       {(classes) => {
         const options = classes
-          .filter(({ id, active }) => active && id !== group.id)
+          .filter(({ id, active }) => active && id !== classGroup.id)
           .map(({ id, name }) => ({ value: id, label: name }));
-        if (options.length > 0) return <MoveChoice {...{ group, students, options, onSaved }} />;
+        if (options.length > 0)
+          return <MoveChoice {...{ classGroup, students, options, onSaved }} />;
         return (
           <SheetFrame title={t('move.title')}>
-            <Advice>{t('move.nowhere')}</Advice>
+            <Notice>{t('move.nowhere')}</Notice>
           </SheetFrame>
         );
       }}
-    </WhenRead>
+    </ReadResult>
   );
 }
 
-function MoveChoice({ group, students, options, onSaved }) {
-  const { t, money, monthName, who } = useWords();
+function MoveChoice({ classGroup, students, options, onSaved }) {
+  const { t, money, monthName, who } = useLocale();
   const month = monthName(useToday());
   const [toClassId, setToClassId] = useState(options[0].value);
   const [thisMonth, setThisMonth] = useState(false);
-  const wanted = { classId: group.id, toClassId, studentIds: students.map(({ id }) => id) };
-  const reading = useRead(foreseeMove, wanted);
-  const repriced = reading.data?.some(({ monthlyFee, newFee }) => monthlyFee !== newFee);
+  const wanted = { classId: classGroup.id, toClassId, studentIds: students.map(({ id }) => id) };
+  const result = useRead(previewMove, wanted);
+  const repriced = result.data?.some(({ monthlyFee, newFee }) => monthlyFee !== newFee);
 
-  const [move, busy] = useAttempt(async () => {
-    await writeBooks(moveToClass, { ...wanted, thisMonth: thisMonth && repriced });
-    lowerSheet();
-    flash(t('move.done'));
+  const [move, busy] = useAction(async () => {
+    await runWrite(moveToClass, { ...wanted, thisMonth: thisMonth && repriced });
+    closeSheet();
+    showSnackbar(t('move.done'));
     onSaved();
   });
 
@@ -65,33 +66,33 @@ function MoveChoice({ group, students, options, onSaved }) {
       title={t('move.title')}
       detail={who(students)}
       footer={
-        <PushButton
+        <AppButton
           title={t('move.confirm', { count: students.length })}
           busy={busy}
           onPress={move}
         />
       }
     >
-      <ChoiceEntry
+      <PickerField
         label={t('move.to')}
         options={options}
         value={toClassId}
         onChange={setToClassId}
       />
-      <Labelled label={t('move.fees')}>
-        <WhenRead reading={reading}>
+      <FieldFrame label={t('move.fees')}>
+        <ReadResult result={result}>
           {(effects) => <EffectList students={effects} describe={describeFee} />}
-        </WhenRead>
-      </Labelled>
+        </ReadResult>
+      </FieldFrame>
       {repriced && (
-        <Ruled>
-          <ListLine
+        <ListGroup>
+          <ListItem
             title={t('reprice.now', { month })}
             detail={t('reprice.skips')}
             ticked={thisMonth}
             onPress={() => setThisMonth(!thisMonth)}
           />
-        </Ruled>
+        </ListGroup>
       )}
     </SheetFrame>
   );

@@ -1,4 +1,4 @@
-// All that stands around the screens: start-up, the look, the direction of writing and overlays.
+// All that stands around the screens: start-up, the theme, the direction of writing and overlays.
 import { useFonts } from 'expo-font';
 import { LocaleProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
@@ -8,73 +8,80 @@ import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform, View, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { BooksWontOpen } from '@/components/backup/DatabaseErrorScreen.jsx';
-import { translator } from '@/i18n/i18n.js';
+import { DatabaseErrorScreen } from '@/components/backup/DatabaseErrorScreen.jsx';
+import { i18n } from '@/i18n/i18n.js';
 import { isRightToLeft } from '@/i18n/locale.js';
-import { openBooks, turnToToday, useBooks } from '@/state/database.js';
+import { openAppDatabase, startDay, useDatabase } from '@/state/database.js';
 import { loadPreferences, usePreferences } from '@/state/preferences.js';
 import { loadEntitlement } from '@/state/pro.js';
 import { resumeRestore } from '@/state/restore.js';
-import { COLUMN_WIDTH, FONTS, LookProvider, Overlaid, stylesFrom, useLook } from '@/ui/index.js';
-import { WorkCurtain } from './ProgressOverlay.jsx';
-import { tryAndTell } from './actions.js';
+import {
+  COLUMN_WIDTH,
+  FONTS,
+  OverlayHost,
+  ThemeProvider,
+  makeStyles,
+  useTheme,
+} from '@/ui/index.js';
+import { ProgressOverlay } from './ProgressOverlay.jsx';
+import { runAction } from './actions.js';
 import { useDirection } from './useDirection.js';
 
 preventAutoHideAsync();
 
 async function startUp() {
-  await Promise.all([tryAndTell(loadPreferences), tryAndTell(loadEntitlement), openBooks()]);
-  await tryAndTell(resumeRestore);
-  await tryAndTell(turnToToday);
+  await Promise.all([runAction(loadPreferences), runAction(loadEntitlement), openAppDatabase()]);
+  await runAction(resumeRestore);
+  await runAction(startDay);
 }
 
-export function AppFrame({ children }) {
+export function AppRoot({ children }) {
   const [started, setStarted] = useState(false);
   // If a font fails to load, the phone's own is used.
   const [fontsLoaded, fontFailure] = useFonts(FONTS);
   const { language, theme, accent } = usePreferences();
   const phoneMode = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const failure = useBooks((books) => books.failure);
+  const failure = useDatabase((state) => state.failure);
 
   useEffect(() => void startUp().then(() => setStarted(true)), []);
   useEffect(() => void (fontFailure && console.error(fontFailure)), [fontFailure]);
 
   if (!started || !(fontsLoaded || fontFailure)) return null;
   return (
-    <I18nextProvider i18n={translator}>
-      <LookProvider
+    <I18nextProvider i18n={i18n}>
+      <ThemeProvider
         mode={theme === 'system' ? phoneMode : theme}
         accent={accent}
         rtl={isRightToLeft(language)}
       >
-        <PhoneColumn>{failure ? <BooksWontOpen failure={failure} /> : children}</PhoneColumn>
-      </LookProvider>
+        <PhoneColumn>{failure ? <DatabaseErrorScreen failure={failure} /> : children}</PhoneColumn>
+      </ThemeProvider>
     </I18nextProvider>
   );
 }
 
 function PhoneColumn({ children }) {
-  const { palette, rtl } = useLook();
+  const { palette, rtl } = useTheme();
   const styles = useStyles();
   const direction = rtl ? 'rtl' : 'ltr';
   useDirection(rtl);
-  useEffect(() => void tryAndTell(() => setBackgroundColorAsync(palette.page)), [palette.page]);
+  useEffect(() => void runAction(() => setBackgroundColorAsync(palette.page)), [palette.page]);
   useEffect(() => void hideAsync(), []);
   return (
     <GestureHandlerRootView style={styles.window}>
       <StatusBar style="light" />
       <View dir={direction} role="main" style={styles.column}>
         <LocaleProvider direction={direction}>
-          <Overlaid>
-            <WorkCurtain>{children}</WorkCurtain>
-          </Overlaid>
+          <OverlayHost>
+            <ProgressOverlay>{children}</ProgressOverlay>
+          </OverlayHost>
         </LocaleProvider>
       </View>
     </GestureHandlerRootView>
   );
 }
 
-const useStyles = stylesFrom((palette, rtl) => ({
+const useStyles = makeStyles((palette, rtl) => ({
   window: { flex: 1, alignItems: 'center', backgroundColor: palette.border },
   column: {
     flex: 1,

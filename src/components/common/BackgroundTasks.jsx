@@ -5,34 +5,34 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useRestoreFollowUp } from '@/components/backup/useRestoreFollowUp.js';
 import { askAboutDate } from '@/components/fees/ClockNotice.jsx';
-import { useOwnReminders } from '@/components/settings/useNotificationSchedule.js';
-import { startCountingDays } from '@/state/backup.js';
-import { dayHasTurned, turnToToday, useBooks } from '@/state/database.js';
-import { rescheduleReminders } from '@/state/notifications.js';
+import { useNotificationSchedule } from '@/components/settings/useNotificationSchedule.js';
+import { initLastCopy } from '@/state/backup.js';
+import { isNewDay, startDay, useDatabase } from '@/state/database.js';
+import { rescheduleNotifications } from '@/state/notifications.js';
 import { recheckEntitlement } from '@/state/pro.js';
 import { recoverStudentForm } from '@/state/studentPhotos.js';
-import { tryAndTell } from './actions.js';
+import { runAction } from './actions.js';
 
 const CLOCK_CHECK_MS = 5000;
-const ON_RETURN = [turnToToday, recheckEntitlement, rescheduleReminders];
+const ON_RETURN = [startDay, recheckEntitlement, rescheduleNotifications];
 
 async function resumeStudentForm() {
   const form = await recoverStudentForm();
   if (form) router.push({ pathname: '/student/form', params: { id: form.studentId } });
 }
 
-export function Upkeep() {
-  const dateInDoubt = useBooks((books) => books.dateInDoubt);
-  useOwnReminders();
+export function BackgroundTasks() {
+  const dateUnconfirmed = useDatabase((state) => state.dateUnconfirmed);
+  useNotificationSchedule();
   useRestoreFollowUp();
 
   useEffect(() => {
-    tryAndTell(recheckEntitlement);
-    tryAndTell(resumeStudentForm);
-    tryAndTell(startCountingDays);
-    const clock = setInterval(() => dayHasTurned() && tryAndTell(turnToToday), CLOCK_CHECK_MS);
+    runAction(recheckEntitlement);
+    runAction(resumeStudentForm);
+    runAction(initLastCopy);
+    const clock = setInterval(() => isNewDay() && runAction(startDay), CLOCK_CHECK_MS);
     const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active') ON_RETURN.forEach((job) => tryAndTell(job));
+      if (state === 'active') ON_RETURN.forEach((job) => runAction(job));
     });
     return () => {
       clearInterval(clock);
@@ -41,8 +41,8 @@ export function Upkeep() {
   }, []);
 
   useEffect(() => {
-    if (dateInDoubt) askAboutDate();
-  }, [dateInDoubt]);
+    if (dateUnconfirmed) askAboutDate();
+  }, [dateUnconfirmed]);
 
   return null;
 }

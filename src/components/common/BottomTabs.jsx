@@ -1,7 +1,7 @@
 // The tab bar.
 import { View } from 'react-native';
-import { useWords } from '@/state/useLocale.js';
-import { Glyph, Ink, Touch, stylesFrom } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppIcon, AppText, Touchable, makeStyles } from '@/ui/index.js';
 
 /** Each tab's route, with its icon. */
 export const TAB_ICONS = {
@@ -13,7 +13,7 @@ export const TAB_ICONS = {
 };
 
 export function BottomTabs({ state, navigation, insets }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   const styles = useStyles();
   const overHomeBar = { paddingBottom: insets.bottom };
   return (
@@ -22,29 +22,29 @@ export function BottomTabs({ state, navigation, insets }) {
         const chosen = index === state.index;
         const tone = chosen ? 'brand' : 'secondary';
         return (
-          <Touch
+          <Touchable
             key={key}
             role="tab"
             aria-selected={chosen}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <Glyph
+            <AppIcon
               name={chosen ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
               tone={tone}
               size={23}
             />
-            <Ink kind="label" tone={tone} lines={1} centred>
+            <AppText kind="label" tone={tone} lines={1} centered>
               {t(`tabs.${name}`)}
-            </Ink>
-          </Touch>
+            </AppText>
+          </Touchable>
         );
       })}
     </View>
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   bar: {
     flexDirection: 'row',
     backgroundColor: palette.card,

@@ -1,22 +1,22 @@
 // A sheet that holds one small form, and closes with a confirmation once it is saved.
-import { useWords } from '@/state/useLocale.js';
-import { SheetFrame, flash, lowerSheet } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { SheetFrame, closeSheet, showSnackbar } from '@/ui/index.js';
 import { SubmitButton } from './formFields.jsx';
-import { useEntryForm } from './useSchemaForm.js';
+import { useSchemaForm } from './useSchemaForm.js';
 
 /**
- * `schema`, `initial` and `save` are `useEntryForm`'s; `children` is a function of the form.
+ * `schema`, `initial` and `save` are `useSchemaForm`'s; `children` is a function of the form.
  * `button` changes the Save button and `done` the confirmation. The rest is SheetFrame's.
  */
 export function FormSheet({ schema, initial, save, onSaved, button, done, children, ...frame }) {
-  const { t } = useWords();
-  const form = useEntryForm({
+  const { t } = useLocale();
+  const form = useSchemaForm({
     schema,
     initial,
     save,
     after(result, values) {
-      lowerSheet();
-      flash(done ?? t('common.saved'));
+      closeSheet();
+      showSnackbar(done ?? t('common.saved'));
       onSaved?.(values);
     },
   });

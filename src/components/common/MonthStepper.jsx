@@ -1,14 +1,14 @@
 // Picks a month, up to this one, a step at a time.
 import { monthOf, shiftMonth } from '@/rules/days.js';
 import { useToday } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
-import { BackAndForth, Ink } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText, ArrowStepper } from '@/ui/index.js';
 
 export function MonthStepper({ value, onChange }) {
-  const { t, month } = useWords();
+  const { t, month } = useLocale();
   const latest = monthOf(useToday());
   return (
-    <BackAndForth
+    <ArrowStepper
       back={{ label: t('calendar.previousMonth'), onPress: () => onChange(shiftMonth(value, -1)) }}
       forward={{
         label: t('calendar.nextMonth'),
@@ -16,9 +16,9 @@ export function MonthStepper({ value, onChange }) {
         disabled: value >= latest,
       }}
     >
-      <Ink kind="strong" centred>
+      <AppText kind="strong" centered>
         {month(value)}
-      </Ink>
-    </BackAndForth>
+      </AppText>
+    </ArrowStepper>
   );
 }

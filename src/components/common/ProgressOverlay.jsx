@@ -1,46 +1,46 @@
 // Covers the screens during a backup, restore, import or export, and shows how far it has come.
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useLongWork } from '@/state/progress.js';
-import { useWords } from '@/state/useLocale.js';
-import { Covered } from '@/ui/Layer';
-import { Across, GAP, Gauge, Ink, Slab, stylesFrom, useLook } from '@/ui/index.js';
+import { useProgress } from '@/state/progress.js';
+import { useLocale } from '@/state/useLocale.js';
+import { Layer } from '@/ui/Layer';
+import { AppText, GAP, HStack, PercentBar, Surface, makeStyles, useTheme } from '@/ui/index.js';
 import { useBackKey } from '@/ui/useBackKey';
 
-export function WorkCurtain({ children }) {
-  const step = useLongWork((work) => work.step);
+export function ProgressOverlay({ children }) {
+  const step = useProgress((work) => work.step);
   return (
     <>
-      <Covered covered={step !== null}>{children}</Covered>
-      {step !== null && <WorkProgress step={step} />}
+      <Layer covered={step !== null}>{children}</Layer>
+      {step !== null && <ProgressDialog step={step} />}
     </>
   );
 }
 
-function WorkProgress({ step }) {
-  const { t, percent } = useWords();
+function ProgressDialog({ step }) {
+  const { t, percent } = useLocale();
   const styles = useStyles();
-  const done = useLongWork((work) => work.percent);
-  const title = t(`work.${step}`);
+  const done = useProgress((work) => work.percent);
+  const title = t(`progress.${step}`);
   // Back would leave the screen, or the app, under the work.
   useBackKey(() => {});
   return (
     <View style={[StyleSheet.absoluteFill, styles.scrim]}>
-      <Slab role="dialog" aria-label={title} aria-modal style={styles.card}>
-        <Across>
-          <ActivityIndicator color={useLook().palette.brand} aria-hidden />
-          <Ink kind="heading" aria-live="polite" grow>
+      <Surface role="dialog" aria-label={title} aria-modal style={styles.card}>
+        <HStack>
+          <ActivityIndicator color={useTheme().palette.brand} aria-hidden />
+          <AppText kind="heading" aria-live="polite" grow>
             {title}
-          </Ink>
-          <Ink kind="secondary">{percent(done)}</Ink>
-        </Across>
-        <Gauge label={title} percent={done} fill="gold" />
-        <Ink kind="secondary">{t('work.keepOpen')}</Ink>
-      </Slab>
+          </AppText>
+          <AppText kind="secondary">{percent(done)}</AppText>
+        </HStack>
+        <PercentBar label={title} percent={done} fill="gold" />
+        <AppText kind="secondary">{t('progress.keepOpen')}</AppText>
+      </Surface>
     </View>
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   scrim: { backgroundColor: palette.scrim, justifyContent: 'center', padding: GAP.lg },
   card: { paddingVertical: GAP.lg, gap: GAP.md },
 }));

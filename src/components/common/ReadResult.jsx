@@ -1,46 +1,56 @@
 // Shows the result of `useRead`, or that it is on its way, or why it failed.
-import { readAgain } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
-import { LongList, NothingYet, PageFrame, PushButton, Waiting, leavePage } from '@/ui/index.js';
+import { refreshScreens } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
+import {
+  AppButton,
+  EmptyMessage,
+  LoadingIndicator,
+  PageFrame,
+  VirtualList,
+  goBack,
+} from '@/ui/index.js';
 
 /** `children` is a function of the data. */
-export function WhenRead({ reading: { data, error }, children }) {
+export function ReadResult({ result: { data, error }, children }) {
   if (error) return <ReadFailure error={error} />;
-  return data === undefined ? <Waiting /> : children(data);
+  return data === undefined ? <LoadingIndicator /> : children(data);
 }
 
-/** A LongList of a read's result, or of `itemsOf` it. Its header is on show all the while. */
-export function ReadList({ reading, itemsOf = (data) => data, empty, ...list }) {
+/** A VirtualList of a read's result, or of `itemsOf` it. Its header is on show all the while. */
+export function ReadList({ result, itemsOf = (data) => data, empty, ...list }) {
   return (
-    <LongList
-      items={reading.data ? itemsOf(reading.data) : []}
-      empty={<WhenRead reading={reading}>{() => empty}</WhenRead>}
-      more={reading.more}
+    <VirtualList
+      items={result.data ? itemsOf(result.data) : []}
+      empty={<ReadResult result={result}>{() => empty}</ReadResult>}
+      more={result.more}
       {...list}
     />
   );
 }
 
 /** For a screen that cannot draw its own frame until its record has been read. */
-export function PageWhenRead({ reading, title, children }) {
-  if (reading.data !== undefined) return children(reading.data);
+export function ReadPage({ result, title, children }) {
+  if (result.data !== undefined) return children(result.data);
   return (
     <PageFrame title={title}>
-      <WhenRead reading={reading} />
+      <ReadResult result={result} />
     </PageFrame>
   );
 }
 
 function ReadFailure({ error }) {
-  const { t, problem } = useWords();
+  const { t, errorText } = useLocale();
   const gone = error.code === 'gone';
   return (
-    <NothingYet icon="alert-circle-outline" title={gone ? problem(error) : t('common.readFailed')}>
-      <PushButton
+    <EmptyMessage
+      icon="alert-circle-outline"
+      title={gone ? errorText(error) : t('common.readFailed')}
+    >
+      <AppButton
         kind="outline"
         title={t(gone ? 'common.goBack' : 'common.tryAgain')}
-        onPress={gone ? leavePage : readAgain}
+        onPress={gone ? goBack : refreshScreens}
       />
-    </NothingYet>
+    </EmptyMessage>
   );
 }

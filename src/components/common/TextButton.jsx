@@ -1,12 +1,12 @@
 // A small text button, for rows and cards where a full one would crowd.
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { GAP, Glyph, Ink, Touch, useLook } from '@/ui/index.js';
+import { AppIcon, AppText, GAP, Touchable, useTheme } from '@/ui/index.js';
 
 /** `about` tells a screen reader whose row it is on. The rest is Touch's. */
-export function LineAction({ title, about, icon, tone = 'brand', busy, disabled, ...touch }) {
-  const { palette } = useLook();
+export function TextButton({ title, about, icon, tone = 'brand', busy, disabled, ...touch }) {
+  const { palette } = useTheme();
   return (
-    <Touch
+    <Touchable
       label={about ? `${title}: ${about}` : title}
       disabled={disabled || busy}
       aria-busy={busy}
@@ -16,12 +16,12 @@ export function LineAction({ title, about, icon, tone = 'brand', busy, disabled,
       {busy ? (
         <ActivityIndicator color={palette[tone]} aria-hidden />
       ) : (
-        <Glyph name={icon} size={20} tone={tone} />
+        <AppIcon name={icon} size={20} tone={tone} />
       )}
-      <Ink kind="small" tone={tone}>
+      <AppText kind="small" tone={tone}>
         {title}
-      </Ink>
-    </Touch>
+      </AppText>
+    </Touchable>
   );
 }
 

@@ -1,47 +1,47 @@
 // Running what the owner asked for: once at a time, and never failing in silence.
 import { useRef, useState } from 'react';
 import { Refusal } from '@/rules/refusal.js';
-import { wordsNow } from '@/state/useLocale.js';
-import { askOwner, flash } from '@/ui/index.js';
+import { getLocale } from '@/state/useLocale.js';
+import { showDialog, showSnackbar } from '@/ui/index.js';
 
 /** Tells the owner, in their language. A fault that is not a refusal also goes to the log. */
-function tellProblem(error) {
-  const { t, problem } = wordsNow();
+function showErrorDialog(error) {
+  const { t, errorText } = getLocale();
   if (!(error instanceof Refusal)) console.error(error);
-  askOwner({ title: t('common.notDone'), body: problem(error) });
+  showDialog({ title: t('common.notDone'), body: errorText(error) });
 }
 
 /** Runs `job`, and tells the owner if it fails. Gives its result, or undefined after a failure. */
-export async function tryAndTell(job) {
+export async function runAction(job) {
   try {
     return await job();
   } catch (error) {
-    return tellProblem(error);
+    return showErrorDialog(error);
   }
 }
 
 /** Gives `[run, busy]`. A second tap while the first is at work does nothing. */
-export function useAttempt(job) {
+export function useAction(job) {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
-  async function attemptOnce(...args) {
+  async function runOnce(...args) {
     if (running.current) return;
     running.current = true;
     setBusy(true);
-    await tryAndTell(() => job(...args));
+    await runAction(() => job(...args));
     running.current = false;
     setBusy(false);
   }
-  return [attemptOnce, busy];
+  return [runOnce, busy];
 }
 
 /** Asks the `question` (`{ title, body }`), and on a yes runs `remove` and confirms it. */
 export function confirmDeletion(question, remove) {
-  const { t } = wordsNow();
-  return tryAndTell(async () => {
+  const { t } = getLocale();
+  return runAction(async () => {
     const choices = [{ title: t('common.yesDelete'), value: true, kind: 'danger' }];
-    if (!(await askOwner({ ...question, choices }))) return;
+    if (!(await showDialog({ ...question, choices }))) return;
     await remove();
-    flash(t('common.deleted'));
+    showSnackbar(t('common.deleted'));
   });
 }

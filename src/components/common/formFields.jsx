@@ -1,43 +1,43 @@
 // The kit's inputs, joined to a form. Each takes the `form`, the field's `name` and a `label`.
 import { useController } from 'react-hook-form';
-import { refusalIn } from '@/rules/inputs.js';
+import { issueToRefusal } from '@/rules/inputs.js';
 import { PAYMENT_METHODS } from '@/rules/payments.js';
 import { useAcademy, useToday } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import {
-  Across,
-  ChipSet,
-  ChoiceEntry,
-  Ink,
-  Labelled,
-  MomentEntry,
-  PushButton,
-  Segments,
-  TextEntry,
+  AppButton,
+  AppText,
+  ChipGroup,
+  DateTimeField,
+  FieldFrame,
+  HStack,
+  PickerField,
+  SegmentedButtons,
+  TextField,
 } from '@/ui/index.js';
 
 /** The field's `value`, `onChange` and translated `error`, and the `ref` that takes the focus. */
-export function useBound({ form, name, ...props }) {
-  const { problem } = useWords();
+export function useFormField({ form, name, ...props }) {
+  const { errorText } = useLocale();
   const { field, fieldState } = useController({ control: form.control, name });
-  const error = fieldState.error && problem(refusalIn(fieldState.error.message));
+  const error = fieldState.error && errorText(issueToRefusal(fieldState.error.message));
   return [{ value: field.value, onChange: field.onChange, error, ...props }, field.ref];
 }
 
-export function BoundText(props) {
-  const [entry, ref] = useBound(props);
-  return <TextEntry ref={ref} {...entry} />;
+export function FormText(props) {
+  const [entry, ref] = useFormField(props);
+  return <TextField ref={ref} {...entry} />;
 }
 
-export function BoundNumber(props) {
-  return <BoundText digits inputMode="numeric" {...props} />;
+export function FormNumber(props) {
+  return <FormText digits inputMode="numeric" {...props} />;
 }
 
-export function BoundAmount(props) {
-  const { t } = useWords();
-  const currency = <Ink tone="secondary">{useAcademy().currency}</Ink>;
+export function FormAmount(props) {
+  const { t } = useLocale();
+  const currency = <AppText tone="secondary">{useAcademy().currency}</AppText>;
   return (
-    <BoundNumber
+    <FormNumber
       name="amount"
       label={t('common.amount')}
       lead={currency}
@@ -47,64 +47,69 @@ export function BoundAmount(props) {
   );
 }
 
-export function BoundChoice(props) {
-  return <ChoiceEntry {...useBound(props)[0]} />;
+export function FormPicker(props) {
+  return <PickerField {...useFormField(props)[0]} />;
 }
 
 /** Today or earlier, unless `anyDay`. A blank is today, even if midnight passes before Save. */
-export function BoundDay({ anyDay, ...props }) {
-  const { t, nearDay } = useWords();
+export function FormDay({ anyDay, ...props }) {
+  const { t, shortDay } = useLocale();
   const today = useToday();
-  const [entry] = useBound({ name: 'date', label: t('common.date'), ...props });
+  const [entry] = useFormField({ name: 'date', label: t('common.date'), ...props });
   const day = entry.value || today;
   return (
-    <MomentEntry {...entry} value={day} shown={nearDay(day)} latest={anyDay ? undefined : today} />
+    <DateTimeField
+      {...entry}
+      value={day}
+      shown={shortDay(day)}
+      latest={anyDay ? undefined : today}
+    />
   );
 }
 
-export function BoundTime(props) {
-  const [entry] = useBound(props);
-  return <MomentEntry mode="time" shown={useWords().time(entry.value)} {...entry} />;
+export function FormTime(props) {
+  const [entry] = useFormField(props);
+  return <DateTimeField mode="time" shown={useLocale().time(entry.value)} {...entry} />;
 }
 
 /** Segments, or with `several`, chips. */
-export function BoundOptions({ several, ...props }) {
-  const [{ error, hint, ...choice }] = useBound(props);
-  const Options = several ? ChipSet : Segments;
+export function FormOptions({ several, ...props }) {
+  const [{ error, hint, ...choice }] = useFormField(props);
+  const Options = several ? ChipGroup : SegmentedButtons;
   return (
-    <Labelled label={choice.label} error={error} hint={hint}>
+    <FieldFrame label={choice.label} error={error} hint={hint}>
       <Options {...choice} />
-    </Labelled>
+    </FieldFrame>
   );
 }
 
-export function BoundReason({ form }) {
-  return <BoundText form={form} name="reason" label={useWords().t('common.reason')} />;
+export function FormReason({ form }) {
+  return <FormText form={form} name="reason" label={useLocale().t('common.reason')} />;
 }
 
-export function BoundNote({ form }) {
-  return <BoundText form={form} name="note" label={useWords().t('common.note')} />;
+export function FormNote({ form }) {
+  return <FormText form={form} name="note" label={useLocale().t('common.note')} />;
 }
 
 /** How and when money changed hands: the method, the date and a note. */
-export function BoundMoneyDetails({ form }) {
-  const { t, method } = useWords();
+export function FormPaymentDetails({ form }) {
+  const { t, method } = useLocale();
   const options = PAYMENT_METHODS.map((value) => ({ value, label: method(value) }));
   return (
     <>
-      <Across even>
-        <BoundChoice form={form} name="method" label={t('payment.method')} options={options} />
-        <BoundDay form={form} />
-      </Across>
-      <BoundNote form={form} />
+      <HStack even>
+        <FormPicker form={form} name="method" label={t('payments.method')} options={options} />
+        <FormDay form={form} />
+      </HStack>
+      <FormNote form={form} />
     </>
   );
 }
 
 export function SubmitButton({ form, ...button }) {
   return (
-    <PushButton
-      title={useWords().t('common.save')}
+    <AppButton
+      title={useLocale().t('common.save')}
       busy={form.saving}
       onPress={form.submit}
       {...button}

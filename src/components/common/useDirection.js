@@ -1,23 +1,23 @@
 // Keeps the phone's direction of writing in step with the language.
 import { useEffect, useRef } from 'react';
-import { TURNS_BY_RELOADING, faceDirection } from '@/device/direction';
+import { DIRECTION_NEEDS_RELOAD, applyDirection } from '@/device/direction';
 import { useBackupLog } from '@/state/backupLog.js';
-import { closeBooks, useBooks } from '@/state/database.js';
-import { useLongWork } from '@/state/progress.js';
+import { closeAppDatabase, useDatabase } from '@/state/database.js';
+import { useProgress } from '@/state/progress.js';
 import { useOverlays } from '@/ui/index.js';
-import { tryAndTell } from './actions.js';
+import { runAction } from './actions.js';
 
 /** A reload would lose a half-filled onboarding, an open question or a restore, so it waits. */
 export function useDirection(rtl) {
-  const founded = useBooks((books) => Boolean(books.academy));
+  const hasAcademy = useDatabase((state) => Boolean(state.academy));
   const undisturbed = useOverlays(({ sheet, questions }) => !sheet && questions.length === 0);
-  const idle = useLongWork((work) => work.step === null);
+  const idle = useProgress((work) => work.step === null);
   const followedUp = useBackupLog((log) => log.justRestored === null);
-  const free = !TURNS_BY_RELOADING || (founded && undisturbed && idle && followedUp);
+  const free = !DIRECTION_NEEDS_RELOAD || (hasAcademy && undisturbed && idle && followedUp);
   const facing = useRef(null);
   useEffect(() => {
     if (!free || facing.current === rtl) return;
     facing.current = rtl;
-    tryAndTell(() => faceDirection(rtl, closeBooks));
+    runAction(() => applyDirection(rtl, closeAppDatabase));
   }, [free, rtl]);
 }

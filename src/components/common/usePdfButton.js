@@ -5,56 +5,56 @@ import { readStatement } from '@/data/fees/statement.js';
 import { readReceipt } from '@/data/payments/receipts.js';
 import { readDuesList } from '@/data/reports/duesList.js';
 import { readMonthReport } from '@/data/reports/monthReport.js';
-import { REPEATS_HEADINGS, handOver } from '@/device/pdf';
-import { readPaperFonts } from '@/device/pdfFonts.js';
-import { duesListPaper } from '@/pdf/duesList.js';
-import { monthReportPaper } from '@/pdf/monthReport.js';
+import { REPEATS_HEADINGS, sharePdf } from '@/device/pdf';
+import { loadPdfFonts } from '@/device/pdfFonts.js';
+import { duesListPdf } from '@/pdf/duesList.js';
+import { monthReportPdf } from '@/pdf/monthReport.js';
 import { withNastaliq } from '@/pdf/nastaliq.js';
-import { receiptPaper } from '@/pdf/receipt.js';
-import { resultCardsPaper } from '@/pdf/resultCards.js';
-import { statementPaper } from '@/pdf/statement.js';
+import { receiptPdf } from '@/pdf/receipt.js';
+import { resultCardsPdf } from '@/pdf/resultCards.js';
+import { statementPdf } from '@/pdf/statement.js';
 import { Refusal } from '@/rules/refusal.js';
-import { readBooks, useBooks } from '@/state/database.js';
+import { runRead, useDatabase } from '@/state/database.js';
 import { usePreferences } from '@/state/preferences.js';
-import { wordsNow } from '@/state/useLocale.js';
+import { getLocale } from '@/state/useLocale.js';
 import { paletteFor } from '@/ui/index.js';
-import { useAttempt } from './actions.js';
+import { useAction } from './actions.js';
 
-const PAPERS = {
-  receipt: { read: readReceipt, layOut: receiptPaper },
-  statement: { read: readStatement, layOut: statementPaper },
-  duesList: { read: readDuesList, layOut: duesListPaper },
-  resultCards: { read: readResultCards, layOut: resultCardsPaper, proFeature: 'resultCards' },
-  report: { read: readMonthReport, layOut: monthReportPaper, proFeature: 'reports' },
+const PDFS = {
+  receipt: { read: readReceipt, render: receiptPdf },
+  statement: { read: readStatement, render: statementPdf },
+  duesList: { read: readDuesList, render: duesListPdf },
+  resultCards: { read: readResultCards, render: resultCardsPdf, proFeature: 'resultCards' },
+  report: { read: readMonthReport, render: monthReportPdf, proFeature: 'reports' },
 };
 
-function stationeryNow() {
-  const { academy, today } = useBooks.getState();
+function getPdfContext() {
+  const { academy, today } = useDatabase.getState();
   return {
     academy,
     today,
-    words: wordsNow(),
+    locale: getLocale(),
     colour: paletteFor('light', usePreferences.getState().accent).header,
     repeatsHeadings: REPEATS_HEADINGS,
   };
 }
 
-async function sharePaper({ read, layOut }, which) {
-  const paper = layOut(await readBooks(read, which), stationeryNow());
+async function createAndSharePdf({ read, render }, which) {
+  const pdf = render(await runRead(read, which), getPdfContext());
   try {
-    await handOver(await withNastaliq(paper, readPaperFonts));
+    await sharePdf(await withNastaliq(pdf, loadPdfFonts));
   } catch (cause) {
     console.error(cause);
-    throw new Refusal('printFailed', {}, { cause });
+    throw new Refusal('pdfFailed', {}, { cause });
   }
 }
 
-/** The props of a button that shares the paper of this `name`. `which` is what its read takes. */
-export function usePaperButton(name, which) {
-  const paper = PAPERS[name];
-  const share = () => sharePaper(paper, which);
-  const [onPress, busy] = useAttempt(() =>
-    paper.proFeature ? withPro(paper.proFeature, share) : share(),
+/** The props of a button that shares the PDF of this `name`. `which` is what its read takes. */
+export function usePdfButton(name, which) {
+  const pdf = PDFS[name];
+  const share = () => createAndSharePdf(pdf, which);
+  const [onPress, busy] = useAction(() =>
+    pdf.proFeature ? withPro(pdf.proFeature, share) : share(),
   );
   return { icon: 'document-text-outline', onPress, busy };
 }

@@ -1,8 +1,8 @@
 // A form that is checked by the same schema as the write behind it.
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
-import { asIssue } from '@/rules/inputs.js';
-import { useAttempt } from './actions.js';
+import { refusalToIssue } from '@/rules/inputs.js';
+import { useAction } from './actions.js';
 
 /** What `save` gives when the owner backs out of a question, so that the form stays as it is. */
 export const NOT_SAVED = Symbol('not saved');
@@ -12,7 +12,7 @@ export const NOT_SAVED = Symbol('not saved');
  * `after(result, values, …)` runs, with any arguments given to `submit`.
  * Gives react-hook-form's own object, plus `submit`, `saving` and `unsaved`.
  */
-export function useEntryForm({ schema, initial, save, after }) {
+export function useSchemaForm({ schema, initial, save, after }) {
   const form = useForm({
     defaultValues: initial,
     resolver: valibotResolver(schema),
@@ -27,7 +27,7 @@ export function useEntryForm({ schema, initial, save, after }) {
       result = await save(values);
     } catch (error) {
       if (!error.values?.field) throw error;
-      form.setError(error.values.field, { message: asIssue(error) }, { shouldFocus: true });
+      form.setError(error.values.field, { message: refusalToIssue(error) }, { shouldFocus: true });
       return;
     }
     if (result === NOT_SAVED) return;
@@ -35,6 +35,6 @@ export function useEntryForm({ schema, initial, save, after }) {
     await after(result, values, ...extra);
   }
 
-  const [submit, saving] = useAttempt((...extra) => form.handleSubmit(() => saveValid(extra))());
+  const [submit, saving] = useAction((...extra) => form.handleSubmit(() => saveValid(extra))());
   return { ...form, submit, saving, unsaved: form.formState.isDirty };
 }

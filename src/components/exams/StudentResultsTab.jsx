@@ -2,45 +2,41 @@
 import { router } from 'expo-router';
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { readResults } from '@/data/exams/tests.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { ListLine, NothingYet, PushButton } from '@/ui/index.js';
+import { AppButton, EmptyMessage, ListItem } from '@/ui/index.js';
 import { startResultCard } from './ResultCardSheet.jsx';
 import { RankBadge, ScoreTrail } from './scores.jsx';
 
-export function MarksTab({ student, header }) {
-  const { t, dotted, nearDay } = useWords();
-  const reading = useRead(readResults, [student.id]);
+export function StudentResultsTab({ student, header }) {
+  const { t, joinDetails, shortDay } = useLocale();
+  const results = useRead(readResults, [student.id]);
   return (
     <ReadList
-      reading={reading}
+      result={results}
       keyOf={(result) => result.testId}
       header={
         <>
           {header}
-          {reading.data?.length > 0 && (
-            <PushButton
+          {results.data?.length > 0 && (
+            <AppButton
               kind="outline"
               icon="ribbon-outline"
-              title={t('cards.share')}
+              title={t('resultCards.share')}
               onPress={() => startResultCard(student)}
             />
           )}
         </>
       }
       empty={
-        <NothingYet icon="school-outline" title={t('tests.noResults')}>
-          <PushButton
-            kind="outline"
-            title={t('tests.open')}
-            onPress={() => router.push('/tests')}
-          />
-        </NothingYet>
+        <EmptyMessage icon="school-outline" title={t('tests.noResults')}>
+          <AppButton kind="outline" title={t('tests.open')} onPress={() => router.push('/tests')} />
+        </EmptyMessage>
       }
-      renderLine={(result) => (
-        <ListLine
+      renderRow={(result) => (
+        <ListItem
           title={result.title}
-          detail={dotted(nearDay(result.date), result.className)}
+          detail={joinDetails(shortDay(result.date), result.className)}
           lead={<RankBadge rank={result.rank} />}
           trail={<ScoreTrail result={result} maxMarks={result.maxMarks} />}
           onPress={() => router.push(`/tests/${result.testId}`)}

@@ -2,29 +2,33 @@
 import { router } from 'expo-router';
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { readTests } from '@/data/exams/tests.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { usePagedRead } from '@/state/useRead.js';
-import { ListLine, NothingYet, PushButton, StatusTag } from '@/ui/index.js';
+import { AppButton, EmptyMessage, ListItem, StatusTag } from '@/ui/index.js';
 
-export function startTest(classId) {
+export function goToNewTest(classId) {
   router.push({ pathname: '/tests/form', params: { classId } });
 }
 
 /** Without a `classId` it lists every class's. `nextStep` shows when there are none. */
 export function TestList({ classId, nextStep, ...list }) {
-  const { t, nearDay, dotted } = useWords();
+  const { t, shortDay, joinDetails } = useLocale();
   return (
     <ReadList
-      reading={usePagedRead(readTests, { classId })}
+      result={usePagedRead(readTests, { classId })}
       empty={
-        <NothingYet icon="school-outline" title={t('tests.none')} detail={t('tests.noneHint')}>
+        <EmptyMessage icon="school-outline" title={t('tests.none')} detail={t('tests.noneHint')}>
           {nextStep}
-        </NothingYet>
+        </EmptyMessage>
       }
-      renderLine={({ id, title, className, date, maxMarks, entered }) => (
-        <ListLine
+      renderRow={({ id, title, className, date, maxMarks, entered }) => (
+        <ListItem
           title={title}
-          detail={dotted(!classId && className, nearDay(date), t('tests.outOf', { maxMarks }))}
+          detail={joinDetails(
+            !classId && className,
+            shortDay(date),
+            t('tests.outOf', { maxMarks }),
+          )}
           trail={
             <StatusTag tone={entered ? 'good' : 'warn'}>
               {entered ? t('tests.entered', { students: entered }) : t('tests.noMarks')}
@@ -38,18 +42,18 @@ export function TestList({ classId, nextStep, ...list }) {
   );
 }
 
-export function ClassTestsTab({ group, header }) {
-  const { t } = useWords();
+export function ClassTestsTab({ classGroup, header }) {
+  const { t } = useLocale();
   const withAdd = (
     <>
       {header}
-      <PushButton
+      <AppButton
         kind="outline"
         icon="add"
         title={t('tests.add')}
-        onPress={() => startTest(group.id)}
+        onPress={() => goToNewTest(classGroup.id)}
       />
     </>
   );
-  return <TestList classId={group.id} header={withAdd} />;
+  return <TestList classId={classGroup.id} header={withAdd} />;
 }

@@ -1,12 +1,12 @@
 // A rank and a score, as a ranking and a student's results show them.
 import { View } from 'react-native';
 import { marksOutOf, marksPercent } from '@/rules/marks.js';
-import { useWords } from '@/state/useLocale.js';
-import { CORNER, Down, Ink, StatusTag, stylesFrom } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText, RADIUS, StatusTag, VStack, makeStyles } from '@/ui/index.js';
 
 /** Gold for the first three, and a dash for the unranked. */
 export function RankBadge({ rank }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   const styles = useStyles();
   const leading = rank !== null && rank <= 3;
   return (
@@ -15,31 +15,31 @@ export function RankBadge({ rank }) {
       aria-label={rank ? t('tests.rank', { rank }) : t('tests.unranked')}
       style={[styles.badge, leading && styles.leading]}
     >
-      <Ink kind="strong" tone={leading ? 'onGold' : 'secondary'} centred>
+      <AppText kind="strong" tone={leading ? 'onGold' : 'secondary'} centered>
         {rank ?? '—'}
-      </Ink>
+      </AppText>
     </View>
   );
 }
 
 export function ScoreTrail({ result: { marks, absent }, maxMarks }) {
-  const { t, ltr, percent } = useWords();
-  if (absent) return <StatusTag tone="bad">{t('register.absent')}</StatusTag>;
+  const { t, ltr, percent } = useLocale();
+  if (absent) return <StatusTag tone="bad">{t('attendance.absent')}</StatusTag>;
   if (marks === null) return <StatusTag tone="secondary">{t('tests.noMarks')}</StatusTag>;
   return (
-    <Down align="end">
-      <Ink kind="strong">{ltr(marksOutOf(marks, maxMarks))}</Ink>
-      <Ink kind="secondary">{percent(marksPercent(marks, maxMarks))}</Ink>
-    </Down>
+    <VStack align="end">
+      <AppText kind="strong">{ltr(marksOutOf(marks, maxMarks))}</AppText>
+      <AppText kind="secondary">{percent(marksPercent(marks, maxMarks))}</AppText>
+    </VStack>
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   badge: {
     minWidth: 36,
     minHeight: 36,
     justifyContent: 'center',
-    borderRadius: CORNER.pill,
+    borderRadius: RADIUS.pill,
     backgroundColor: palette.wash.secondary,
   },
   leading: { backgroundColor: palette.fill.gold },

@@ -1,12 +1,12 @@
 // The header that a test's marks sheet and its ranking share.
 import { router } from 'expo-router';
 
-export function testHeading(test, { t, dotted, nearDay }) {
+export function testHeading(test, { t, joinDetails, shortDay }) {
   return {
     title: test.title,
-    detail: dotted(
+    detail: joinDetails(
       test.className,
-      nearDay(test.date),
+      shortDay(test.date),
       t('tests.outOf', { maxMarks: test.maxMarks }),
     ),
     actions: [

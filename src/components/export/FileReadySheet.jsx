@@ -1,31 +1,31 @@
 // Hands over a workbook that has just been made: to another app, or into a folder.
-import { useAttempt } from '@/components/common/actions.js';
-import { ONLY_DOWNLOADS, offerFile, saveToFolder } from '@/device/files';
-import { useWords } from '@/state/useLocale.js';
-import { PushButton, SheetFrame, flash, lowerSheet } from '@/ui/index.js';
+import { useAction } from '@/components/common/actions.js';
+import { ONLY_DOWNLOADS, saveToFolder, shareFile } from '@/device/files';
+import { useLocale } from '@/state/useLocale.js';
+import { AppButton, SheetFrame, closeSheet, showSnackbar } from '@/ui/index.js';
 
 export function FileReadySheet({ file }) {
-  const { t, ltr } = useWords();
-  const [share, sharing] = useAttempt(() => offerFile(file));
-  const [save, saving] = useAttempt(async () => {
+  const { t, ltr } = useLocale();
+  const [share, sharing] = useAction(() => shareFile(file));
+  const [save, saving] = useAction(async () => {
     if (!(await saveToFolder(file))) return;
-    lowerSheet();
-    flash(t('common.saved'));
+    closeSheet();
+    showSnackbar(t('common.saved'));
   });
   return (
-    <SheetFrame title={t('workbook.ready')} detail={ltr(file.name)}>
+    <SheetFrame title={t('export.ready')} detail={ltr(file.name)}>
       {!ONLY_DOWNLOADS && (
-        <PushButton
+        <AppButton
           icon="share-social-outline"
-          title={t('workbook.share')}
+          title={t('export.share')}
           busy={sharing}
           onPress={share}
         />
       )}
-      <PushButton
+      <AppButton
         kind={ONLY_DOWNLOADS ? undefined : 'outline'}
         icon="download-outline"
-        title={t('workbook.saveToPhone')}
+        title={t('export.saveToPhone')}
         busy={saving}
         onPress={save}
       />

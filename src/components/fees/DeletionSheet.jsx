@@ -1,16 +1,16 @@
 // Deletes something from the ledger, after saying what that will do and asking why.
 import { FormSheet } from '@/components/common/FormSheet.jsx';
-import { BoundReason } from '@/components/common/formFields.jsx';
-import { reasonEntry } from '@/rules/inputs.js';
-import { useWords } from '@/state/useLocale.js';
-import { Ink } from '@/ui/index.js';
+import { FormReason } from '@/components/common/formFields.jsx';
+import { reasonSchema } from '@/rules/inputs.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText } from '@/ui/index.js';
 
 export function DeletionSheet({ title, effect, remove, children }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <FormSheet
       title={title}
-      schema={reasonEntry}
+      schema={reasonSchema}
       initial={{ reason: '' }}
       save={remove}
       button={{ kind: 'danger', title: t('common.yesDelete') }}
@@ -18,9 +18,9 @@ export function DeletionSheet({ title, effect, remove, children }) {
     >
       {(form) => (
         <>
-          <Ink>{effect}</Ink>
+          <AppText>{effect}</AppText>
           {children}
-          <BoundReason form={form} />
+          <FormReason form={form} />
         </>
       )}
     </FormSheet>

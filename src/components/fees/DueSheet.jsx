@@ -1,21 +1,28 @@
 // What can be done to one row of the ledger: edit, waive, undo a waiver, delete.
 import { FormSheet } from '@/components/common/FormSheet.jsx';
-import { useAttempt } from '@/components/common/actions.js';
-import { BoundAmount, BoundReason } from '@/components/common/formFields.jsx';
-import { editDue, removeDue, undoWaiver, waiveDue } from '@/data/fees/dues.js';
-import { dueEditEntry } from '@/rules/dues.js';
-import { reasonEntry } from '@/rules/inputs.js';
-import { groupedAmount } from '@/rules/money.js';
-import { writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
-import { ActionList, Ink, SheetFrame, flash, lowerSheet, raiseSheet } from '@/ui/index.js';
+import { useAction } from '@/components/common/actions.js';
+import { FormAmount, FormReason } from '@/components/common/formFields.jsx';
+import { deleteDue, undoWaiver, updateDueAmount, waiveDue } from '@/data/fees/dues.js';
+import { dueEditSchema } from '@/rules/dues.js';
+import { reasonSchema } from '@/rules/inputs.js';
+import { formatAmount } from '@/rules/money.js';
+import { runWrite } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
+import {
+  ActionList,
+  AppText,
+  SheetFrame,
+  closeSheet,
+  openSheet,
+  showSnackbar,
+} from '@/ui/index.js';
 import { DeletionSheet } from './DeletionSheet.jsx';
 
 function useDueHeading(due) {
-  const { t, money, dueName } = useWords();
+  const { t, money, dueName } = useLocale();
   return {
     title: dueName(due),
-    detail: t('ledger.paidOf', { paid: money(due.paid), amount: money(due.amount) }),
+    detail: t('fees.paidOf', { paid: money(due.paid), amount: money(due.amount) }),
   };
 }
 
@@ -26,46 +33,46 @@ function waysToWaive(due, { t, money }) {
   if (due.paid === 0)
     return [
       {
-        title: t(`ledger.waive${kind}`),
-        detail: t('ledger.noLongerOwed', { unpaid }),
+        title: t(`fees.waive${kind}`),
+        detail: t('fees.noLongerOwed', { unpaid }),
         whole: true,
       },
     ];
   const whole = {
-    title: t(`ledger.waiveWhole${kind}`),
-    detail: t('ledger.becomesAdvance', { paid }),
+    title: t(`fees.waiveWhole${kind}`),
+    detail: t('fees.becomesAdvance', { paid }),
     whole: true,
   };
   const rest = {
-    title: t('ledger.forgiveRest', { unpaid }),
-    detail: t('ledger.moneyStays', { paid }),
+    title: t('fees.forgiveRest', { unpaid }),
+    detail: t('fees.moneyStays', { paid }),
     whole: false,
   };
   return due.unpaid > 0 ? [rest, whole] : [whole];
 }
 
 export function DueSheet({ due }) {
-  const words = useWords();
-  const { t, money } = words;
+  const locale = useLocale();
+  const { t, money } = locale;
   const heading = useDueHeading(due);
-  const [undo] = useAttempt(async () => {
-    await writeBooks(undoWaiver, due.id);
-    lowerSheet();
-    flash(t('history.waiverUndone'));
+  const [undo] = useAction(async () => {
+    await runWrite(undoWaiver, due.id);
+    closeSheet();
+    showSnackbar(t('history.waiverUndone'));
   });
 
   const changes = due.waived
-    ? [{ icon: 'arrow-undo-outline', title: t('ledger.undoWaiver'), onPress: undo }]
+    ? [{ icon: 'arrow-undo-outline', title: t('fees.undoWaiver'), onPress: undo }]
     : [
         {
           icon: 'create-outline',
-          title: t('ledger.editAmount'),
-          onPress: () => raiseSheet(AmountEditSheet, { due }),
+          title: t('fees.editAmount'),
+          onPress: () => openSheet(AmountEditSheet, { due }),
         },
-        ...waysToWaive(due, words).map(({ whole, ...way }) => ({
+        ...waysToWaive(due, locale).map(({ whole, ...way }) => ({
           ...way,
           icon: 'gift-outline',
-          onPress: () => raiseSheet(WaiverSheet, { due, way, whole }),
+          onPress: () => openSheet(WaiverSheet, { due, way, whole }),
         })),
       ];
   const deletion = due.source !== 'auto' && {
@@ -73,12 +80,12 @@ export function DueSheet({ due }) {
     tone: 'bad',
     title: t('common.delete'),
     onPress: () =>
-      raiseSheet(DeletionSheet, {
-        title: t('common.deleteNamed', { name: words.own(heading.title) }),
+      openSheet(DeletionSheet, {
+        title: t('common.deleteNamed', { name: locale.isolate(heading.title) }),
         effect: due.paid
-          ? t('ledger.becomesAdvance', { paid: money(due.paid) })
-          : t('ledger.deleteEffect'),
-        remove: (typed) => writeBooks(removeDue, due.id, typed),
+          ? t('fees.becomesAdvance', { paid: money(due.paid) })
+          : t('fees.deleteEffect'),
+        remove: (typed) => runWrite(deleteDue, due.id, typed),
       }),
   };
   return (
@@ -89,18 +96,18 @@ export function DueSheet({ due }) {
 }
 
 function AmountEditSheet({ due }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <FormSheet
       {...useDueHeading(due)}
-      schema={dueEditEntry}
-      initial={{ amount: groupedAmount(due.amount), reason: '' }}
-      save={(typed) => writeBooks(editDue, due.id, typed)}
+      schema={dueEditSchema}
+      initial={{ amount: formatAmount(due.amount), reason: '' }}
+      save={(typed) => runWrite(updateDueAmount, due.id, typed)}
     >
       {(form) => (
         <>
-          <BoundAmount form={form} large hint={due.paid > 0 && t('ledger.surplusHint')} />
-          <BoundReason form={form} />
+          <FormAmount form={form} large hint={due.paid > 0 && t('fees.surplusHint')} />
+          <FormReason form={form} />
         </>
       )}
     </FormSheet>
@@ -111,16 +118,16 @@ function WaiverSheet({ due, way, whole }) {
   return (
     <FormSheet
       {...useDueHeading(due)}
-      schema={reasonEntry}
+      schema={reasonSchema}
       initial={{ reason: '' }}
-      save={(typed) => writeBooks(waiveDue, due.id, { ...typed, whole })}
+      save={(typed) => runWrite(waiveDue, due.id, { ...typed, whole })}
       button={{ title: way.title }}
-      done={useWords().t('history.waived')}
+      done={useLocale().t('history.waived')}
     >
       {(form) => (
         <>
-          <Ink>{way.detail}</Ink>
-          <BoundReason form={form} />
+          <AppText>{way.detail}</AppText>
+          <FormReason form={form} />
         </>
       )}
     </FormSheet>

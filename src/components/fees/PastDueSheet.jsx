@@ -1,38 +1,38 @@
 // Adds a due for a month that has no fee, such as one from before the app.
 import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { MonthStepper } from '@/components/common/MonthStepper.jsx';
-import { BoundAmount, useBound } from '@/components/common/formFields.jsx';
-import { addPastDue } from '@/data/fees/dues.js';
-import { pastDueEntry } from '@/rules/dues.js';
-import { groupedAmount } from '@/rules/money.js';
-import { useToday, writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
-import { Labelled } from '@/ui/index.js';
+import { FormAmount, useFormField } from '@/components/common/formFields.jsx';
+import { createPastDue } from '@/data/fees/dues.js';
+import { pastDueSchema } from '@/rules/dues.js';
+import { formatAmount } from '@/rules/money.js';
+import { runWrite, useToday } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
+import { FieldFrame } from '@/ui/index.js';
 
 export function PastDueSheet({ student, month }) {
   return (
     <FormSheet
-      title={useWords().t('ledger.addPastDue')}
+      title={useLocale().t('fees.addPastDue')}
       detail={student.name}
-      schema={pastDueEntry(useToday())}
-      initial={{ month, amount: student.monthlyFee ? groupedAmount(student.monthlyFee) : '' }}
-      save={(typed) => writeBooks(addPastDue, student.id, typed)}
+      schema={pastDueSchema(useToday())}
+      initial={{ month, amount: student.monthlyFee ? formatAmount(student.monthlyFee) : '' }}
+      save={(typed) => runWrite(createPastDue, student.id, typed)}
     >
       {(form) => (
         <>
-          <BoundMonth form={form} />
-          <BoundAmount form={form} large />
+          <FormMonth form={form} />
+          <FormAmount form={form} large />
         </>
       )}
     </FormSheet>
   );
 }
 
-function BoundMonth({ form }) {
-  const [{ error, ...stepper }] = useBound({ form, name: 'month' });
+function FormMonth({ form }) {
+  const [{ error, ...stepper }] = useFormField({ form, name: 'month' });
   return (
-    <Labelled label={useWords().t('common.month')} error={error}>
+    <FieldFrame label={useLocale().t('common.month')} error={error}>
       <MonthStepper {...stepper} />
-    </Labelled>
+    </FieldFrame>
   );
 }

@@ -2,18 +2,18 @@
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { AmountAndStatus } from '@/components/students/StudentListItem.jsx';
 import { readLedger } from '@/data/fees/ledger.js';
-import { groupedBy } from '@/lib/lists.js';
+import { groupBy } from '@/lib/lists.js';
 import { monthOf, shiftMonth } from '@/rules/days.js';
 import { useToday } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { Across, ListLine, NothingYet, PushButton, raiseSheet } from '@/ui/index.js';
-import { ChargeSheet } from './ChargeSheet.jsx';
+import { AppButton, EmptyMessage, HStack, ListItem, openSheet } from '@/ui/index.js';
+import { AddChargeSheet } from './AddChargeSheet.jsx';
 import { DueSheet } from './DueSheet.jsx';
 import { PastDueSheet } from './PastDueSheet.jsx';
 
 function newestMonthFirst(dues) {
-  return [...groupedBy(dues, (due) => due.month).values()].reverse().flat();
+  return [...groupBy(dues, (due) => due.month).values()].reverse().flat();
 }
 
 function latestMonthWithoutFee(dues, today) {
@@ -23,61 +23,61 @@ function latestMonthWithoutFee(dues, today) {
   return month;
 }
 
-export function LedgerTab({ student, header }) {
-  const { t, month } = useWords();
+export function StudentFeesTab({ student, header }) {
+  const { t, month } = useLocale();
   const today = useToday();
-  const reading = useRead(readLedger, student.id);
-  const addPastDue = () =>
-    raiseSheet(PastDueSheet, { student, month: latestMonthWithoutFee(reading.data ?? [], today) });
+  const result = useRead(readLedger, student.id);
+  const createPastDue = () =>
+    openSheet(PastDueSheet, { student, month: latestMonthWithoutFee(result.data ?? [], today) });
   const startsLater = student.status === 'active' && student.monthlyFee !== null;
   return (
     <ReadList
-      reading={reading}
+      result={result}
       itemsOf={newestMonthFirst}
       header={
         <>
           {header}
-          <Across even>
-            <PushButton kind="outline" title={t('ledger.addPastDue')} onPress={addPastDue} />
-            <PushButton
+          <HStack even>
+            <AppButton kind="outline" title={t('fees.addPastDue')} onPress={createPastDue} />
+            <AppButton
               kind="outline"
               title={t('charge.add')}
-              onPress={() => raiseSheet(ChargeSheet, { students: [student] })}
+              onPress={() => openSheet(AddChargeSheet, { students: [student] })}
             />
-          </Across>
+          </HStack>
         </>
       }
       empty={
-        <NothingYet
+        <EmptyMessage
           icon="calendar-outline"
-          title={t('ledger.none')}
+          title={t('fees.none')}
           detail={
             startsLater
-              ? t('ledger.startsIn', { month: month(student.billFrom) })
-              : t('ledger.needsClass')
+              ? t('fees.startsIn', { month: month(student.billFrom) })
+              : t('fees.needsClass')
           }
         />
       }
-      renderLine={(due) => <DueLine due={due} />}
+      renderRow={(due) => <DueRow due={due} />}
     />
   );
 }
 
-function DueLine({ due }) {
-  const { t, money, month, dueName, dotted } = useWords();
+function DueRow({ due }) {
+  const { t, money, month, dueName, joinDetails } = useLocale();
   const partPaid = due.paid > 0 && due.paid < due.amount;
   return (
-    <ListLine
+    <ListItem
       title={dueName(due)}
-      detail={dotted(
+      detail={joinDetails(
         (due.name || due.carried) && month(due.month),
-        due.source === 'past_due' && !due.carried && t('ledger.pastDue'),
-        due.edited && t('ledger.edited'),
-        partPaid && t('ledger.paidPart', { amount: money(due.paid) }),
-        partPaid && due.overdue && t('ledger.overduePart', { amount: money(due.overdue) }),
+        due.source === 'past_due' && !due.carried && t('fees.pastDue'),
+        due.edited && t('fees.edited'),
+        partPaid && t('fees.paidPart', { amount: money(due.paid) }),
+        partPaid && due.overdue && t('fees.overduePart', { amount: money(due.overdue) }),
       )}
       trail={<AmountAndStatus amount={due.amount} status={due.status} tone="text" />}
-      onPress={() => raiseSheet(DueSheet, { due })}
+      onPress={() => openSheet(DueSheet, { due })}
     />
   );
 }

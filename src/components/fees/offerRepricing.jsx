@@ -1,16 +1,16 @@
 // After a fee, a discount or a class changes: asks whether this month should change too.
 import { EffectList } from '@/components/common/EffectList.jsx';
 import { repriceThisMonth } from '@/data/fees/feePlans.js';
-import { writeBooks } from '@/state/database.js';
-import { wordsNow } from '@/state/useLocale.js';
-import { askOwner } from '@/ui/index.js';
+import { runWrite } from '@/state/database.js';
+import { getLocale } from '@/state/useLocale.js';
+import { showDialog } from '@/ui/index.js';
 
 /** `repricings` is what the change gave back: this month's fees, each with its `newAmount`. */
 export async function offerRepricing(repricings) {
   if (repricings.length === 0) return;
-  const { t, money, monthName } = wordsNow();
+  const { t, money, monthName } = getLocale();
   const month = monthName(repricings[0].month);
-  const agreed = await askOwner({
+  const agreed = await showDialog({
     title: t('reprice.title', { month }),
     body: t('reprice.body', { month }),
     content: (
@@ -25,7 +25,7 @@ export async function offerRepricing(repricings) {
     dismiss: t('reprice.later'),
   });
   if (agreed)
-    await writeBooks(
+    await runWrite(
       repriceThisMonth,
       repricings.map((due) => due.studentId),
     );

@@ -1,33 +1,33 @@
-// Asks how and when a roster's advances were paid. Neither is assumed, since both reach Collection.
+// Asks how and when a spreadsheet's advances were paid. Neither is assumed, since both reach Collection.
 import { PAYMENT_METHODS } from '@/rules/payments.js';
 import { useToday } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
-import { Across, ChoiceEntry, Ink, MomentEntry, Slab } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText, DateTimeField, HStack, PickerField, Surface } from '@/ui/index.js';
 
 export function AdvanceDetails({ total, choices: { advanceMethod, advanceDate }, choose }) {
-  const { t, money, method, nearDay } = useWords();
+  const { t, money, method, shortDay } = useLocale();
   const today = useToday();
   const methods = PAYMENT_METHODS.map((value) => ({ value, label: method(value) }));
   return (
-    <Slab>
-      <Ink kind="heading">{t('roster.advances', { amount: money(total) })}</Ink>
-      <Ink kind="secondary">{t('roster.advancesHint')}</Ink>
-      <Across even>
-        <ChoiceEntry
-          label={t('payment.method')}
-          options={[{ value: '', label: t('roster.notChosen') }, ...methods]}
+    <Surface>
+      <AppText kind="heading">{t('import.advances', { amount: money(total) })}</AppText>
+      <AppText kind="secondary">{t('import.advancesHint')}</AppText>
+      <HStack even>
+        <PickerField
+          label={t('payments.method')}
+          options={[{ value: '', label: t('import.notChosen') }, ...methods]}
           value={advanceMethod}
           onChange={(chosen) => choose(() => ({ advanceMethod: chosen }))}
         />
-        <MomentEntry
+        <DateTimeField
           label={t('common.date')}
           key={advanceDate ? 'chosen' : 'blank'}
           value={advanceDate || undefined}
-          shown={advanceDate ? nearDay(advanceDate) : t('roster.notChosen')}
+          shown={advanceDate ? shortDay(advanceDate) : t('import.notChosen')}
           latest={today}
           onChange={(day) => choose(() => ({ advanceDate: day }))}
         />
-      </Across>
-    </Slab>
+      </HStack>
+    </Surface>
   );
 }

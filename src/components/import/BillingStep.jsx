@@ -1,24 +1,33 @@
 // The import's last step: how the balances are billed, what that comes to, and the save.
-import { useAttempt } from '@/components/common/actions.js';
-import { saveRoster } from '@/data/import/importStudents.js';
-import { rosterWords } from '@/i18n/importText.js';
-import { sumOf } from '@/lib/lists.js';
-import { writeBooks } from '@/state/database.js';
-import { showingProgress } from '@/state/progress.js';
-import { useWords } from '@/state/useLocale.js';
-import { Advice, Headed, Ink, ListLine, LongList, Slab, TallyLine, flash } from '@/ui/index.js';
+import { useAction } from '@/components/common/actions.js';
+import { saveImport } from '@/data/import/importStudents.js';
+import { importText } from '@/i18n/importText.js';
+import { sumBy } from '@/lib/lists.js';
+import { runWrite } from '@/state/database.js';
+import { withProgress } from '@/state/progress.js';
+import { useLocale } from '@/state/useLocale.js';
+import {
+  AppText,
+  FigureRow,
+  ListItem,
+  Notice,
+  Surface,
+  TitledSection,
+  VirtualList,
+  showSnackbar,
+} from '@/ui/index.js';
 import { AdvanceDetails } from './AdvanceDetails.jsx';
-import { FreeRoom } from './FreeLimitNotice.jsx';
+import { FreeLimitNotice } from './FreeLimitNotice.jsx';
 import { MonthQuestion } from './MonthQuestion.jsx';
 import { StepFrame } from './StepFrame.jsx';
 
 export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDone }) {
-  const { t } = useWords();
-  const [save] = useAttempt(async () => {
-    const count = await showingProgress('importing', (report) =>
-      writeBooks(saveRoster, rows, choices, report),
+  const { t } = useLocale();
+  const [save] = useAction(async () => {
+    const count = await withProgress('importing', (report) =>
+      runWrite(saveImport, rows, choices, report),
     );
-    flash(t('roster.imported', { count }));
+    showSnackbar(t('import.imported', { count }));
     onDone();
   });
   const { includesThisMonth, advanceMethod, advanceDate } = choices;
@@ -34,12 +43,12 @@ export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDo
         onAnswer={(answer) => choose(() => ({ includesThisMonth: answer }))}
       />
       {advances > 0 && <AdvanceDetails total={advances} choices={choices} choose={choose} />}
-      <FreeRoom plan={plan} />
+      <FreeLimitNotice plan={plan} />
       {answered && <BillTotals plan={plan} />}
     </>
   );
   const onward = {
-    title: t('roster.import', { count: plan.students.length }),
+    title: t('import.import', { count: plan.students.length }),
     disabled: !answered || lacksDetails,
     onPress: save,
   };
@@ -47,76 +56,76 @@ export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDo
     <StepFrame
       step={step}
       onward={onward}
-      hint={answered && lacksDetails && t('roster.advancesFirst')}
+      hint={answered && lacksDetails && t('import.advancesFirst')}
     >
-      <LongList
+      <VirtualList
         items={answered ? plan.students : []}
         keyOf={({ key }) => key}
         header={header}
-        renderLine={(student) => <OpeningLine student={student} month={plan.month} />}
+        renderRow={(student) => <OpeningBalanceRow student={student} month={plan.month} />}
       />
     </StepFrame>
   );
 }
 
 function BillTotals({ plan: { month, figures, underbilled, joiningLater } }) {
-  const words = useWords();
-  const { t, money, monthName } = words;
-  const { names } = rosterWords(words);
-  const shortfall = money(sumOf(underbilled, (student) => student.shortfall));
+  const locale = useLocale();
+  const { t, money, monthName } = locale;
+  const { names } = importText(locale);
+  const shortfall = money(sumBy(underbilled, (student) => student.shortfall));
   return (
-    <Headed title={t('roster.willAdd')}>
-      <Slab>
-        <TallyLine
-          label={t('roster.dueIn', { month: monthName(month) })}
+    <TitledSection title={t('import.willAdd')}>
+      <Surface>
+        <FigureRow
+          label={t('import.dueIn', { month: monthName(month) })}
           value={money(figures.due)}
         />
         {['outstanding', 'arrears'].map((name) => (
-          <TallyLine
+          <FigureRow
             key={name}
             label={t(`figures.${name}`)}
             value={money(figures[name])}
             tone={figures[name] > 0 ? 'bad' : 'text'}
           />
         ))}
-        <TallyLine label={t('roster.everyMonth')} value={money(figures.monthly)} />
-      </Slab>
+        <FigureRow label={t('import.everyMonth')} value={money(figures.monthly)} />
+      </Surface>
       {underbilled.length > 0 && (
-        <Advice tone="warn">
-          {t('roster.underbilled', { amount: shortfall, names: names(underbilled) })}
-        </Advice>
+        <Notice tone="warn">
+          {t('import.underbilled', { amount: shortfall, names: names(underbilled) })}
+        </Notice>
       )}
       {joiningLater.length > 0 && (
-        <Advice tone="warn">{t('roster.joiningLater', { names: names(joiningLater) })}</Advice>
+        <Notice tone="warn">{t('import.joiningLater', { names: names(joiningLater) })}</Notice>
       )}
-    </Headed>
+    </TitledSection>
   );
 }
 
-function OpeningLine({ student, month }) {
-  const { t, money, percent, monthName, dotted } = useWords();
+function OpeningBalanceRow({ student, month }) {
+  const { t, money, percent, monthName, joinDetails } = useLocale();
   const { name, monthlyFee, discount, thisMonth, previous, advance, left } = student;
   const part = (label, amount) => amount > 0 && `${label} ${money(amount)}`;
   const off = (discount.discountType === 'percent' ? percent : money)(discount.discountValue);
-  const terms = dotted(
+  const terms = joinDetails(
     t('classes.feeAMonth', { amount: money(monthlyFee ?? 0) }),
-    discount.discountValue > 0 && t('roster.off', { discount: off }),
+    discount.discountValue > 0 && t('import.off', { discount: off }),
   );
   const opening = [
     part(monthName(month), thisMonth),
-    part(t('ledger.previousBalance'), previous),
+    part(t('fees.previousBalance'), previous),
     part(t('status.advance'), advance),
   ];
   const owes = thisMonth + previous - advance;
   return (
-    <ListLine
+    <ListItem
       title={name}
       detail={[left ? t('status.left') : terms, ...opening].filter(Boolean).join('\n')}
       trail={
         owes > 0 && (
-          <Ink kind="strong" tone="bad">
+          <AppText kind="strong" tone="bad">
             {money(owes)}
-          </Ink>
+          </AppText>
         )
       }
     />

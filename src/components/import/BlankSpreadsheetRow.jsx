@@ -1,23 +1,23 @@
-// Offers the blank roster, on both the import and the export screen.
-import { useAttempt } from '@/components/common/actions.js';
+// Offers the blank spreadsheet, on both the import and the export screen.
+import { useAction } from '@/components/common/actions.js';
 import { FileReadySheet } from '@/components/export/FileReadySheet.jsx';
-import { blankRoster } from '@/spreadsheet/export/workbook.js';
-import { useWords } from '@/state/useLocale.js';
-import { ListLine, Ruled, raiseSheet } from '@/ui/index.js';
+import { blankSpreadsheet } from '@/spreadsheet/export/workbook.js';
+import { useLocale } from '@/state/useLocale.js';
+import { ListGroup, ListItem, openSheet } from '@/ui/index.js';
 
-export function TemplateLine() {
-  const words = useWords();
-  const [offer] = useAttempt(async () =>
-    raiseSheet(FileReadySheet, { file: await blankRoster(words) }),
+export function BlankSpreadsheetRow() {
+  const locale = useLocale();
+  const [offer] = useAction(async () =>
+    openSheet(FileReadySheet, { file: await blankSpreadsheet(locale) }),
   );
   return (
-    <Ruled>
-      <ListLine
+    <ListGroup>
+      <ListItem
         icon="document-outline"
-        title={words.t('roster.template')}
-        detail={words.t('roster.templateHint')}
+        title={locale.t('import.template')}
+        detail={locale.t('import.templateHint')}
         onPress={offer}
       />
-    </Ruled>
+    </ListGroup>
   );
 }

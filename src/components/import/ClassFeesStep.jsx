@@ -2,88 +2,88 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 import { FormSheet } from '@/components/common/FormSheet.jsx';
-import { BoundText } from '@/components/common/formFields.jsx';
-import { rosterWords } from '@/i18n/importText.js';
-import { classEntry } from '@/rules/classes.js';
-import { tidy } from '@/rules/text.js';
-import { useWords } from '@/state/useLocale.js';
+import { FormText } from '@/components/common/formFields.jsx';
+import { importText } from '@/i18n/importText.js';
+import { classSchema } from '@/rules/classes.js';
+import { cleanText } from '@/rules/text.js';
+import { useLocale } from '@/state/useLocale.js';
 import {
-  Across,
-  Advice,
-  Down,
-  GlyphButton,
-  Ink,
-  Labelled,
-  LongList,
-  NothingYet,
-  WritingBox,
-  askOwner,
-  raiseSheet,
+  AppText,
+  EmptyMessage,
+  FieldFrame,
+  HStack,
+  IconOnlyButton,
+  InputBox,
+  Notice,
+  VStack,
+  VirtualList,
+  openSheet,
+  showDialog,
 } from '@/ui/index.js';
 import { Inset } from './Inset.jsx';
 import { StepFrame } from './StepFrame.jsx';
 
-const nameEntry = v.object({ name: classEntry.entries.name });
+const nameSchema = v.object({ name: classSchema.entries.name });
 
 export function ClassFeesStep({ step, draft: { academy, plan }, choose, onDone }) {
-  const words = useWords();
-  const { t, problem, own } = words;
-  const { names } = rosterWords(words);
+  const locale = useLocale();
+  const { t, errorText, isolate } = locale;
+  const { names } = importText(locale);
   const [pressed, setPressed] = useState(false);
   const { newClasses, classless } = plan;
   const unpriced = newClasses.filter(({ refusal }) => refusal);
 
   function rename(from) {
     const onName = (to) => choose((now) => ({ renamed: [...now.renamed, [from, to]] }));
-    raiseSheet(ClassNameSheet, { from, onName });
+    openSheet(ClassNameSheet, { from, onName });
   }
 
   function confirm() {
     setPressed(true);
     if (unpriced.length === 0) onDone();
-    else askOwner({ title: t('roster.feesMissing'), body: names(unpriced) });
+    else showDialog({ title: t('import.feesMissing'), body: names(unpriced) });
   }
 
   function feeLine({ name, headcount, typedFee, refusal }) {
-    const error = refusal && (pressed || typedFee) && problem(refusal);
+    const error = refusal && (pressed || typedFee) && errorText(refusal);
     return (
       <Inset>
-        <Across>
-          <Down grow>
-            <Ink kind="strong">{name}</Ink>
-            <Ink kind="secondary">{t('students.count', { count: headcount })}</Ink>
-          </Down>
-          <GlyphButton
+        <HStack>
+          <VStack grow>
+            <AppText kind="strong">{name}</AppText>
+            <AppText kind="secondary">{t('students.count', { count: headcount })}</AppText>
+          </VStack>
+          <IconOnlyButton
             icon="create-outline"
-            label={t('roster.rename', { name: own(name) })}
+            label={t('import.rename', { name: isolate(name) })}
             onPress={() => rename(name)}
           />
-        </Across>
-        <Labelled label={t('classes.fee')} error={error}>
-          <WritingBox
+        </HStack>
+        <FieldFrame label={t('classes.fee')} error={error}>
+          <InputBox
             digits
             selectTextOnFocus
             inputMode="numeric"
-            label={t('roster.feeOf', { name: own(name) })}
-            lead={<Ink tone="secondary">{academy.currency}</Ink>}
+            label={t('import.feeOf', { name: isolate(name) })}
+            lead={<AppText tone="secondary">{academy.currency}</AppText>}
             invalid={Boolean(error)}
             value={typedFee}
             onChange={(typed) =>
               choose((now) => ({ fees: [...new Map(now.fees).set(name, typed)] }))
             }
           />
-        </Labelled>
+        </FieldFrame>
       </Inset>
     );
   }
 
   const header = (
     <>
-      {newClasses.length > 0 && <Advice>{t('roster.classesHint')}</Advice>}
+      {newClasses.length > 0 && <Notice>{t('import.classesHint')}</Notice>}
       {classless.length > 0 && (
-        <Advice tone="warn" action={{ title: t('roster.giveClass'), onPress: () => rename('') }}>
-          {t('roster.classless', { names: names(classless) })}
-        </Advice>
+        <Notice tone="warn" action={{ title: t('import.giveClass'), onPress: () => rename('') }}>
+          {t('import.classless', { names: names(classless) })}
+        </Notice>
       )}
     </>
   );
@@ -91,19 +91,21 @@ export function ClassFeesStep({ step, draft: { academy, plan }, choose, onDone }
     <StepFrame
       step={step}
       onward={{
-        title: t(newClasses.length > 0 ? 'roster.confirmFees' : 'roster.next'),
+        title: t(newClasses.length > 0 ? 'import.confirmFees' : 'import.next'),
         onPress: confirm,
       }}
     >
-      <LongList
+      <VirtualList
         items={newClasses}
         keyOf={({ name }) => name}
-        renderLine={feeLine}
+        renderRow={feeLine}
         header={header}
-        footer={newClasses.length > 0 && <Ink kind="secondary">{t('roster.timetableHint')}</Ink>}
+        footer={
+          newClasses.length > 0 && <AppText kind="secondary">{t('import.timetableHint')}</AppText>
+        }
         empty={
           classless.length === 0 ? (
-            <NothingYet icon="book-outline" title={t('roster.noNewClasses')} />
+            <EmptyMessage icon="book-outline" title={t('import.noNewClasses')} />
           ) : null
         }
       />
@@ -112,22 +114,17 @@ export function ClassFeesStep({ step, draft: { academy, plan }, choose, onDone }
 }
 
 function ClassNameSheet({ from, onName }) {
-  const { t, own } = useWords();
+  const { t, isolate } = useLocale();
   return (
     <FormSheet
-      title={from ? t('roster.rename', { name: own(from) }) : t('roster.giveClass')}
-      schema={nameEntry}
+      title={from ? t('import.rename', { name: isolate(from) }) : t('import.giveClass')}
+      schema={nameSchema}
       initial={{ name: from }}
-      save={({ name }) => onName(tidy(name))}
+      save={({ name }) => onName(cleanText(name))}
       done={t('common.done')}
     >
       {(form) => (
-        <BoundText
-          form={form}
-          name="name"
-          label={t('classes.name')}
-          hint={t('roster.renameHint')}
-        />
+        <FormText form={form} name="name" label={t('classes.name')} hint={t('import.renameHint')} />
       )}
     </FormSheet>
   );

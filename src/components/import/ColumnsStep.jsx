@@ -1,11 +1,11 @@
 // The import's first step: which sheets are read, and what each column means.
-import { useAttempt } from '@/components/common/actions.js';
+import { useAction } from '@/components/common/actions.js';
 import { MEANINGS } from '@/spreadsheet/import/headings.js';
-import { readRosterRows } from '@/spreadsheet/import/rows.js';
+import { parseImportRows } from '@/spreadsheet/import/rows.js';
 import { usedLayouts, withMeaning, withSheetUsed } from '@/spreadsheet/import/tables.js';
-import { showingProgress } from '@/state/progress.js';
-import { useWords } from '@/state/useLocale.js';
-import { Advice, ChoiceEntry, Ink, ListLine, LongList } from '@/ui/index.js';
+import { withProgress } from '@/state/progress.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText, ListItem, Notice, PickerField, VirtualList } from '@/ui/index.js';
 import { Inset } from './Inset.jsx';
 import { StepFrame } from './StepFrame.jsx';
 
@@ -15,27 +15,35 @@ function filledColumns(layout) {
     .map((column, turn) => ({ id: column + layout.key, layout, column, opens: turn === 0 }));
 }
 
-export function ColumnsStep({ step, draft: { roster, rows, academy }, onRoster, onRead, onDone }) {
-  const { t, own, list } = useWords();
-  const [readOn] = useAttempt(async () => {
-    const read = (report) => readRosterRows(roster, academy, report);
-    if (!rows) onRead(await showingProgress('readingRoster', read));
+export function ColumnsStep({
+  step,
+  draft: { spreadsheet, rows, academy },
+  onSpreadsheet,
+  onRead,
+  onDone,
+}) {
+  const { t, isolate, list } = useLocale();
+  const [readOn] = useAction(async () => {
+    const read = (report) => parseImportRows(spreadsheet, academy, report);
+    if (!rows) onRead(await withProgress('readingFile', read));
     onDone();
   });
-  const layouts = usedLayouts(roster);
+  const layouts = usedLayouts(spreadsheet);
   const sheets =
-    roster.sheets.length > 1 ? roster.sheets.map((sheet) => ({ id: sheet.name, sheet })) : [];
+    spreadsheet.sheets.length > 1
+      ? spreadsheet.sheets.map((sheet) => ({ id: sheet.name, sheet }))
+      : [];
   const nameless = layouts.some(({ meanings }) => !meanings.includes('name'));
   const lacking = layouts.length === 0 ? 'pickSheet' : nameless && 'pickName';
 
   function sheetLine({ name, headed, named, used }) {
     return (
-      <ListLine
-        title={t('roster.sheet', { sheet: own(name) })}
-        detail={named || used ? null : t('roster.noHeadings')}
+      <ListItem
+        title={t('import.sheet', { sheet: isolate(name) })}
+        detail={named || used ? null : t('import.noHeadings')}
         ticked={used}
         disabled={!headed}
-        onPress={() => onRoster(withSheetUsed(roster, name, !used))}
+        onPress={() => onSpreadsheet(withSheetUsed(spreadsheet, name, !used))}
       />
     );
   }
@@ -45,14 +53,16 @@ export function ColumnsStep({ step, draft: { roster, rows, academy }, onRoster, 
     return (
       <Inset>
         {opens && layouts.length > 1 && (
-          <Ink kind="heading">{t('roster.sheet', { sheet: list(layout.sheets) })}</Ink>
+          <AppText kind="heading">{t('import.sheet', { sheet: list(layout.sheets) })}</AppText>
         )}
-        <ChoiceEntry
-          label={heading ? own(heading) : t('roster.column', { number: column + 1 })}
-          hint={sample && t('roster.sample', { sample: own(sample) })}
-          options={MEANINGS.map((value) => ({ value, label: t(`roster.meanings.${value}`) }))}
+        <PickerField
+          label={heading ? isolate(heading) : t('import.column', { number: column + 1 })}
+          hint={sample && t('import.sample', { sample: isolate(sample) })}
+          options={MEANINGS.map((value) => ({ value, label: t(`import.meanings.${value}`) }))}
           value={layout.meanings[column]}
-          onChange={(meaning) => onRoster(withMeaning(roster, layout.key, column, meaning))}
+          onChange={(meaning) =>
+            onSpreadsheet(withMeaning(spreadsheet, layout.key, column, meaning))
+          }
         />
       </Inset>
     );
@@ -60,12 +70,12 @@ export function ColumnsStep({ step, draft: { roster, rows, academy }, onRoster, 
 
   return (
     <StepFrame step={step} onward={{ onPress: readOn, disabled: Boolean(lacking) }}>
-      <LongList
+      <VirtualList
         items={[...sheets, ...layouts.flatMap(filledColumns)]}
         header={
-          <Advice tone={lacking ? 'bad' : 'info'}>{t(`roster.${lacking || 'columnsHint'}`)}</Advice>
+          <Notice tone={lacking ? 'bad' : 'info'}>{t(`import.${lacking || 'columnsHint'}`)}</Notice>
         }
-        renderLine={(item) => (item.sheet ? sheetLine(item.sheet) : columnLine(item))}
+        renderRow={(item) => (item.sheet ? sheetLine(item.sheet) : columnLine(item))}
       />
     </StepFrame>
   );

@@ -1,18 +1,18 @@
-// Says how many of a roster's students the free tier has room for, when that is not all of them.
-import { offerPro } from '@/components/pro/paywall.js';
-import { readAgain } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
-import { Advice } from '@/ui/index.js';
+// Says how many of a spreadsheet's students the free tier has room for, when that is not all of them.
+import { openPaywall } from '@/components/pro/paywall.js';
+import { refreshScreens } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
+import { Notice } from '@/ui/index.js';
 
-export function FreeRoom({ plan: { students, noRoom } }) {
-  const { t } = useWords();
+export function FreeLimitNotice({ plan: { students, noRoom } }) {
+  const { t } = useLocale();
   if (noRoom.length === 0) return null;
   return (
-    <Advice
+    <Notice
       tone="warn"
-      action={{ title: t('pro.get'), onPress: () => offerPro('students', readAgain) }}
+      action={{ title: t('pro.get'), onPress: () => openPaywall('students', refreshScreens) }}
     >
-      {t('roster.fit', { fit: students.length, all: students.length + noRoom.length })}
-    </Advice>
+      {t('import.fit', { fit: students.length, all: students.length + noRoom.length })}
+    </Notice>
   );
 }

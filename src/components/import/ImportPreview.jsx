@@ -1,10 +1,10 @@
-// The four steps between an opened roster and its students being saved, and what is chosen in them.
+// The four steps between an opened spreadsheet and its students being saved, and what is chosen in them.
 import { router } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
-import { NO_CHOICES, findNewcomers } from '@/rules/import/newStudents.js';
+import { NO_CHOICES, findNewStudents } from '@/rules/import/newStudents.js';
 import { planImport } from '@/rules/import/plan.js';
-import { useWords } from '@/state/useLocale.js';
-import { agreesToDiscard } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { confirmDiscard } from '@/ui/index.js';
 import { BillingStep } from './BillingStep.jsx';
 import { ClassFeesStep } from './ClassFeesStep.jsx';
 import { ColumnsStep } from './ColumnsStep.jsx';
@@ -18,19 +18,19 @@ const STEPS = Object.entries({
 });
 
 export function ImportPreview({ opened, academy, onAnother }) {
-  const { t, dotted } = useWords();
+  const { t, joinDetails } = useLocale();
   const [at, setAt] = useState(0);
-  const [{ roster, rows, notes }, setReading] = useState({ roster: opened });
+  const [{ spreadsheet, rows, notes }, setReading] = useState({ spreadsheet: opened });
   const [choices, setChoices] = useState(NO_CHOICES);
   const [saved, setSaved] = useState(false);
 
   const { corrected, leftOut, answers, renamed } = choices;
   const found = useMemo(
-    () => rows && findNewcomers(rows, academy, { corrected, leftOut, answers, renamed }),
+    () => rows && findNewStudents(rows, academy, { corrected, leftOut, answers, renamed }),
     [rows, academy, corrected, leftOut, answers, renamed],
   );
   const plan = useMemo(
-    () => found && planImport(found.newcomers, academy, choices),
+    () => found && planImport(found.newStudents, academy, choices),
     [found, academy, choices],
   );
 
@@ -40,7 +40,7 @@ export function ImportPreview({ opened, academy, onAnother }) {
 
   /** Corrections and answers are about the rows as read, so they go when those do. */
   async function startOver(change) {
-    if (choices !== NO_CHOICES && !(await agreesToDiscard(t))) return;
+    if (choices !== NO_CHOICES && !(await confirmDiscard(t))) return;
     setChoices(NO_CHOICES);
     change();
   }
@@ -50,17 +50,17 @@ export function ImportPreview({ opened, academy, onAnother }) {
     <Step
       step={{
         title: t('settings.importStudents'),
-        detail: dotted(
-          t('roster.step', { step: at + 1, steps: STEPS.length }),
-          t(`roster.steps.${name}`),
+        detail: joinDetails(
+          t('import.step', { step: at + 1, steps: STEPS.length }),
+          t(`import.steps.${name}`),
         ),
         unsaved: Boolean(rows) && !saved,
         onBack: () => (at > 0 ? setAt(at - 1) : startOver(onAnother)),
       }}
-      draft={{ roster, rows, notes, academy, choices, found, plan }}
+      draft={{ spreadsheet, rows, notes, academy, choices, found, plan }}
       choose={(change) => setChoices((now) => ({ ...now, ...change(now) }))}
-      onRoster={(changed) => startOver(() => setReading({ roster: changed }))}
-      onRead={(reading) => setReading({ roster, ...reading })}
+      onSpreadsheet={(changed) => startOver(() => setReading({ spreadsheet: changed }))}
+      onRead={(reading) => setReading({ spreadsheet, ...reading })}
       onAnother={onAnother}
       onDone={() => (at + 1 < STEPS.length ? setAt(at + 1) : setSaved(true))}
     />

@@ -1,12 +1,12 @@
 // The padding round an input that stands as a row of a long list.
 import { StyleSheet } from 'react-native';
-import { Down, GAP } from '@/ui/index.js';
+import { GAP, VStack } from '@/ui/index.js';
 
 export function Inset({ children }) {
   return (
-    <Down gap="xs" style={styles.inset}>
+    <VStack gap="xs" style={styles.inset}>
       {children}
-    </Down>
+    </VStack>
   );
 }
 

@@ -1,29 +1,29 @@
-// Asks whether a roster's balances already include this month's fee, and says what each answer does.
+// Asks whether a spreadsheet's balances already include this month's fee, and says what each answer does.
 import { shiftMonth } from '@/rules/days.js';
-import { useWords } from '@/state/useLocale.js';
-import { Headed, RadioLine, Ruled } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { ListGroup, RadioItem, TitledSection } from '@/ui/index.js';
 
 /** `answer` is true, false, or null before the owner has given one. */
 export function MonthQuestion({ month, answer, onAnswer }) {
-  const { t, monthName } = useWords();
-  const question = t('roster.includesMonth', { month: monthName(month) });
+  const { t, monthName } = useLocale();
+  const question = t('import.includesMonth', { month: monthName(month) });
   const options = [
     { value: true, name: 'included', firstBilled: shiftMonth(month, 1) },
     { value: false, name: 'notIncluded', firstBilled: month },
   ];
   return (
-    <Headed title={question}>
-      <Ruled role="radiogroup" aria-label={question}>
+    <TitledSection title={question}>
+      <ListGroup role="radiogroup" aria-label={question}>
         {options.map(({ value, name, firstBilled }) => (
-          <RadioLine
+          <RadioItem
             key={name}
             chosen={answer === value}
-            title={t(`roster.${name}`)}
-            detail={t(`roster.${name}Hint`, { month: monthName(firstBilled) })}
+            title={t(`import.${name}`)}
+            detail={t(`import.${name}Hint`, { month: monthName(firstBilled) })}
             onPress={() => onAnswer(value)}
           />
         ))}
-      </Ruled>
-    </Headed>
+      </ListGroup>
+    </TitledSection>
   );
 }

@@ -1,21 +1,21 @@
-// Asks what a roster leaves open: whether two rows are one child, or which of their amounts holds.
+// Asks what a spreadsheet leaves open: whether two rows are one child, or which of their amounts holds.
 import { useState } from 'react';
-import { rosterWords } from '@/i18n/importText.js';
+import { importText } from '@/i18n/importText.js';
 import { paidMonthly } from '@/rules/import/merging.js';
 import { answersLike } from '@/rules/import/newStudents.js';
-import { useWords } from '@/state/useLocale.js';
-import { Ink, ListLine, Ruled, SheetFrame, SwitchLine, lowerSheet } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText, ListGroup, ListItem, SheetFrame, SwitchRow, closeSheet } from '@/ui/index.js';
 
 /** `others` are the open questions of the same kind. `onAnswers` gets answers by question key. */
 export function QuestionSheet({ question, others, onAnswers }) {
-  const words = useWords();
-  const { t, dotted, list, ltr, money } = words;
-  const { place, choice } = rosterWords(words);
+  const locale = useLocale();
+  const { t, joinDetails, list, ltr, money } = locale;
+  const { place, choice } = importText(locale);
   const [forAll, setForAll] = useState(false);
   const { kind, rows, choices } = question;
 
   function known({ father, phone, roll, classes }) {
-    return dotted(
+    return joinDetails(
       father,
       phone && ltr(phone),
       roll && t('student.roll', { rollNo: roll }),
@@ -30,45 +30,45 @@ export function QuestionSheet({ question, others, onAnswers }) {
   function detailOf({ child, row }) {
     if (child) return child.student ? known(child.student) : knownFrom(child.rows[0]);
     if (!row) return null;
-    if (kind !== 'terms') return dotted(place(row), list(row.says.classes));
+    if (kind !== 'terms') return joinDetails(place(row), list(row.says.classes));
     const fee = paidMonthly(row.says);
     const price =
       fee === null ? row.typed.discount : t('classes.feeAMonth', { amount: money(fee) });
-    return dotted(
+    return joinDetails(
       list(row.says.classes),
       price,
-      t(row.says.status ? 'workbook.left' : 'workbook.active'),
+      t(row.says.status ? 'export.left' : 'export.active'),
     );
   }
 
   function answer(chosen) {
     onAnswers({ ...answersLike(chosen, forAll ? others : []), [question.key]: chosen.value });
-    lowerSheet();
+    closeSheet();
   }
 
   return (
     <SheetFrame
       title={rows[0].says.name}
-      detail={kind === 'child' && dotted(place(rows[0]), knownFrom(rows[0]))}
+      detail={kind === 'child' && joinDetails(place(rows[0]), knownFrom(rows[0]))}
     >
-      <Ink>{t(`roster.questions.${kind}`)}</Ink>
+      <AppText>{t(`import.questions.${kind}`)}</AppText>
       {others.length > 0 && (
-        <SwitchLine
-          label={t('roster.forAll', { others: others.length })}
+        <SwitchRow
+          label={t('import.forAll', { others: others.length })}
           value={forAll}
           onChange={setForAll}
         />
       )}
-      <Ruled>
+      <ListGroup>
         {choices.map((offered) => (
-          <ListLine
+          <ListItem
             key={offered.value}
             title={choice(offered)}
             detail={detailOf(offered)}
             onPress={() => answer(offered)}
           />
         ))}
-      </Ruled>
+      </ListGroup>
     </SheetFrame>
   );
 }

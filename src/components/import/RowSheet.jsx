@@ -1,11 +1,11 @@
-// One row of a roster, to correct or to leave out.
+// One row of a spreadsheet, to correct or to leave out.
 import { FormSheet } from '@/components/common/FormSheet.jsx';
-import { BoundText } from '@/components/common/formFields.jsx';
-import { rosterWords } from '@/i18n/importText.js';
-import { checkedRow, rosterRowEntry } from '@/spreadsheet/import/rowSchema.js';
-import { useWords } from '@/state/useLocale.js';
-import { Advice, PushButton, Ruled, SheetFrame, flash, lowerSheet } from '@/ui/index.js';
-import { SourceLine } from './previewRows.jsx';
+import { FormText } from '@/components/common/formFields.jsx';
+import { importText } from '@/i18n/importText.js';
+import { checkedRow, importRowSchema } from '@/spreadsheet/import/rowSchema.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppButton, ListGroup, Notice, SheetFrame, closeSheet, showSnackbar } from '@/ui/index.js';
+import { SourceRow } from './previewRows.jsx';
 
 const WORDS = { autoCapitalize: 'words' };
 const AMOUNT = { digits: true, inputMode: 'numeric' };
@@ -35,16 +35,16 @@ function fieldsOf({ typed, faults }) {
 }
 
 export function RowSheet({ row, academy, onCorrect, onLeaveOut }) {
-  const words = useWords();
-  const { t } = words;
-  const { place, faults } = rosterWords(words);
-  const schema = rosterRowEntry(academy, row);
-  const hints = { joined: t(row.monthFirst ? 'roster.monthFirst' : 'roster.dayFirst') };
+  const locale = useLocale();
+  const { t } = locale;
+  const { place, faults } = importText(locale);
+  const schema = importRowSchema(academy, row);
+  const hints = { joined: t(row.monthFirst ? 'import.monthFirst' : 'import.dayFirst') };
 
   function leaveOut() {
     onLeaveOut();
-    lowerSheet();
-    flash(t('roster.wasLeftOut'));
+    closeSheet();
+    showSnackbar(t('import.wasLeftOut'));
   }
 
   return (
@@ -54,24 +54,24 @@ export function RowSheet({ row, academy, onCorrect, onLeaveOut }) {
       schema={schema}
       initial={row.typed}
       save={(typed) => onCorrect(checkedRow({ ...row, typed }, schema))}
-      button={{ title: t('roster.correct') }}
-      done={t('roster.corrected')}
+      button={{ title: t('import.correct') }}
+      done={t('import.corrected')}
     >
       {(form) => (
         <>
-          {!row.says && <Advice tone="bad">{faults(row)}</Advice>}
-          <PushButton
+          {!row.says && <Notice tone="bad">{faults(row)}</Notice>}
+          <AppButton
             kind="warning"
             icon="remove-circle-outline"
-            title={t('roster.leaveOut')}
+            title={t('import.leaveOut')}
             onPress={leaveOut}
           />
           {fieldsOf(row).map((name) => (
-            <BoundText
+            <FormText
               key={name}
               form={form}
               name={name}
-              label={t(`roster.meanings.${name}`)}
+              label={t(`import.meanings.${name}`)}
               hint={hints[name]}
               {...KEYPADS[name]}
             />
@@ -85,12 +85,12 @@ export function RowSheet({ row, academy, onCorrect, onLeaveOut }) {
 /** For a child who is on several rows. */
 export function WhichRowSheet({ rows, onPick }) {
   return (
-    <SheetFrame title={rows[0].says.name} detail={useWords().t('roster.whichRow')}>
-      <Ruled>
+    <SheetFrame title={rows[0].says.name} detail={useLocale().t('import.whichRow')}>
+      <ListGroup>
         {rows.map((row) => (
-          <SourceLine key={row.key} row={row} onPress={() => onPick(row)} />
+          <SourceRow key={row.key} row={row} onPress={() => onPick(row)} />
         ))}
-      </Ruled>
+      </ListGroup>
     </SheetFrame>
   );
 }

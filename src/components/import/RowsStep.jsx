@@ -1,21 +1,21 @@
 // The import's second step: who will be added, and each row or question that needs the owner.
 import { useState } from 'react';
-import { rosterWords } from '@/i18n/importText.js';
-import { useWords } from '@/state/useLocale.js';
+import { importText } from '@/i18n/importText.js';
+import { useLocale } from '@/state/useLocale.js';
 import {
-  Advice,
-  ChipLine,
-  LongList,
-  NothingYet,
-  PushButton,
-  askOwner,
-  raiseSheet,
+  AppButton,
+  ChipRow,
+  EmptyMessage,
+  Notice,
+  VirtualList,
+  openSheet,
+  showDialog,
 } from '@/ui/index.js';
-import { FreeRoom } from './FreeLimitNotice.jsx';
+import { FreeLimitNotice } from './FreeLimitNotice.jsx';
 import { QuestionSheet } from './QuestionSheet.jsx';
 import { RowSheet, WhichRowSheet } from './RowSheet.jsx';
 import { StepFrame } from './StepFrame.jsx';
-import { NewcomerLine, QuestionLine, SourceLine } from './previewRows.jsx';
+import { NewStudentRow, QuestionRow, SourceRow } from './previewRows.jsx';
 
 export function RowsStep({
   step,
@@ -24,8 +24,8 @@ export function RowsStep({
   onAnother,
   onDone,
 }) {
-  const words = useWords();
-  const { t } = words;
+  const locale = useLocale();
+  const { t } = locale;
   const groups = {
     toCheck: [...found.problems, ...found.questions],
     toAdd: plan.students,
@@ -44,7 +44,7 @@ export function RowsStep({
         leftOut: { ...now.leftOut, [row.key]: out },
         corrected: corrected ? { ...now.corrected, [row.key]: corrected } : now.corrected,
       }));
-    raiseSheet(RowSheet, {
+    openSheet(RowSheet, {
       row,
       academy,
       onCorrect: (fixed) => decide(false, fixed),
@@ -54,11 +54,11 @@ export function RowsStep({
 
   function openChild({ rows }) {
     if (rows.length === 1) openRow(rows[0]);
-    else raiseSheet(WhichRowSheet, { rows, onPick: openRow });
+    else openSheet(WhichRowSheet, { rows, onPick: openRow });
   }
 
   function ask(question) {
-    raiseSheet(QuestionSheet, {
+    openSheet(QuestionSheet, {
       question,
       others: unanswered.filter((other) => other !== question && other.kind === question.kind),
       onAnswers: (answers) => choose((now) => ({ answers: { ...now.answers, ...answers } })),
@@ -66,10 +66,10 @@ export function RowsStep({
   }
 
   function agreesToSkip() {
-    return askOwner({
-      title: t('roster.skipTitle', { count: found.problems.length }),
-      body: t('roster.skipBody'),
-      choices: [{ title: t('roster.skip'), value: true }],
+    return showDialog({
+      title: t('import.skipTitle', { count: found.problems.length }),
+      body: t('import.skipBody'),
+      choices: [{ title: t('import.skip'), value: true }],
     });
   }
 
@@ -79,47 +79,47 @@ export function RowsStep({
   }
 
   function lineOf(item) {
-    if (item.choices) return <QuestionLine question={item} onPress={() => ask(item)} />;
-    if (item.terms) return <NewcomerLine child={item} onPress={() => openChild(item)} />;
-    return <SourceLine row={item} onPress={() => openRow(item)} />;
+    if (item.choices) return <QuestionRow question={item} onPress={() => ask(item)} />;
+    if (item.terms) return <NewStudentRow child={item} onPress={() => openChild(item)} />;
+    return <SourceRow row={item} onPress={() => openRow(item)} />;
   }
 
   const open = found.problems.length + unanswered.length;
   const chips = offered.map((value) => ({
     value,
-    label: `${t(`roster.groups.${value}`)} ${value === 'toCheck' ? open : groups[value].length}`,
+    label: `${t(`import.groups.${value}`)} ${value === 'toCheck' ? open : groups[value].length}`,
   }));
   const remarks =
-    group === 'alreadyHere' ? [t('roster.untouched')] : notes.map(rosterWords(words).note);
+    group === 'alreadyHere' ? [t('import.untouched')] : notes.map(importText(locale).note);
   return (
     <StepFrame
       step={step}
       onward={{ onPress: goOn, disabled: plan.students.length === 0 }}
       pinned={
-        <ChipLine label={t('students.filter')} options={chips} value={group} onChange={setWanted} />
+        <ChipRow label={t('students.filter')} options={chips} value={group} onChange={setWanted} />
       }
     >
-      <LongList
+      <VirtualList
         key={group}
         items={groups[group]}
         keyOf={(item) => item.key}
-        renderLine={lineOf}
+        renderRow={lineOf}
         header={
           plan.noRoom.length + remarks.length > 0 && (
             <>
-              <FreeRoom plan={plan} />
-              {remarks.length > 0 && <Advice>{remarks.join('\n')}</Advice>}
+              <FreeLimitNotice plan={plan} />
+              {remarks.length > 0 && <Notice>{remarks.join('\n')}</Notice>}
             </>
           )
         }
         empty={
-          <NothingYet
+          <EmptyMessage
             icon="people-outline"
-            title={t('roster.noOneNew')}
-            detail={t('roster.noOneNewHint')}
+            title={t('import.noOneNew')}
+            detail={t('import.noOneNewHint')}
           >
-            <PushButton kind="outline" title={t('roster.chooseAnother')} onPress={onAnother} />
-          </NothingYet>
+            <AppButton kind="outline" title={t('import.chooseAnother')} onPress={onAnother} />
+          </EmptyMessage>
         }
       />
     </StepFrame>

@@ -1,23 +1,23 @@
 // One step of the import preview, with the way back and the way on at its foot.
-import { useWords } from '@/state/useLocale.js';
-import { Across, Down, Ink, PageFrame, PushButton } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppButton, AppText, HStack, PageFrame, VStack } from '@/ui/index.js';
 
 /** `onward` is the main button, under any `hint`. */
 export function StepFrame({ step: { onBack, ...page }, onward, hint, pinned, children }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   const footer = (
     <>
       {hint ? (
-        <Ink kind="secondary" centred>
+        <AppText kind="secondary" centered>
           {hint}
-        </Ink>
+        </AppText>
       ) : null}
-      <Across>
-        <PushButton kind="outline" title={t('roster.previous')} onPress={onBack} />
-        <Down grow>
-          <PushButton title={t('roster.next')} {...onward} />
-        </Down>
-      </Across>
+      <HStack>
+        <AppButton kind="outline" title={t('import.previous')} onPress={onBack} />
+        <VStack grow>
+          <AppButton title={t('import.next')} {...onward} />
+        </VStack>
+      </HStack>
     </>
   );
   return (

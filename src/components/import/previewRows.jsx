@@ -1,62 +1,62 @@
 // The rows of the import preview: a line of the file, a student to be added, and a question.
-import { rosterWords } from '@/i18n/importText.js';
-import { useWords } from '@/state/useLocale.js';
-import { Down, Ink, ListLine, StatusTag } from '@/ui/index.js';
+import { importText } from '@/i18n/importText.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText, ListItem, StatusTag, VStack } from '@/ui/index.js';
 
-export function SourceLine({ row, onPress }) {
-  const words = useWords();
-  const { place, faults } = rosterWords(words);
+export function SourceRow({ row, onPress }) {
+  const locale = useLocale();
+  const { place, faults } = importText(locale);
   const { name, father, classes } = row.typed;
   return (
-    <ListLine
-      title={words.dotted(place(row), name)}
-      detail={row.says ? words.dotted(father, classes) : faults(row)}
-      trail={row.says ? undefined : <StatusTag tone="bad">{words.t('roster.fix')}</StatusTag>}
+    <ListItem
+      title={locale.joinDetails(place(row), name)}
+      detail={row.says ? locale.joinDetails(father, classes) : faults(row)}
+      trail={row.says ? undefined : <StatusTag tone="bad">{locale.t('import.fix')}</StatusTag>}
       onPress={onPress}
     />
   );
 }
 
-export function NewcomerLine({ child, onPress }) {
-  const { t, money, dotted, list } = useWords();
+export function NewStudentRow({ child, onPress }) {
+  const { t, money, joinDetails, list } = useLocale();
   const { name, roll, father, classes, owes, advance, left } = child;
   const trail = (
-    <Down align="end">
+    <VStack align="end">
       {owes > 0 && (
-        <Ink kind="strong" tone="bad">
+        <AppText kind="strong" tone="bad">
           {money(owes)}
-        </Ink>
+        </AppText>
       )}
       {advance > 0 && (
-        <Ink kind="small" tone="good">
-          {t('ledger.hasAdvance', { amount: money(advance) })}
-        </Ink>
+        <AppText kind="small" tone="good">
+          {t('fees.hasAdvance', { amount: money(advance) })}
+        </AppText>
       )}
       {left && <StatusTag tone="secondary">{t('status.left')}</StatusTag>}
-    </Down>
+    </VStack>
   );
   return (
-    <ListLine
+    <ListItem
       title={name}
-      detail={dotted(roll, father, list(classes))}
+      detail={joinDetails(roll, father, list(classes))}
       trail={trail}
       onPress={onPress}
     />
   );
 }
 
-export function QuestionLine({ question: { kind, rows, choices, answer }, onPress }) {
-  const words = useWords();
-  const { t, dotted } = words;
-  const { place, choice } = rosterWords(words);
+export function QuestionRow({ question: { kind, rows, choices, answer }, onPress }) {
+  const locale = useLocale();
+  const { t, joinDetails } = locale;
+  const { place, choice } = importText(locale);
   const chosen = choices.find(({ value }) => value === answer);
   return (
-    <ListLine
-      title={dotted(place(rows.at(-1)), rows[0].says.name)}
-      detail={chosen ? choice(chosen) : t(`roster.questions.${kind}`)}
+    <ListItem
+      title={joinDetails(place(rows.at(-1)), rows[0].says.name)}
+      detail={chosen ? choice(chosen) : t(`import.questions.${kind}`)}
       trail={
         <StatusTag tone={chosen ? 'good' : 'warn'}>
-          {t(chosen ? 'roster.answered' : 'roster.answer')}
+          {t(chosen ? 'import.answered' : 'import.answer')}
         </StatusTag>
       }
       onPress={onPress}

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { isRightToLeft } from '@/i18n/locale.js';
 import { useAcademy } from '@/state/database.js';
 import { usePreferences } from '@/state/preferences.js';
-import { CORNER, GAP, Ink, LookProvider, stylesFrom, useLook } from '@/ui/index.js';
+import { AppText, GAP, RADIUS, ThemeProvider, makeStyles, useTheme } from '@/ui/index.js';
 
 export function useMessageLanguage() {
   const appLanguage = usePreferences((preferences) => preferences.language);
@@ -15,11 +15,11 @@ export function InLanguage({ language, children }) {
   const rtl = isRightToLeft(language);
   const direction = rtl ? 'rtl' : 'ltr';
   return (
-    <LookProvider mode={useLook().mode} accent={accent} rtl={rtl}>
+    <ThemeProvider mode={useTheme().mode} accent={accent} rtl={rtl}>
       <View dir={direction} style={directions[direction]}>
         {children}
       </View>
-    </LookProvider>
+    </ThemeProvider>
   );
 }
 
@@ -29,7 +29,7 @@ export function SpeechBubble({ language, text }) {
   return (
     <InLanguage language={language}>
       <View style={styles.bubble}>
-        <Ink>{text}</Ink>
+        <AppText>{text}</AppText>
       </View>
     </InLanguage>
   );
@@ -40,6 +40,6 @@ const directions = StyleSheet.create(
   Platform.select({ web: {}, default: { ltr: { direction: 'ltr' }, rtl: { direction: 'rtl' } } }),
 );
 
-const useStyles = stylesFrom((palette) => ({
-  bubble: { padding: GAP.md, borderRadius: CORNER.md, backgroundColor: palette.wash.good },
+const useStyles = makeStyles((palette) => ({
+  bubble: { padding: GAP.md, borderRadius: RADIUS.md, backgroundColor: palette.wash.good },
 }));

@@ -1,24 +1,24 @@
 // The last message that was opened for a student.
-import { readLatestOpening } from '@/data/messages/messageLog.js';
-import { useWords } from '@/state/useLocale.js';
+import { readLastMessage } from '@/data/messages/messageLog.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { Ink } from '@/ui/index.js';
+import { AppText } from '@/ui/index.js';
 
-function described({ data: opening, error }, { t, dotted, nearDay }) {
+function described({ data: opening, error }, { t, joinDetails, shortDay }) {
   if (error) return t('common.readFailed');
   // The line keeps its height while it is read, so that the page does not jump.
   if (opening === undefined) return '\u00A0';
   if (opening === null) return t('messages.noneOpened');
-  return dotted(
+  return joinDetails(
     t(`messages.latest.${opening.kind}`, { channel: t(`messages.channels.${opening.channel}`) }),
-    nearDay(opening.day),
+    shortDay(opening.day),
   );
 }
 
-export function LatestOpening({ studentId }) {
+export function LastMessage({ studentId }) {
   return (
-    <Ink kind="secondary" centred>
-      {described(useRead(readLatestOpening, studentId), useWords())}
-    </Ink>
+    <AppText kind="secondary" centered>
+      {described(useRead(readLastMessage, studentId), useLocale())}
+    </AppText>
   );
 }

@@ -1,7 +1,7 @@
 // A row's message button in a list of parents to tell. It turns into a tick once opened.
-import { LineAction } from '@/components/common/TextButton.jsx';
+import { TextButton } from '@/components/common/TextButton.jsx';
 import { readOpenedIds } from '@/data/messages/messageLog.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { useMessageButton } from './useMessageButton.js';
 
@@ -10,9 +10,9 @@ export function useOpenedIds(topic, students) {
   return useRead(readOpenedIds, { ...topic, studentIds: students.map(({ id }) => id) }).data ?? [];
 }
 
-export function MessageTick({ title, topic, student, opened }) {
-  const { t } = useWords();
+export function MessageButton({ title, topic, student, opened }) {
+  const { t } = useLocale();
   const button = useMessageButton(topic, [student]);
   const ticked = opened && { title: t('messages.opened'), icon: 'checkmark-circle', tone: 'good' };
-  return <LineAction {...button} title={title} about={student.name} {...ticked} />;
+  return <TextButton {...button} title={title} about={student.name} {...ticked} />;
 }

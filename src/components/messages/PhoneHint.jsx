@@ -1,25 +1,25 @@
 // Says why a student cannot be messaged, and leads to the form where that is put right.
 import { router } from 'expo-router';
-import { LineAction } from '@/components/common/TextButton.jsx';
-import { useWords } from '@/state/useLocale.js';
-import { lowerSheet } from '@/ui/index.js';
+import { TextButton } from '@/components/common/TextButton.jsx';
+import { useLocale } from '@/state/useLocale.js';
+import { closeSheet } from '@/ui/index.js';
 
-export function mendPhone(student) {
-  lowerSheet();
+export function goToPhoneField(student) {
+  closeSheet();
   router.push(`/student/form?id=${student.id}`);
 }
 
 /** Draws nothing for a student whose number is usable. */
 export function PhoneHint({ student }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   if (student.phoneKey) return null;
   return (
-    <LineAction
+    <TextButton
       icon="call-outline"
       tone="warn"
       title={t('messages.needsPhone')}
       about={student.name}
-      onPress={() => mendPhone(student)}
+      onPress={() => goToPhoneField(student)}
     />
   );
 }

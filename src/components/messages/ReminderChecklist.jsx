@@ -1,28 +1,28 @@
 // The start of bulk reminders: the overdue students, all ticked until the owner says otherwise.
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useAttempt } from '@/components/common/actions.js';
+import { useAction } from '@/components/common/actions.js';
 import { beginRound } from '@/state/reminderRound.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import {
-  Ink,
-  ListLine,
-  LongList,
-  NothingYet,
+  AppButton,
+  AppText,
+  EmptyMessage,
+  ListGroup,
+  ListItem,
   PageFrame,
-  PushButton,
-  Ruled,
-  toggled,
+  VirtualList,
+  toggleItem,
 } from '@/ui/index.js';
 import { PhoneHint } from './PhoneHint.jsx';
 
-export function OverdueTicks({ students }) {
-  const { t } = useWords();
+export function ReminderChecklist({ students }) {
+  const { t } = useLocale();
   const [untickedIds, setUntickedIds] = useState(new Set());
   const reachableIds = students.filter(({ phoneKey }) => phoneKey).map(({ id }) => id);
   const tickedIds = reachableIds.filter((id) => !untickedIds.has(id));
   const everyone = tickedIds.length > 0 && tickedIds.length === reachableIds.length;
-  const [begin, busy] = useAttempt(() => beginRound(tickedIds));
+  const [begin, busy] = useAction(() => beginRound(tickedIds));
 
   if (students.length === 0) return <NoOneOverdue />;
   return (
@@ -30,36 +30,38 @@ export function OverdueTicks({ students }) {
       title={t('more.reminders')}
       detail={t('home.overdue', { students: students.length })}
       footer={
-        <PushButton
-          title={t('round.begin')}
+        <AppButton
+          title={t('bulkReminders.begin')}
           busy={busy}
           disabled={tickedIds.length === 0}
           onPress={begin}
         />
       }
     >
-      <LongList
+      <VirtualList
         items={students}
         header={
           <>
-            <Ink kind="secondary">{t('round.hint')}</Ink>
-            <Ruled>
-              <ListLine
+            <AppText kind="secondary">{t('bulkReminders.hint')}</AppText>
+            <ListGroup>
+              <ListItem
                 title={t('common.selectAll')}
                 trail={
-                  <Ink kind="secondary">{t('common.selected', { students: tickedIds.length })}</Ink>
+                  <AppText kind="secondary">
+                    {t('common.selected', { students: tickedIds.length })}
+                  </AppText>
                 }
                 ticked={everyone}
                 onPress={() => setUntickedIds(new Set(everyone ? reachableIds : []))}
               />
-            </Ruled>
+            </ListGroup>
           </>
         }
-        renderLine={(student) => (
-          <OverdueLine
+        renderRow={(student) => (
+          <OverdueRow
             student={student}
             ticked={tickedIds.includes(student.id)}
-            onPress={() => setUntickedIds(new Set(toggled([...untickedIds], student.id)))}
+            onPress={() => setUntickedIds(new Set(toggleItem([...untickedIds], student.id)))}
           />
         )}
       />
@@ -67,22 +69,22 @@ export function OverdueTicks({ students }) {
   );
 }
 
-function OverdueLine({ student, ...tick }) {
-  const { t, money, nearDay } = useWords();
+function OverdueRow({ student, ...tick }) {
+  const { t, money, shortDay } = useLocale();
   const { name, overdue, remindedOn, phoneKey } = student;
   return (
     <>
-      <ListLine
+      <ListItem
         title={name}
         detail={
           remindedOn
-            ? t('round.remindedOn', { day: nearDay(remindedOn) })
-            : t('round.neverReminded')
+            ? t('bulkReminders.remindedOn', { day: shortDay(remindedOn) })
+            : t('bulkReminders.neverReminded')
         }
         trail={
-          <Ink kind="strong" tone="bad">
+          <AppText kind="strong" tone="bad">
             {money(overdue)}
-          </Ink>
+          </AppText>
         }
         disabled={!phoneKey}
         {...tick}
@@ -93,20 +95,20 @@ function OverdueLine({ student, ...tick }) {
 }
 
 function NoOneOverdue() {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <PageFrame title={t('more.reminders')}>
-      <NothingYet
+      <EmptyMessage
         icon="checkmark-done"
         title={t('students.noneUnder.overdue')}
-        detail={t('round.none')}
+        detail={t('bulkReminders.none')}
       >
-        <PushButton
+        <AppButton
           kind="outline"
           title={t('more.duesList')}
           onPress={() => router.replace('/dues-list')}
         />
-      </NothingYet>
+      </EmptyMessage>
     </PageFrame>
   );
 }

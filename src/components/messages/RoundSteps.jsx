@@ -1,91 +1,95 @@
 // Bulk reminders under way: one parent's message at a time, and the count at the end.
 import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
-import { tryAndTell, useAttempt } from '@/components/common/actions.js';
-import { StudentLine, visitStudent } from '@/components/students/StudentListItem.jsx';
+import { runAction, useAction } from '@/components/common/actions.js';
+import { StudentListItem, goToStudent } from '@/components/students/StudentListItem.jsx';
 import { divideHalfUp } from '@/rules/money.js';
 import { endRound, skipInRound } from '@/state/reminderRound.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import {
-  Across,
-  Gauge,
-  Ink,
-  NothingYet,
+  AppButton,
+  AppText,
+  EmptyMessage,
+  HStack,
+  ListGroup,
   PageFrame,
-  PushButton,
-  Ruled,
-  Scrolling,
-  Slab,
-  leavePage,
+  PercentBar,
+  ScrollBody,
+  Surface,
+  goBack,
 } from '@/ui/index.js';
 import { SpeechBubble, useMessageLanguage } from './InLanguage.jsx';
 import { useMessageButton } from './useMessageButton.js';
 
 /** `progress` and `next` come from `readReminderRound`. */
-export function ParentsTurn({ progress, next: { subject, students, text, channel } }) {
-  const { t } = useWords();
+export function RoundStep({ progress, next: { subject, students, text, channel } }) {
+  const { t } = useLocale();
   const language = useMessageLanguage();
   const open = useMessageButton(subject, students);
-  const [run] = useAttempt((step) => step());
+  const [run] = useAction((step) => step());
   const done = progress.opened + progress.skipped;
-  const turn = t('round.turn', { turn: done + 1, parents: progress.parents });
+  const turn = t('bulkReminders.turn', { turn: done + 1, parents: progress.parents });
   const footer = (
     <>
-      <PushButton
+      <AppButton
         {...open}
-        title={t('round.open', { channel: t(`messages.channels.${channel}`) })}
+        title={t('bulkReminders.open', { channel: t(`messages.channels.${channel}`) })}
       />
-      <Across even>
-        <PushButton kind="outline" title={t('round.stop')} onPress={() => run(endRound)} />
-        <PushButton
+      <HStack even>
+        <AppButton kind="outline" title={t('bulkReminders.stop')} onPress={() => run(endRound)} />
+        <AppButton
           kind="outline"
-          title={t('round.skip')}
+          title={t('bulkReminders.skip')}
           onPress={() => run(() => skipInRound(subject.studentIds))}
         />
-      </Across>
+      </HStack>
     </>
   );
   return (
     <PageFrame title={t('more.reminders')} footer={footer}>
-      <Scrolling>
-        <Slab>
-          <Across spread wrap>
-            <Ink kind="heading" aria-live="polite">
+      <ScrollBody>
+        <Surface>
+          <HStack spread wrap>
+            <AppText kind="heading" aria-live="polite">
               {turn}
-            </Ink>
-            <Ink kind="secondary">{t('round.tally', progress)}</Ink>
-          </Across>
-          <Gauge label={turn} fill="gold" percent={divideHalfUp(done * 100, progress.parents)} />
-        </Slab>
-        <Ruled>
+            </AppText>
+            <AppText kind="secondary">{t('bulkReminders.tally', progress)}</AppText>
+          </HStack>
+          <PercentBar
+            label={turn}
+            fill="gold"
+            percent={divideHalfUp(done * 100, progress.parents)}
+          />
+        </Surface>
+        <ListGroup>
           {students.map((student) => (
-            <StudentLine
+            <StudentListItem
               key={student.id}
               student={student}
-              onPress={() => visitStudent(student.id)}
+              onPress={() => goToStudent(student.id)}
             />
           ))}
-        </Ruled>
+        </ListGroup>
         <SpeechBubble language={language} text={text} />
-      </Scrolling>
+      </ScrollBody>
     </PageFrame>
   );
 }
 
 export function RoundFinished({ progress }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   const navigation = useNavigation();
   // However the owner leaves this screen, the next visit starts a new round.
-  useEffect(() => navigation.addListener('beforeRemove', () => tryAndTell(endRound)), [navigation]);
+  useEffect(() => navigation.addListener('beforeRemove', () => runAction(endRound)), [navigation]);
   return (
     <PageFrame title={t('more.reminders')}>
-      <NothingYet
+      <EmptyMessage
         icon="checkmark-done"
-        title={t('round.finished')}
-        detail={t('round.tally', progress)}
+        title={t('bulkReminders.finished')}
+        detail={t('bulkReminders.tally', progress)}
       >
-        <PushButton title={t('common.done')} onPress={leavePage} />
-      </NothingYet>
+        <AppButton title={t('common.done')} onPress={goBack} />
+      </EmptyMessage>
     </PageFrame>
   );
 }

@@ -2,51 +2,57 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { FormSheet } from '@/components/common/FormSheet.jsx';
-import { useBound } from '@/components/common/formFields.jsx';
-import { keepWording, resetWording } from '@/data/messages/templates.js';
-import { messageText, standardWording } from '@/i18n/messageText.js';
-import { FILLED_IN, templateEntry, withPlaceholder } from '@/rules/templates.js';
-import { useAcademy, useToday, writeBooks } from '@/state/database.js';
-import { useWords, wordsNow } from '@/state/useLocale.js';
+import { useFormField } from '@/components/common/formFields.jsx';
+import { deleteCustomTemplate, saveCustomTemplate } from '@/data/messages/templates.js';
+import { defaultTemplate, messageText } from '@/i18n/messageText.js';
+import { PLACEHOLDERS_BY_KIND, templateSchema, withPlaceholder } from '@/rules/templates.js';
+import { runWrite, useAcademy, useToday } from '@/state/database.js';
+import { getLocale, useLocale } from '@/state/useLocale.js';
 import {
-  CORNER,
+  AppButton,
+  AppText,
+  FieldFrame,
   GAP,
-  Ink,
-  Labelled,
-  PushButton,
-  TARGET,
-  Touch,
-  WritingBox,
-  stylesFrom,
+  InputBox,
+  RADIUS,
+  TOUCH_TARGET,
+  Touchable,
+  makeStyles,
 } from '@/ui/index.js';
 import { InLanguage, SpeechBubble } from './InLanguage.jsx';
-import { exampleFacts } from './exampleMessage.js';
+import { exampleMessageData } from './exampleMessage.js';
 
-export function WordingSheet({ kind, language, body }) {
-  const { t } = useWords();
-  const theirWords = wordsNow(language);
-  const standard = standardWording(kind, theirWords);
+export function TemplateSheet({ kind, language, body }) {
+  const { t } = useLocale();
+  const templateLocale = getLocale(language);
+  const standard = defaultTemplate(kind, templateLocale);
   return (
     <FormSheet
-      title={t(`wording.kinds.${kind}`)}
-      detail={theirWords.t('common.thisLanguage')}
-      schema={templateEntry}
+      title={t(`templates.kinds.${kind}`)}
+      detail={templateLocale.t('common.thisLanguage')}
+      schema={templateSchema}
       initial={{ body }}
       save={(typed) =>
-        writeBooks(typed.body === standard ? resetWording : keepWording, { kind, language }, typed)
+        runWrite(
+          typed.body === standard ? deleteCustomTemplate : saveCustomTemplate,
+          { kind, language },
+          typed,
+        )
       }
     >
-      {(form) => <WordingFields form={form} kind={kind} words={theirWords} standard={standard} />}
+      {(form) => (
+        <TemplateFields form={form} kind={kind} locale={templateLocale} standard={standard} />
+      )}
     </FormSheet>
   );
 }
 
-/** `words` are in the template's language. */
-function WordingFields({ form, kind, words, standard }) {
-  const { t } = useWords();
+/** `locale` are in the template's language. */
+function TemplateFields({ form, kind, locale, standard }) {
+  const { t } = useLocale();
   const academy = useAcademy();
-  const example = exampleFacts(kind, useToday(), words);
-  const [{ error, ...box }, ref] = useBound({ form, name: 'body', label: t('wording.body') });
+  const example = exampleMessageData(kind, useToday(), locale);
+  const [{ error, ...box }, ref] = useFormField({ form, name: 'body', label: t('templates.body') });
   const [selection, setSelection] = useState();
 
   function insertPlaceholder(name) {
@@ -57,9 +63,9 @@ function WordingFields({ form, kind, words, standard }) {
 
   return (
     <>
-      <Labelled label={box.label} error={error}>
-        <InLanguage language={words.language}>
-          <WritingBox
+      <FieldFrame label={box.label} error={error}>
+        <InLanguage language={locale.language}>
+          <InputBox
             {...box}
             ref={ref}
             multiline
@@ -68,18 +74,18 @@ function WordingFields({ form, kind, words, standard }) {
             onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
           />
         </InLanguage>
-      </Labelled>
-      <PlaceholderChips names={FILLED_IN[kind]} onPick={insertPlaceholder} />
-      <Labelled label={t('wording.preview')}>
+      </FieldFrame>
+      <PlaceholderChips names={PLACEHOLDERS_BY_KIND[kind]} onPick={insertPlaceholder} />
+      <FieldFrame label={t('templates.preview')}>
         <SpeechBubble
-          language={words.language}
-          text={messageText(box.value, example, { words, academy })}
+          language={locale.language}
+          text={messageText(box.value, example, { locale, academy })}
         />
-      </Labelled>
-      <PushButton
+      </FieldFrame>
+      <AppButton
         kind="quiet"
         icon="refresh"
-        title={t('wording.reset')}
+        title={t('templates.reset')}
         disabled={box.value === standard}
         onPress={() => box.onChange(standard)}
       />
@@ -88,39 +94,39 @@ function WordingFields({ form, kind, words, standard }) {
 }
 
 function PlaceholderChips({ names, onPick }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   const styles = useStyles();
   return (
-    <Labelled label={t('wording.insert')}>
+    <FieldFrame label={t('templates.insert')}>
       <View style={styles.chips}>
         {names.map((name) => {
-          const title = t(`wording.placeholders.${name}`);
+          const title = t(`templates.placeholders.${name}`);
           return (
-            <Touch
+            <Touchable
               key={name}
-              label={t('wording.insertOne', { name: title })}
+              label={t('templates.insertOne', { name: title })}
               onPress={() => onPick(name)}
             >
               <View style={styles.chip}>
-                <Ink kind="small" tone="brand" centred>
+                <AppText kind="small" tone="brand" centered>
                   {title}
-                </Ink>
+                </AppText>
               </View>
-            </Touch>
+            </Touchable>
           );
         })}
       </View>
-    </Labelled>
+    </FieldFrame>
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   chip: {
-    minWidth: TARGET,
+    minWidth: TOUCH_TARGET,
     paddingHorizontal: 10,
     paddingVertical: GAP.sm,
-    borderRadius: CORNER.pill,
+    borderRadius: RADIUS.pill,
     backgroundColor: palette.wash.brand,
   },
 }));

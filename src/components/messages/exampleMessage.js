@@ -1,11 +1,11 @@
 // The made-up student with whom a template is previewed.
 import { monthOf, shiftMonth } from '@/rules/days.js';
 import { MINOR } from '@/rules/money.js';
-import { FILLED_IN } from '@/rules/templates.js';
+import { PLACEHOLDERS_BY_KIND } from '@/rules/templates.js';
 
-/** Shaped like what `readMessageFacts` gives for this kind of message. */
-export function exampleFacts(kind, today, { t }) {
-  const example = (name) => t(`wording.example.${name}`);
+/** Shaped like what `readMessageData` gives for this kind of message. */
+export function exampleMessageData(kind, today, { t }) {
+  const example = (name) => t(`templates.example.${name}`);
   const fee = { amount: 1500 * MINOR, dues: [{ month: shiftMonth(monthOf(today), -1) }] };
   const test = { result: { title: example('test'), marks: 4000, maxMarks: 50 } };
   return {
@@ -13,7 +13,7 @@ export function exampleFacts(kind, today, { t }) {
     className: example('class'),
     balance: 3000 * MINOR,
     date: today,
-    ...(FILLED_IN[kind].includes('amount') && fee),
-    ...(FILLED_IN[kind].includes('marks') && test),
+    ...(PLACEHOLDERS_BY_KIND[kind].includes('amount') && fee),
+    ...(PLACEHOLDERS_BY_KIND[kind].includes('marks') && test),
   };
 }

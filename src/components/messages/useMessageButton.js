@@ -1,5 +1,5 @@
 // What any button that opens a message needs: its icon, its press, and whether it can be pressed.
-import { useAttempt } from '@/components/common/actions.js';
+import { useAction } from '@/components/common/actions.js';
 import { useAcademy } from '@/state/database.js';
 import { openMessage } from '@/state/messages.js';
 
@@ -8,7 +8,7 @@ const CHANNEL_ICONS = { messaging_app: 'logo-whatsapp', sms: 'chatbox-outline' }
 /** `topic` is a message's subject, less its `studentIds`. It goes to the first student's number. */
 export function useMessageButton(topic, students) {
   const studentIds = students.map(({ id }) => id);
-  const [onPress, busy] = useAttempt(() => openMessage({ ...topic, studentIds }));
+  const [onPress, busy] = useAction(() => openMessage({ ...topic, studentIds }));
   const icon = CHANNEL_ICONS[useAcademy().messageChannel];
   return { icon, onPress, busy, disabled: !students[0].phoneKey };
 }

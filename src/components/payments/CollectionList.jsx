@@ -1,50 +1,58 @@
 // What was collected over some days: the total, each method's share, and every receipt and refund.
 import { router } from 'expo-router';
-import { WhenRead } from '@/components/common/ReadResult.jsx';
+import { ReadResult } from '@/components/common/ReadResult.jsx';
 import { readCollection } from '@/data/payments/collection.js';
 import { PAYMENT_METHODS } from '@/rules/payments.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { usePagedRead } from '@/state/useRead.js';
-import { Hairline, LongList, NothingYet, PushButton, Slab, Tally, TallyLine } from '@/ui/index.js';
-import { MoneyLine, moneyKey } from './PaymentListItem.jsx';
+import {
+  AppButton,
+  EmptyMessage,
+  FigureRow,
+  FigureText,
+  Separator,
+  Surface,
+  VirtualList,
+} from '@/ui/index.js';
+import { PaymentListItem, paymentKey } from './PaymentListItem.jsx';
 
 export function CollectionList({ first, last, isToday }) {
-  const words = useWords();
-  const { t, money } = words;
-  const reading = usePagedRead(readCollection, { first, last });
+  const locale = useLocale();
+  const { t, money } = locale;
+  const result = usePagedRead(readCollection, { first, last });
   return (
-    <WhenRead reading={reading}>
+    <ReadResult result={result}>
       {({ entries, byMethod, total }) => (
-        <LongList
+        <VirtualList
           items={entries}
-          keyOf={moneyKey}
-          more={reading.more}
+          keyOf={paymentKey}
+          more={result.more}
           empty={
-            <NothingYet icon="wallet-outline" title={t('collection.none')}>
-              <PushButton
+            <EmptyMessage icon="wallet-outline" title={t('collection.none')}>
+              <AppButton
                 icon="cash-outline"
-                title={t('payment.add')}
+                title={t('payments.add')}
                 onPress={() => router.push('/pay')}
               />
-            </NothingYet>
+            </EmptyMessage>
           }
           header={
-            <Slab today={isToday}>
-              <Tally kind="hero" label={t('collection.total')} value={money(total)} />
-              <Hairline />
+            <Surface today={isToday}>
+              <FigureText kind="hero" label={t('collection.total')} value={money(total)} />
+              <Separator />
               {PAYMENT_METHODS.map((method) => (
-                <TallyLine
+                <FigureRow
                   key={method}
-                  label={words.method(method)}
+                  label={locale.method(method)}
                   value={money(byMethod[method])}
                   tone={byMethod[method] ? 'text' : 'secondary'}
                 />
               ))}
-            </Slab>
+            </Surface>
           }
-          renderLine={(entry) => <MoneyLine entry={entry} undated={first === last} />}
+          renderRow={(entry) => <PaymentListItem entry={entry} undated={first === last} />}
         />
       )}
-    </WhenRead>
+    </ReadResult>
   );
 }

@@ -1,43 +1,43 @@
 // A payment or a refund in a list. It opens the receipt, or the refund's deletion.
 import { DeletionSheet } from '@/components/fees/DeletionSheet.jsx';
-import { removeRefund } from '@/data/payments/refunds.js';
-import { writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
-import { Ink, ListLine, raiseSheet } from '@/ui/index.js';
+import { deleteRefund } from '@/data/payments/refunds.js';
+import { runWrite } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText, ListItem, openSheet } from '@/ui/index.js';
 import { ReceiptSheet } from './ReceiptSheet.jsx';
 
-export function moneyKey({ receiptNo, refundId }) {
+export function paymentKey({ receiptNo, refundId }) {
   return receiptNo ?? -refundId;
 }
 
 /** An `entry` with `names` is titled by them; one without, by its receipt number. */
-export function MoneyLine({ entry, undated }) {
-  const { t, money, method, nearDay, dotted, list } = useWords();
+export function PaymentListItem({ entry, undated }) {
+  const { t, money, method, shortDay, joinDetails, list } = useLocale();
   const { receiptNo, refundId, amount, names } = entry;
-  const what = refundId ? t('refund.one') : t('payment.receipt', { number: receiptNo });
+  const what = refundId ? t('refund.one') : t('payments.receipt', { number: receiptNo });
 
   function openEntry() {
-    if (!refundId) return raiseSheet(ReceiptSheet, { receiptNo });
-    return raiseSheet(DeletionSheet, {
+    if (!refundId) return openSheet(ReceiptSheet, { receiptNo });
+    return openSheet(DeletionSheet, {
       title: t('refund.deleteTitle'),
       effect: t('refund.deleteEffect', { amount: money(-amount) }),
-      remove: (typed) => writeBooks(removeRefund, refundId, typed),
+      remove: (typed) => runWrite(deleteRefund, refundId, typed),
     });
   }
 
   return (
-    <ListLine
+    <ListItem
       title={names ? list(names) : what}
-      detail={dotted(
+      detail={joinDetails(
         names && what,
-        !undated && nearDay(entry.date),
+        !undated && shortDay(entry.date),
         method(entry.method),
         entry.note,
       )}
       trail={
-        <Ink kind="strong" tone={refundId ? 'bad' : 'good'}>
+        <AppText kind="strong" tone={refundId ? 'bad' : 'good'}>
           {money(amount)}
-        </Ink>
+        </AppText>
       }
       onPress={openEntry}
     />

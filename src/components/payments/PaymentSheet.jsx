@@ -1,63 +1,63 @@
 // Takes a payment for a student or their family, showing what it will pay as it is typed.
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { WhenRead } from '@/components/common/ReadResult.jsx';
-import { BoundAmount, BoundMoneyDetails, SubmitButton } from '@/components/common/formFields.jsx';
-import { useEntryForm } from '@/components/common/useSchemaForm.js';
-import { Portrait } from '@/components/students/StudentAvatar.jsx';
-import { takePayment } from '@/data/payments/payments.js';
+import { ReadResult } from '@/components/common/ReadResult.jsx';
+import { FormAmount, FormPaymentDetails, SubmitButton } from '@/components/common/formFields.jsx';
+import { useSchemaForm } from '@/components/common/useSchemaForm.js';
+import { StudentAvatar } from '@/components/students/StudentAvatar.jsx';
+import { createPayment } from '@/data/payments/payments.js';
 import { readFamilyDues } from '@/data/students/families.js';
-import { sumOf } from '@/lib/lists.js';
-import { planPayment } from '@/rules/allocation.js';
-import { tryReading } from '@/rules/inputs.js';
-import { groupedAmount, readAmount } from '@/rules/money.js';
-import { paymentEntry } from '@/rules/payments.js';
-import { useToday, writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { sumBy } from '@/lib/lists.js';
+import { previewPayment } from '@/rules/allocation.js';
+import { tryParse } from '@/rules/inputs.js';
+import { formatAmount, parseAmount } from '@/rules/money.js';
+import { paymentSchema } from '@/rules/payments.js';
+import { runWrite, useToday } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { Ink, ListLine, Ruled, SheetFrame, raiseSheet, toggled } from '@/ui/index.js';
-import { PaidLines } from './AllocationList.jsx';
+import { AppText, ListGroup, ListItem, SheetFrame, openSheet, toggleItem } from '@/ui/index.js';
+import { AllocationList } from './AllocationList.jsx';
 import { ReceiptSheet } from './ReceiptSheet.jsx';
 
 export function startPayment(studentId, onSaved) {
-  raiseSheet(PaymentSheet, { studentId, onSaved });
+  openSheet(PaymentSheet, { studentId, onSaved });
 }
 
 function PaymentSheet({ studentId, onSaved }) {
   return (
-    <WhenRead reading={useRead(readFamilyDues, studentId)}>
-      {(account) => <PaymentEntry {...account} onSaved={onSaved} />}
-    </WhenRead>
+    <ReadResult result={useRead(readFamilyDues, studentId)}>
+      {(account) => <PaymentFields {...account} onSaved={onSaved} />}
+    </ReadResult>
   );
 }
 
 function owedBy(students) {
-  return sumOf(students, (student) => student.owes);
+  return sumBy(students, (student) => student.owes);
 }
 
 function suggestedAmount(students) {
-  return owedBy(students) ? groupedAmount(owedBy(students)) : '';
+  return owedBy(students) ? formatAmount(owedBy(students)) : '';
 }
 
-function PaymentEntry({ family, dues, onSaved }) {
-  const words = useWords();
-  const { t, money } = words;
+function PaymentFields({ family, dues, onSaved }) {
+  const locale = useLocale();
+  const { t, money } = locale;
   const today = useToday();
   const [student] = family;
   const [payerIds, setPayerIds] = useState([student.id]);
   const among = (ids) => family.filter(({ id }) => ids.includes(id));
 
-  const form = useEntryForm({
-    schema: paymentEntry(today),
+  const form = useSchemaForm({
+    schema: paymentSchema(today),
     initial: { amount: suggestedAmount([student]), method: 'cash', date: '', note: '' },
-    save: (typed) => writeBooks(takePayment, payerIds, typed),
+    save: (typed) => runWrite(createPayment, payerIds, typed),
     after(receiptNo) {
-      raiseSheet(ReceiptSheet, { receiptNo, justSaved: true });
+      openSheet(ReceiptSheet, { receiptNo, justSaved: true });
       onSaved?.();
     },
   });
   const [typedAmount, method] = useWatch({ control: form.control, name: ['amount', 'method'] });
-  const { value: amount } = tryReading(() => readAmount(typedAmount));
+  const { value: amount } = tryParse(() => parseAmount(typedAmount));
 
   function choosePayers(ids) {
     if (typedAmount === suggestedAmount(among(payerIds)))
@@ -66,30 +66,30 @@ function PaymentEntry({ family, dues, onSaved }) {
   }
 
   const how =
-    method === 'cash' ? t('payment.inCash') : t('payment.by', { method: words.method(method) });
+    method === 'cash' ? t('payments.inCash') : t('payments.by', { method: locale.method(method) });
   return (
     <SheetFrame
       title={student.name}
-      detail={words.balance(student)}
-      lead={<Portrait student={student} />}
+      detail={locale.balance(student)}
+      lead={<StudentAvatar student={student} />}
       unsaved={form.unsaved}
       footer={
         <SubmitButton
           form={form}
-          title={amount ? t('payment.save', { amount: money(amount), how }) : t('common.save')}
+          title={amount ? t('payments.save', { amount: money(amount), how }) : t('common.save')}
         />
       }
     >
       {family.length > 1 && (
-        <FamilyTicks family={family} payerIds={payerIds} onChange={choosePayers} />
+        <FamilyChecklist family={family} payerIds={payerIds} onChange={choosePayers} />
       )}
-      <BoundAmount form={form} large />
-      <BoundMoneyDetails form={form} />
+      <FormAmount form={form} large />
+      <FormPaymentDetails form={form} />
       {amount ? (
-        <PaidLines
-          label={t('payment.thisPays')}
+        <AllocationList
+          label={t('payments.thisPays')}
           students={family}
-          parts={planPayment(
+          parts={previewPayment(
             amount,
             among(payerIds),
             dues.filter((due) => payerIds.includes(due.studentId)),
@@ -101,30 +101,32 @@ function PaymentEntry({ family, dues, onSaved }) {
 }
 
 /** The student the payment was started from is always in it, and keeps any excess. */
-function FamilyTicks({ family, payerIds, onChange }) {
-  const { t, money, list } = useWords();
+function FamilyChecklist({ family, payerIds, onChange }) {
+  const { t, money, list } = useLocale();
   const [student] = family;
-  const together = payerIds.length > 1;
+  const crossFieldRule = payerIds.length > 1;
   return (
-    <Ruled>
-      <ListLine
+    <ListGroup>
+      <ListItem
         title={t('family.payForAll')}
         detail={list(family.map(({ name }) => name))}
-        trail={<Ink kind="strong">{money(owedBy(family))}</Ink>}
-        ticked={together}
-        onPress={() => onChange(together ? [student.id] : family.map(({ id }) => id))}
+        trail={<AppText kind="strong">{money(owedBy(family))}</AppText>}
+        ticked={crossFieldRule}
+        onPress={() => onChange(crossFieldRule ? [student.id] : family.map(({ id }) => id))}
       />
-      {together &&
-        family.map((child) => (
-          <ListLine
-            key={child.id}
-            title={child.name}
-            detail={child.status === 'left' && t('status.left')}
-            trail={<Ink tone="secondary">{money(child.owes)}</Ink>}
-            ticked={payerIds.includes(child.id)}
-            onPress={child === student ? undefined : () => onChange(toggled(payerIds, child.id))}
+      {crossFieldRule &&
+        family.map((sibling) => (
+          <ListItem
+            key={sibling.id}
+            title={sibling.name}
+            detail={sibling.status === 'left' && t('status.left')}
+            trail={<AppText tone="secondary">{money(sibling.owes)}</AppText>}
+            ticked={payerIds.includes(sibling.id)}
+            onPress={
+              sibling === student ? undefined : () => onChange(toggleItem(payerIds, sibling.id))
+            }
           />
         ))}
-    </Ruled>
+    </ListGroup>
   );
 }

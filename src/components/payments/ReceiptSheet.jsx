@@ -1,60 +1,60 @@
 // A receipt as it was issued, with what can be done to it.
 import { FormSheet } from '@/components/common/FormSheet.jsx';
-import { WhenRead } from '@/components/common/ReadResult.jsx';
-import { BoundMoneyDetails, BoundReason } from '@/components/common/formFields.jsx';
+import { ReadResult } from '@/components/common/ReadResult.jsx';
+import { FormPaymentDetails, FormReason } from '@/components/common/formFields.jsx';
 import { DeletionSheet } from '@/components/fees/DeletionSheet.jsx';
-import { correctPayment, removePayment } from '@/data/payments/payments.js';
+import { deletePayment, updatePaymentDetails } from '@/data/payments/payments.js';
 import { readReceipt, readWaivedDuesPaidBy } from '@/data/payments/receipts.js';
-import { paymentCorrectionEntry } from '@/rules/payments.js';
-import { useToday, writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { paymentCorrectionSchema } from '@/rules/payments.js';
+import { runWrite, useToday } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
-  Across,
-  Advice,
+  AppButton,
+  AppIcon,
+  AppText,
   DeleteButton,
-  Glyph,
-  Ink,
-  PushButton,
+  HStack,
+  Notice,
   SheetFrame,
-  lowerSheet,
-  raiseSheet,
+  closeSheet,
+  openSheet,
 } from '@/ui/index.js';
-import { PaidLines } from './AllocationList.jsx';
+import { AllocationList } from './AllocationList.jsx';
 import { ReceiptSharing } from './ReceiptSharing.jsx';
 
 export function ReceiptSheet({ receiptNo, justSaved }) {
   return (
-    <WhenRead reading={useRead(readReceipt, receiptNo)}>
+    <ReadResult result={useRead(readReceipt, receiptNo)}>
       {(receipt) => <IssuedReceipt receipt={receipt} justSaved={justSaved} />}
-    </WhenRead>
+    </ReadResult>
   );
 }
 
 function IssuedReceipt({ receipt, justSaved }) {
-  const { t, money, method, nearDay, dotted, list } = useWords();
+  const { t, money, method, shortDay, joinDetails, list } = useLocale();
   const students = receipt.parts.map((part) => part.student);
-  const number = t('payment.receipt', { number: receipt.receiptNo });
+  const number = t('payments.receipt', { number: receipt.receiptNo });
   const corrections = (
-    <Across even>
-      <PushButton
+    <HStack even>
+      <AppButton
         kind="outline"
         icon="create-outline"
-        title={t('payment.correct')}
-        onPress={() => raiseSheet(CorrectionSheet, { receipt })}
+        title={t('payments.correct')}
+        onPress={() => openSheet(CorrectionSheet, { receipt })}
       />
       <DeleteButton
         title={t('common.delete')}
-        onPress={() => raiseSheet(ReceiptDeletionSheet, { receipt })}
+        onPress={() => openSheet(ReceiptDeletionSheet, { receipt })}
       />
-    </Across>
+    </HStack>
   );
   return (
     <SheetFrame
-      title={justSaved ? t('payment.saved') : number}
+      title={justSaved ? t('payments.saved') : number}
       detail={list(students.map(({ name }) => name))}
       lead={
-        <Glyph
+        <AppIcon
           name={justSaved ? 'checkmark-circle' : 'receipt-outline'}
           tone={justSaved ? 'good' : 'brand'}
           size={36}
@@ -64,39 +64,39 @@ function IssuedReceipt({ receipt, justSaved }) {
         <>
           <ReceiptSharing receiptNo={receipt.receiptNo} students={students} />
           {justSaved ? (
-            <PushButton kind="outline" title={t('common.done')} onPress={lowerSheet} />
+            <AppButton kind="outline" title={t('common.done')} onPress={closeSheet} />
           ) : (
             corrections
           )}
         </>
       }
     >
-      <Across spread wrap>
-        <Ink kind="hero">{money(receipt.amount)}</Ink>
-        <Ink kind="secondary">
-          {dotted(justSaved && number, method(receipt.method), nearDay(receipt.date))}
-        </Ink>
-      </Across>
-      {receipt.note ? <Ink>{receipt.note}</Ink> : null}
-      <PaidLines label={t('payment.itPaid')} parts={receipt.parts} students={students} />
+      <HStack spread wrap>
+        <AppText kind="hero">{money(receipt.amount)}</AppText>
+        <AppText kind="secondary">
+          {joinDetails(justSaved && number, method(receipt.method), shortDay(receipt.date))}
+        </AppText>
+      </HStack>
+      {receipt.note ? <AppText>{receipt.note}</AppText> : null}
+      <AllocationList label={t('payments.itPaid')} parts={receipt.parts} students={students} />
     </SheetFrame>
   );
 }
 
 function CorrectionSheet({ receipt: { receiptNo, method, date, note } }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <FormSheet
-      title={t('payment.correctTitle', { number: receiptNo })}
-      detail={t('payment.correctHint')}
-      schema={paymentCorrectionEntry(useToday())}
+      title={t('payments.correctTitle', { number: receiptNo })}
+      detail={t('payments.correctHint')}
+      schema={paymentCorrectionSchema(useToday())}
       initial={{ method, date, note: note ?? '', reason: '' }}
-      save={(typed) => writeBooks(correctPayment, receiptNo, typed)}
+      save={(typed) => runWrite(updatePaymentDetails, receiptNo, typed)}
     >
       {(form) => (
         <>
-          <BoundMoneyDetails form={form} />
-          <BoundReason form={form} />
+          <FormPaymentDetails form={form} />
+          <FormReason form={form} />
         </>
       )}
     </FormSheet>
@@ -104,20 +104,20 @@ function CorrectionSheet({ receipt: { receiptNo, method, date, note } }) {
 }
 
 function ReceiptDeletionSheet({ receipt: { receiptNo, amount, parts } }) {
-  const { t, money, list, dueName } = useWords();
+  const { t, money, list, dueName } = useLocale();
   const { data: waived = [] } = useRead(readWaivedDuesPaidBy, receiptNo);
   return (
     <DeletionSheet
-      title={t('payment.deleteTitle', { number: receiptNo })}
-      effect={t(parts.length > 1 ? 'payment.deleteFamilyEffect' : 'payment.deleteEffect', {
+      title={t('payments.deleteTitle', { number: receiptNo })}
+      effect={t(parts.length > 1 ? 'payments.deleteFamilyEffect' : 'payments.deleteEffect', {
         amount: money(amount),
       })}
-      remove={(typed) => writeBooks(removePayment, receiptNo, typed)}
+      remove={(typed) => runWrite(deletePayment, receiptNo, typed)}
     >
       {waived.length > 0 && (
-        <Advice tone="warn">
-          {t('payment.staysWaived', { months: list(waived.map(dueName)) })}
-        </Advice>
+        <Notice tone="warn">
+          {t('payments.staysWaived', { months: list(waived.map(dueName)) })}
+        </Notice>
       )}
     </DeletionSheet>
   );

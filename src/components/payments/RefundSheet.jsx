@@ -1,27 +1,27 @@
 // Gives back some or all of a student's advance.
 import { FormSheet } from '@/components/common/FormSheet.jsx';
-import { BoundAmount, BoundMoneyDetails } from '@/components/common/formFields.jsx';
-import { giveRefund } from '@/data/payments/refunds.js';
-import { groupedAmount } from '@/rules/money.js';
-import { paymentEntry } from '@/rules/payments.js';
-import { useToday, writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { FormAmount, FormPaymentDetails } from '@/components/common/formFields.jsx';
+import { createRefund } from '@/data/payments/refunds.js';
+import { formatAmount } from '@/rules/money.js';
+import { paymentSchema } from '@/rules/payments.js';
+import { runWrite, useToday } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
 
 export function RefundSheet({ student }) {
-  const { t, dotted, balance } = useWords();
+  const { t, joinDetails, balance } = useLocale();
   return (
     <FormSheet
       title={t('refund.give')}
-      detail={dotted(student.name, balance(student))}
-      schema={paymentEntry(useToday())}
-      initial={{ amount: groupedAmount(student.credit), method: 'cash', date: '', note: '' }}
-      save={(typed) => writeBooks(giveRefund, student.id, typed)}
+      detail={joinDetails(student.name, balance(student))}
+      schema={paymentSchema(useToday())}
+      initial={{ amount: formatAmount(student.credit), method: 'cash', date: '', note: '' }}
+      save={(typed) => runWrite(createRefund, student.id, typed)}
       button={{ title: t('refund.save') }}
     >
       {(form) => (
         <>
-          <BoundAmount form={form} large />
-          <BoundMoneyDetails form={form} />
+          <FormAmount form={form} large />
+          <FormPaymentDetails form={form} />
         </>
       )}
     </FormSheet>

@@ -1,26 +1,26 @@
 // The student's payments and refunds, newest first.
 import { ReadList } from '@/components/common/ReadResult.jsx';
-import { readMoneyMoves } from '@/data/fees/ledger.js';
-import { useWords } from '@/state/useLocale.js';
+import { readPaymentsAndRefunds } from '@/data/fees/ledger.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { NothingYet } from '@/ui/index.js';
-import { MoneyLine, moneyKey } from './PaymentListItem.jsx';
+import { EmptyMessage } from '@/ui/index.js';
+import { PaymentListItem, paymentKey } from './PaymentListItem.jsx';
 
-export function ReceiptsTab({ student, header }) {
-  const { t } = useWords();
+export function StudentPaymentsTab({ student, header }) {
+  const { t } = useLocale();
   return (
     <ReadList
-      reading={useRead(readMoneyMoves, student.id)}
-      keyOf={moneyKey}
+      result={useRead(readPaymentsAndRefunds, student.id)}
+      keyOf={paymentKey}
       header={header}
       empty={
-        <NothingYet
+        <EmptyMessage
           icon="receipt-outline"
-          title={t('payment.none')}
-          detail={t('payment.noneHint')}
+          title={t('payments.none')}
+          detail={t('payments.noneHint')}
         />
       }
-      renderLine={(entry) => <MoneyLine entry={entry} />}
+      renderRow={(entry) => <PaymentListItem entry={entry} />}
     />
   );
 }

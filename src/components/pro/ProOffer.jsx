@@ -1,72 +1,72 @@
-// The paywall: why it opened, what Pro gives, and the store's three products.
+// The paywall: why it opened, what Pro gives, and the app store's three products.
 import { useCallback, useEffect, useState } from 'react';
-import { tryAndTell, useAttempt } from '@/components/common/actions.js';
+import { runAction, useAction } from '@/components/common/actions.js';
 import { FREE_STUDENTS } from '@/rules/pro.js';
 import { buyPro, fetchProProducts, restorePro } from '@/state/pro.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import {
-  Across,
-  Advice,
-  Glyph,
-  Ink,
+  AppButton,
+  AppIcon,
+  AppText,
+  HStack,
+  ListGroup,
+  LoadingIndicator,
+  Notice,
   PageFrame,
-  PushButton,
-  RadioLine,
-  Ruled,
-  Scrolling,
-  Slab,
-  Waiting,
+  RadioItem,
+  ScrollBody,
+  Surface,
 } from '@/ui/index.js';
 import { PRO_FEATURES } from './paywall.js';
-import { storeOutcome, tryForPro } from './purchaseResult.js';
+import { purchaseResult, tryForPro } from './purchaseResult.js';
 
 export function ProOffer({ feature }) {
-  const { t, ltr } = useWords();
+  const { t, ltr } = useLocale();
   const [products, setProducts] = useState(null);
   const [productId, setProductId] = useState('yearly');
-  const [setback, setSetback] = useState(null);
+  const [purchaseError, setPurchaseError] = useState(null);
 
   const loadProducts = useCallback(
     () =>
-      tryAndTell(async () => {
-        const { answer, failure } = await storeOutcome(fetchProProducts());
+      runAction(async () => {
+        const { answer, failure } = await purchaseResult(fetchProProducts());
         setProducts(answer);
-        setSetback(failure);
+        setPurchaseError(failure);
       }),
     [],
   );
   useEffect(() => void loadProducts(), [loadProducts]);
 
   function loadAgain() {
-    setSetback(null);
+    setPurchaseError(null);
     loadProducts();
   }
 
-  const [askStore, busy] = useAttempt(async (request) => {
-    setSetback(null);
-    setSetback(await tryForPro(request()));
+  const [askStore, busy] = useAction(async (request) => {
+    setPurchaseError(null);
+    setPurchaseError(await tryForPro(request()));
   });
 
   const footer = (
     <>
-      {setback ? (
-        <Advice tone={setback === 'unavailable' ? 'info' : 'bad'}>
-          {t(`pro.setbacks.${setback}`)}
-        </Advice>
+      {purchaseError ? (
+        <Notice tone={purchaseError === 'unavailable' ? 'info' : 'bad'}>
+          {t(`pro.errors.${purchaseError}`)}
+        </Notice>
       ) : null}
       {products ? (
-        <PushButton
+        <AppButton
           kind="gold"
           title={t('pro.purchase')}
           busy={busy}
           onPress={() => askStore(() => buyPro(productId))}
         />
       ) : null}
-      {!products && setback && setback !== 'unavailable' ? (
-        <PushButton title={t('common.tryAgain')} onPress={loadAgain} />
+      {!products && purchaseError && purchaseError !== 'unavailable' ? (
+        <AppButton title={t('common.tryAgain')} onPress={loadAgain} />
       ) : null}
-      {setback !== 'unavailable' && (
-        <PushButton
+      {purchaseError !== 'unavailable' && (
+        <AppButton
           kind="quiet"
           title={t('pro.restore')}
           disabled={busy}
@@ -77,36 +77,36 @@ export function ProOffer({ feature }) {
   );
   return (
     <PageFrame title={t('pro.title')} footer={footer}>
-      <Scrolling>
+      <ScrollBody>
         {Object.hasOwn(PRO_FEATURES, feature) && (
-          <Ink kind="heading">{t(`pro.why.${feature}`, { most: FREE_STUDENTS })}</Ink>
+          <AppText kind="heading">{t(`pro.why.${feature}`, { most: FREE_STUDENTS })}</AppText>
         )}
-        <Slab today>
+        <Surface today>
           {Object.entries(PRO_FEATURES).map(([name, icon]) => (
-            <Across key={name} gap="md">
-              <Glyph name={icon} tone="brand" />
-              <Ink grow kind={name === feature ? 'strong' : 'body'}>
+            <HStack key={name} gap="md">
+              <AppIcon name={icon} tone="brand" />
+              <AppText grow kind={name === feature ? 'strong' : 'body'}>
                 {t(`pro.gives.${name}`)}
-              </Ink>
-            </Across>
+              </AppText>
+            </HStack>
           ))}
-        </Slab>
-        {!products && !setback && <Waiting />}
+        </Surface>
+        {!products && !purchaseError && <LoadingIndicator />}
         {products ? (
-          <Ruled role="radiogroup" aria-label={t('pro.plans')}>
+          <ListGroup role="radiogroup" aria-label={t('pro.plans')}>
             {products.map(({ id, price }) => (
-              <RadioLine
+              <RadioItem
                 key={id}
                 chosen={id === productId}
                 title={t(`pro.products.${id}`)}
                 detail={t(`pro.terms.${id}`)}
-                trail={<Ink kind="strong">{ltr(price)}</Ink>}
+                trail={<AppText kind="strong">{ltr(price)}</AppText>}
                 onPress={() => setProductId(id)}
               />
             ))}
-          </Ruled>
+          </ListGroup>
         ) : null}
-      </Scrolling>
+      </ScrollBody>
     </PageFrame>
   );
 }

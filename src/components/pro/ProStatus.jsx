@@ -1,34 +1,34 @@
 // The tier in Settings: what the owner has, until when, and Restore purchases.
-import { useAttempt } from '@/components/common/actions.js';
+import { useAction } from '@/components/common/actions.js';
 import { dayOf } from '@/rules/days.js';
 import { FREE_STUDENTS } from '@/rules/pro.js';
 import { useEntitlement } from '@/state/pro.js';
-import { useWords } from '@/state/useLocale.js';
-import { ListLine, Ruled } from '@/ui/index.js';
-import { offerPro } from './paywall.js';
-import { restoreProAndTell } from './purchaseResult.js';
+import { useLocale } from '@/state/useLocale.js';
+import { ListGroup, ListItem } from '@/ui/index.js';
+import { openPaywall } from './paywall.js';
+import { restorePurchasesAndReport } from './purchaseResult.js';
 
 export function ProStatus() {
-  const { t, date } = useWords();
+  const { t, date } = useLocale();
   const { active, expiresAt, verifiedAt } = useEntitlement();
-  const [restore, busy] = useAttempt(restoreProAndTell);
+  const [restore, busy] = useAction(restorePurchasesAndReport);
   return (
-    <Ruled>
+    <ListGroup>
       {active ? (
-        <ListLine
+        <ListItem
           icon="star"
           title={expiresAt ? t('pro.until', { date: date(dayOf(expiresAt)) }) : t('pro.forLife')}
           detail={t('pro.checked', { date: date(dayOf(verifiedAt)) })}
         />
       ) : (
-        <ListLine
+        <ListItem
           icon="star-outline"
           title={t('pro.get')}
           detail={t('pro.free', { most: FREE_STUDENTS })}
-          onPress={offerPro}
+          onPress={openPaywall}
         />
       )}
-      <ListLine
+      <ListItem
         icon="refresh-outline"
         title={t('pro.restore')}
         detail={busy && t('common.waiting')}
@@ -36,6 +36,6 @@ export function ProStatus() {
         disabled={busy}
         onPress={restore}
       />
-    </Ruled>
+    </ListGroup>
   );
 }

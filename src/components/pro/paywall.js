@@ -1,10 +1,10 @@
 // The ways to the paywall. Each says why it opened, and goes on to the job once Pro is active.
 import { router } from 'expo-router';
-import { tryAndTell } from '@/components/common/actions.js';
+import { runAction } from '@/components/common/actions.js';
 import { readPlacesLeft } from '@/data/students/students.js';
-import { readBooks } from '@/state/database.js';
+import { runRead } from '@/state/database.js';
 import { useEntitlement } from '@/state/pro.js';
-import { lowerSheet } from '@/ui/index.js';
+import { closeSheet } from '@/ui/index.js';
 
 /** The five things that Pro gives, with their icons. */
 export const PRO_FEATURES = {
@@ -18,9 +18,9 @@ export const PRO_FEATURES = {
 let interruptedJob = null;
 
 /** `feature` is a key of PRO_FEATURES, or nothing when the owner came to look. */
-export function offerPro(feature, job = null) {
+export function openPaywall(feature, job = null) {
   interruptedJob = job;
-  lowerSheet();
+  closeSheet();
   router.push({ pathname: '/paywall', params: { feature } });
 }
 
@@ -33,13 +33,13 @@ export function takeInterruptedJob() {
 
 /** Runs `job` now with Pro, and otherwise after the purchase. */
 export function withPro(feature, job) {
-  return useEntitlement.getState().active ? job() : offerPro(feature, job);
+  return useEntitlement.getState().active ? job() : openPaywall(feature, job);
 }
 
 /** Opens the student form, or the paywall when the free tier is full. */
-export function startAdmission(classId) {
+export function goToNewStudent(classId) {
   const openForm = () => router.push({ pathname: '/student/form', params: { classId } });
-  return tryAndTell(async () =>
-    (await readBooks(readPlacesLeft)) > 0 ? openForm() : offerPro('students', openForm),
+  return runAction(async () =>
+    (await runRead(readPlacesLeft)) > 0 ? openForm() : openPaywall('students', openForm),
   );
 }

@@ -1,30 +1,31 @@
-// Asking the store, and telling the owner how it went.
-import { BillingFailure } from '@/rules/pro.js';
+// Asking the app store, and telling the owner how it went.
+import { PurchaseError } from '@/rules/pro.js';
 import { restorePro } from '@/state/pro.js';
-import { wordsNow } from '@/state/useLocale.js';
-import { askOwner, flash } from '@/ui/index.js';
+import { getLocale } from '@/state/useLocale.js';
+import { showDialog, showSnackbar } from '@/ui/index.js';
 
-/** `{ answer }`, or `{ failure }` with the store's reason. Any other error is thrown. */
-export async function storeOutcome(request) {
+/** `{ answer }`, or `{ failure }` with the app store's reason. Any other error is thrown. */
+export async function purchaseResult(request) {
   try {
     return { answer: await request };
   } catch (error) {
-    if (error instanceof BillingFailure) return { failure: error.reason };
+    if (error instanceof PurchaseError) return { failure: error.reason };
     throw error;
   }
 }
 
 /** Welcomes the owner if `request` brings Pro. Otherwise gives the setback, unless they cancelled. */
 export async function tryForPro(request) {
-  const { answer, failure = 'nothingFound' } = await storeOutcome(request);
+  const { answer, failure = 'nothingFound' } = await purchaseResult(request);
   if (!answer?.active) return failure === 'cancelled' ? null : failure;
-  flash(wordsNow().t('pro.welcome'));
+  showSnackbar(getLocale().t('pro.welcome'));
   return null;
 }
 
 /** Restore purchases, away from the paywall. */
-export async function restoreProAndTell() {
-  const { t } = wordsNow();
-  const setback = await tryForPro(restorePro());
-  if (setback) askOwner({ title: t('pro.restore'), body: t(`pro.setbacks.${setback}`) });
+export async function restorePurchasesAndReport() {
+  const { t } = getLocale();
+  const purchaseError = await tryForPro(restorePro());
+  if (purchaseError)
+    showDialog({ title: t('pro.restore'), body: t(`pro.errors.${purchaseError}`) });
 }

@@ -1,73 +1,75 @@
 // A class's attendance over a month, which opens the registers behind it.
 import { StyleSheet } from 'react-native';
-import { countsLine } from '@/components/attendance/AttendanceCounts.jsx';
-import { visitRegister } from '@/components/attendance/RegisterLink.jsx';
-import { RegisterLine } from '@/components/attendance/RegisterRow.jsx';
-import { WhenRead } from '@/components/common/ReadResult.jsx';
+import { formatAttendanceCounts } from '@/components/attendance/AttendanceCounts.jsx';
+import { goToRegister } from '@/components/attendance/RegisterLink.jsx';
+import { RegisterRow } from '@/components/attendance/RegisterRow.jsx';
+import { ReadResult } from '@/components/common/ReadResult.jsx';
 import { readClassRegisters } from '@/data/attendance/registers.js';
-import { presenceRate } from '@/rules/attendance.js';
-import { useWords } from '@/state/useLocale.js';
+import { attendancePercent } from '@/rules/attendance.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
-  Across,
+  AppText,
   GAP,
-  Gauge,
-  Ink,
-  ListLine,
-  Ruled,
+  HStack,
+  ListGroup,
+  ListItem,
+  PercentBar,
   SheetFrame,
-  Touch,
-  lowerSheet,
-  raiseSheet,
+  Touchable,
+  closeSheet,
+  openSheet,
 } from '@/ui/index.js';
 
-export function ClassPresence({ group, month }) {
-  const words = useWords();
-  const rate = presenceRate(group);
-  const shown = <Ink kind="strong">{words.percent(rate)}</Ink>;
-  if (group.registers === 0)
-    return <ListLine title={group.name} detail={words.t('register.notTaken')} trail={shown} />;
+export function ClassAttendanceRow({ classGroup, month }) {
+  const locale = useLocale();
+  const rate = attendancePercent(classGroup);
+  const shown = <AppText kind="strong">{locale.percent(rate)}</AppText>;
+  if (classGroup.registers === 0)
+    return (
+      <ListItem title={classGroup.name} detail={locale.t('attendance.notTaken')} trail={shown} />
+    );
   return (
-    <Touch
-      label={`${group.name} ${words.percent(rate)}`}
-      onPress={() => raiseSheet(MonthRegistersSheet, { group, month })}
+    <Touchable
+      label={`${classGroup.name} ${locale.percent(rate)}`}
+      onPress={() => openSheet(MonthRegistersSheet, { classGroup, month })}
       style={styles.line}
     >
-      <Across>
-        <Ink kind="strong" grow>
-          {group.name}
-        </Ink>
+      <HStack>
+        <AppText kind="strong" grow>
+          {classGroup.name}
+        </AppText>
         {shown}
-      </Across>
-      <Gauge label={group.name} percent={rate ?? 0} />
-      <Ink kind="secondary">{countsLine(group, words)}</Ink>
-    </Touch>
+      </HStack>
+      <PercentBar label={classGroup.name} percent={rate ?? 0} />
+      <AppText kind="secondary">{formatAttendanceCounts(classGroup, locale)}</AppText>
+    </Touchable>
   );
 }
 
-function MonthRegistersSheet({ group, month }) {
-  const words = useWords();
+function MonthRegistersSheet({ classGroup, month }) {
+  const locale = useLocale();
 
-  function visitDay(date) {
-    lowerSheet();
-    visitRegister(group.id, date);
+  function goToDay(date) {
+    closeSheet();
+    goToRegister(classGroup.id, date);
   }
 
   return (
-    <SheetFrame title={group.name} detail={words.month(month)}>
-      <WhenRead reading={useRead(readClassRegisters, { classId: group.id, month })}>
+    <SheetFrame title={classGroup.name} detail={locale.month(month)}>
+      <ReadResult result={useRead(readClassRegisters, { classId: classGroup.id, month })}>
         {(days) => (
-          <Ruled>
+          <ListGroup>
             {days.map((day) => (
-              <RegisterLine
+              <RegisterRow
                 key={day.date}
                 register={day}
-                onPress={group.deleted ? undefined : () => visitDay(day.date)}
+                onPress={classGroup.deleted ? undefined : () => goToDay(day.date)}
               />
             ))}
-          </Ruled>
+          </ListGroup>
         )}
-      </WhenRead>
+      </ReadResult>
     </SheetFrame>
   );
 }

@@ -1,11 +1,19 @@
 // A month's due, collected, outstanding and arrears. Each figure opens the list behind it.
 import { router } from 'expo-router';
 import { divideHalfUp } from '@/rules/money.js';
-import { useWords } from '@/state/useLocale.js';
-import { Across, Down, Gauge, Hairline, Ink, Tally, TallyLine } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import {
+  AppText,
+  FigureRow,
+  FigureText,
+  HStack,
+  PercentBar,
+  Separator,
+  VStack,
+} from '@/ui/index.js';
 
 export function MonthFigures({ figures }) {
-  const { t, money } = useWords();
+  const { t, money } = useLocale();
   const { month, due, outstanding, arrears } = figures;
   const figure = (name, route = `/dues?figure=${name}&`) => ({
     label: t(`figures.${name}`),
@@ -16,28 +24,28 @@ export function MonthFigures({ figures }) {
     (name) => figures[name] > 0,
   );
   return (
-    <Down gap="xs">
-      <Gauge
+    <VStack gap="xs">
+      <PercentBar
         label={t('figures.paidShare')}
         fill="gold"
         percent={due ? divideHalfUp((due - outstanding) * 100, due) : 0}
       />
-      <Across spread wrap>
-        <Tally {...figure('due')} />
-        <Tally {...figure('collected', '/collected?')} tone="good" />
-        <Tally {...figure('outstanding')} tone={outstanding ? 'bad' : 'text'} />
-      </Across>
+      <HStack spread wrap>
+        <FigureText {...figure('due')} />
+        <FigureText {...figure('collected', '/collected?')} tone="good" />
+        <FigureText {...figure('outstanding')} tone={outstanding ? 'bad' : 'text'} />
+      </HStack>
       {notes.length > 0 && (
-        <Ink kind="secondary">
+        <AppText kind="secondary">
           {notes.map((name) => t(`figures.${name}`, { amount: money(figures[name]) })).join(' ')}
-        </Ink>
+        </AppText>
       )}
       {arrears > 0 && (
-        <Down>
-          <Hairline />
-          <TallyLine {...figure('arrears')} tone="bad" />
-        </Down>
+        <VStack>
+          <Separator />
+          <FigureRow {...figure('arrears')} tone="bad" />
+        </VStack>
       )}
-    </Down>
+    </VStack>
   );
 }

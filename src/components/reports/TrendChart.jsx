@@ -1,26 +1,26 @@
 // Six months of collected against expenses. A month's bars open that month's report.
 import { View } from 'react-native';
 import { TREND_SERIES, withBars } from '@/rules/trend.js';
-import { useWords } from '@/state/useLocale.js';
-import { Across, GAP, Ink, Slab, Subheading, Touch, stylesFrom } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText, GAP, HStack, Subheading, Surface, Touchable, makeStyles } from '@/ui/index.js';
 
 export function TrendChart({ trend, onMonth }) {
-  const { t, money } = useWords();
+  const { t, money } = useLocale();
   const styles = useStyles();
   const months = withBars(trend);
   const tallest = Math.max(0, ...months.flatMap(({ bars }) => bars.map((bar) => bar.amount)));
   return (
-    <Slab>
-      <Subheading>{t('report.trend')}</Subheading>
-      <Across gap="md" wrap>
+    <Surface>
+      <Subheading>{t('reports.trend')}</Subheading>
+      <HStack gap="md" wrap>
         {TREND_SERIES.map((series) => (
-          <Across key={series} gap="xs">
+          <HStack key={series} gap="xs">
             <View style={[styles.swatch, styles[series]]} />
-            <Ink kind="secondary">{t(`figures.${series}`)}</Ink>
-          </Across>
+            <AppText kind="secondary">{t(`figures.${series}`)}</AppText>
+          </HStack>
         ))}
-      </Across>
-      <Ink kind="label">{money(tallest)}</Ink>
+      </HStack>
+      <AppText kind="label">{money(tallest)}</AppText>
       <View style={styles.plot}>
         {months.map((column) => (
           <MonthBars
@@ -31,20 +31,20 @@ export function TrendChart({ trend, onMonth }) {
           />
         ))}
       </View>
-    </Slab>
+    </Surface>
   );
 }
 
 function MonthBars({ month, bars, chosen, onPress }) {
-  const words = useWords();
+  const locale = useLocale();
   const styles = useStyles();
   const amounts = bars.map(
-    ({ series, amount }) => `${words.t(`figures.${series}`)} ${words.money(amount)}`,
+    ({ series, amount }) => `${locale.t(`figures.${series}`)} ${locale.money(amount)}`,
   );
-  const name = words.monthName(month);
+  const name = locale.monthName(month);
   return (
-    <Touch
-      label={words.list([words.month(month), ...amounts])}
+    <Touchable
+      label={locale.list([locale.month(month), ...amounts])}
       onPress={onPress}
       style={styles.month}
     >
@@ -54,14 +54,14 @@ function MonthBars({ month, bars, chosen, onPress }) {
           return <View key={series} style={[styles.bar, styles[series], tall]} />;
         })}
       </View>
-      <Ink kind="label" tone={chosen ? 'text' : 'secondary'} centred lines={1}>
-        {words.rtl ? name : name.slice(0, 3)}
-      </Ink>
-    </Touch>
+      <AppText kind="label" tone={chosen ? 'text' : 'secondary'} centered lines={1}>
+        {locale.rtl ? name : name.slice(0, 3)}
+      </AppText>
+    </Touchable>
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   // The chart takes the card's padding too, so that six months stay a thumb wide at 320 dp.
   plot: {
     flexDirection: 'row',

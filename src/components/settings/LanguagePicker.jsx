@@ -1,26 +1,26 @@
 // English or Urdu, each under its own name.
-import { tryAndTell } from '@/components/common/actions.js';
-import { LANGUAGES, translator } from '@/i18n/i18n.js';
-import { prefer } from '@/state/preferences.js';
-import { useWords } from '@/state/useLocale.js';
-import { Labelled, Segments } from '@/ui/index.js';
+import { runAction } from '@/components/common/actions.js';
+import { LANGUAGES, i18n } from '@/i18n/i18n.js';
+import { savePreferences } from '@/state/preferences.js';
+import { useLocale } from '@/state/useLocale.js';
+import { FieldFrame, SegmentedButtons } from '@/ui/index.js';
 
 export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({
   value,
-  label: translator.t('common.thisLanguage', { lng: value }),
+  label: i18n.t('common.thisLanguage', { lng: value }),
 }));
 
-export function LanguageChoice() {
-  const { t, language } = useWords();
+export function LanguagePicker() {
+  const { t, language } = useLocale();
   const label = t('settings.language');
   return (
-    <Labelled label={label}>
-      <Segments
+    <FieldFrame label={label}>
+      <SegmentedButtons
         label={label}
         options={LANGUAGE_OPTIONS}
         value={language}
-        onChange={(chosen) => tryAndTell(() => prefer({ language: chosen }))}
+        onChange={(chosen) => runAction(() => savePreferences({ language: chosen }))}
       />
-    </Labelled>
+    </FieldFrame>
   );
 }

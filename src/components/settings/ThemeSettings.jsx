@@ -1,62 +1,62 @@
 // The theme and the accent colour.
 import { StyleSheet, View } from 'react-native';
-import { tryAndTell } from '@/components/common/actions.js';
-import { THEMES, prefer, usePreferences } from '@/state/preferences.js';
-import { useWords } from '@/state/useLocale.js';
+import { runAction } from '@/components/common/actions.js';
+import { THEMES, savePreferences, usePreferences } from '@/state/preferences.js';
+import { useLocale } from '@/state/useLocale.js';
 import {
   ACCENTS,
-  Glyph,
-  Labelled,
-  Segments,
-  TARGET,
-  Touch,
+  AppIcon,
+  FieldFrame,
+  SegmentedButtons,
+  TOUCH_TARGET,
+  Touchable,
   paletteFor,
-  useLook,
+  useTheme,
 } from '@/ui/index.js';
 
-export function LookChoices() {
-  const { t } = useWords();
-  const { mode } = useLook();
+export function ThemeSettings() {
+  const { t } = useLocale();
+  const { mode } = useTheme();
   const chosen = usePreferences();
   const themes = THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }));
   return (
     <>
-      <Labelled label={t('settings.theme')}>
-        <Segments
+      <FieldFrame label={t('settings.theme')}>
+        <SegmentedButtons
           label={t('settings.theme')}
           options={themes}
           value={chosen.theme}
-          onChange={(theme) => tryAndTell(() => prefer({ theme }))}
+          onChange={(theme) => runAction(() => savePreferences({ theme }))}
         />
-      </Labelled>
-      <Labelled label={t('settings.accent')}>
+      </FieldFrame>
+      <FieldFrame label={t('settings.accent')}>
         <View role="radiogroup" aria-label={t('settings.accent')} style={styles.swatches}>
           {Object.keys(ACCENTS).map((accent) => {
             const colour = { backgroundColor: paletteFor(mode, accent).fill.brand };
             return (
-              <Touch
+              <Touchable
                 key={accent}
                 role="radio"
                 label={t(`settings.accents.${accent}`)}
                 aria-checked={accent === chosen.accent}
-                onPress={() => tryAndTell(() => prefer({ accent }))}
+                onPress={() => runAction(() => savePreferences({ accent }))}
                 style={styles.target}
               >
                 <View style={[styles.swatch, colour]}>
-                  {accent === chosen.accent && <Glyph name="checkmark" tone="onFill" />}
+                  {accent === chosen.accent && <AppIcon name="checkmark" tone="onFill" />}
                 </View>
-              </Touch>
+              </Touchable>
             );
           })}
         </View>
-      </Labelled>
+      </FieldFrame>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap' },
-  target: { width: TARGET, alignItems: 'center' },
+  target: { width: TOUCH_TARGET, alignItems: 'center' },
   swatch: {
     width: 38,
     height: 38,

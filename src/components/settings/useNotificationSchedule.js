@@ -1,16 +1,19 @@
 // Keeps the notifications scheduled, and opens the screen for one that is tapped.
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { tryAndTell } from '@/components/common/actions.js';
+import { runAction } from '@/components/common/actions.js';
 import { onNotificationTap } from '@/device/notifications';
-import { REMINDERS } from '@/rules/notifications.js';
-import { useBooks } from '@/state/database.js';
-import { rescheduleReminders } from '@/state/notifications.js';
+import { NOTIFICATIONS } from '@/rules/notifications.js';
+import { useDatabase } from '@/state/database.js';
+import { rescheduleNotifications } from '@/state/notifications.js';
 import { usePreferences } from '@/state/preferences.js';
 
-export function useOwnReminders() {
+export function useNotificationSchedule() {
   const { language, reminders } = usePreferences();
-  const feeDay = useBooks((books) => books.academy?.feeDay);
-  useEffect(() => void tryAndTell(rescheduleReminders), [feeDay, language, reminders]);
-  useEffect(() => onNotificationTap((kind) => router.navigate(REMINDERS[kind]?.opens ?? '/')), []);
+  const feeDay = useDatabase((state) => state.academy?.feeDay);
+  useEffect(() => void runAction(rescheduleNotifications), [feeDay, language, reminders]);
+  useEffect(
+    () => onNotificationTap((kind) => router.navigate(NOTIFICATIONS[kind]?.opens ?? '/')),
+    [],
+  );
 }

@@ -1,72 +1,75 @@
 // Deletes a student for good, once the owner has seen what goes with them and typed a word.
 import { useState } from 'react';
-import { useAttempt } from '@/components/common/actions.js';
-import { readMoneyMoves } from '@/data/fees/ledger.js';
-import { eraseStudent } from '@/data/students/students.js';
+import { useAction } from '@/components/common/actions.js';
+import { readPaymentsAndRefunds } from '@/data/fees/ledger.js';
+import { deleteStudent } from '@/data/students/students.js';
 import { LANGUAGES } from '@/i18n/i18n.js';
-import { sumOf } from '@/lib/lists.js';
-import { foldText } from '@/rules/text.js';
-import { writeBooks } from '@/state/database.js';
+import { sumBy } from '@/lib/lists.js';
+import { normalizeText } from '@/rules/text.js';
+import { runWrite } from '@/state/database.js';
 import { writeWithPhoto } from '@/state/studentPhotos.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
-  Advice,
-  Ink,
-  PushButton,
+  AppButton,
+  AppText,
+  Notice,
   SheetFrame,
-  TextEntry,
-  flash,
-  leavePage,
-  lowerSheet,
-  raiseSheet,
+  TextField,
+  closeSheet,
+  goBack,
+  openSheet,
+  showSnackbar,
 } from '@/ui/index.js';
 import { LeavingSheet } from './LeavingSheet.jsx';
 
-export function ErasureSheet({ student }) {
-  const { t, money, own } = useWords();
+export function DeleteStudentSheet({ student }) {
+  const { t, money, isolate } = useLocale();
   const [typed, setTyped] = useState('');
-  const collected = sumOf(useRead(readMoneyMoves, student.id).data ?? [], (move) => move.amount);
+  const collected = sumBy(
+    useRead(readPaymentsAndRefunds, student.id).data ?? [],
+    (move) => move.amount,
+  );
   // Either language's word will do: not every phone has an Urdu keyboard.
   const confirmed = LANGUAGES.some(
-    (lng) => foldText(typed) === foldText(t('erasure.word', { lng })),
+    (lng) => normalizeText(typed) === normalizeText(t('deleteStudent.word', { lng })),
   );
 
-  const [erase, busy] = useAttempt(async () => {
-    await writeWithPhoto({ before: student.photoUri }, () => writeBooks(eraseStudent, student.id));
-    lowerSheet();
-    leavePage();
-    flash(t('common.deleted'));
+  const [remove, busy] = useAction(async () => {
+    await writeWithPhoto({ before: student.photoUri }, () => runWrite(deleteStudent, student.id));
+    closeSheet();
+    goBack();
+    showSnackbar(t('common.deleted'));
   });
 
   return (
     <SheetFrame
-      title={t('common.deleteNamed', { name: own(student.name) })}
+      title={t('common.deleteNamed', { name: isolate(student.name) })}
       footer={
         <>
-          <PushButton
+          <AppButton
             kind="danger"
-            title={t('erasure.confirm')}
+            title={t('deleteStudent.confirm')}
             disabled={!confirmed}
             busy={busy}
-            onPress={erase}
+            onPress={remove}
           />
           {student.status === 'active' && (
-            <PushButton
+            <AppButton
               kind="outline"
-              title={t('erasure.leaveInstead')}
-              onPress={() => raiseSheet(LeavingSheet, { students: [student] })}
+              title={t('deleteStudent.leaveInstead')}
+              onPress={() => openSheet(LeavingSheet, { students: [student] })}
             />
           )}
         </>
       }
     >
-      <Ink>{t('erasure.effect')}</Ink>
+      <AppText>{t('deleteStudent.effect')}</AppText>
       {collected > 0 && (
-        <Advice tone="warn">{t('erasure.money', { amount: money(collected) })}</Advice>
+        <Notice tone="warn">{t('deleteStudent.money', { amount: money(collected) })}</Notice>
       )}
-      <TextEntry
-        label={t('erasure.type')}
+      <TextField
+        label={t('deleteStudent.type')}
         value={typed}
         onChange={setTyped}
         autoCapitalize="none"

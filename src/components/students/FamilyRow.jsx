@@ -1,77 +1,77 @@
 // The student's siblings and what the family owes, with a sheet to visit or take out each one.
-import { useAttempt } from '@/components/common/actions.js';
+import { useAction } from '@/components/common/actions.js';
 import { useReminderButton } from '@/components/messages/useMessageButton.js';
-import { setNotSibling } from '@/data/students/families.js';
-import { sumOf } from '@/lib/lists.js';
-import { writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { updateNotSibling } from '@/data/students/families.js';
+import { sumBy } from '@/lib/lists.js';
+import { runWrite } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
 import {
-  Down,
-  ListLine,
-  PushButton,
-  Ruled,
+  AppButton,
+  ListGroup,
+  ListItem,
   SheetFrame,
-  flash,
-  lowerSheet,
-  raiseSheet,
+  VStack,
+  closeSheet,
+  openSheet,
+  showSnackbar,
 } from '@/ui/index.js';
-import { StudentLine, visitStudent } from './StudentListItem.jsx';
+import { StudentListItem, goToStudent } from './StudentListItem.jsx';
 
 function familyOwes(family, { t, money }) {
-  const owes = sumOf(family, (child) => child.owes);
+  const owes = sumBy(family, (sibling) => sibling.owes);
   return owes ? t('family.owes', { amount: money(owes) }) : t('family.owesNothing');
 }
 
-export function FamilyLine({ family }) {
-  const words = useWords();
+export function FamilyRow({ family }) {
+  const locale = useLocale();
   if (family.length < 2) return null;
   return (
-    <Ruled>
-      <ListLine
+    <ListGroup>
+      <ListItem
         icon="people-outline"
-        title={familyOwes(family, words)}
-        detail={words.t('family.with', {
-          names: words.list(family.slice(1).map(({ name }) => name)),
+        title={familyOwes(family, locale)}
+        detail={locale.t('family.with', {
+          names: locale.list(family.slice(1).map(({ name }) => name)),
         })}
-        onPress={() => raiseSheet(FamilySheet, { family })}
+        onPress={() => openSheet(FamilySheet, { family })}
       />
-    </Ruled>
+    </ListGroup>
   );
 }
 
 function FamilySheet({ family }) {
-  const words = useWords();
-  const { t } = words;
+  const locale = useLocale();
+  const { t } = locale;
   const remind = useReminderButton(family);
-  const [takeOut] = useAttempt(async (child) => {
-    await writeBooks(setNotSibling, child.id, true);
-    lowerSheet();
-    flash(t('family.takenOut', { name: words.own(child.name) }));
+  const [takeOut] = useAction(async (sibling) => {
+    await runWrite(updateNotSibling, sibling.id, true);
+    closeSheet();
+    showSnackbar(t('family.takenOut', { name: locale.isolate(sibling.name) }));
   });
 
-  function visitChild(child) {
-    lowerSheet();
-    if (child !== family[0]) visitStudent(child.id);
+  function goToSibling(sibling) {
+    closeSheet();
+    if (sibling !== family[0]) goToStudent(sibling.id);
   }
 
   return (
     <SheetFrame
-      title={familyOwes(family, words)}
+      title={familyOwes(family, locale)}
       detail={t('family.why')}
-      footer={<PushButton {...remind} title={t('messages.remindFamily')} />}
+      footer={<AppButton {...remind} title={t('messages.remindFamily')} />}
     >
-      {family.map((child) => (
-        <Ruled key={child.id}>
-          <StudentLine student={child} onPress={() => visitChild(child)} />
-          <Down align="end">
-            <PushButton
+      {family.map((sibling) => (
+        <ListGroup key={sibling.id}>
+          <StudentListItem student={sibling} onPress={() => goToSibling(sibling)} />
+          <VStack align="end">
+            <AppButton
               kind="quiet"
               title={t('family.notSibling')}
-              label={`${t('family.notSibling')}: ${child.name}`}
-              onPress={() => takeOut(child)}
+              label={`${t('family.notSibling')}: ${sibling.name}`}
+              onPress={() => takeOut(sibling)}
             />
-          </Down>
-        </Ruled>
+          </VStack>
+        </ListGroup>
       ))}
     </SheetFrame>
   );

@@ -1,28 +1,23 @@
 // The student form's classes, discount and join date, and what they will bill.
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
-import {
-  BoundAmount,
-  BoundDay,
-  BoundNumber,
-  BoundOptions,
-} from '@/components/common/formFields.jsx';
+import { FormAmount, FormDay, FormNumber, FormOptions } from '@/components/common/formFields.jsx';
 import { monthOf, monthsFrom, shiftMonth } from '@/rules/days.js';
-import { discounted, grossFee } from '@/rules/fees.js';
-import { accept, tryReading } from '@/rules/inputs.js';
-import { DISCOUNT_TYPES, studentEntry } from '@/rules/students.js';
+import { applyDiscount, grossFee } from '@/rules/fees.js';
+import { parseInput, tryParse } from '@/rules/inputs.js';
+import { DISCOUNT_TYPES, studentSchema } from '@/rules/students.js';
 import { useToday } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
-import { Across, Advice, askOwner } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { HStack, Notice, showDialog } from '@/ui/index.js';
 
 const PRICED_BY = ['classIds', 'discountType', 'discountValue', 'joinDate'];
 
 /** The monthly fee: null with no active class, and undefined while a field cannot be read. */
 function feeFor(typed, classes) {
   const priced = Object.fromEntries(PRICED_BY.map((name) => [name, typed[name]]));
-  const { value: entry } = tryReading(() => accept(studentEntry, { ...priced, name: '?' }));
+  const { value: entry } = tryParse(() => parseInput(studentSchema, { ...priced, name: '?' }));
   return (
-    entry && discounted(grossFee(classes.filter(({ id }) => entry.classIds.includes(id))), entry)
+    entry && applyDiscount(grossFee(classes.filter(({ id }) => entry.classIds.includes(id))), entry)
   );
 }
 
@@ -35,8 +30,8 @@ function billedFrom(month, fee, today, { t, money }) {
  * The month that billing starts in. If the join month is past it asks which is meant, and gives
  * undefined when the owner backs out.
  */
-export async function askFirstMonth(typed, classes, today, words) {
-  const { t, month } = words;
+export async function askFirstMonth(typed, classes, today, locale) {
+  const { t, month } = locale;
   const [joined, current] = [monthOf(typed.joinDate), monthOf(today)];
   const fee = feeFor(typed, classes);
   if (joined >= current || fee === null) return joined;
@@ -45,18 +40,18 @@ export async function askFirstMonth(typed, classes, today, words) {
     kind: 'outline',
     title: t('admission.from', { month: month(value), bill }),
   });
-  return askOwner({
+  return showDialog({
     title: t('admission.firstMonth'),
     body: t('admission.firstMonthHint'),
     choices: [
-      ...[joined, current].map((first) => choice(first, billedFrom(first, fee, today, words))),
+      ...[joined, current].map((first) => choice(first, billedFrom(first, fee, today, locale))),
       choice(shiftMonth(current, 1), t('admission.nothingNow')),
     ],
   });
 }
 
 export function FeeFields({ form, classes, admitting }) {
-  const { t, money, dotted } = useWords();
+  const { t, money, joinDetails } = useLocale();
   const [classIds, discountType, discountValue, joinDate] = useWatch({
     control: form.control,
     name: PRICED_BY,
@@ -66,12 +61,12 @@ export function FeeFields({ form, classes, admitting }) {
     .filter(({ id, active }) => active || form.formState.defaultValues.classIds.includes(id))
     .map(({ id, name, active }) => ({
       value: id,
-      label: dotted(name, !active && t('classes.inactive')),
+      label: joinDetails(name, !active && t('classes.inactive')),
     }));
   return (
     <>
       {options.length > 0 ? (
-        <BoundOptions
+        <FormOptions
           several
           form={form}
           name="classIds"
@@ -79,11 +74,11 @@ export function FeeFields({ form, classes, admitting }) {
           options={options}
         />
       ) : (
-        <Advice action={{ title: t('classes.add'), onPress: () => router.push('/class/form') }}>
+        <Notice action={{ title: t('classes.add'), onPress: () => router.push('/class/form') }}>
           {t('admission.noClasses')}
-        </Advice>
+        </Notice>
       )}
-      <BoundOptions
+      <FormOptions
         form={form}
         name="discountType"
         label={t('student.discount')}
@@ -94,30 +89,30 @@ export function FeeFields({ form, classes, admitting }) {
         }}
       />
       {discountType === 'flat' && (
-        <BoundAmount form={form} name="discountValue" label={t('student.flatOff')} />
+        <FormAmount form={form} name="discountValue" label={t('student.flatOff')} />
       )}
       {discountType === 'percent' && (
-        <BoundNumber form={form} name="discountValue" label={t('student.percentOff')} />
+        <FormNumber form={form} name="discountValue" label={t('student.percentOff')} />
       )}
-      <Across even>
-        <BoundDay anyDay form={form} name="joinDate" label={t('student.joinDate')} />
-        {admitting && <BoundAmount form={form} name="admissionFee" label={t('admission.fee')} />}
-      </Across>
-      {fee === null && options.length > 0 && <Advice tone="warn">{t('ledger.needsClass')}</Advice>}
+      <HStack even>
+        <FormDay anyDay form={form} name="joinDate" label={t('student.joinDate')} />
+        {admitting && <FormAmount form={form} name="admissionFee" label={t('admission.fee')} />}
+      </HStack>
+      {fee === null && options.length > 0 && <Notice tone="warn">{t('fees.needsClass')}</Notice>}
       {typeof fee === 'number' && (
-        <Advice>
+        <Notice>
           {t('admission.monthlyFee', { amount: money(fee) })}{' '}
           {admitting && <FirstBill fee={fee} joinDate={joinDate} />}
-        </Advice>
+        </Notice>
       )}
     </>
   );
 }
 
 function FirstBill({ fee, joinDate }) {
-  const words = useWords();
+  const locale = useLocale();
   const today = useToday();
   const joined = monthOf(joinDate);
-  if (joined > monthOf(today)) return words.t('ledger.startsIn', { month: words.month(joined) });
-  return words.t('admission.willBill', { bill: billedFrom(joined, fee, today, words) });
+  if (joined > monthOf(today)) return locale.t('fees.startsIn', { month: locale.month(joined) });
+  return locale.t('admission.willBill', { bill: billedFrom(joined, fee, today, locale) });
 }

@@ -1,84 +1,84 @@
 // Marks students left, offering to waive this month and to give back an advance.
 import { useState } from 'react';
-import { useAttempt } from '@/components/common/actions.js';
+import { useAction } from '@/components/common/actions.js';
 import { RefundSheet } from '@/components/payments/RefundSheet.jsx';
 import { markLeft, readUnpaidThisMonth } from '@/data/students/leaving.js';
-import { sumOf } from '@/lib/lists.js';
-import { useToday, writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { sumBy } from '@/lib/lists.js';
+import { runWrite, useToday } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
-  Advice,
-  Ink,
-  ListLine,
-  PushButton,
-  Ruled,
+  AppButton,
+  AppText,
+  FigureRow,
+  ListGroup,
+  ListItem,
+  Notice,
   SheetFrame,
-  TallyLine,
-  askOwner,
-  flash,
-  lowerSheet,
-  raiseSheet,
+  closeSheet,
+  openSheet,
+  showDialog,
+  showSnackbar,
 } from '@/ui/index.js';
 
 /** Offers each of these leavers their advance back, one after another. */
-async function offerRefunds([student, ...others], words) {
+async function offerRefunds([student, ...others], locale) {
   if (!student) return;
-  const { t, money, own } = words;
-  const agreed = await askOwner({
+  const { t, money, isolate } = locale;
+  const agreed = await showDialog({
     title: t('refund.offerTitle'),
-    body: t('refund.offerBody', { name: own(student.name), amount: money(student.credit) }),
+    body: t('refund.offerBody', { name: isolate(student.name), amount: money(student.credit) }),
     choices: [{ title: t('refund.give'), value: true }],
     dismiss: t('common.notNow'),
   });
-  const next = () => offerRefunds(others, words);
-  if (agreed) raiseSheet(RefundSheet, { student, onSaved: next });
+  const next = () => offerRefunds(others, locale);
+  if (agreed) openSheet(RefundSheet, { student, onSaved: next });
   else await next();
 }
 
 export function LeavingSheet({ students, onSaved }) {
-  const words = useWords();
-  const { t, money } = words;
-  const month = words.monthName(useToday());
+  const locale = useLocale();
+  const { t, money } = locale;
+  const month = locale.monthName(useToday());
   const ids = students.map(({ id }) => id);
   const [forgiveThisMonth, setForgive] = useState(false);
-  const unpaid = sumOf(useRead(readUnpaidThisMonth, ids).data ?? [], (due) => due.unpaid);
-  const stillOwed = sumOf(students, (student) => student.owes) - (forgiveThisMonth ? unpaid : 0);
+  const unpaid = sumBy(useRead(readUnpaidThisMonth, ids).data ?? [], (due) => due.unpaid);
+  const stillOwed = sumBy(students, (student) => student.owes) - (forgiveThisMonth ? unpaid : 0);
   const inCredit = students.filter((student) => student.credit > 0);
 
-  const [mark, busy] = useAttempt(async () => {
-    await writeBooks(markLeft, ids, { forgiveThisMonth });
-    lowerSheet();
-    flash(t('leaving.marked'));
+  const [mark, busy] = useAction(async () => {
+    await runWrite(markLeft, ids, { forgiveThisMonth });
+    closeSheet();
+    showSnackbar(t('leaving.marked'));
     onSaved?.();
-    await offerRefunds(inCredit, words);
+    await offerRefunds(inCredit, locale);
   });
 
   return (
     <SheetFrame
       title={t('leaving.title')}
-      detail={words.who(students)}
-      footer={<PushButton title={t('leaving.confirm')} busy={busy} onPress={mark} />}
+      detail={locale.who(students)}
+      footer={<AppButton title={t('leaving.confirm')} busy={busy} onPress={mark} />}
     >
-      <Ink>{t('leaving.effect')}</Ink>
+      <AppText>{t('leaving.effect')}</AppText>
       {unpaid > 0 && (
-        <Ruled>
-          <ListLine
+        <ListGroup>
+          <ListItem
             title={t('leaving.waive', { month, amount: money(unpaid) })}
             ticked={forgiveThisMonth}
             onPress={() => setForgive(!forgiveThisMonth)}
           />
-        </Ruled>
+        </ListGroup>
       )}
-      <TallyLine
-        label={t('payment.stillOwed')}
+      <FigureRow
+        label={t('payments.stillOwed')}
         value={money(stillOwed)}
         tone={stillOwed ? 'bad' : 'good'}
       />
       {inCredit.length > 0 && (
-        <Advice>
-          {t('leaving.advance', { amount: money(sumOf(inCredit, (student) => student.credit)) })}
-        </Advice>
+        <Notice>
+          {t('leaving.advance', { amount: money(sumBy(inCredit, (student) => student.credit)) })}
+        </Notice>
       )}
     </SheetFrame>
   );

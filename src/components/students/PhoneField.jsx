@@ -1,18 +1,18 @@
 // The parent's phone. A number that no message could reach is kept, with a word of warning.
 import { useState } from 'react';
-import { BoundText } from '@/components/common/formFields.jsx';
+import { FormText } from '@/components/common/formFields.jsx';
 import { internationalPhone } from '@/rules/phones.js';
 import { useAcademy } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
+import { useLocale } from '@/state/useLocale.js';
 
 export function PhoneField({ form }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   const { country } = useAcademy();
   const [typing, setTyping] = useState(false);
   const phone = form.getValues('phone');
   const unusable = !typing && phone.trim() && !internationalPhone(phone, country);
   return (
-    <BoundText
+    <FormText
       digits
       form={form}
       name="phone"

@@ -1,14 +1,23 @@
 // The student form's picture: a photo from the camera or the gallery, or a cartoon.
 import { useWatch } from 'react-hook-form';
-import { useAttempt } from '@/components/common/actions.js';
+import { useAction } from '@/components/common/actions.js';
 import { takePictureFor } from '@/state/studentPhotos.js';
-import { useWords } from '@/state/useLocale.js';
-import { Across, Down, Glyph, Ink, SheetFrame, Touch, lowerSheet, raiseSheet } from '@/ui/index.js';
-import { Portrait } from './StudentAvatar.jsx';
+import { useLocale } from '@/state/useLocale.js';
+import {
+  AppIcon,
+  AppText,
+  HStack,
+  SheetFrame,
+  Touchable,
+  VStack,
+  closeSheet,
+  openSheet,
+} from '@/ui/index.js';
+import { StudentAvatar } from './StudentAvatar.jsx';
 import { CARTOONS } from './cartoons.js';
 
 export function PictureField({ form, studentId }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   const [picture, photoUri, avatarIndex] = useWatch({
     control: form.control,
     name: ['picture', 'photoUri', 'avatarIndex'],
@@ -18,7 +27,7 @@ export function PictureField({ form, studentId }) {
       form.setValue(name, value, { shouldDirty: true }),
     );
 
-  const [take] = useAttempt(async (source) => {
+  const [take] = useAction(async (source) => {
     const taken = await takePictureFor({ studentId, values: form.getValues() }, source);
     if (taken) change({ picture: taken });
   });
@@ -27,46 +36,46 @@ export function PictureField({ form, studentId }) {
   const sources = [
     ['camera', 'camera-outline', () => take('camera')],
     ['gallery', 'image-outline', () => take('gallery')],
-    ['cartoon', 'happy-outline', () => raiseSheet(CartoonSheet, { onChoose })],
+    ['cartoon', 'happy-outline', () => openSheet(CartoonSheet, { onChoose })],
   ];
   return (
-    <Across gap="md">
-      <Portrait student={{ photoUri, avatarIndex }} picture={picture} size="large" />
-      <Across even grow>
+    <HStack gap="md">
+      <StudentAvatar student={{ photoUri, avatarIndex }} picture={picture} size="large" />
+      <HStack even grow>
         {sources.map(([source, icon, onPress]) => (
-          <Touch key={source} onPress={onPress}>
-            <Down align="centre">
-              <Glyph name={icon} tone="brand" size={24} />
-              <Ink kind="label" tone="brand">
+          <Touchable key={source} onPress={onPress}>
+            <VStack align="centre">
+              <AppIcon name={icon} tone="brand" size={24} />
+              <AppText kind="label" tone="brand">
                 {t(`student.${source}`)}
-              </Ink>
-            </Down>
-          </Touch>
+              </AppText>
+            </VStack>
+          </Touchable>
         ))}
-      </Across>
-    </Across>
+      </HStack>
+    </HStack>
   );
 }
 
 function CartoonSheet({ onChoose }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   function chooseCartoon(index) {
     onChoose(index);
-    lowerSheet();
+    closeSheet();
   }
   return (
     <SheetFrame title={t('student.chooseCartoon')}>
-      <Across wrap spread gap="md">
+      <HStack wrap spread gap="md">
         {CARTOONS.map((cartoon, avatarIndex) => (
-          <Touch
+          <Touchable
             key={avatarIndex}
             label={`${t('student.cartoon')} ${avatarIndex + 1}`}
             onPress={() => chooseCartoon(avatarIndex)}
           >
-            <Portrait student={{ avatarIndex }} size="large" />
-          </Touch>
+            <StudentAvatar student={{ avatarIndex }} size="large" />
+          </Touchable>
         ))}
-      </Across>
+      </HStack>
     </SheetFrame>
   );
 }

@@ -1,12 +1,12 @@
 // A student's photo, or their cartoon when they have none or it has gone missing.
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import { atHand } from '@/device/images';
+import { cachedImage } from '@/device/images';
 import { locatePhoto } from '@/device/photos';
 import { CARTOONS } from './cartoons.js';
 
 /** `picture` is one just taken and not yet kept. `size` is 'small', 'row' or 'large'. */
-export function Portrait({ student: { photoUri, avatarIndex }, picture, size = 'row' }) {
+export function StudentAvatar({ student: { photoUri, avatarIndex }, picture, size = 'row' }) {
   const [found, setFound] = useState({});
   useEffect(() => {
     if (photoUri) locatePhoto(photoUri).then((uri) => setFound({ photoUri, uri }), console.error);
@@ -15,7 +15,7 @@ export function Portrait({ student: { photoUri, avatarIndex }, picture, size = '
   return (
     <Image
       aria-hidden
-      source={uri ? { uri } : atHand(CARTOONS[avatarIndex])}
+      source={uri ? { uri } : cachedImage(CARTOONS[avatarIndex])}
       onError={() => setFound({})}
       fadeDuration={0}
       style={sizes[size]}

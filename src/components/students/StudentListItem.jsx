@@ -1,9 +1,9 @@
 // A student's row: who they are, and where their account stands.
 import { router } from 'expo-router';
-import { standingOf } from '@/rules/fees.js';
-import { useWords } from '@/state/useLocale.js';
-import { Down, Ink, ListLine, StatusTag } from '@/ui/index.js';
-import { Portrait } from './StudentAvatar.jsx';
+import { balanceStatus } from '@/rules/fees.js';
+import { useLocale } from '@/state/useLocale.js';
+import { AppText, ListItem, StatusTag, VStack } from '@/ui/index.js';
+import { StudentAvatar } from './StudentAvatar.jsx';
 
 export const STATUS_TONES = {
   paid: 'good',
@@ -14,44 +14,45 @@ export const STATUS_TONES = {
   waived: 'info',
 };
 
-export function visitStudent(studentId) {
+export function goToStudent(studentId) {
   router.push(`/student/${studentId}`);
 }
 
-/** Takes ListLine's props too. It ends in the student's balance unless given another `trail`. */
-export function StudentLine({ student, onPress, ticked, detail, trail }) {
-  const { t, dotted } = useWords();
+/** Takes ListItem's props too. It ends in the student's balance unless given another `trail`. */
+export function StudentListItem({ student, onPress, ticked, detail, trail }) {
+  const { t, joinDetails } = useLocale();
   const { name, rollNo, fatherName, status, classNames = [] } = student;
   return (
-    <ListLine
+    <ListItem
       title={name}
       detail={
-        detail ?? dotted(status === 'left' && t('status.left'), rollNo, fatherName, ...classNames)
+        detail ??
+        joinDetails(status === 'left' && t('status.left'), rollNo, fatherName, ...classNames)
       }
-      lead={<Portrait student={student} />}
-      trail={trail === undefined ? <Standing student={student} /> : trail}
+      lead={<StudentAvatar student={student} />}
+      trail={trail === undefined ? <BalanceStatus student={student} /> : trail}
       ticked={ticked}
       onPress={onPress}
     />
   );
 }
 
-function Standing({ student }) {
-  const status = student.credit > 0 ? 'advance' : standingOf(student);
+function BalanceStatus({ student }) {
+  const status = student.credit > 0 ? 'advance' : balanceStatus(student);
   return <AmountAndStatus amount={student.owes || student.credit || null} status={status} />;
 }
 
 /** A bold amount over its status. */
 export function AmountAndStatus({ amount, status, tone = STATUS_TONES[status] }) {
-  const { t, money } = useWords();
+  const { t, money } = useLocale();
   return (
-    <Down align="end" gap="xs">
+    <VStack align="end" gap="xs">
       {amount !== null && (
-        <Ink kind="strong" tone={tone}>
+        <AppText kind="strong" tone={tone}>
           {money(amount)}
-        </Ink>
+        </AppText>
       )}
       <StatusTag tone={STATUS_TONES[status]}>{t(`status.${status}`)}</StatusTag>
-    </Down>
+    </VStack>
   );
 }

@@ -1,21 +1,21 @@
 // The less frequent things to do for a student.
-import { useAttempt } from '@/components/common/actions.js';
+import { useAction } from '@/components/common/actions.js';
 import { startResultCard } from '@/components/exams/ResultCardSheet.jsx';
 import { RefundSheet } from '@/components/payments/RefundSheet.jsx';
-import { setNotSibling } from '@/data/students/families.js';
-import { bringBack } from '@/data/students/leaving.js';
-import { writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
-import { ActionList, SheetFrame, flash, lowerSheet, raiseSheet } from '@/ui/index.js';
-import { ErasureSheet } from './DeleteStudentSheet.jsx';
+import { updateNotSibling } from '@/data/students/families.js';
+import { restoreStudent } from '@/data/students/leaving.js';
+import { runWrite } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
+import { ActionList, SheetFrame, closeSheet, openSheet, showSnackbar } from '@/ui/index.js';
+import { DeleteStudentSheet } from './DeleteStudentSheet.jsx';
 import { LeavingSheet } from './LeavingSheet.jsx';
 
 export function StudentMenu({ student }) {
-  const { t, balance } = useWords();
-  const [change] = useAttempt(async (done, job, ...args) => {
-    await writeBooks(job, student.id, ...args);
-    lowerSheet();
-    flash(done);
+  const { t, balance } = useLocale();
+  const [change] = useAction(async (done, job, ...args) => {
+    await runWrite(job, student.id, ...args);
+    closeSheet();
+    showSnackbar(done);
   });
   const left = student.status === 'left';
   return (
@@ -24,35 +24,35 @@ export function StudentMenu({ student }) {
         actions={[
           {
             icon: 'ribbon-outline',
-            title: t('cards.share'),
+            title: t('resultCards.share'),
             onPress: () => startResultCard(student),
           },
           student.credit > 0 && {
             icon: 'return-down-back-outline',
             title: t('refund.give'),
-            onPress: () => raiseSheet(RefundSheet, { student }),
+            onPress: () => openSheet(RefundSheet, { student }),
           },
           student.notSibling && {
             icon: 'people-outline',
             title: t('family.putBack'),
-            onPress: () => change(t('common.saved'), setNotSibling, false),
+            onPress: () => change(t('common.saved'), updateNotSibling, false),
           },
           left && {
             icon: 'person-add-outline',
             title: t('leaving.restore'),
             detail: t('leaving.restoreEffect'),
-            onPress: () => change(t('leaving.restored'), bringBack),
+            onPress: () => change(t('leaving.restored'), restoreStudent),
           },
           !left && {
             icon: 'exit-outline',
             title: t('leaving.mark'),
-            onPress: () => raiseSheet(LeavingSheet, { students: [student] }),
+            onPress: () => openSheet(LeavingSheet, { students: [student] }),
           },
           {
             icon: 'trash-outline',
             tone: 'bad',
-            title: t('erasure.erase'),
-            onPress: () => raiseSheet(ErasureSheet, { student }),
+            title: t('deleteStudent.title'),
+            onPress: () => openSheet(DeleteStudentSheet, { student }),
           },
         ]}
       />

@@ -1,103 +1,100 @@
 // The top of the student's page: who they are, what they owe or have in advance, and the main actions.
-import { LineAction } from '@/components/common/TextButton.jsx';
-import { usePaperButton } from '@/components/common/usePdfButton.js';
-import { LatestOpening } from '@/components/messages/LastMessage.jsx';
+import { TextButton } from '@/components/common/TextButton.jsx';
+import { usePdfButton } from '@/components/common/usePdfButton.js';
+import { LastMessage } from '@/components/messages/LastMessage.jsx';
 import { PhoneHint } from '@/components/messages/PhoneHint.jsx';
 import { useReminderButton } from '@/components/messages/useMessageButton.js';
 import { startPayment } from '@/components/payments/PaymentSheet.jsx';
-import { standingOf } from '@/rules/fees.js';
-import { useWords } from '@/state/useLocale.js';
+import { balanceStatus } from '@/rules/fees.js';
+import { useLocale } from '@/state/useLocale.js';
 import {
-  Across,
-  Down,
-  Hairline,
-  Ink,
-  PushButton,
-  Slab,
+  AppButton,
+  AppText,
+  FigureGroup,
+  FigureText,
+  HStack,
+  Separator,
   StatusTag,
-  Tallies,
-  Tally,
+  Surface,
+  VStack,
 } from '@/ui/index.js';
-import { Portrait } from './StudentAvatar.jsx';
+import { StudentAvatar } from './StudentAvatar.jsx';
 import { STATUS_TONES } from './StudentListItem.jsx';
 
-export function AccountCard({ student }) {
-  const { t, money, date, dotted, ltr } = useWords();
+export function StudentSummary({ student }) {
+  const { t, money, date, joinDetails, ltr } = useLocale();
   const { owes, overdue, credit, monthlyFee, rollNo, phone } = student;
   const lines = [
     student.fatherName,
     phone && ltr(phone),
-    dotted(
+    joinDetails(
       rollNo && t('student.roll', { rollNo }),
       monthlyFee !== null && t('classes.feeAMonth', { amount: money(monthlyFee) }),
     ),
     student.notes,
   ];
   return (
-    <Slab>
-      <Across gap="md">
-        <Portrait student={student} size="large" />
-        <Down grow align="start">
-          <Ink kind="heading">{student.name}</Ink>
+    <Surface>
+      <HStack gap="md">
+        <StudentAvatar student={student} size="large" />
+        <VStack grow align="start">
+          <AppText kind="heading">{student.name}</AppText>
           {lines.filter(Boolean).map((line) => (
-            <Ink key={line} kind="secondary">
+            <AppText key={line} kind="secondary">
               {line}
-            </Ink>
+            </AppText>
           ))}
           {student.status === 'left' && (
             <StatusTag tone="secondary">
               {t('student.leftOn', { date: date(student.leftDate) })}
             </StatusTag>
           )}
-        </Down>
-      </Across>
-      <Hairline />
-      <Tallies>
-        <Tally
+        </VStack>
+      </HStack>
+      <Separator />
+      <FigureGroup>
+        <FigureText
           kind="figure"
-          label={t('ledger.owed')}
+          label={t('fees.owed')}
           value={money(owes)}
-          tone={owes ? STATUS_TONES[standingOf(student)] : 'text'}
+          tone={owes ? STATUS_TONES[balanceStatus(student)] : 'text'}
         />
         {overdue > 0 ? (
-          <Tally kind="figure" label={t('status.overdue')} value={money(overdue)} tone="bad" />
+          <FigureText kind="figure" label={t('status.overdue')} value={money(overdue)} tone="bad" />
         ) : (
-          <Tally
+          <FigureText
             kind="figure"
             label={t('status.advance')}
             value={money(credit)}
             tone={credit ? 'good' : 'secondary'}
           />
         )}
-      </Tallies>
-      <PushButton
+      </FigureGroup>
+      <AppButton
         icon="cash-outline"
-        title={t('payment.add')}
+        title={t('payments.add')}
         onPress={() => startPayment(student.id)}
       />
-      <ForTheParent student={student} />
-    </Slab>
+      <ParentActions student={student} />
+    </Surface>
   );
 }
 
-function ForTheParent({ student }) {
-  const { t } = useWords();
+function ParentActions({ student }) {
+  const { t } = useLocale();
   return (
-    <Down>
-      <Across even gap="none">
-        <LineAction {...useReminderButton([student])} title={t('messages.remind')} />
-        <LineAction
-          {...usePaperButton('statement', student.id)}
-          title={t('papers.shareStatement')}
-        />
-      </Across>
+    <VStack>
+      <HStack even gap="none">
+        <TextButton {...useReminderButton([student])} title={t('messages.remind')} />
+        <TextButton {...usePdfButton('statement', student.id)} title={t('pdf.shareStatement')} />
+      </HStack>
       <PhoneHint student={student} />
       {student.owes === 0 && (
-        <Ink kind="secondary" centred>
+        <AppText kind="secondary" centered>
           {t('refused.nothingToRemind')}
-        </Ink>
+        </AppText>
       )}
-      <LatestOpening studentId={student.id} />
-    </Down>
+      <LastMessage studentId={student.id} />
+    </VStack>
   );
 }

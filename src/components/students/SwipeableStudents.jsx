@@ -2,19 +2,26 @@
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
-import { mendPhone } from '@/components/messages/PhoneHint.jsx';
+import { goToPhoneField } from '@/components/messages/PhoneHint.jsx';
 import { useReminderButton } from '@/components/messages/useMessageButton.js';
 import { startPayment } from '@/components/payments/PaymentSheet.jsx';
-import { useWords } from '@/state/useLocale.js';
-import { CardSlice, Glyph, Ink, Touch, stylesFrom, useListProps } from '@/ui/index.js';
-import { StudentLine, visitStudent } from './StudentListItem.jsx';
+import { useLocale } from '@/state/useLocale.js';
+import {
+  AppIcon,
+  AppText,
+  ListItemFrame,
+  Touchable,
+  makeStyles,
+  useListProps,
+} from '@/ui/index.js';
+import { StudentListItem, goToStudent } from './StudentListItem.jsx';
 
 const ACTION_WIDTH = 96;
 const REACH = 2 * ACTION_WIDTH;
 
-/** Takes LongList's props. */
+/** Takes VirtualList's props. */
 export function SwipeableStudents(list) {
-  const { rtl } = useWords();
+  const { rtl } = useLocale();
   // Only the row being swiped has its actions drawn, which keeps the others cheap.
   const [swiped, setSwiped] = useState(null);
   const count = list.items.length;
@@ -34,15 +41,10 @@ export function SwipeableStudents(list) {
       swipeGestureBegan={setSwiped}
       onRowDidClose={(closed) => setSwiped((open) => (open === closed ? null : open))}
       renderItem={({ item, index }) => (
-        <SlidingLine
-          student={item}
-          index={index}
-          count={count}
-          onPress={() => visitStudent(item.id)}
-        />
+        <SwipeRow student={item} index={index} count={count} onPress={() => goToStudent(item.id)} />
       )}
       renderHiddenItem={({ item }, rows) => (
-        <Uncovered
+        <SwipeActions
           student={swiped === String(item.id) && item}
           onUsed={() => rows[item.id].closeRow()}
         />
@@ -51,16 +53,16 @@ export function SwipeableStudents(list) {
   );
 }
 
-function SlidingLine({ student, index, count, onPress }) {
+function SwipeRow({ student, index, count, onPress }) {
   return (
-    <CardSlice index={index} count={count}>
-      <StudentLine student={student} onPress={onPress} />
-    </CardSlice>
+    <ListItemFrame index={index} count={count}>
+      <StudentListItem student={student} onPress={onPress} />
+    </ListItemFrame>
   );
 }
 
-function Uncovered({ student, onUsed }) {
-  const { t } = useWords();
+function SwipeActions({ student, onUsed }) {
+  const { t } = useLocale();
   const styles = useStyles();
   if (!student) return null;
   return (
@@ -79,7 +81,7 @@ function Uncovered({ student, onUsed }) {
 
 /** Where no reminder can go, the button's title says why. */
 function SwipeReminder({ student, onUsed }) {
-  const { t } = useWords();
+  const { t } = useLocale();
   const { icon, disabled, onPress } = useReminderButton([student]);
   if (student.owes > 0 && !student.phoneKey)
     return (
@@ -87,12 +89,12 @@ function SwipeReminder({ student, onUsed }) {
         title={t('messages.addPhone')}
         icon="call-outline"
         onUsed={onUsed}
-        onPress={() => mendPhone(student)}
+        onPress={() => goToPhoneField(student)}
       />
     );
   return (
     <SwipeButton
-      title={t(disabled ? 'ledger.nothingOwed' : 'messages.remind')}
+      title={t(disabled ? 'fees.nothingOwed' : 'messages.remind')}
       icon={icon}
       disabled={disabled}
       onUsed={onUsed}
@@ -104,7 +106,7 @@ function SwipeReminder({ student, onUsed }) {
 function SwipeButton({ title, icon, fill = 'brand', disabled, onUsed, onPress }) {
   const styles = useStyles();
   return (
-    <Touch
+    <Touchable
       disabled={disabled}
       style={[styles.action, styles[fill]]}
       onPress={() => {
@@ -112,15 +114,15 @@ function SwipeButton({ title, icon, fill = 'brand', disabled, onUsed, onPress })
         onPress();
       }}
     >
-      <Glyph name={icon} tone="onFill" />
-      <Ink kind="label" tone="onFill" centred>
+      <AppIcon name={icon} tone="onFill" />
+      <AppText kind="label" tone="onFill" centered>
         {title}
-      </Ink>
-    </Touch>
+      </AppText>
+    </Touchable>
   );
 }
 
-const useStyles = stylesFrom((palette) => ({
+const useStyles = makeStyles((palette) => ({
   // A browser would take Urdu's swipe to the right for its own Back.
   list: Platform.select({ web: { touchAction: 'pan-y' }, default: {} }),
   actions: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },

@@ -1,9 +1,9 @@
 // Registers, and each student's attendance.
 import { STORED_MARKS, packDay, unpackDay } from '../../db/attendanceFormat.js';
-import { insertRows, listed } from '../../db/bulk.js';
-import { EARLIEST_DAY, LATEST_DAY, monthSpan, readPastDay, weekdayOf } from '../../rules/days.js';
+import { insertRows, jsonList } from '../../db/bulk.js';
+import { EARLIEST_DAY, LATEST_DAY, monthSpan, parsePastDay, weekdayOf } from '../../rules/days.js';
 import { Refusal } from '../../rules/refusal.js';
-import { ROLL_COLUMNS, classRollWith } from '../classes/classStudents.js';
+import { CLASS_STUDENT_COLUMNS, classStudentsSql } from '../classes/classStudents.js';
 import { readClass } from '../classes/classes.js';
 
 /**
@@ -25,25 +25,28 @@ export function readClassesOn(db, date, { timetabledOnly = false } = {}) {
  * enrolled by that day. Otherwise it is null.
  */
 export async function readRegister(db, classId, date) {
-  const day = packDay(readPastDay(date, db.today));
-  const group = await readClass(db, classId);
+  const day = packDay(parsePastDay(date, db.today));
+  const classGroup = await readClass(db, classId);
   const marked =
     'SELECT studentId, mark FROM AttendanceRecord WHERE date = $day AND classId = $classId';
-  const rows = await db.all(`SELECT ${ROLL_COLUMNS}, r.mark, e.since ${classRollWith(marked)}`, {
-    classId,
-    day,
-  });
+  const rows = await db.all(
+    `SELECT ${CLASS_STUDENT_COLUMNS}, r.mark, e.since ${classStudentsSql(marked)}`,
+    {
+      classId,
+      day,
+    },
+  );
   const saved = rows.some(({ mark }) => mark !== null);
   const students = rows.map(({ since, mark, ...student }) => ({
     ...student,
     mark: STORED_MARKS[mark] ?? (!saved && since <= date ? 'present' : null),
   }));
-  return { group, date, saved, students };
+  return { classGroup, date, saved, students };
 }
 
 /** `marks` gives a mark, or null for none, by student id. Anyone without one is left as they are. */
-export async function keepRegister(db, classId, date, marks) {
-  const day = packDay(readPastDay(date, db.today));
+export async function saveRegister(db, classId, date, marks) {
+  const day = packDay(parsePastDay(date, db.today));
   const rows = Object.entries(marks)
     .filter(([, mark]) => mark)
     .map(([id, mark]) => ({
@@ -67,9 +70,9 @@ export async function readClassRegisters(db, { classId, month, limit = -1 }) {
 }
 
 /** These students' marks from the `first` day to the `last`, as `{ studentId, date, mark }`. */
-export async function readMarksBetween(db, studentIds, first, last) {
+export async function readAttendanceBetween(db, studentIds, first, last) {
   const rows = await db.all(
-    `SELECT * FROM StudentAttendance WHERE studentId IN ${listed('?')} AND date BETWEEN ? AND ?
+    `SELECT * FROM StudentAttendance WHERE studentId IN ${jsonList('?')} AND date BETWEEN ? AND ?
      ORDER BY date, mark`,
     [JSON.stringify(studentIds), packDay(first), packDay(last)],
   );
@@ -77,12 +80,12 @@ export async function readMarksBetween(db, studentIds, first, last) {
 }
 
 /** A student's `counts` since they joined, and their `marks` in one month. */
-export async function readPresence(db, studentId, month) {
+export async function readStudentAttendance(db, studentId, month) {
   const sums = STORED_MARKS.map((mark) => `coalesce(sum(${mark}), 0) AS ${mark}`);
   return {
     counts: await db.first(`SELECT ${sums.join(', ')} FROM Attendee WHERE studentId = ?`, [
       studentId,
     ]),
-    marks: await readMarksBetween(db, [studentId], ...monthSpan(month)),
+    marks: await readAttendanceBetween(db, [studentId], ...monthSpan(month)),
   };
 }

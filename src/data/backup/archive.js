@@ -2,22 +2,22 @@
 import { strFromU8, unzipSync } from 'fflate';
 import JSZip from 'jszip';
 import * as v from 'valibot';
-import { sumOf } from '../../lib/lists.js';
-import { refuseOversize } from '../../rules/backup.js';
+import { sumBy } from '../../lib/lists.js';
+import { checkBackupSize } from '../../rules/backup.js';
 import { Refusal } from '../../rules/refusal.js';
 import { zipPieces } from './zip.js';
 
 const FORMAT = 1;
 const MANIFEST = 'qalamdan.json';
 const RECORDS = 'records.db';
-const ALBUM = 'photos/';
+const PHOTO_FOLDER = 'photos/';
 const PHOTO_ENTRY = /^photos\/[\w-]+\.\w+$/;
 
 // Where a zip file has its first entry's name, and how far from the end its closing record starts.
 const FIRST_NAME_AT = 30;
 const CLOSING_LENGTH = 22;
 
-const manifestShape = v.object({
+const manifestSchema = v.object({
   format: v.literal(FORMAT),
   madeAt: v.pipe(v.string(), v.regex(/^\d{4}-\d\d-\d\d \d\d:\d\d$/)),
   counts: v.record(v.string(), v.number()),
@@ -29,7 +29,7 @@ export function packArchive({ manifest, records, photos }, report) {
   const entries = [
     [MANIFEST, JSON.stringify({ format: FORMAT, ...manifest }, null, 2)],
     [RECORDS, records],
-    ...photos.map(([name, bytes]) => [ALBUM + name, bytes]),
+    ...photos.map(([name, bytes]) => [PHOTO_FOLDER + name, bytes]),
   ];
   return zipPieces(entries, report);
 }
@@ -70,7 +70,7 @@ function listEntries(bytes) {
  */
 export async function openArchive(bytes) {
   const entries = listEntries(bytes);
-  refuseOversize(sumOf(entries, (entry) => entry.originalSize));
+  checkBackupSize(sumBy(entries, (entry) => entry.originalSize));
   return unlessDamaged(async () => {
     const zip = await JSZip.loadAsync(bytes, { checkCRC32: true });
     const manifest = JSON.parse(await zip.file(MANIFEST).async('string'));
@@ -80,13 +80,14 @@ export async function openArchive(bytes) {
     const names = entries.map(({ name }) => name);
     const agree =
       names.length === Object.keys(zip.files).length && new Set(names).size === names.length;
-    const known = (name) => [MANIFEST, RECORDS, ALBUM].includes(name) || PHOTO_ENTRY.test(name);
+    const known = (name) =>
+      [MANIFEST, RECORDS, PHOTO_FOLDER].includes(name) || PHOTO_ENTRY.test(name);
     if (!agree || !zip.file(RECORDS) || !names.every((name) => known(name) && zip.files[name]))
       throw new Refusal('backupDamaged');
     return {
-      manifest: v.parse(manifestShape, manifest),
+      manifest: v.parse(manifestSchema, manifest),
       records: zip.file(RECORDS),
-      photos: zip.file(PHOTO_ENTRY).map((entry) => [entry.name.slice(ALBUM.length), entry]),
+      photos: zip.file(PHOTO_ENTRY).map((entry) => [entry.name.slice(PHOTO_FOLDER.length), entry]),
     };
   });
 }

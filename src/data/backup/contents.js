@@ -1,5 +1,5 @@
 // What a database holds, for a backup's manifest and for setting one beside another.
-import { listed } from '../../db/bulk.js';
+import { jsonList } from '../../db/bulk.js';
 
 const LOST_PAYMENTS_SHOWN = 50;
 
@@ -13,7 +13,7 @@ export async function countRows(db) {
 }
 
 /** The academy and its counts, as the owner knows them. Null before onboarding. */
-export function readOutline(db) {
+export function readRecordCounts(db) {
   return db.first(
     `SELECT uuid, name, nextReceiptNo,
        (SELECT count(*) FROM Student) AS students,
@@ -38,7 +38,7 @@ export async function readPaymentsNotIn(db, other) {
     `SELECT receiptNo, date, sum(amount) AS amount, json_group_array(s.name) AS names,
        count(*) OVER () AS count, sum(sum(amount)) OVER () AS total
      FROM Payment p CROSS JOIN Student s ON s.id = p.studentId
-     WHERE p.uuid NOT IN ${listed('?')}
+     WHERE p.uuid NOT IN ${jsonList('?')}
      GROUP BY receiptNo ORDER BY receiptNo DESC LIMIT ${LOST_PAYMENTS_SHOWN}`,
     [uuids],
   );
@@ -55,7 +55,7 @@ export async function readPaymentsNotIn(db, other) {
 }
 
 /** The payments from receipt `fromReceiptNo` on, counted no further than `most`. */
-export function readUncopied(db, { fromReceiptNo, most = -1 }) {
+export function readPaymentsSinceBackup(db, { fromReceiptNo, most = -1 }) {
   return db.first(
     `SELECT count(*) AS payments, EXISTS (SELECT 1 FROM Student) AS hasStudents
      FROM (SELECT DISTINCT receiptNo FROM Payment WHERE receiptNo >= ? LIMIT ?)`,

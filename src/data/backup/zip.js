@@ -1,8 +1,8 @@
 // Packing and unpacking with JSZip, in pieces. Entries are stored, not deflated, so each piece is
 // a view of bytes that are already in memory and costs none of its own.
 import JSZip from 'jszip';
-import { sumOf } from '../../lib/lists.js';
-import { unreported } from '../../lib/progress.js';
+import { sumBy } from '../../lib/lists.js';
+import { ignoreProgress } from '../../lib/progress.js';
 
 const PIECES_A_REPORT = 64;
 
@@ -27,14 +27,14 @@ function gather(stream, onPause) {
 }
 
 /** `entries` are `[name, bytes or text]`. */
-export function zipPieces(entries, report = unreported) {
+export function zipPieces(entries, report = ignoreProgress) {
   const zip = new JSZip();
   for (const [name, content] of entries) zip.file(name, content, { createFolders: false });
-  const total = sumOf(entries, ([, content]) => content.length);
+  const total = sumBy(entries, ([, content]) => content.length);
   const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE' });
   return gather(stream, ({ size }) => report(Math.min(1, size / total)));
 }
 
-export function entryPieces(entry, report = unreported) {
+export function entryPieces(entry, report = ignoreProgress) {
   return gather(entry.internalStream('uint8array'), ({ percent }) => report(percent / 100));
 }

@@ -1,23 +1,23 @@
 // A class's own page, and what can be done to several of its students at once.
-import { listed } from '../../db/bulk.js';
+import { jsonList } from '../../db/bulk.js';
 import { planClassWaiver } from '../../rules/classWaiver.js';
 import { monthOf } from '../../rules/days.js';
-import { discounted } from '../../rules/fees.js';
-import { accept, reasonEntry } from '../../rules/inputs.js';
+import { applyDiscount } from '../../rules/fees.js';
+import { parseInput, reasonSchema } from '../../rules/inputs.js';
 import { Refusal } from '../../rules/refusal.js';
-import { catchUp } from '../fees/billing.js';
-import { reviseDues } from '../fees/dues.js';
-import { refreshPlans, repriceThisMonth } from '../fees/feePlans.js';
+import { catchUpBilling } from '../fees/billing.js';
+import { updateDues } from '../fees/dues.js';
+import { repriceThisMonth, updateFeePlans } from '../fees/feePlans.js';
 import { BILLED } from '../reports/figures.js';
 import { selectStudents } from '../students/studentList.js';
-import { enrol } from '../students/students.js';
+import { createEnrollments } from '../students/students.js';
 import { readClass } from './classes.js';
 
 const ENROLLED = '(SELECT studentId FROM Enrollment WHERE classId = $classId)';
 
 /** The class, its active students, and this month's totals for all who are enrolled in it. */
 export async function readClassPage(db, classId) {
-  const group = await readClass(db, classId);
+  const classGroup = await readClass(db, classId);
   const students = await selectStudents(
     db,
     `WHERE s.id IN ${ENROLLED} AND +s.status = 'active' ORDER BY s.nameKey, s.id`,
@@ -28,7 +28,7 @@ export async function readClassPage(db, classId) {
      FROM FeeMonth WHERE studentId IN ${ENROLLED} AND month = $month`,
     { classId, month: monthOf(db.today) },
   );
-  return { group, students, totals: { due, paid, outstanding: due - paid } };
+  return { classGroup, students, totals: { due, paid, outstanding: due - paid } };
 }
 
 /** These students, each with what their active classes cost apart from `classIds`. */
@@ -36,32 +36,32 @@ function readOtherFees(db, studentIds, classIds) {
   return db.all(
     `SELECT s.id, s.name, s.discountType, s.discountValue, p.monthlyFee,
        (SELECT coalesce(sum(c.monthlyFee), 0) FROM Enrollment e JOIN ClassGroup c ON c.id = e.classId
-        WHERE e.studentId = s.id AND c.active AND c.id NOT IN ${listed('?')}) AS otherFees
-     FROM Student s JOIN FeePlan p USING (id) WHERE s.id IN ${listed('?')} ORDER BY s.nameKey, s.id`,
+        WHERE e.studentId = s.id AND c.active AND c.id NOT IN ${jsonList('?')}) AS otherFees
+     FROM Student s JOIN FeePlan p USING (id) WHERE s.id IN ${jsonList('?')} ORDER BY s.nameKey, s.id`,
     [JSON.stringify(classIds), JSON.stringify(studentIds)],
   );
 }
 
 /** What `waiveClassMonth` would do to each student: see `planClassWaiver`. */
-export async function foreseeClassWaiver(db, { classId, studentIds, month, whole }) {
-  const group = await readClass(db, classId);
+export async function previewClassWaiver(db, { classId, studentIds, month, whole }) {
+  const classGroup = await readClass(db, classId);
   const fees = await db.all(
-    `SELECT * FROM FeeMonth WHERE studentId IN ${listed('?')} AND month = ? AND place = 0`,
+    `SELECT * FROM FeeMonth WHERE studentId IN ${jsonList('?')} AND month = ? AND place = 0`,
     [JSON.stringify(studentIds), month],
   );
   const feeOf = new Map(fees.map((due) => [due.studentId, due]));
   return (await readOtherFees(db, studentIds, [classId])).map(({ id, name, otherFees }) => {
     const due = feeOf.get(id);
-    return { id, name, due, ...planClassWaiver({ due, otherFees }, group, whole) };
+    return { id, name, due, ...planClassWaiver({ due, otherFees }, classGroup, whole) };
   });
 }
 
 /** Gives how many students' months were waived or lowered. */
 export async function waiveClassMonth(db, wanted) {
-  const { reason } = accept(reasonEntry, wanted);
-  await catchUp(db);
-  const changes = (await foreseeClassWaiver(db, wanted)).filter((change) => !change.skipped);
-  await reviseDues(
+  const { reason } = parseInput(reasonSchema, wanted);
+  await catchUpBilling(db);
+  const changes = (await previewClassWaiver(db, wanted)).filter((change) => !change.skipped);
+  await updateDues(
     db,
     changes.map((change) => ({ ...change, kind: change.waived ? 'waived' : 'edited', reason })),
   );
@@ -75,23 +75,23 @@ async function readDestination(db, classId, toClassId) {
 }
 
 /** Each student's `monthlyFee` now, and the `newFee` they would pay after the move. */
-export async function foreseeMove(db, { classId, toClassId, studentIds }) {
+export async function previewMove(db, { classId, toClassId, studentIds }) {
   const target = await readDestination(db, classId, toClassId);
   return (await readOtherFees(db, studentIds, [classId, toClassId])).map((student) => ({
     ...student,
-    newFee: discounted(student.otherFees + target.monthlyFee, student),
+    newFee: applyDiscount(student.otherFees + target.monthlyFee, student),
   }));
 }
 
 /** The new fee applies from the next month billed or, with `thisMonth`, from this one. */
 export async function moveToClass(db, { classId, toClassId, studentIds, thisMonth = false }) {
   await readDestination(db, classId, toClassId);
-  await catchUp(db);
-  await db.run(`DELETE FROM Enrollment WHERE classId = ? AND studentId IN ${listed('?')}`, [
+  await catchUpBilling(db);
+  await db.run(`DELETE FROM Enrollment WHERE classId = ? AND studentId IN ${jsonList('?')}`, [
     classId,
     JSON.stringify(studentIds),
   ]);
-  await enrol(db, studentIds, [toClassId]);
-  await refreshPlans(db, studentIds);
+  await createEnrollments(db, studentIds, [toClassId]);
+  await updateFeePlans(db, studentIds);
   if (thisMonth) await repriceThisMonth(db, studentIds);
 }

@@ -5,7 +5,7 @@
  * the rows `recorded`, joined as `r`. Their enrolment, if they have one, is `e`. They come by roll
  * number, with 2 before 10, then by name.
  */
-export function classRollWith(recorded) {
+export function classStudentsSql(recorded) {
   return `
     FROM (
       SELECT studentId FROM Enrollment CROSS JOIN Student ON id = studentId
@@ -18,5 +18,5 @@ export function classRollWith(recorded) {
     ORDER BY s.rollNo IS NULL, CAST(s.rollNo AS INTEGER), length(s.rollNo), s.rollNo, s.nameKey, s.id`;
 }
 
-export const ROLL_COLUMNS =
+export const CLASS_STUDENT_COLUMNS =
   's.id, s.name, s.fatherName, s.rollNo, s.phoneKey, s.photoUri, s.avatarIndex, s.status';

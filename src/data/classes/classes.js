@@ -1,28 +1,30 @@
 // Classes: their days, times and fees.
 import { v4 as uuid } from 'uuid';
 import { insertRows, updateRows } from '../../db/bulk.js';
-import { classAsTyped, classEntry } from '../../rules/classes.js';
-import { accept } from '../../rules/inputs.js';
-import { Refusal, stillThere } from '../../rules/refusal.js';
-import { foldText } from '../../rules/text.js';
-import { catchUp } from '../fees/billing.js';
-import { refreshPlans } from '../fees/feePlans.js';
+import { classFormValues, classSchema } from '../../rules/classes.js';
+import { parseInput } from '../../rules/inputs.js';
+import { Refusal, requireRecord } from '../../rules/refusal.js';
+import { normalizeText } from '../../rules/text.js';
+import { catchUpBilling } from '../fees/billing.js';
+import { updateFeePlans } from '../fees/feePlans.js';
 
-function unpacked(group) {
-  return { ...group, days: JSON.parse(group.days), active: Boolean(group.active) };
+function unpacked(classGroup) {
+  return { ...classGroup, days: JSON.parse(classGroup.days), active: Boolean(classGroup.active) };
 }
 
 /** Active classes first, each with the `headcount` of its active students. */
 export async function readClasses(db) {
-  const groups = await db.all(
+  const classes = await db.all(
     'SELECT * FROM ClassGroup WHERE NOT deleted ORDER BY active DESC, startTime, id',
   );
-  return groups.map(unpacked);
+  return classes.map(unpacked);
 }
 
 export async function readClass(db, classId) {
   return unpacked(
-    stillThere(await db.first('SELECT * FROM ClassGroup WHERE id = ? AND NOT deleted', [classId])),
+    requireRecord(
+      await db.first('SELECT * FROM ClassGroup WHERE id = ? AND NOT deleted', [classId]),
+    ),
   );
 }
 
@@ -32,35 +34,40 @@ export async function readEnrolledIds(db, classId) {
   return rows.map((row) => row.studentId);
 }
 
-async function acceptClass(db, classId, typed) {
-  const group = accept(classEntry, typed);
-  const nameKey = foldText(group.name);
+async function parseClassGroup(db, classId, typed) {
+  const classGroup = parseInput(classSchema, typed);
+  const nameKey = normalizeText(classGroup.name);
   const namesake = await db.first(
     'SELECT 1 FROM ClassGroup WHERE nameKey = ? AND id IS NOT ? AND NOT deleted',
     [nameKey, classId],
   );
   if (namesake) throw new Refusal('classNameTaken', { field: 'name' });
-  return { ...group, nameKey };
+  return { ...classGroup, nameKey };
 }
 
 /** Gives the new class's id. */
-export async function openClass(db, typed) {
-  const group = await acceptClass(db, null, typed);
-  const [{ id }] = await insertRows(db, 'ClassGroup', [{ ...group, uuid: uuid() }], 'RETURNING id');
+export async function createClassGroup(db, typed) {
+  const classGroup = await parseClassGroup(db, null, typed);
+  const [{ id }] = await insertRows(
+    db,
+    'ClassGroup',
+    [{ ...classGroup, uuid: uuid() }],
+    'RETURNING id',
+  );
   return id;
 }
 
 /** Changes the fields given. Gives this month's fees that could be repriced too. */
-export async function amendClass(db, classId, typed) {
-  const before = classAsTyped(await readClass(db, classId));
-  const group = await acceptClass(db, classId, { ...before, ...typed });
-  await catchUp(db);
-  await updateRows(db, 'ClassGroup', [{ id: classId, ...group }]);
-  return refreshPlans(db, await readEnrolledIds(db, classId));
+export async function updateClassGroup(db, classId, typed) {
+  const before = classFormValues(await readClass(db, classId));
+  const classGroup = await parseClassGroup(db, classId, { ...before, ...typed });
+  await catchUpBilling(db);
+  await updateRows(db, 'ClassGroup', [{ id: classId, ...classGroup }]);
+  return updateFeePlans(db, await readEnrolledIds(db, classId));
 }
 
 /** The class's registers and tests stay on its students' pages. */
-export async function removeClass(db, classId) {
+export async function deleteClassGroup(db, classId) {
   const { length: count } = await readEnrolledIds(db, classId);
   if (count > 0) throw new Refusal('classHasStudents', { count });
   await db.run('UPDATE ClassGroup SET deleted = 1, active = 0 WHERE id = ?', [classId]);

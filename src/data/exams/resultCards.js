@@ -1,9 +1,9 @@
 // All that result cards hold: marks, ranks and recent attendance.
-import { groupedBy } from '../../lib/lists.js';
-import { countMarks } from '../../rules/attendance.js';
+import { groupBy } from '../../lib/lists.js';
+import { countAttendance } from '../../rules/attendance.js';
 import { shiftDay } from '../../rules/days.js';
 import { Refusal } from '../../rules/refusal.js';
-import { readMarksBetween } from '../attendance/registers.js';
+import { readAttendanceBetween } from '../attendance/registers.js';
 import { readStudents } from '../students/studentList.js';
 import { readResults } from './tests.js';
 
@@ -16,10 +16,10 @@ const RECENT_DAYS = 30;
 export async function readResultCards(db, { studentIds, testId, first, last }) {
   const wanted = await readResults(db, studentIds, { testId, first, last });
   if (wanted.length === 0) throw new Refusal('noResultsForCard');
-  const results = groupedBy(wanted.reverse(), (result) => result.studentId);
-  const students = groupedBy(await readStudents(db, studentIds), (student) => student.id);
-  const presence = groupedBy(
-    await readMarksBetween(db, studentIds, shiftDay(db.today, 1 - RECENT_DAYS), db.today),
+  const results = groupBy(wanted.reverse(), (result) => result.studentId);
+  const students = groupBy(await readStudents(db, studentIds), (student) => student.id);
+  const presence = groupBy(
+    await readAttendanceBetween(db, studentIds, shiftDay(db.today, 1 - RECENT_DAYS), db.today),
     (day) => day.studentId,
   );
   const cards = studentIds
@@ -27,7 +27,7 @@ export async function readResultCards(db, { studentIds, testId, first, last }) {
     .map((id) => ({
       student: students.get(id)[0],
       results: results.get(id),
-      counts: countMarks((presence.get(id) ?? []).map(({ mark }) => mark)),
+      counts: countAttendance((presence.get(id) ?? []).map(({ mark }) => mark)),
     }));
   return { cards, period: testId ? null : { first, last } };
 }

@@ -1,18 +1,18 @@
 // Tests, their marks and their rankings.
 import { v4 as uuid } from 'uuid';
-import { insertRows, listed, updateRows } from '../../db/bulk.js';
+import { insertRows, jsonList, updateRows } from '../../db/bulk.js';
 import { EARLIEST_DAY, LATEST_DAY } from '../../rules/days.js';
-import { accept } from '../../rules/inputs.js';
+import { parseInput } from '../../rules/inputs.js';
 import {
   WAS_ABSENT,
   classAverage,
+  formatMarks,
   inRankOrder,
-  readMarks,
-  testEntry,
-  writtenMarks,
+  parseMarks,
+  testSchema,
 } from '../../rules/marks.js';
-import { Refusal, stillThere } from '../../rules/refusal.js';
-import { ROLL_COLUMNS, classRollWith } from '../classes/classStudents.js';
+import { Refusal, requireRecord } from '../../rules/refusal.js';
+import { CLASS_STUDENT_COLUMNS, classStudentsSql } from '../classes/classStudents.js';
 
 const TESTS = `
   SELECT t.*, c.name AS className, (SELECT count(*) FROM Mark WHERE testId = t.id) AS entered
@@ -26,7 +26,7 @@ function rankedMarks(testIds) {
 }
 
 export async function readTest(db, testId) {
-  return stillThere(await db.first(`${TESTS} WHERE t.id = ?`, [testId]));
+  return requireRecord(await db.first(`${TESTS} WHERE t.id = ?`, [testId]));
 }
 
 /** The newest `limit` tests of one class, or of them all. */
@@ -42,26 +42,26 @@ export function readTests(db, { classId = null, limit = -1 }) {
 }
 
 /** Gives the new test's id. */
-export async function setTest(db, typed) {
-  const test = { ...accept(testEntry, typed), uuid: uuid() };
+export async function createTest(db, typed) {
+  const test = { ...parseInput(testSchema, typed), uuid: uuid() };
   return (await insertRows(db, 'Test', [test], 'RETURNING id'))[0].id;
 }
 
-export async function amendTest(db, testId, typed) {
-  const test = accept(testEntry, typed);
+export async function updateTest(db, testId, typed) {
+  const test = parseInput(testSchema, typed);
   const { classId, entered } = await readTest(db, testId);
   const { highest } = await db.first('SELECT max(marks) AS highest FROM Mark WHERE testId = ?', [
     testId,
   ]);
   if (highest > test.maxMarks * 100) {
-    throw new Refusal('belowEnteredMark', { highest: writtenMarks(highest), field: 'maxMarks' });
+    throw new Refusal('belowEnteredMark', { highest: formatMarks(highest), field: 'maxMarks' });
   }
   if (entered > 0 && test.classId !== classId)
     throw new Refusal('testHasMarks', { field: 'classId' });
   await updateRows(db, 'Test', [{ ...test, id: testId }]);
 }
 
-export async function removeTest(db, testId) {
+export async function deleteTest(db, testId) {
   await db.run('DELETE FROM Test WHERE id = ?', [testId]);
 }
 
@@ -69,7 +69,7 @@ export async function removeTest(db, testId) {
 export async function readMarksSheet(db, testId) {
   const test = await readTest(db, testId);
   const students = await db.all(
-    `SELECT ${ROLL_COLUMNS}, r.marks, r.absent, r.rank ${classRollWith(rankedMarks('($testId)'))}`,
+    `SELECT ${CLASS_STUDENT_COLUMNS}, r.marks, r.absent, r.rank ${classStudentsSql(rankedMarks('($testId)'))}`,
     { testId, classId: test.classId },
   );
   return { test, students };
@@ -81,7 +81,7 @@ export async function readRanking(db, testId) {
 }
 
 /** `typed` gives text or WAS_ABSENT by student id. A blank clears a mark; others are untouched. */
-export async function keepMarks(db, testId, typed) {
+export async function saveTestMarks(db, testId, typed) {
   const { maxMarks } = await readTest(db, testId);
   const rows = Object.entries(typed).map(([id, text]) => {
     const absent = text === WAS_ABSENT;
@@ -89,10 +89,10 @@ export async function keepMarks(db, testId, typed) {
       testId,
       studentId: Number(id),
       absent,
-      marks: absent ? null : readMarks(text, maxMarks),
+      marks: absent ? null : parseMarks(text, maxMarks),
     };
   });
-  await db.run(`DELETE FROM Mark WHERE testId = ? AND studentId IN ${listed('?')}`, [
+  await db.run(`DELETE FROM Mark WHERE testId = ? AND studentId IN ${jsonList('?')}`, [
     testId,
     JSON.stringify(rows.map((row) => row.studentId)),
   ]);
@@ -112,7 +112,7 @@ export function readResults(
   studentIds,
   { testId = null, first = EARLIEST_DAY, last = LATEST_DAY } = {},
 ) {
-  const theirs = `studentId IN ${listed('$ids')}`;
+  const theirs = `studentId IN ${jsonList('$ids')}`;
   const wanted = `(SELECT testId FROM Mark CROSS JOIN Test ON id = testId
     WHERE ${theirs} AND testId = coalesce($testId, testId) AND date BETWEEN $first AND $last)`;
   return db.all(

@@ -2,8 +2,8 @@
 import { v4 as uuid } from 'uuid';
 import { insertRows, updateRows } from '../../db/bulk.js';
 import { monthSpan } from '../../rules/days.js';
-import { expenseEntry } from '../../rules/expenses.js';
-import { accept } from '../../rules/inputs.js';
+import { expenseSchema } from '../../rules/expenses.js';
+import { parseInput } from '../../rules/inputs.js';
 import { readMonthFigures } from '../reports/figures.js';
 
 /** A month's expenses, newest first, with its figures. */
@@ -16,12 +16,12 @@ export async function readExpenses(db, month) {
 }
 
 /** Adds an expense, or with an `expenseId` changes that one. */
-export async function keepExpense(db, typed, expenseId = null) {
-  const expense = accept(expenseEntry(db.today), typed);
+export async function saveExpense(db, typed, expenseId = null) {
+  const expense = parseInput(expenseSchema(db.today), typed);
   if (expenseId) await updateRows(db, 'Expense', [{ ...expense, id: expenseId }]);
   else await insertRows(db, 'Expense', [{ ...expense, uuid: uuid() }]);
 }
 
-export async function removeExpense(db, expenseId) {
+export async function deleteExpenseRecord(db, expenseId) {
   await db.run('DELETE FROM Expense WHERE id = ?', [expenseId]);
 }

@@ -1,14 +1,14 @@
 // Every record that goes into the exported workbook.
 import { STORED_MARKS, packDay, unpackDay } from '../../db/attendanceFormat.js';
-import { unreported } from '../../lib/progress.js';
+import { ignoreProgress } from '../../lib/progress.js';
 import { monthOf, monthSpan } from '../../rules/days.js';
-import { assessDue } from '../../rules/fees.js';
-import { readLateLine } from '../settings/academy.js';
-import { OF_STUDENT } from '../students/studentList.js';
+import { withDueStatus } from '../../rules/fees.js';
+import { readOverdueCutoff } from '../settings/academy.js';
+import { STUDENT_SQL } from '../students/studentList.js';
 
 const STUDENTS = `
   SELECT id, name, fatherName, phone, rollNo, joinDate, status, discountType, discountValue, notes,
-    ${OF_STUDENT.classNames} AS classes, ${OF_STUDENT.owes} AS owes, ${OF_STUDENT.credit} AS credit,
+    ${STUDENT_SQL.classNames} AS classes, ${STUDENT_SQL.owes} AS owes, ${STUDENT_SQL.credit} AS credit,
     (SELECT sum(c.monthlyFee * c.active) FROM Enrollment e CROSS JOIN ClassGroup c ON c.id = e.classId
      WHERE e.studentId = s.id) AS gross
   FROM Student s ORDER BY id`;
@@ -46,14 +46,14 @@ async function readAttendanceByMonth(db, report) {
 }
 
 /** `fees` include charges. Among `payments`, a refund is negative and has no receipt number. */
-export async function readAllRecords(db, report = unreported) {
-  const late = await readLateLine(db);
+export async function readAllRecords(db, report = ignoreProgress) {
+  const late = await readOverdueCutoff(db);
   const students = await db.all(STUDENTS);
   const records = {
     today: db.today,
     students: students.map((student) => ({ ...student, classes: JSON.parse(student.classes) })),
     attendance: await readAttendanceByMonth(db, report),
-    fees: (await db.all(DUES)).map((due) => assessDue(due, late)),
+    fees: (await db.all(DUES)).map((due) => withDueStatus(due, late)),
     payments: await db.all(MONEY_MOVES),
     expenses: await db.all('SELECT date, category, amount, note FROM Expense ORDER BY date, id'),
     marks: await db.all(MARKS),

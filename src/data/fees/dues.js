@@ -1,83 +1,83 @@
 // Changes made by hand to what a student owes: past dues, charges, edits and waivers.
-import { listed, updateRows } from '../../db/bulk.js';
+import { jsonList, updateRows } from '../../db/bulk.js';
 import { dayInMonth, monthOf } from '../../rules/days.js';
-import { chargeEntry, dueEditEntry, pastDueEntry } from '../../rules/dues.js';
-import { accept, reasonEntry } from '../../rules/inputs.js';
-import { Refusal, stillThere } from '../../rules/refusal.js';
-import { noteCorrections } from '../history/history.js';
-import { catchUp, raiseDues } from './billing.js';
+import { chargeSchema, dueEditSchema, pastDueSchema } from '../../rules/dues.js';
+import { parseInput, reasonSchema } from '../../rules/inputs.js';
+import { Refusal, requireRecord } from '../../rules/refusal.js';
+import { addHistory } from '../history/history.js';
+import { catchUpBilling, createDues } from './billing.js';
 import { applyCredit, releaseSurplus } from './credit.js';
 
-export async function addPastDue(db, studentId, typed) {
-  const { month, amount } = accept(pastDueEntry(db.today), typed);
-  await catchUp(db);
+export async function createPastDue(db, studentId, typed) {
+  const { month, amount } = parseInput(pastDueSchema(db.today), typed);
+  await catchUpBilling(db);
   const billed = await db.first(
     'SELECT 1 FROM FeeMonth WHERE studentId = ? AND month = ? AND place = 0',
     [studentId, month],
   );
   if (billed) throw new Refusal('monthHasFee', { month, field: 'month' });
   const source = month < monthOf(db.today) ? 'past_due' : 'manual';
-  await raiseDues(db, [{ studentId, month, amount, source, graceFrom: dayInMonth(month, 1) }]);
+  await createDues(db, [{ studentId, month, amount, source, graceFrom: dayInMonth(month, 1) }]);
 }
 
-export async function addCharge(db, studentIds, typed) {
-  const { name, amount, date } = accept(chargeEntry(db.today), typed);
+export async function createCharge(db, studentIds, typed) {
+  const { name, amount, date } = parseInput(chargeSchema(db.today), typed);
   const month = monthOf(date);
-  await catchUp(db);
+  await catchUpBilling(db);
   const places = await db.all(
     `SELECT id AS studentId,
        (SELECT coalesce(max(place), 0) + 1 FROM FeeMonth WHERE studentId = s.id AND month = ?) AS place
-     FROM Student s WHERE id IN ${listed('?')}`,
+     FROM Student s WHERE id IN ${jsonList('?')}`,
     [month, JSON.stringify(studentIds)],
   );
   const charge = { month, name, amount, source: 'manual', graceFrom: date };
-  await raiseDues(
+  await createDues(
     db,
     places.map((place) => ({ ...place, ...charge })),
   );
 }
 
-export async function editDue(db, dueId, typed) {
-  const { amount, reason } = accept(dueEditEntry, typed);
-  const due = await currentDue(db, dueId);
+export async function updateDueAmount(db, dueId, typed) {
+  const { amount, reason } = parseInput(dueEditSchema, typed);
+  const due = await readDue(db, dueId);
   if (due.waived) throw new Refusal('editWaived');
-  await reviseDues(db, [{ due, kind: 'edited', amount, reason }]);
+  await updateDues(db, [{ due, kind: 'edited', amount, reason }]);
 }
 
 /** Forgives what is unpaid; with `whole`, what was paid also becomes credit. */
 export async function waiveDue(db, dueId, { whole = false, ...typed } = {}) {
-  const { reason } = accept(reasonEntry, typed);
-  const due = await currentDue(db, dueId);
+  const { reason } = parseInput(reasonSchema, typed);
+  const due = await readDue(db, dueId);
   if (due.waived) throw new Refusal('alreadyWaived');
   if (!whole && due.paid > 0 && due.paid === due.amount) throw new Refusal('nothingToForgive');
-  await reviseDues(db, [{ due, kind: 'waived', waived: 1, keeps: whole ? 0 : due.paid, reason }]);
+  await updateDues(db, [{ due, kind: 'waived', waived: 1, keeps: whole ? 0 : due.paid, reason }]);
 }
 
 export async function undoWaiver(db, dueId) {
-  const due = await currentDue(db, dueId);
+  const due = await readDue(db, dueId);
   if (!due.waived) throw new Refusal('notWaived');
-  await reviseDues(db, [{ due, kind: 'waiverUndone' }]);
+  await updateDues(db, [{ due, kind: 'waiverUndone' }]);
 }
 
 /** Only for a due or charge added by hand. What it held becomes credit. */
-export async function removeDue(db, dueId, typed = {}) {
-  const { reason } = accept(reasonEntry, typed);
-  const due = await currentDue(db, dueId);
+export async function deleteDue(db, dueId, typed = {}) {
+  const { reason } = parseInput(reasonSchema, typed);
+  const due = await readDue(db, dueId);
   if (due.source === 'auto') throw new Refusal('automaticFee');
-  await reviseDues(db, [{ due, kind: 'dueDeleted', amount: 0, reason }]);
+  await updateDues(db, [{ due, kind: 'dueDeleted', amount: 0, reason }]);
   await db.run('DELETE FROM FeeMonth WHERE id = ?', [dueId]);
 }
 
-async function currentDue(db, dueId) {
-  await catchUp(db);
-  return stillThere(await db.first('SELECT * FROM FeeMonth WHERE id = ?', [dueId]));
+async function readDue(db, dueId) {
+  await catchUpBilling(db);
+  return requireRecord(await db.first('SELECT * FROM FeeMonth WHERE id = ?', [dueId]));
 }
 
 /**
  * Gives each `due` a new `amount` or `waived`, releases the money beyond what it `keeps`, and
  * notes the change as `kind` in the student's history.
  */
-export async function reviseDues(db, wanted) {
+export async function updateDues(db, wanted) {
   const changes = wanted.map(
     ({ due, amount = due.amount, waived = 0, keeps = amount, ...note }) => ({
       due,
@@ -98,7 +98,7 @@ export async function reviseDues(db, wanted) {
       edited: kind === 'edited' ? 1 : due.edited,
     })),
   );
-  await noteCorrections(
+  await addHistory(
     db,
     changes.map(({ due, kind, reason, amount, waived, keeps }) => ({
       studentId: due.studentId,

@@ -1,7 +1,7 @@
 // Checks that the ledger balances. A restore runs this on its staging copy, and so do the tests.
 
 const BROKEN_WHEN = {
-  // A payment is not its allocations, its refunds and its spare money.
+  // A payment is not its allocations, its refunds and its credit.
   payments: `SELECT 1 FROM Payment p WHERE spare < 0 OR amount != spare
     + (SELECT coalesce(sum(amount), 0) FROM Allocation WHERE paymentId = p.id)
     + (SELECT coalesce(sum(amount), 0) FROM RefundShare WHERE paymentId = p.id)`,
@@ -20,7 +20,7 @@ const BROKEN_WHEN = {
 };
 
 /** The names of the checks that fail; empty for a sound ledger. */
-export async function findImbalances(db) {
+export async function findLedgerErrors(db) {
   const checks = Object.entries(BROKEN_WHEN).map(([name, sql]) => `EXISTS (${sql}) AS ${name}`);
   const broken = await db.first(`SELECT ${checks.join(', ')}`);
   return Object.keys(broken).filter((name) => broken[name]);

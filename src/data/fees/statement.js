@@ -1,10 +1,10 @@
 // All that a student's fee statement holds.
 import { statementLines } from '../../rules/statement.js';
 import { readStudent } from '../students/studentList.js';
-import { readLedger, readMoneyMoves } from './ledger.js';
+import { readLedger, readPaymentsAndRefunds } from './ledger.js';
 
 export async function readStatement(db, studentId) {
   const student = await readStudent(db, studentId);
-  const moves = (await readMoneyMoves(db, studentId)).reverse();
+  const moves = (await readPaymentsAndRefunds(db, studentId)).reverse();
   return { student, lines: statementLines(await readLedger(db, studentId), moves) };
 }

@@ -2,7 +2,7 @@
 import { insertRows } from '../../db/bulk.js';
 
 /** Each entry is `{ studentId, kind, reason }` plus its details, such as `before` and `after`. */
-export async function noteCorrections(db, entries) {
+export async function addHistory(db, entries) {
   const rows = entries.map(({ studentId, kind, reason, ...details }) => ({
     studentId,
     kind,
@@ -14,7 +14,7 @@ export async function noteCorrections(db, entries) {
 }
 
 /** Newest first. */
-export async function readCorrections(db, studentId) {
+export async function readStudentHistory(db, studentId) {
   const rows = await db.all('SELECT * FROM Correction WHERE studentId = ? ORDER BY id DESC', [
     studentId,
   ]);

@@ -3,7 +3,7 @@ import { monthOf } from '../../rules/days.js';
 import { readClassesOn } from '../attendance/registers.js';
 import { countFutureFees } from '../fees/billing.js';
 import { readMonthFigures } from '../reports/figures.js';
-import { readLateLine } from '../settings/academy.js';
+import { readOverdueCutoff } from '../settings/academy.js';
 
 export async function readHome(db) {
   const day = await db.first(
@@ -14,7 +14,7 @@ export async function readHome(db) {
           AND studentId NOT IN (SELECT id FROM Student WHERE status = 'left')) AS overdueCount,
        EXISTS (SELECT 1 FROM ClassGroup WHERE NOT deleted) AS hasClasses
      FROM Payment WHERE date = $today`,
-    { today: db.today, late: await readLateLine(db) },
+    { today: db.today, late: await readOverdueCutoff(db) },
   );
   return {
     ...day,

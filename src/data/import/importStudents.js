@@ -1,32 +1,32 @@
-// Saving an imported roster, by the same operations that admit, bill and take payment by hand.
-import { groupedBy } from '../../lib/lists.js';
-import { inBatches, unreported } from '../../lib/progress.js';
-import { planPayment } from '../../rules/allocation.js';
-import { dayInMonth, readPastDay, shiftMonth } from '../../rules/days.js';
+// Saving an imported spreadsheet, by the same operations that admit, bill and take payment by hand.
+import { groupBy } from '../../lib/lists.js';
+import { ignoreProgress, inBatches } from '../../lib/progress.js';
+import { previewPayment } from '../../rules/allocation.js';
+import { dayInMonth, parsePastDay, shiftMonth } from '../../rules/days.js';
 import { graceStart } from '../../rules/fees.js';
-import { findNewcomers } from '../../rules/import/newStudents.js';
+import { findNewStudents } from '../../rules/import/newStudents.js';
 import { planImport } from '../../rules/import/plan.js';
-import { accept, oneOf } from '../../rules/inputs.js';
+import { oneOf, parseInput } from '../../rules/inputs.js';
 import { PAYMENT_METHODS } from '../../rules/payments.js';
 import { Refusal } from '../../rules/refusal.js';
-import { studentAsTyped } from '../../rules/students.js';
-import { openClass, readClasses } from '../classes/classes.js';
-import { raiseDues } from '../fees/billing.js';
+import { studentFormValues } from '../../rules/students.js';
+import { createClassGroup, readClasses } from '../classes/classes.js';
+import { createDues } from '../fees/billing.js';
 import { readOpenDues } from '../fees/credit.js';
-import { issueReceipts } from '../payments/payments.js';
+import { createReceipts } from '../payments/payments.js';
 import { readAcademy } from '../settings/academy.js';
-import { OF_STUDENT } from '../students/studentList.js';
-import { admitStudents, readPlacesLeft } from '../students/students.js';
+import { STUDENT_SQL } from '../students/studentList.js';
+import { createStudents, readPlacesLeft } from '../students/students.js';
 
-// A roster has no timetable, and a class must have one.
+// A spreadsheet has no timetable, and a class must have one.
 const USUAL_TIMETABLE = { days: [1, 2, 3, 4, 5, 6], startTime: '16:00', endTime: '17:00' };
 
-/** All that reading, matching and planning a roster need to know of the academy. */
+/** All that reading, matching and planning a spreadsheet need to know of the academy. */
 export async function readAcademyForImport(db) {
   const { country, currency } = await readAcademy(db);
   const students = await db.all(
     `SELECT id, name, fatherName AS father, phone, phoneKey, rollNo AS roll,
-       ${OF_STUDENT.classNames} AS classes
+       ${STUDENT_SQL.classNames} AS classes
      FROM Student s`,
   );
   return {
@@ -43,29 +43,32 @@ export async function readAcademyForImport(db) {
  * Plans again from the `rows` and the owner's `choices`, so that saving twice adds no one. Gives
  * the number of students added.
  */
-export async function saveRoster(db, rows, choices, report = unreported) {
+export async function saveImport(db, rows, choices, report = ignoreProgress) {
   const academy = await readAcademyForImport(db);
-  const { newcomers, questions } = findNewcomers(rows, academy, choices);
+  const { newStudents, questions } = findNewStudents(rows, academy, choices);
   if (choices.includesThisMonth === null || questions.some(({ answer }) => !answer)) {
     throw new Refusal('importUnanswered');
   }
-  const plan = planImport(newcomers, academy, choices);
+  const plan = planImport(newStudents, academy, choices);
   const classIds = new Map(academy.classes.map(({ name, id }) => [name, id]));
   for (const { name, typedFee } of plan.newClasses) {
-    classIds.set(name, await openClass(db, { ...USUAL_TIMETABLE, name, monthlyFee: typedFee }));
+    classIds.set(
+      name,
+      await createClassGroup(db, { ...USUAL_TIMETABLE, name, monthlyFee: typedFee }),
+    );
   }
 
   async function saveBatch(batch) {
-    const ids = await admitStudents(
+    const ids = await createStudents(
       db,
       batch.map((student) => asAdmission(student, classIds, plan)),
     );
     const students = batch.map((student, at) => ({ ...student, id: ids[at] }));
-    await raiseDues(
+    await createDues(
       db,
       students.flatMap((student) => openingDues(student, plan)),
     );
-    await receiveAdvances(
+    await createAdvances(
       db,
       students.filter(({ advance }) => advance > 0),
       choices,
@@ -77,7 +80,7 @@ export async function saveRoster(db, rows, choices, report = unreported) {
 
 function asAdmission(student, classIds, { billFrom }) {
   const { name, father, phone, roll, classes, discount, joinDate, notes, left } = student;
-  const typed = studentAsTyped({
+  const typed = studentFormValues({
     ...discount,
     name,
     fatherName: father,
@@ -113,21 +116,21 @@ function openingDues({ id: studentId, previous, thisMonth, joinDate }, { month, 
   ].filter(({ amount }) => amount > 0);
 }
 
-async function receiveAdvances(db, students, { advanceMethod, advanceDate }) {
+async function createAdvances(db, students, { advanceMethod, advanceDate }) {
   if (students.length === 0) return;
-  const method = accept(oneOf(PAYMENT_METHODS), advanceMethod);
-  const date = readPastDay(advanceDate, db.today);
-  const dues = groupedBy(
+  const method = parseInput(oneOf(PAYMENT_METHODS), advanceMethod);
+  const date = parsePastDay(advanceDate, db.today);
+  const dues = groupBy(
     await readOpenDues(
       db,
       students.map(({ id }) => id),
     ),
     (due) => due.studentId,
   );
-  await issueReceipts(
+  await createReceipts(
     db,
     students.map(({ id, advance }) => ({
-      parts: planPayment(advance, [{ id, credit: 0 }], dues.get(id) ?? []),
+      parts: previewPayment(advance, [{ id, credit: 0 }], dues.get(id) ?? []),
       method,
       date,
       note: null,

@@ -1,14 +1,14 @@
 // Which messages were opened. Whether one was then sent, the app cannot know.
 import { v4 as uuid } from 'uuid';
-import { insertRows, listed } from '../../db/bulk.js';
+import { insertRows, jsonList } from '../../db/bulk.js';
 import { searchStudents } from '../students/studentList.js';
 
 function aboutOf({ round, receiptNo, testId, classId, date }) {
   return [round, receiptNo, testId, classId, date].filter(Boolean).join('/') || null;
 }
 
-/** `subject` is as `readMessageFacts` takes it, and `time` is 'HH:mm'. */
-export async function noteOpening(db, subject, channel, time) {
+/** `subject` is as `readMessageData` takes it, and `time` is 'HH:mm'. */
+export async function logOpenedMessage(db, subject, channel, time) {
   const opening = {
     kind: subject.kind,
     about: aboutOf(subject),
@@ -25,14 +25,14 @@ export async function noteOpening(db, subject, channel, time) {
 /** Those of the subject's students for whom this very message has been opened. */
 export async function readOpenedIds(db, subject) {
   const rows = await db.all(
-    `SELECT DISTINCT studentId FROM MessageLog WHERE studentId IN ${listed('?')} AND kind = ? AND about = ?`,
+    `SELECT DISTINCT studentId FROM MessageLog WHERE studentId IN ${jsonList('?')} AND kind = ? AND about = ?`,
     [JSON.stringify(subject.studentIds), subject.kind, aboutOf(subject)],
   );
   return rows.map((row) => row.studentId);
 }
 
 /** Null if none was ever opened for this student. */
-export function readLatestOpening(db, studentId) {
+export function readLastMessage(db, studentId) {
   return db.first(
     `SELECT kind, channel, substr(openedAt, 1, 10) AS day
      FROM MessageLog WHERE id = (SELECT max(+id) FROM MessageLog WHERE studentId = ?)`,
@@ -46,7 +46,7 @@ export async function readOverdueToRemind(db) {
   const rows = await db.all(
     `SELECT id, notSibling, (SELECT substr(max(openedAt), 1, 10) FROM MessageLog
        WHERE studentId = s.id AND kind = 'reminder') AS remindedOn
-     FROM Student s WHERE id IN ${listed('?')}`,
+     FROM Student s WHERE id IN ${jsonList('?')}`,
     [JSON.stringify(students.map(({ id }) => id))],
   );
   const extras = new Map(rows.map((row) => [row.id, row]));

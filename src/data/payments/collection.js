@@ -1,5 +1,5 @@
 // What came in over some days, and what was refunded, by method.
-import { sumOf } from '../../lib/lists.js';
+import { sumBy } from '../../lib/lists.js';
 import { PAYMENT_METHODS } from '../../rules/payments.js';
 
 const MOVES = `
@@ -30,8 +30,8 @@ export async function readCollection(db, { first, last, limit = -1 }) {
   const totalBy = (method) => sums.find((sum) => sum.method === method)?.amount ?? 0;
   return {
     byMethod: Object.fromEntries(PAYMENT_METHODS.map((method) => [method, totalBy(method)])),
-    total: sumOf(sums, (sum) => sum.amount),
-    payments: sumOf(sums, (sum) => sum.payments),
+    total: sumBy(sums, (sum) => sum.amount),
+    payments: sumBy(sums, (sum) => sum.payments),
     entries: entries.map((entry) => ({ ...entry, names: JSON.parse(entry.names) })),
   };
 }

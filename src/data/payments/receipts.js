@@ -1,14 +1,14 @@
 // Reading a receipt back as it was issued.
-import { sumOf } from '../../lib/lists.js';
-import { stillThere } from '../../rules/refusal.js';
+import { sumBy } from '../../lib/lists.js';
+import { requireRecord } from '../../rules/refusal.js';
 import { readStudents } from '../students/studentList.js';
 
 /**
- * The method, date and note are today's; the `parts` are as issued (see `planPayment`), each with
+ * The method, date and note are today's; the `parts` are as issued (see `previewPayment`), each with
  * its `student`. `amount`, `balance` and `credit` are their totals.
  */
 export async function readReceipt(db, receiptNo) {
-  const receipt = stillThere(
+  const receipt = requireRecord(
     await db.first(
       `SELECT receiptNo, parts, method, date, note FROM Receipt JOIN Payment USING (receiptNo)
        WHERE receiptNo = ?`,
@@ -23,7 +23,7 @@ export async function readReceipt(db, receiptNo) {
   const parts = issued
     .map((part) => ({ ...part, student: students.find(({ id }) => id === part.studentId) }))
     .filter((part) => part.student);
-  const total = (key) => sumOf(parts, (part) => part[key]);
+  const total = (key) => sumBy(parts, (part) => part[key]);
   return {
     ...receipt,
     parts,

@@ -1,20 +1,20 @@
 // Giving an advance back.
 import { v4 as uuid } from 'uuid';
 import { insertRows } from '../../db/bulk.js';
-import { pour } from '../../rules/allocation.js';
-import { accept, reasonEntry } from '../../rules/inputs.js';
-import { paymentEntry } from '../../rules/payments.js';
-import { Refusal, stillThere } from '../../rules/refusal.js';
-import { catchUp } from '../fees/billing.js';
-import { applyCredit, readSparePayments } from '../fees/credit.js';
-import { noteCorrections } from '../history/history.js';
+import { takeInOrder } from '../../rules/allocation.js';
+import { parseInput, reasonSchema } from '../../rules/inputs.js';
+import { paymentSchema } from '../../rules/payments.js';
+import { Refusal, requireRecord } from '../../rules/refusal.js';
+import { catchUpBilling } from '../fees/billing.js';
+import { applyCredit, readCreditPayments } from '../fees/credit.js';
+import { addHistory } from '../history/history.js';
 
 /** Comes only out of credit, highest receipt number first. Gives the refund's id. */
-export async function giveRefund(db, studentId, typed) {
-  const refund = accept(paymentEntry(db.today), typed);
-  await catchUp(db);
-  const newestFirst = (await readSparePayments(db, [studentId])).reverse();
-  const { portions, rest } = pour(refund.amount, newestFirst, (payment) => payment.spare);
+export async function createRefund(db, studentId, typed) {
+  const refund = parseInput(paymentSchema(db.today), typed);
+  await catchUpBilling(db);
+  const newestFirst = (await readCreditPayments(db, [studentId])).reverse();
+  const { portions, rest } = takeInOrder(refund.amount, newestFirst, (payment) => payment.spare);
   if (rest > 0)
     throw new Refusal('refundAboveAdvance', { amount: refund.amount - rest, field: 'amount' });
 
@@ -27,21 +27,21 @@ export async function giveRefund(db, studentId, typed) {
   const shares = portions.map(({ item, amount }) => ({ refundId: id, paymentId: item.id, amount }));
   await insertRows(db, 'RefundShare', shares);
   const { amount, note, ...money } = refund;
-  await noteCorrections(db, [
+  await addHistory(db, [
     { studentId, kind: 'refunded', money, before: 0, after: amount, reason: note },
   ]);
   return id;
 }
 
-export async function removeRefund(db, refundId, typed = {}) {
-  const { reason } = accept(reasonEntry, typed);
-  await catchUp(db);
-  const { studentId, amount, ...money } = stillThere(
+export async function deleteRefund(db, refundId, typed = {}) {
+  const { reason } = parseInput(reasonSchema, typed);
+  await catchUpBilling(db);
+  const { studentId, amount, ...money } = requireRecord(
     await db.first('DELETE FROM Refund WHERE id = ? RETURNING studentId, amount, method, date', [
       refundId,
     ]),
   );
-  await noteCorrections(db, [
+  await addHistory(db, [
     { studentId, kind: 'refundDeleted', money, before: amount, after: 0, reason },
   ]);
   await applyCredit(db, [studentId]);

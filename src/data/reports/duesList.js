@@ -1,11 +1,11 @@
 // Everyone who owes, in one class or in all, leavers included.
 import { readClass } from '../classes/classes.js';
-import { readLateLine } from '../settings/academy.js';
+import { readOverdueCutoff } from '../settings/academy.js';
 import { selectStudents } from '../students/studentList.js';
 
 /** The first `limit` students by name, with the `count` of them all and what they `owe` together. */
 export async function readDuesList(db, { classId = null, limit = -1 } = {}) {
-  const late = await readLateLine(db);
+  const late = await readOverdueCutoff(db);
   const theirDues = `FROM OpenDue WHERE $classId IS NULL
     OR studentId IN (SELECT studentId FROM Enrollment WHERE classId = $classId)`;
   const totals = await db.first(

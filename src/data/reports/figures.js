@@ -46,7 +46,7 @@ const BEHIND = {
 export const DUE_FIGURES = Object.keys(BEHIND);
 
 /** The first `limit` students behind one of `DUE_FIGURES`, each with their `part` of its `total`. */
-export async function readStudentsBehind(db, { figure, month, limit = -1 }) {
+export async function readStudentsInFigure(db, { figure, month, limit = -1 }) {
   const parts = `SELECT studentId, sum(part) AS part FROM (${BEHIND[figure]}) WHERE part > 0 GROUP BY studentId`;
   const students = await db.all(
     `SELECT s.id, s.name, s.fatherName, s.rollNo, s.photoUri, s.avatarIndex, s.status, part

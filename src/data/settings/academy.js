@@ -1,9 +1,9 @@
 // The academy's own record: its name, fee settings and receipt counter.
 import { v4 as uuid } from 'uuid';
 import { updateRows } from '../../db/bulk.js';
-import { academyEntry, firstRunEntry } from '../../rules/academy.js';
-import { lateBefore } from '../../rules/fees.js';
-import { accept } from '../../rules/inputs.js';
+import { academySchema, onboardingSchema } from '../../rules/academy.js';
+import { overdueCutoff } from '../../rules/fees.js';
+import { parseInput } from '../../rules/inputs.js';
 import { internationalPhone } from '../../rules/phones.js';
 
 /** Null until onboarding is done. */
@@ -12,24 +12,24 @@ export function readAcademy(db) {
 }
 
 /** The day before which a due's grace has run out, under today's settings. */
-export async function readLateLine(db) {
-  return lateBefore(await db.first('SELECT feeDay, graceDays FROM Academy'), db.today);
+export async function readOverdueCutoff(db) {
+  return overdueCutoff(await db.first('SELECT feeDay, graceDays FROM Academy'), db.today);
 }
 
-export async function foundAcademy(db, typed) {
+export async function createAcademy(db, typed) {
   await db.run(
     `INSERT INTO Academy (id, uuid, name, currency, feeDay, graceDays, lastUsedOn)
      VALUES (1, $uuid, $name, $currency, $feeDay, $graceDays, $today)`,
-    { ...accept(firstRunEntry, typed), uuid: uuid(), today: db.today },
+    { ...parseInput(onboardingSchema, typed), uuid: uuid(), today: db.today },
   );
 }
 
 /** Changes the settings given, and keeps the rest. */
-export async function amendAcademy(db, typed) {
+export async function updateAcademy(db, typed) {
   const before = await readAcademy(db);
-  const academy = accept(academyEntry(before), { ...before, ...typed });
+  const academy = parseInput(academySchema(before), { ...before, ...typed });
   await updateRows(db, 'Academy', [{ id: before.id, ...academy }]);
-  if (academy.country !== before.country) await rereadPhones(db, academy.country);
+  if (academy.country !== before.country) await updatePhoneKeys(db, academy.country);
 }
 
 /** Makes the next receipt number at least `next`. It never falls. */
@@ -37,7 +37,7 @@ export async function raiseReceiptNumber(db, next) {
   await db.run('UPDATE Academy SET nextReceiptNo = max(nextReceiptNo, ?)', [next]);
 }
 
-async function rereadPhones(db, country) {
+async function updatePhoneKeys(db, country) {
   const students = await db.all('SELECT id, phone FROM Student WHERE phone IS NOT NULL');
   const keys = students.map(({ id, phone }) => ({
     id,

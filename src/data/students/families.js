@@ -1,5 +1,5 @@
 // Families: students who share a phone number, unless one was taken out.
-import { stillThere } from '../../rules/refusal.js';
+import { requireRecord } from '../../rules/refusal.js';
 import { readOpenDues } from '../fees/credit.js';
 import { readStudent, selectStudents } from './studentList.js';
 
@@ -12,7 +12,7 @@ export async function readFamily(db, studentId) {
      ORDER BY s.id != $studentId, s.id`,
     { studentId },
   );
-  stillThere(family[0]);
+  requireRecord(family[0]);
   return family;
 }
 
@@ -34,6 +34,6 @@ export async function readFamilyDues(db, studentId) {
 }
 
 /** Takes a student out of the family that their number would put them in, or puts them back. */
-export async function setNotSibling(db, studentId, notSibling) {
+export async function updateNotSibling(db, studentId, notSibling) {
   await db.run('UPDATE Student SET notSibling = ? WHERE id = ?', [Number(notSibling), studentId]);
 }

@@ -1,41 +1,41 @@
 // Students who leave, and who come back. Their ledger stays as it is.
-import { listed, updateRows } from '../../db/bulk.js';
+import { jsonList, updateRows } from '../../db/bulk.js';
 import { monthOf } from '../../rules/days.js';
 import { Refusal } from '../../rules/refusal.js';
-import { billedUpTo, catchUp } from '../fees/billing.js';
-import { reviseDues } from '../fees/dues.js';
+import { billedUpTo, catchUpBilling } from '../fees/billing.js';
+import { updateDues } from '../fees/dues.js';
 import { billLate } from '../fees/feePlans.js';
 
 /** This month's fees that these students have not paid in full. */
 export function readUnpaidThisMonth(db, studentIds) {
   return db.all(
-    `SELECT * FROM OpenDue WHERE studentId IN ${listed('?')} AND month = ? AND place = 0`,
+    `SELECT * FROM OpenDue WHERE studentId IN ${jsonList('?')} AND month = ? AND place = 0`,
     [JSON.stringify(studentIds), monthOf(db.today)],
   );
 }
 
 /** With `forgiveThisMonth`, what is unpaid of this month's fee is waived. */
 export async function markLeft(db, studentIds, { forgiveThisMonth = false } = {}) {
-  await catchUp(db);
+  await catchUpBilling(db);
   const ids = JSON.stringify(studentIds);
   const marked = await db.all(
     `UPDATE Student SET status = 'left', leftDate = ?
-     WHERE id IN ${listed('?')} AND +status = 'active' RETURNING id`,
+     WHERE id IN ${jsonList('?')} AND +status = 'active' RETURNING id`,
     [db.today, ids],
   );
   if (marked.length < studentIds.length) throw new Refusal('alreadyLeft');
-  await db.run(`UPDATE FeePlan SET billedThrough = NULL WHERE id IN ${listed('?')}`, [ids]);
+  await db.run(`UPDATE FeePlan SET billedThrough = NULL WHERE id IN ${jsonList('?')}`, [ids]);
   if (!forgiveThisMonth) return;
   const dues = await readUnpaidThisMonth(db, studentIds);
-  await reviseDues(
+  await updateDues(
     db,
     dues.map((due) => ({ due, kind: 'waived', waived: 1, keeps: due.paid })),
   );
 }
 
 /** Bills this month if it has no fee, and never the months away. The free limit does not apply. */
-export async function bringBack(db, studentId) {
-  await catchUp(db);
+export async function restoreStudent(db, studentId) {
+  await catchUpBilling(db);
   const restored = await db.first(
     `UPDATE Student SET status = 'active', leftDate = NULL WHERE id = ? AND status = 'left' RETURNING id`,
     [studentId],

@@ -1,13 +1,13 @@
 // Students with their balances: one, several, or a searched and filtered list.
-import { listed } from '../../db/bulk.js';
-import { lateBefore } from '../../rules/fees.js';
+import { jsonList } from '../../db/bulk.js';
+import { overdueCutoff } from '../../rules/fees.js';
 import { phoneFragment } from '../../rules/phones.js';
-import { stillThere } from '../../rules/refusal.js';
-import { foldText } from '../../rules/text.js';
-import { readAcademy, readLateLine } from '../settings/academy.js';
+import { requireRecord } from '../../rules/refusal.js';
+import { normalizeText } from '../../rules/text.js';
+import { readAcademy, readOverdueCutoff } from '../settings/academy.js';
 
-/** SQL for facts about Student `s`. `classNames` is a JSON list. */
-export const OF_STUDENT = {
+/** SQL for the classes and balance of Student `s`. `classNames` is a JSON list. */
+export const STUDENT_SQL = {
   classNames: `(SELECT json_group_array(c.name) FROM Enrollment e
     CROSS JOIN ClassGroup c ON c.id = e.classId WHERE e.studentId = s.id)`,
   owes: '(SELECT coalesce(sum(unpaid), 0) FROM OpenDue WHERE studentId = s.id)',
@@ -16,7 +16,7 @@ export const OF_STUDENT = {
 
 const WITH_BALANCE = `
   SELECT s.id, s.name, s.fatherName, s.rollNo, s.phone, s.phoneKey, s.photoUri, s.avatarIndex, s.status,
-    ${OF_STUDENT.classNames} AS classNames, ${OF_STUDENT.owes} AS owes, ${OF_STUDENT.credit} AS credit,
+    ${STUDENT_SQL.classNames} AS classNames, ${STUDENT_SQL.owes} AS owes, ${STUDENT_SQL.credit} AS credit,
     (SELECT coalesce(sum(unpaid), 0) FROM OpenDue WHERE studentId = s.id AND graceFrom < $late) AS overdue
   FROM Student s`;
 
@@ -39,14 +39,14 @@ const CHIPS = {
  * and `credit`. Every screen, message and document gets its balances from here.
  */
 export async function selectStudents(db, clauses, params = {}) {
-  const late = params.late ?? (await readLateLine(db));
+  const late = params.late ?? (await readOverdueCutoff(db));
   const students = await db.all(`${WITH_BALANCE} ${clauses}`, { ...params, late });
   return students.map((student) => ({ ...student, classNames: JSON.parse(student.classNames) }));
 }
 
 /** In the order they were added. */
 export function readStudents(db, studentIds) {
-  return selectStudents(db, `WHERE s.id IN ${listed('$ids')} ORDER BY s.id`, {
+  return selectStudents(db, `WHERE s.id IN ${jsonList('$ids')} ORDER BY s.id`, {
     ids: JSON.stringify(studentIds),
   });
 }
@@ -60,11 +60,11 @@ export async function readStudent(db, studentId) {
      FROM Student s JOIN FeePlan p USING (id) WHERE s.id = ?`,
     [studentId],
   );
-  return { ...stillThere(record), ...balance, classIds: JSON.parse(record.classIds) };
+  return { ...requireRecord(record), ...balance, classIds: JSON.parse(record.classIds) };
 }
 
 function searchFor(query, country) {
-  const text = foldText(query);
+  const text = normalizeText(query);
   if (text === '') return { match: 'true', order: '', params: {} };
   const phone = phoneFragment(query, country);
   const ways = [
@@ -85,7 +85,7 @@ function searchFor(query, country) {
 export async function searchStudents(db, { chip = 'all', query = '', limit = -1 } = {}) {
   const academy = await readAcademy(db);
   const { match, order, params } = searchFor(query, academy.country);
-  const late = lateBefore(academy, db.today);
+  const late = overdueCutoff(academy, db.today);
   const students = await selectStudents(
     db,
     `WHERE s.id IN (

@@ -1,18 +1,18 @@
 // Admitting, changing and deleting students.
 import { v4 as uuid } from 'uuid';
-import { insertRows, listed, updateRows } from '../../db/bulk.js';
-import { laterOf, monthOf, readMonth, shiftMonth } from '../../rules/days.js';
-import { discounted, grossFee } from '../../rules/fees.js';
-import { accept } from '../../rules/inputs.js';
+import { insertRows, jsonList, updateRows } from '../../db/bulk.js';
+import { laterOf, monthOf, parseMonth, shiftMonth } from '../../rules/days.js';
+import { applyDiscount, grossFee } from '../../rules/fees.js';
+import { parseInput } from '../../rules/inputs.js';
 import { internationalPhone } from '../../rules/phones.js';
 import { FREE_STUDENTS, placesLeft } from '../../rules/pro.js';
-import { Refusal, stillThere } from '../../rules/refusal.js';
-import { NEUTRAL_CARTOONS, studentAsTyped, studentEntry } from '../../rules/students.js';
-import { foldText } from '../../rules/text.js';
+import { Refusal, requireRecord } from '../../rules/refusal.js';
+import { NEUTRAL_CARTOONS, studentFormValues, studentSchema } from '../../rules/students.js';
+import { normalizeText } from '../../rules/text.js';
 import { readClasses } from '../classes/classes.js';
-import { billedUpTo, catchUp } from '../fees/billing.js';
-import { addCharge } from '../fees/dues.js';
-import { billLate, refreshPlans } from '../fees/feePlans.js';
+import { billedUpTo, catchUpBilling } from '../fees/billing.js';
+import { createCharge } from '../fees/dues.js';
+import { billLate, updateFeePlans } from '../fees/feePlans.js';
 import { readAcademy } from '../settings/academy.js';
 import { readStudent } from './studentList.js';
 
@@ -27,8 +27,8 @@ export async function readPlacesLeft(db) {
 function withKeys(student, country) {
   return {
     ...student,
-    nameKey: foldText(student.name),
-    searchKey: [student.name, student.fatherName, student.rollNo].map(foldText).join('\n'),
+    nameKey: normalizeText(student.name),
+    searchKey: [student.name, student.fatherName, student.rollNo].map(normalizeText).join('\n'),
     phoneKey: internationalPhone(student.phone, country),
   };
 }
@@ -37,15 +37,15 @@ function withKeys(student, country) {
  * The one place where students are added, and so where the free limit is held. Besides the form's
  * fields, each may have `billFrom`, a month later than the join month, and `left`. Gives the ids.
  */
-export async function admitStudents(db, typedList) {
+export async function createStudents(db, typedList) {
   const admissions = typedList.map(({ billFrom, left = false, ...typed }) => {
-    const { classIds, ...student } = accept(studentEntry, typed);
+    const { classIds, ...student } = parseInput(studentSchema, typed);
     const joinMonth = monthOf(student.joinDate);
     return {
       student,
       classIds,
       left,
-      billFrom: laterOf(joinMonth, readMonth(billFrom ?? joinMonth)),
+      billFrom: laterOf(joinMonth, parseMonth(billFrom ?? joinMonth)),
     };
   });
   if (admissions.filter(({ left }) => !left).length > (await readPlacesLeft(db))) {
@@ -53,7 +53,7 @@ export async function admitStudents(db, typedList) {
   }
 
   const { country } = await readAcademy(db);
-  const classes = new Map((await readClasses(db)).map((group) => [group.id, group]));
+  const classes = new Map((await readClasses(db)).map((classGroup) => [classGroup.id, classGroup]));
   const { taken } = await db.first(
     `SELECT coalesce(max(seq), 0) AS taken FROM sqlite_sequence WHERE name = 'Student'`,
   );
@@ -76,8 +76,8 @@ export async function admitStudents(db, typedList) {
     'FeePlan',
     numbered.map(({ id, student, classIds, billFrom, left }) => ({
       id,
-      monthlyFee: discounted(
-        grossFee(classIds.map((key) => stillThere(classes.get(key)))),
+      monthlyFee: applyDiscount(
+        grossFee(classIds.map((key) => requireRecord(classes.get(key)))),
         student,
       ),
       billFrom,
@@ -91,40 +91,43 @@ export async function admitStudents(db, typedList) {
       classIds.map((classId) => ({ studentId: id, classId, since: student.joinDate })),
     ),
   );
-  await catchUp(db);
+  await catchUpBilling(db);
   return numbered.map(({ id }) => id);
 }
 
-/** `charge` is an admission fee to add with them, as `addCharge` takes it. Gives the id. */
-export async function admitStudent(db, typed, charge = null) {
-  const ids = await admitStudents(db, [typed]);
-  if (charge) await addCharge(db, ids, charge);
+/** `charge` is an admission fee to add with them, as `createCharge` takes it. Gives the id. */
+export async function createStudentWithCharge(db, typed, charge = null) {
+  const ids = await createStudents(db, [typed]);
+  if (charge) await createCharge(db, ids, charge);
   return ids[0];
 }
 
 /** Changes the fields given. Gives this month's fee, in a list, if it could be repriced too. */
-export async function amendStudent(db, studentId, typed) {
-  await catchUp(db);
+export async function updateStudentDetails(db, studentId, typed) {
+  await catchUpBilling(db);
   const before = await readStudent(db, studentId);
-  const { classIds, ...student } = accept(studentEntry, { ...studentAsTyped(before), ...typed });
+  const { classIds, ...student } = parseInput(studentSchema, {
+    ...studentFormValues(before),
+    ...typed,
+  });
   const { country } = await readAcademy(db);
   await updateRows(db, 'Student', [{ ...withKeys(student, country), id: studentId }]);
-  await db.run(`DELETE FROM Enrollment WHERE studentId = ? AND classId NOT IN ${listed('?')}`, [
+  await db.run(`DELETE FROM Enrollment WHERE studentId = ? AND classId NOT IN ${jsonList('?')}`, [
     studentId,
     JSON.stringify(classIds),
   ]);
-  await enrol(db, [studentId], classIds);
-  const repricings = await refreshPlans(db, [studentId]);
+  await createEnrollments(db, [studentId], classIds);
+  const repricings = await updateFeePlans(db, [studentId]);
   if (student.joinDate !== before.joinDate) await followJoinDate(db, before, student.joinDate);
   return repricings;
 }
 
 /** Puts each student in each class that they are not in yet, from today or a later join date. */
-export async function enrol(db, studentIds, classIds) {
+export async function createEnrollments(db, studentIds, classIds) {
   await db.run(
     `INSERT INTO Enrollment (studentId, classId, since)
      SELECT s.id, c.id, max(s.joinDate, ?) FROM Student s, ClassGroup c
-     WHERE s.id IN ${listed('?')} AND c.id IN ${listed('?')} AND NOT c.deleted ON CONFLICT DO NOTHING`,
+     WHERE s.id IN ${jsonList('?')} AND c.id IN ${jsonList('?')} AND NOT c.deleted ON CONFLICT DO NOTHING`,
     [db.today, JSON.stringify(studentIds), JSON.stringify(classIds)],
   );
 }
@@ -144,13 +147,13 @@ async function followJoinDate(db, { id, status, joinDate: was }, joinDate) {
 }
 
 /** Removes the student with all their records. A family's receipt keeps the others' shares. */
-export async function eraseStudent(db, studentId) {
+export async function deleteStudent(db, studentId) {
   await db.run('DELETE FROM Refund WHERE studentId = ?', [studentId]);
   const paid = await db.all('DELETE FROM Payment WHERE studentId = ? RETURNING receiptNo', [
     studentId,
   ]);
   await db.run(
-    `DELETE FROM Receipt WHERE receiptNo IN ${listed('?')}
+    `DELETE FROM Receipt WHERE receiptNo IN ${jsonList('?')}
        AND NOT EXISTS (SELECT 1 FROM Payment WHERE receiptNo = Receipt.receiptNo)`,
     [JSON.stringify(paid.map((payment) => payment.receiptNo))],
   );

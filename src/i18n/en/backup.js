@@ -1,4 +1,4 @@
-// English: backup, restore and the owner’s own reminders.
+// English: backup and restore.
 export default {
   backup: {
     title: 'Backup and restore',
@@ -9,9 +9,9 @@ export default {
     neverLeft: 'No copy has left this phone yet',
     leftToday: 'A copy last left this phone today',
     leftOn: 'A copy last left this phone on {{date}}',
-    uncopied_one: '{{count}} payment is only on this phone',
-    uncopied_other: '{{count}} payments are only on this phone',
-    nudge: '{{sentence}}. If the phone is lost, your newest records go with it.',
+    notBackedUp_one: '{{count}} payment is only on this phone',
+    notBackedUp_other: '{{count}} payments are only on this phone',
+    notice: '{{sentence}}. If the phone is lost, your newest records go with it.',
     didItLeave: 'Has the copy left this phone?',
     after: {
       share: 'Say yes only if you sent the file to a cloud drive, WhatsApp or another device.',
@@ -24,7 +24,7 @@ export default {
     notYet: 'Not yet',
     done: 'Backup done',
   },
-  restoring: {
+  restore: {
     start: 'Restore a backup',
     startHint: 'You see what is in it before anything changes',
     ask: 'Restore this backup?',
@@ -64,26 +64,6 @@ export default {
     setAside: 'Records that would not open',
     setAsideHint: 'Share the file with someone who can repair it',
   },
-  ownReminders: {
-    title: 'Reminders',
-    denied: 'This phone is not letting Qalamdan show notifications, so reminders will not appear.',
-    allow: 'Open the phone’s settings',
-    unsupported: 'Reminders appear only in the phone app, not in a browser.',
-    feeDay: {
-      label: 'Fee day reminder',
-      when: 'On day {{feeDay}} of each month',
-      time: 'Time on fee day',
-      title: 'Today is fee day',
-      body: 'See who still has to pay this month.',
-    },
-    backup: {
-      label: 'Weekly backup reminder',
-      when: 'Every {{weekday}}',
-      time: 'Time on backup day',
-      title: 'Time for this week’s backup',
-      body: 'Send a copy of your records to a cloud drive or WhatsApp.',
-    },
-  },
   refused: {
     backupEmpty: 'This file is empty. Download the backup again. Your records have not changed.',
     backupNotZip:
@@ -110,5 +90,10 @@ export default {
       'The records were restored, but their settings were not. Free some space, then close the app and open it again.',
     notSavedToFolder:
       'The file could not be saved in that folder. Free some space, or choose another folder.',
+    newerDatabase:
+      'They were saved by a newer version of Qalamdan. Update the app to open them. Nothing has been changed.',
+    openElsewhere: 'Qalamdan is open in another tab or window. Close that one, then try again.',
+    databaseWontOpen:
+      'The file may be damaged, or the phone may be out of space. Nothing has been deleted.',
   },
 };

@@ -1,4 +1,4 @@
-// English: words that every screen uses, the calendar, and what is said of bad input.
+// English: words that every screen uses, the calendar, and messages about bad input.
 export default {
   common: {
     appName: 'Qalamdan',
@@ -37,11 +37,11 @@ export default {
     discard: 'Discard changes',
     keepEditing: 'Keep editing',
   },
-  work: {
+  progress: {
     backingUp: 'Making the backup',
     checking: 'Checking the backup',
     restoring: 'Restoring your records',
-    readingRoster: 'Reading the file',
+    readingFile: 'Reading the file',
     importing: 'Adding students',
     exporting: 'Making the file',
     keepOpen: 'Keep the app open until this is done.',
@@ -89,6 +89,16 @@ export default {
     reminders: 'Bulk reminders',
     templates: 'Message templates',
     settings: 'Settings',
+  },
+  status: {
+    all: 'All',
+    pending: 'Pending',
+    partial: 'Partial',
+    paid: 'Paid',
+    overdue: 'Overdue',
+    waived: 'Waived',
+    advance: 'Advance',
+    left: 'Left',
   },
   refused: {
     unexpected:

@@ -1,39 +1,6 @@
-// English: Home, the ledger, payments, collection and expenses.
+// English: monthly fees, charges, waivers and the phone’s date.
 export default {
-  home: {
-    collectedToday: 'Collected today',
-    overdue: '{{students}} overdue',
-    classesToday: 'Today’s classes',
-    noClassToday: 'No classes today',
-  },
-  status: {
-    all: 'All',
-    pending: 'Pending',
-    partial: 'Partial',
-    paid: 'Paid',
-    overdue: 'Overdue',
-    waived: 'Waived',
-    advance: 'Advance',
-    left: 'Left',
-  },
-  methods: {
-    cash: 'Cash',
-    bank: 'Bank',
-  },
-  figures: {
-    due: 'Due',
-    collected: 'Collected',
-    outstanding: 'Outstanding',
-    arrears: 'Arrears from earlier months',
-    expenses: 'Expenses',
-    net: 'Net',
-    paidShare: 'Share of the month’s fees paid',
-    forOtherMonths: 'Collected includes {{amount}} for other months.',
-    paidInOtherMonths: '{{amount}} of Due was paid in another month.',
-    refunded: '{{amount}} was refunded.',
-    nothingBilled: 'Nothing was billed for this month',
-  },
-  ledger: {
+  fees: {
     owed: 'Owes',
     owes: 'Owes {{amount}}',
     hasAdvance: 'Advance {{amount}}',
@@ -77,76 +44,21 @@ export default {
     later: 'From next month',
     skips: 'Fees that were edited, waived or added by hand stay as they are.',
   },
-  payment: {
-    add: 'Add payment',
-    who: 'Who is paying?',
-    method: 'Method',
-    inCash: 'cash',
-    by: 'by {{method}}',
-    save: 'Save {{amount}} {{how}}',
-    thisPays: 'This pays',
-    itPaid: 'It paid',
-    forLater: 'For coming months',
-    stillOwed: 'Still owed',
-    saved: 'Payment saved',
-    receipt: 'Receipt {{number}}',
-    none: 'No payments yet',
-    noneHint: 'Tap Add payment to record the first.',
-    correct: 'Correct',
-    correctTitle: 'Correct receipt {{number}}',
-    correctHint: 'To change the amount, delete the payment and take it again.',
-    deleteTitle: 'Delete receipt {{number}}?',
-    deleteEffect:
-      '{{amount}} comes out of the collection, and what it paid is owed again. The number will not be reused.',
-    deleteFamilyEffect:
-      'This is a family’s receipt. All {{amount}} comes out of the collection, and what it paid for each child is owed again.',
-    staysWaived: '{{months}} will stay waived. Undo the waiver if this money is still owed.',
-  },
-  refund: {
-    one: 'Refund',
-    give: 'Refund advance',
-    save: 'Save refund',
-    deleteTitle: 'Delete this refund?',
-    deleteEffect: '{{amount}} goes back into the student’s account and that day’s collection.',
-    offerTitle: 'Refund the advance?',
-    offerBody: '{{name}} has {{amount}} in advance.',
-  },
-  history: {
-    none: 'No corrections',
-    noneHint:
-      'Waivers, edited amounts, refunds, and corrected or deleted payments are listed here.',
-    waived: 'Waived',
-    waiverUndone: 'Waiver undone',
-    edited: 'Amount edited',
-    repriced: 'New fee applied',
-    dueDeleted: 'Due deleted',
-    refunded: 'Advance refunded',
-    refundDeleted: 'Refund deleted',
-    paymentCorrected: 'Payment corrected',
-    paymentDeleted: 'Payment deleted',
-    noNote: 'No note',
-    reason: 'Reason: {{reason}}',
-  },
-  collection: {
-    total: 'Total',
-    payments_one: '{{count}} payment',
-    payments_other: '{{count}} payments',
-    none: 'No payments',
-  },
-  expenses: {
-    add: 'Add expense',
-    edit: 'Edit expense',
-    category: 'Category',
-    less: 'Less expenses',
-    none: 'No expenses this month',
-    noneHint: 'Record rent, salaries and bills to see what is left.',
-    deleteTitle: 'Delete this expense?',
-    kinds: {
-      rent: 'Rent',
-      salary: 'Salary',
-      bills: 'Bills',
-      other: 'Other',
-    },
+  clock: {
+    isToday: 'Is today {{date}}?',
+    wrong: 'No, I will correct the phone’s date',
+    check: 'Check the date',
+    aheadBody:
+      'The app was last used more than two months before that. If the date is right, the months between will be billed.',
+    aheadYes: 'Yes, the date is right',
+    paused: 'Fees and payments are on hold until the phone’s date is confirmed.',
+    futureFees_one:
+      '{{count}} fee is for a month that has not begun. The phone’s date may have changed.',
+    futureFees_other:
+      '{{count}} fees are for months that have not begun. The phone’s date may have changed.',
+    behindBody:
+      'If it is, the fees for later months can be removed. What was paid on them is kept, and they are billed again when their time comes.',
+    behindYes: 'Yes, remove those fees',
   },
   refused: {
     monthHasFee: '{{month}} already has a fee. Tap it in the list and choose Edit amount.',
@@ -156,7 +68,7 @@ export default {
     notWaived: 'This is not waived.',
     nothingToForgive: 'This is fully paid, so it can only be waived as a whole.',
     automaticFee: 'A monthly fee cannot be deleted. Waive it instead.',
-    fundedRefund: 'A refund was given out of this payment. Delete the refund first.',
-    refundAboveAdvance: 'Only the advance can be refunded: {{amount}} at most.',
+    dateUnconfirmed:
+      'The phone says today is {{date}}. Correct its date, or confirm it on Home, first.',
   },
 };

@@ -26,7 +26,7 @@ export default {
     progress: '{{opened}} of {{students}} opened',
     none: 'No one is marked absent',
   },
-  round: {
+  bulkReminders: {
     hint: 'Messages open one parent at a time, and you send each. Siblings share one message.',
     none: 'Fees that pass their grace days will be listed here.',
     remindedOn: 'Reminded: {{day}}',
@@ -39,7 +39,7 @@ export default {
     stop: 'Stop',
     finished: 'That was the last parent',
   },
-  wording: {
+  templates: {
     language: 'Language of messages',
     likeApp: 'Same as app',
     channel: 'Open messages in',

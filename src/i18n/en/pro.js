@@ -36,7 +36,7 @@ export default {
       yearly: 'Renews until you cancel',
       lifetime: 'Pay once',
     },
-    setbacks: {
+    errors: {
       unavailable: 'Purchases are not available in this version of the app.',
       unreachable: 'The store is not answering. Nothing has changed; try again in a moment.',
       offline: 'There is no internet. Nothing has changed; connect and try again.',

@@ -1,6 +1,6 @@
-// English: the first run, Settings, and trouble with the date or the database.
+// English: the first run and Settings.
 export default {
-  start: {
+  onboarding: {
     promise: 'Fees, attendance and results, all on this phone.',
     begin: 'Get started',
     wontOpen: 'Your records could not be opened',
@@ -59,31 +59,28 @@ export default {
     exportRecords: 'Export to Excel',
     version: 'Qalamdan {{version}}',
   },
-  clock: {
-    isToday: 'Is today {{date}}?',
-    wrong: 'No, I will correct the phone’s date',
-    check: 'Check the date',
-    aheadBody:
-      'The app was last used more than two months before that. If the date is right, the months between will be billed.',
-    aheadYes: 'Yes, the date is right',
-    paused: 'Fees and payments are on hold until the phone’s date is confirmed.',
-    futureFees_one:
-      '{{count}} fee is for a month that has not begun. The phone’s date may have changed.',
-    futureFees_other:
-      '{{count}} fees are for months that have not begun. The phone’s date may have changed.',
-    behindBody:
-      'If it is, the fees for later months can be removed. What was paid on them is kept, and they are billed again when their time comes.',
-    behindYes: 'Yes, remove those fees',
+  notifications: {
+    title: 'Reminders',
+    denied: 'This phone is not letting Qalamdan show notifications, so reminders will not appear.',
+    allow: 'Open the phone’s settings',
+    unsupported: 'Reminders appear only in the phone app, not in a browser.',
+    feeDay: {
+      label: 'Fee day reminder',
+      when: 'On day {{feeDay}} of each month',
+      time: 'Time on fee day',
+      title: 'Today is fee day',
+      body: 'See who still has to pay this month.',
+    },
+    backup: {
+      label: 'Weekly backup reminder',
+      when: 'Every {{weekday}}',
+      time: 'Time on backup day',
+      title: 'Time for this week’s backup',
+      body: 'Send a copy of your records to a cloud drive or WhatsApp.',
+    },
   },
   refused: {
     currencyMissing: 'Enter a label, such as Rs.',
     receiptLowered: 'Receipt numbers only rise. Enter {{least}} or more.',
-    dateUnconfirmed:
-      'The phone says today is {{date}}. Correct its date, or confirm it on Home, first.',
-    newerDatabase:
-      'They were saved by a newer version of Qalamdan. Update the app to open them. Nothing has been changed.',
-    openElsewhere: 'Qalamdan is open in another tab or window. Close that one, then try again.',
-    databaseWontOpen:
-      'The file may be damaged, or the phone may be out of space. Nothing has been deleted.',
   },
 };

@@ -93,8 +93,8 @@ export default {
     restoreEffect: 'Bills this month, and none of the months away.',
     restored: 'Student restored',
   },
-  erasure: {
-    erase: 'Delete student',
+  deleteStudent: {
+    title: 'Delete student',
     effect:
       'Their fees, payments, attendance and results will all be deleted. This cannot be undone.',
     money: '{{amount}} that they paid will come out of past totals.',

@@ -1,4 +1,4 @@
-// Urdu: words that every screen uses, the calendar, and what is said of bad input.
+// Urdu: words that every screen uses, the calendar, and messages about bad input.
 export default {
   common: {
     appName: 'قلمدان',
@@ -37,11 +37,11 @@ export default {
     discard: 'تبدیلیاں چھوڑ دیں',
     keepEditing: 'یہیں رہیں',
   },
-  work: {
+  progress: {
     backingUp: 'بیک اپ بن رہا ہے',
     checking: 'بیک اپ کی جانچ ہو رہی ہے',
     restoring: 'ریکارڈ بحال ہو رہا ہے',
-    readingRoster: 'فائل پڑھی جا رہی ہے',
+    readingFile: 'فائل پڑھی جا رہی ہے',
     importing: 'طلبہ شامل ہو رہے ہیں',
     exporting: 'فائل بن رہی ہے',
     keepOpen: 'کام پورا ہونے تک ایپ کھلی رکھیں۔',
@@ -89,6 +89,16 @@ export default {
     reminders: 'سب کو یاد دہانی',
     templates: 'پیغامات کے نمونے',
     settings: 'سیٹنگز',
+  },
+  status: {
+    all: 'سب',
+    pending: 'باقی',
+    partial: 'کچھ ادا',
+    paid: 'ادا شدہ',
+    overdue: 'لیٹ',
+    waived: 'معاف',
+    advance: 'ایڈوانس',
+    left: 'چھوڑ گئے',
   },
   refused: {
     unexpected:

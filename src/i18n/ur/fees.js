@@ -1,39 +1,6 @@
-// Urdu: Home, the ledger, payments, collection and expenses.
+// Urdu: monthly fees, charges, waivers and the phone’s date.
 export default {
-  home: {
-    collectedToday: 'آج کی وصولی',
-    overdue: '{{students}} کی فیس لیٹ',
-    classesToday: 'آج کی کلاسیں',
-    noClassToday: 'آج کوئی کلاس نہیں',
-  },
-  status: {
-    all: 'سب',
-    pending: 'باقی',
-    partial: 'کچھ ادا',
-    paid: 'ادا شدہ',
-    overdue: 'لیٹ',
-    waived: 'معاف',
-    advance: 'ایڈوانس',
-    left: 'چھوڑ گئے',
-  },
-  methods: {
-    cash: 'نقد',
-    bank: 'بینک',
-  },
-  figures: {
-    due: 'کل فیس',
-    collected: 'وصولی',
-    outstanding: 'بقایا',
-    arrears: 'پچھلے مہینوں کا بقایا',
-    expenses: 'اخراجات',
-    net: 'بچت',
-    paidShare: 'مہینے کی فیس کا ادا شدہ حصہ',
-    forOtherMonths: 'وصولی میں {{amount}} دوسرے مہینوں کے ہیں۔',
-    paidInOtherMonths: 'کل فیس میں سے {{amount}} کسی اور مہینے میں ملے۔',
-    refunded: '{{amount}} واپس کیے گئے۔',
-    nothingBilled: 'اس مہینے کوئی فیس نہیں لگی',
-  },
-  ledger: {
+  fees: {
     owed: 'بقایا',
     owes: 'بقایا {{amount}}',
     hasAdvance: 'ایڈوانس {{amount}}',
@@ -77,75 +44,21 @@ export default {
     later: 'اگلے مہینے سے',
     skips: 'جو فیس بدلی، معاف کی یا خود لکھی گئی ہو وہ ویسی ہی رہے گی۔',
   },
-  payment: {
-    add: 'فیس وصول کریں',
-    who: 'فیس کس کی ہے؟',
-    method: 'طریقہ',
-    inCash: 'نقد',
-    by: 'بذریعہ {{method}}',
-    save: '{{amount}} {{how}} محفوظ کریں',
-    thisPays: 'اس رقم سے ادا ہوگا',
-    itPaid: 'اس رقم سے ادا ہوا',
-    forLater: 'اگلے مہینوں کے لیے',
-    stillOwed: 'اس کے بعد بقایا',
-    saved: 'ادائیگی محفوظ ہو گئی',
-    receipt: 'رسید {{number}}',
-    none: 'ابھی کوئی ادائیگی نہیں',
-    noneHint: 'پہلی ادائیگی لکھنے کے لیے ”فیس وصول کریں“ دبائیں۔',
-    correct: 'درست کریں',
-    correctTitle: 'رسید {{number}} درست کریں',
-    correctHint: 'رقم بدلنی ہو تو یہ ادائیگی حذف کر کے دوبارہ درج کریں۔',
-    deleteTitle: 'رسید {{number}} حذف کریں؟',
-    deleteEffect:
-      '{{amount}} وصولی سے نکل جائیں گے اور ان سے ادا ہوئی فیس دوبارہ بقایا ہو جائے گی۔ یہ نمبر دوبارہ استعمال نہیں ہوگا۔',
-    deleteFamilyEffect:
-      'یہ پورے گھر کی رسید ہے۔ پورے {{amount}} وصولی سے نکل جائیں گے اور ہر بچے کی فیس دوبارہ بقایا ہو جائے گی۔',
-    staysWaived: '{{months}} کی معافی برقرار رہے گی۔ اگر یہ رقم اب بھی لینی ہے تو معافی واپس لیں۔',
-  },
-  refund: {
-    one: 'رقم کی واپسی',
-    give: 'ایڈوانس واپس کریں',
-    save: 'واپسی محفوظ کریں',
-    deleteTitle: 'یہ واپسی حذف کریں؟',
-    deleteEffect: '{{amount}} دوبارہ طالب علم کے کھاتے اور اس دن کی وصولی میں شامل ہو جائیں گے۔',
-    offerTitle: 'ایڈوانس واپس کرنا ہے؟',
-    offerBody: '{{name}} کے {{amount}} ایڈوانس جمع ہیں۔',
-  },
-  history: {
-    none: 'کوئی درستی نہیں ہوئی',
-    noneHint: 'معافی، بدلی ہوئی رقم، واپسی اور درست یا حذف کی گئی ادائیگیاں یہاں نظر آئیں گی۔',
-    waived: 'معاف کیا گیا',
-    waiverUndone: 'معافی واپس لی گئی',
-    edited: 'رقم بدلی گئی',
-    repriced: 'نئی فیس لگائی گئی',
-    dueDeleted: 'بقایا حذف کیا گیا',
-    refunded: 'ایڈوانس واپس کیا گیا',
-    refundDeleted: 'واپسی حذف کی گئی',
-    paymentCorrected: 'ادائیگی درست کی گئی',
-    paymentDeleted: 'ادائیگی حذف کی گئی',
-    noNote: 'کوئی نوٹ نہیں',
-    reason: 'وجہ: {{reason}}',
-  },
-  collection: {
-    total: 'کل وصولی',
-    payments_one: '{{count}} ادائیگی',
-    payments_other: '{{count}} ادائیگیاں',
-    none: 'کوئی ادائیگی نہیں',
-  },
-  expenses: {
-    add: 'خرچ لکھیں',
-    edit: 'خرچ بدلیں',
-    category: 'قسم',
-    less: 'اخراجات منہا',
-    none: 'اس مہینے کوئی خرچ نہیں',
-    noneHint: 'کرایہ، تنخواہیں اور بل لکھیں تاکہ بچت معلوم ہو۔',
-    deleteTitle: 'یہ خرچ حذف کریں؟',
-    kinds: {
-      rent: 'کرایہ',
-      salary: 'تنخواہ',
-      bills: 'بل',
-      other: 'دیگر',
-    },
+  clock: {
+    isToday: 'کیا آج {{date}} ہے؟',
+    wrong: 'نہیں، فون کی تاریخ درست کرنی ہے',
+    check: 'تاریخ دیکھیں',
+    aheadBody:
+      'ایپ آخری بار اس سے دو مہینے سے بھی پہلے استعمال ہوئی تھی۔ تاریخ درست ہے تو درمیان کے مہینوں کی فیس لگ جائے گی۔',
+    aheadYes: 'ہاں، تاریخ درست ہے',
+    paused: 'فون کی تاریخ کی تصدیق تک فیس اور ادائیگیاں رکی ہوئی ہیں۔',
+    futureFees_one:
+      '{{count}} فیس ایسے مہینے کی ہے جو ابھی شروع نہیں ہوا۔ شاید فون کی تاریخ بدلی ہے۔',
+    futureFees_other:
+      '{{count}} فیسیں ایسے مہینوں کی ہیں جو ابھی شروع نہیں ہوئے۔ شاید فون کی تاریخ بدلی ہے۔',
+    behindBody:
+      'اگر ہاں، تو اگلے مہینوں کی فیسیں ہٹائی جا سکتی ہیں۔ ان کی ادا شدہ رقم محفوظ رہے گی، اور وقت آنے پر فیس دوبارہ لگے گی۔',
+    behindYes: 'ہاں، وہ فیسیں ہٹا دیں',
   },
   refused: {
     monthHasFee: '{{month}} کی فیس پہلے سے لگی ہے۔ فہرست میں اسے دبا کر ”رقم بدلیں“ چنیں۔',
@@ -155,7 +68,7 @@ export default {
     notWaived: 'یہ معاف نہیں ہے۔',
     nothingToForgive: 'یہ پوری ادا ہو چکی ہے، اس لیے صرف پوری ہی معاف ہو سکتی ہے۔',
     automaticFee: 'ماہانہ فیس حذف نہیں ہو سکتی۔ اسے معاف کر دیں۔',
-    fundedRefund: 'اس ادائیگی میں سے رقم واپس کی جا چکی ہے۔ پہلے وہ واپسی حذف کریں۔',
-    refundAboveAdvance: 'صرف ایڈوانس واپس ہو سکتا ہے، زیادہ سے زیادہ {{amount}}۔',
+    dateUnconfirmed:
+      'فون کے مطابق آج {{date}} ہے۔ پہلے فون کی تاریخ درست کریں، یا ہوم پر اس کی تصدیق کریں۔',
   },
 };

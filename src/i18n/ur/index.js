@@ -1,26 +1,40 @@
-// All the Urdu text, one file an area.
+// All the Urdu text, one file for each feature.
+import attendance from './attendance.js';
 import backup from './backup.js';
 import classes from './classes.js';
-import classroom from './classroom.js';
 import common from './common.js';
+import exams from './exams.js';
+import expenses from './expenses.js';
+import exportText from './export.js';
 import fees from './fees.js';
+import history from './history.js';
+import home from './home.js';
+import importText from './import.js';
 import messages from './messages.js';
-import papers from './papers.js';
+import payments from './payments.js';
+import pdf from './pdf.js';
 import pro from './pro.js';
-import roster from './roster.js';
+import reports from './reports.js';
 import settings from './settings.js';
 import students from './students.js';
 
 export const URDU = [
+  attendance,
   backup,
   classes,
-  classroom,
   common,
+  exams,
+  expenses,
+  exportText,
   fees,
+  history,
+  home,
+  importText,
   messages,
-  papers,
+  payments,
+  pdf,
   pro,
-  roster,
+  reports,
   settings,
   students,
 ];

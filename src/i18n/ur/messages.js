@@ -26,7 +26,7 @@ export default {
     progress: '{{students}} میں سے {{opened}} کا پیغام کھولا گیا',
     none: 'کسی کی غیر حاضری نہیں لگی',
   },
-  round: {
+  bulkReminders: {
     hint: 'پیغام باری باری کھلیں گے اور ہر پیغام آپ خود بھیجیں گے۔ بہن بھائیوں کا ایک ہی پیغام بنے گا۔',
     none: 'جن کی فیس کی مہلت گزر جائے گی وہ یہاں نظر آئیں گے۔',
     remindedOn: 'یاد دہانی: {{day}}',
@@ -39,7 +39,7 @@ export default {
     stop: 'ختم کریں',
     finished: 'فہرست پوری ہو گئی',
   },
-  wording: {
+  templates: {
     language: 'پیغامات کی زبان',
     likeApp: 'ایپ والی',
     channel: 'پیغام کہاں کھلے',
@@ -76,7 +76,6 @@ export default {
     },
     advance: 'ایڈوانس',
     absent: 'غیر حاضر',
-    // Each line opens with an Urdu word, from which WhatsApp takes the line's direction.
     standard: {
       reminder:
         'السلام علیکم،\nآپ کو یاد دلانا تھا کہ {student} کی فیس ({month}) کے {amount} ابھی باقی ہیں۔ کل بقایا {balance} ہے۔ مہربانی فرما کر جلد ادا کر دیں۔\nشکریہ، {academy}',

@@ -1,8 +1,8 @@
 // Fees, balances and discounts as a register writes them: "Rs. 1,500/-", "Nil", "10%".
-import { tryReading } from '../inputs.js';
-import { LARGEST_AMOUNT, MINOR, readWhole } from '../money.js';
+import { tryParse } from '../inputs.js';
+import { LARGEST_AMOUNT, MINOR, parseWholeNumber } from '../money.js';
 import { Refusal } from '../refusal.js';
-import { foldText } from '../text.js';
+import { normalizeText } from '../text.js';
 import { exactly, squashed } from './spelling.js';
 
 const RUPEES = /rupees?|rs\.?:?|pkr|₨\.?|روپے|روپیہ|only|(\/ ?|per )month|p\.?m\.?$|ماہانہ/g;
@@ -19,10 +19,10 @@ export const FULL_PRICE = { discountType: 'none', discountValue: 0 };
 
 function inDigits(value, currency) {
   return (
-    foldText(value)
+    normalizeText(value)
       .replace(RUPEES, '')
       .replace(CLOSING_STROKE, '')
-      .replace(foldText(currency), '')
+      .replace(normalizeText(currency), '')
       .trim()
       .replace(/^[-–—]+$/, '0')
       .replace(/^(\d+(?:\.\d{1,3})?) ?(k|ہزار)$/, (all, thousands) => Math.round(thousands * 1000))
@@ -32,10 +32,10 @@ function inDigits(value, currency) {
   );
 }
 
-function readRupees(value, currency) {
+function parseRupees(value, currency) {
   const digits = inDigits(value, currency);
   if (/^[-−–] ?\d|^\([\d,. ]+\)$|\d-$/.test(digits)) throw new Refusal('belowZero', { value });
-  const { value: whole, refusal } = tryReading(() => readWhole(digits));
+  const { value: whole, refusal } = tryParse(() => parseWholeNumber(digits));
   if (refusal)
     throw new Refusal(refusal.code === 'notWhole' ? 'amountUnclear' : 'amountInWords', { value });
   if (whole * MINOR > LARGEST_AMOUNT)
@@ -44,13 +44,13 @@ function readRupees(value, currency) {
 }
 
 /** A balance or an advance. */
-export function readTypedBalance(value, currency) {
-  return NOTHING_OWED.test(squashed(value)) ? 0 : readRupees(value, currency);
+export function parseBalanceCell(value, currency) {
+  return NOTHING_OWED.test(squashed(value)) ? 0 : parseRupees(value, currency);
 }
 
-export function readTypedFee(value, currency) {
+export function parseFeeCell(value, currency) {
   const word = squashed(value);
-  return FREE.test(word) || NO_DISCOUNT.test(word) ? 0 : readRupees(value, currency);
+  return FREE.test(word) || NO_DISCOUNT.test(word) ? 0 : parseRupees(value, currency);
 }
 
 function discountOf(discountType, discountValue) {
@@ -59,16 +59,16 @@ function discountOf(discountType, discountValue) {
 }
 
 /** A bare 10 could be rupees or per cent, so it is refused. */
-export function readTypedDiscount(value, currency) {
+export function parseDiscountCell(value, currency) {
   const word = squashed(value);
   if (NO_DISCOUNT.test(word)) return FULL_PRICE;
   if (FREE.test(word)) return discountOf('percent', 100);
   if (HALF.test(word)) return discountOf('percent', 50);
-  const text = foldText(value);
+  const text = normalizeText(value);
   // A cell that Excel shows as 10% holds 0.1.
   if (/^0\.\d\d?$/.test(text)) return discountOf('percent', Math.round(text * 100));
   const number = text.replace(/[%٪]|per ?cent|فی ?صد/, '');
-  if (number !== text) return discountOf('percent', readWhole(number));
+  if (number !== text) return discountOf('percent', parseWholeNumber(number));
   if (Number(text) > 0 && Number(text) <= 100) throw new Refusal('discountUnclear', { value });
-  return discountOf('flat', readRupees(value, currency));
+  return discountOf('flat', parseRupees(value, currency));
 }

@@ -1,14 +1,14 @@
 // Which rows are the same child, and which are students who are already here.
-import { groupedBy } from '../../lib/lists.js';
-import { foldText } from '../text.js';
+import { groupBy } from '../../lib/lists.js';
+import { normalizeText } from '../text.js';
 import { squashed } from './spelling.js';
 
-const ANOTHER_CHILD = 'another';
+const ANOTHER_STUDENT = 'another';
 const MOST_LOOKALIKES = 3;
 const MUHAMMAD = /^(m[ou]hamm?[ae]d|m[ou]hd|md|m)[. ]+/;
 
 function nameKeyOf(name) {
-  return name ? squashed(foldText(name).replace(MUHAMMAD, 'muhammad')) || name : null;
+  return name ? squashed(normalizeText(name).replace(MUHAMMAD, 'muhammad')) || name : null;
 }
 
 function identityOf({ father, phoneKey, roll, classes, ref }) {
@@ -46,16 +46,16 @@ function likeness(row, { identity, student }) {
 /**
  * Gives the `children`, each with their `rows` and, if already here, their `student`; and a question
  * for each row that may or may not be a namesake. The answer is that child's key or
- * ANOTHER_CHILD, and until then the row stands as another child.
+ * ANOTHER_STUDENT, and until then the row stands as another child.
  */
-export function matchChildren(rows, students, answers) {
+export function matchRowsToStudents(rows, students, answers) {
   const children = students.map((student) => ({
     key: `student ${student.id}`,
     identity: identityOf(student),
     student,
     rows: [],
   }));
-  const byName = groupedBy(children, ({ student }) => nameKeyOf(student.name));
+  const byName = groupBy(children, ({ student }) => nameKeyOf(student.name));
   const questions = [];
 
   function childFor(row, identity, namesakes) {
@@ -66,10 +66,10 @@ export function matchChildren(rows, students, answers) {
     if (lookalikes.length === 0) return undefined;
     const key = `child ${row.key}`;
     const chosen = lookalikes.find((child) => child.key === answers[key]);
-    const answer = chosen || answers[key] === ANOTHER_CHILD ? answers[key] : undefined;
+    const answer = chosen || answers[key] === ANOTHER_STUDENT ? answers[key] : undefined;
     const choices = [
       ...lookalikes.map((child) => ({ value: child.key, child })),
-      { value: ANOTHER_CHILD },
+      { value: ANOTHER_STUDENT },
     ];
     questions.push({ key, kind: 'child', rows: [row], choices, answer });
     return chosen;

@@ -1,16 +1,16 @@
 // One student from all the rows about them, with a question wherever those rows disagree on money.
-import { groupedBy, sumOf } from '../../lib/lists.js';
-import { discounted } from '../fees.js';
+import { groupBy, sumBy } from '../../lib/lists.js';
+import { applyDiscount } from '../fees.js';
 import { LONGEST_NOTES } from '../students.js';
 
 /** What a row says the student pays a month, taking `usualFee` where it gives no fee. */
 export function paidMonthly({ fee, netFee, discount }, usualFee = null) {
-  return netFee ?? discounted(fee ?? usualFee, discount);
+  return netFee ?? applyDiscount(fee ?? usualFee, discount);
 }
 
 function amountQuestion(kind, allRows) {
   const rows = allRows.filter(({ says }) => says[kind] > 0);
-  const total = sumOf(rows, ({ says }) => says[kind]);
+  const total = sumBy(rows, ({ says }) => says[kind]);
   // On a sheet for each month, a later 0 in the same class may mean that it has been paid.
   const cleared = allRows.findLast(
     (row) =>
@@ -49,7 +49,7 @@ function classesKey({ says }) {
 }
 
 /** `terms` are what the rows that set the student's classes and fee say. */
-export function mergeChild({ key, rows }, answers) {
+export function mergeStudent({ key, rows }, answers) {
   const questions = [];
   function settled(question) {
     if (!question.key) return question.choices[0];
@@ -97,7 +97,7 @@ export function mergeChild({ key, rows }, answers) {
 /** The rows in groups, so that no class is in two groups and none is paid for twice. */
 function overlapping(rows) {
   let groups = [];
-  for (const alike of groupedBy(rows, classesKey).values()) {
+  for (const alike of groupBy(rows, classesKey).values()) {
     const shares = (group) =>
       group.some(({ says }) => says.classes.some((name) => alike[0].says.classes.includes(name)));
     groups = [

@@ -1,6 +1,6 @@
-// Who a roster would add, once the owner's corrections and answers are taken in.
-import { matchChildren } from './matching.js';
-import { mergeChild } from './merging.js';
+// Who a spreadsheet would add, once the owner's corrections and answers are taken in.
+import { matchRowsToStudents } from './matching.js';
+import { mergeStudent } from './merging.js';
 import { squashed } from './spelling.js';
 
 /** What the owner has said in the preview, before they have said anything. */
@@ -47,10 +47,10 @@ function classSpeller(classes, inFile, renamed) {
 }
 
 /**
- * Sorts the rows into `newcomers`, children `alreadyHere`, `problems` and rows `leftOut`, and lists
+ * Sorts the rows into `newStudents`, children `alreadyHere`, `problems` and rows `leftOut`, and lists
  * the `questions`, each with its `choices` and any `answer`.
  */
-export function findNewcomers(rowsAsRead, { students, classes }, choices) {
+export function findNewStudents(rowsAsRead, { students, classes }, choices) {
   const rows = rowsAsRead.map((row) => choices.corrected[row.key] ?? row);
   const kept = rows.filter(({ key }) => !choices.leftOut[key]);
   const inFile = kept.flatMap(({ says }) => says?.classes ?? []);
@@ -62,21 +62,21 @@ export function findNewcomers(rowsAsRead, { students, classes }, choices) {
   const sound = kept
     .filter(({ says }) => says)
     .map((row) => inClasses(row, row.says.classes.map(spell)));
-  const { children, questions } = matchChildren(sound, students, choices.answers);
+  const { children, questions } = matchRowsToStudents(sound, students, choices.answers);
 
   const spare = spell('');
   function placed(child) {
     if (!spare || child.rows.some(({ says }) => says.classes.length > 0)) return child;
     return { ...child, rows: child.rows.map((row) => inClasses(row, [spare])) };
   }
-  const newcomers = children
+  const newStudents = children
     .filter(({ student }) => !student)
-    .map((child) => mergeChild(placed(child), choices.answers));
+    .map((child) => mergeStudent(placed(child), choices.answers));
   return {
-    newcomers,
+    newStudents,
     alreadyHere: children.filter(({ student }) => student),
     problems: kept.filter(({ says }) => !says),
     leftOut: rows.filter(({ key }) => choices.leftOut[key]),
-    questions: [...questions, ...newcomers.flatMap((child) => child.questions)],
+    questions: [...questions, ...newStudents.flatMap((child) => child.questions)],
   };
 }

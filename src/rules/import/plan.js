@@ -1,7 +1,7 @@
 // All that an import will save. The preview shows this plan, and the save follows it.
-import { sumOf } from '../../lib/lists.js';
+import { sumBy } from '../../lib/lists.js';
 import { monthOf, shiftMonth } from '../days.js';
-import { newClassesFor, priceChild } from './pricing.js';
+import { newClassesFor, priceStudent } from './pricing.js';
 
 /** What the student's ledger opens with: `thisMonth`'s fee and the `previous` balance. */
 function openingOf({ owes, left, joinDate, monthlyFee }, month, includesThisMonth) {
@@ -13,7 +13,7 @@ function openingOf({ owes, left, joinDate, monthlyFee }, month, includesThisMont
 
 /** What the import adds to Home's figures. An advance pays the previous balance first. */
 function figuresOf(students) {
-  const total = (pick) => sumOf(students, (student) => Math.max(0, pick(student)));
+  const total = (pick) => sumBy(students, (student) => Math.max(0, pick(student)));
   const arrears = total(({ previous, advance }) => previous - advance);
   return {
     due: total(({ thisMonth }) => thisMonth),
@@ -29,14 +29,22 @@ function figuresOf(students) {
  * `academy` is `{ today, classes, placesLeft }`. The `students` are the newcomers who fit, in file
  * order; leavers take no place. `noRoom` are the rest.
  */
-export function planImport(newcomers, { today, classes, placesLeft }, { fees, includesThisMonth }) {
+export function planImport(
+  newStudents,
+  { today, classes, placesLeft },
+  { fees, includesThisMonth },
+) {
   const month = monthOf(today);
-  const noRoom = new Set(newcomers.filter(({ left }) => !left).slice(placesLeft));
-  const admitted = newcomers.filter((child) => !noRoom.has(child));
-  const newClasses = newClassesFor(admitted, newcomers, classes, fees);
+  const noRoom = new Set(newStudents.filter(({ left }) => !left).slice(placesLeft));
+  const admitted = newStudents.filter((child) => !noRoom.has(child));
+  const newClasses = newClassesFor(admitted, newStudents, classes, fees);
   const classNamed = new Map([...classes, ...newClasses].map((group) => [group.name, group]));
   const students = admitted.map((child) => {
-    const priced = { ...child, ...priceChild(child, classNamed), joinDate: child.joined ?? today };
+    const priced = {
+      ...child,
+      ...priceStudent(child, classNamed),
+      joinDate: child.joined ?? today,
+    };
     return Object.assign(priced, openingOf(priced, month, includesThisMonth));
   });
   const active = students.filter(({ left }) => !left);

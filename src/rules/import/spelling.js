@@ -1,10 +1,10 @@
-// Comparing a roster's words, whatever their case, spacing, punctuation or letter forms.
-import { foldText } from '../text.js';
+// Comparing a spreadsheet's words, whatever their case, spacing, punctuation or letter forms.
+import { normalizeText } from '../text.js';
 
 const PUNCTUATION = /[^a-z\d%\u00C0-\u1FFF\u3040-\uD7FF]|[،؛؟۔٫٬]/g;
 
 function folded(text) {
-  return foldText(text.normalize('NFKC')).replace(/ھ/g, 'ہ').replace(/٪/g, '%');
+  return normalizeText(text.normalize('NFKC')).replace(/ھ/g, 'ہ').replace(/٪/g, '%');
 }
 
 /** Only the letters and digits: "Father's Name" is "fathersname". */

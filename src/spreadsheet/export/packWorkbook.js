@@ -2,8 +2,8 @@
 // it hard and in one call, so the sheets are taken from it and compressed lightly, a piece at a time.
 import { Zip, ZipDeflate, strToU8, unzipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/universal-single-thread';
-import { sumOf } from '../../lib/lists.js';
-import { unreported } from '../../lib/progress.js';
+import { sumBy } from '../../lib/lists.js';
+import { ignoreProgress } from '../../lib/progress.js';
 
 const PIECE = 512 * 1024;
 const LIGHTLY = { level: 1, mem: 8 };
@@ -21,7 +21,7 @@ async function partsOf(sheets) {
 }
 
 function joinedBytes(chunks) {
-  const bytes = new Uint8Array(sumOf(chunks, (chunk) => chunk.length));
+  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
   let at = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, at);
@@ -31,9 +31,9 @@ function joinedBytes(chunks) {
 }
 
 /** `sheets` are as write-excel-file takes them. `report` gets the share compressed so far. */
-export async function packWorkbook(sheets, report = unreported) {
+export async function packWorkbook(sheets, report = ignoreProgress) {
   const parts = await partsOf(sheets);
-  const total = sumOf(Object.values(parts), (part) => part.length);
+  const total = sumBy(Object.values(parts), (part) => part.length);
   const chunks = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;

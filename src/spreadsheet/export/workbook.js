@@ -1,4 +1,4 @@
-// The Excel files that the app gives out: all the records, and a blank roster to fill in.
+// The Excel files that the app gives out: all the records, and a blank spreadsheet to fill in.
 import { packWorkbook } from './packWorkbook.js';
 import { textCell, workbookColumns } from './workbookColumns.js';
 
@@ -12,7 +12,7 @@ const TEMPLATE_WIDTH = 18;
 
 function sheetOf(name, columns, rows, { t, rtl }) {
   return {
-    sheet: t(`workbook.sheets.${name}`),
+    sheet: t(`export.sheets.${name}`),
     data: [columns.map(([heading]) => ({ value: t(heading), ...HEADING })), ...rows],
     columns: columns.map(([, width]) => ({ width })),
     stickyRowsCount: 1,
@@ -29,20 +29,20 @@ async function fileOf(name, sheets, report) {
 }
 
 /** Takes what `readAllRecords` gives. Gives `{ name, bytes, mimeType }`. */
-export function recordsWorkbook(records, words, report) {
-  const sheets = Object.entries(workbookColumns(records, words)).map(([name, columns]) => {
+export function recordsWorkbook(records, locale, report) {
+  const sheets = Object.entries(workbookColumns(records, locale)).map(([name, columns]) => {
     const cells = columns.map(([, , cellOf]) => cellOf);
     const rows = records[name].map((record) => cells.map((cellOf) => cellOf(record)));
-    return sheetOf(name, columns, rows, words);
+    return sheetOf(name, columns, rows, locale);
   });
   return fileOf(`records-${records.today}`, sheets, report);
 }
 
-export function blankRoster(words) {
+export function blankSpreadsheet(locale) {
   const columns = [...TEMPLATE_TEXT, ...TEMPLATE_REST].map((meaning) => [
-    `roster.meanings.${meaning}`,
+    `import.meanings.${meaning}`,
     TEMPLATE_WIDTH,
   ]);
   const rows = Array.from({ length: TEMPLATE_ROWS }, () => TEMPLATE_TEXT.map(() => textCell(null)));
-  return fileOf('students-template', [sheetOf('students', columns, rows, words)]);
+  return fileOf('students-template', [sheetOf('students', columns, rows, locale)]);
 }

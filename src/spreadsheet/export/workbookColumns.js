@@ -1,8 +1,8 @@
 // The columns of each exported sheet, as `[heading, width, cell of a record]`.
-import { groupedBy } from '../../lib/lists.js';
-import { ATTENDANCE_MARKS, presenceRate } from '../../rules/attendance.js';
+import { groupBy } from '../../lib/lists.js';
+import { ATTENDANCE_MARKS, attendancePercent } from '../../rules/attendance.js';
 import { dayInMonth } from '../../rules/days.js';
-import { writtenMarks } from '../../rules/marks.js';
+import { formatMarks } from '../../rules/marks.js';
 import { MINOR } from '../../rules/money.js';
 
 const [NARROW, MEDIUM, WIDE] = [12, 16, 26];
@@ -46,20 +46,20 @@ function studentColumns(t) {
     ['fee', NARROW, ({ gross }) => whole(gross)],
     ['flatOff', MEDIUM, off('flat', whole)],
     ['percentOff', NARROW, off('percent', (percent) => ({ value: percent / 100, format: '0%' }))],
-    ['status', NARROW, ({ status }) => t(`workbook.${status}`)],
+    ['status', NARROW, ({ status }) => t(`export.${status}`)],
     ['balance', NARROW, ({ owes }) => whole(owes)],
     ['advance', NARROW, ({ credit }) => whole(credit)],
     ['notes', WIDE, ({ notes }) => notes],
-  ].map(([meaning, ...rest]) => [`roster.meanings.${meaning}`, ...rest]);
+  ].map(([meaning, ...rest]) => [`import.meanings.${meaning}`, ...rest]);
 }
 
 /** By sheet, in the workbook's order. Headings are keys of the language files. */
-export function workbookColumns({ students, payments }, words) {
-  const [t, method] = [remembering(words.t), remembering(words.method)];
+export function workbookColumns({ students, payments }, locale) {
+  const [t, method] = [remembering(locale.t), remembering(locale.method)];
   const names = new Map(students.map(({ id, name }) => [id, name]));
-  const receipts = groupedBy(payments, ({ receiptNo }) => receiptNo);
+  const receipts = groupBy(payments, ({ receiptNo }) => receiptNo);
   const student = [
-    ['roster.meanings.ref', MEDIUM, ({ studentId }) => studentId],
+    ['import.meanings.ref', MEDIUM, ({ studentId }) => studentId],
     ['student.one', WIDE, ({ studentId }) => names.get(studentId)],
   ];
   const month = ['common.month', NARROW, monthCell];
@@ -70,7 +70,7 @@ export function workbookColumns({ students, payments }, words) {
 
   function moveKind({ receiptNo }) {
     if (receiptNo === null) return t('refund.one');
-    return t(receipts.get(receiptNo).length > 1 ? 'workbook.familyPayment' : 'workbook.payment');
+    return t(receipts.get(receiptNo).length > 1 ? 'export.familyPayment' : 'export.payment');
   }
 
   return {
@@ -79,23 +79,23 @@ export function workbookColumns({ students, payments }, words) {
       ...student,
       month,
       [
-        'workbook.item',
+        'export.item',
         WIDE,
-        (due) => due.name ?? t(due.carried ? 'ledger.previousBalance' : 'classes.fee'),
+        (due) => due.name ?? t(due.carried ? 'fees.previousBalance' : 'classes.fee'),
       ],
       amount,
       ['status.paid', NARROW, ({ paid }) => whole(paid)],
       ['status.waived', NARROW, (due) => (due.waived ? whole(due.amount - due.paid) : null)],
       ['figures.outstanding', NARROW, ({ unpaid }) => whole(unpaid)],
-      ['roster.meanings.status', NARROW, ({ status }) => t(`status.${status}`)],
+      ['import.meanings.status', NARROW, ({ status }) => t(`status.${status}`)],
     ],
     payments: [
       date,
-      ['workbook.receipt', NARROW, ({ receiptNo }) => receiptNo],
+      ['export.receipt', NARROW, ({ receiptNo }) => receiptNo],
       ...student,
-      ['workbook.kind', MEDIUM, moveKind],
+      ['export.kind', MEDIUM, moveKind],
       amount,
-      ['payment.method', MEDIUM, (move) => method(move.method)],
+      ['payments.method', MEDIUM, (move) => method(move.method)],
       note,
     ],
     expenses: [
@@ -108,18 +108,18 @@ export function workbookColumns({ students, payments }, words) {
       month,
       className,
       ...student,
-      ...ATTENDANCE_MARKS.map((mark) => [`register.${mark}`, NARROW, (counts) => counts[mark]]),
-      ['workbook.rate', MEDIUM, presenceRate],
+      ...ATTENDANCE_MARKS.map((mark) => [`attendance.${mark}`, NARROW, (counts) => counts[mark]]),
+      ['export.rate', MEDIUM, attendancePercent],
     ],
     marks: [
       date,
-      ['workbook.test', WIDE, ({ title }) => title],
+      ['export.test', WIDE, ({ title }) => title],
       className,
       ...student,
       [
         'tests.marks',
         NARROW,
-        ({ marks }) => (marks === null ? t('register.absent') : Number(writtenMarks(marks))),
+        ({ marks }) => (marks === null ? t('attendance.absent') : Number(formatMarks(marks))),
       ],
       ['tests.maxMarks', MEDIUM, ({ maxMarks }) => maxMarks],
     ],

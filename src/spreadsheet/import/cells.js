@@ -1,7 +1,7 @@
 // One line of a table, gathered from its columns into the fields that a row has.
-import { groupedBy } from '../../lib/lists.js';
+import { groupBy } from '../../lib/lists.js';
 import { exactly, squashed } from '../../rules/import/spelling.js';
-import { tidy, westernDigits } from '../../rules/text.js';
+import { cleanText, westernDigits } from '../../rules/text.js';
 import { splitClasses } from './classNames.js';
 import { isStudentsOwn } from './headings.js';
 import { isBlank } from './rowSchema.js';
@@ -38,8 +38,8 @@ function numberIn(cell) {
 }
 
 /** Gives a function from a line's cells to its fields, as text that the owner could correct. */
-export function fieldReader({ headings, meanings }, lines) {
-  const columnsOf = groupedBy([...meanings.keys()], (column) => meanings[column]);
+export function fieldParser({ headings, meanings }, lines) {
+  const columnsOf = groupBy([...meanings.keys()], (column) => meanings[column]);
   columnsOf
     .get('phone')
     ?.sort((one, other) => isStudentsOwn(headings[one]) - isStudentsOwn(headings[other]));
@@ -69,7 +69,7 @@ export function fieldReader({ headings, meanings }, lines) {
 
   return function fieldsOf(cells) {
     const cell = (meaning) => oneOf(cells, meaning);
-    const fullName = tidy(`${cell('name')} ${cell('name') && cell('surname')}`);
+    const fullName = cleanText(`${cell('name')} ${cell('name') && cell('surname')}`);
     const [, name = fullName, father = ''] = CHILD_OF.exec(fullName) ?? [];
     const notes = allOf(cells, 'notes').join('\n');
     return {

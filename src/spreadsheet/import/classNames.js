@@ -1,6 +1,6 @@
-// Where a roster names its classes: in a cell, on a line over a group of rows, or on a sheet's tab.
+// Where a spreadsheet names its classes: in a cell, on a line over a group of rows, or on a sheet's tab.
 import { exactly, holding, madeOf, squashed } from '../../rules/import/spelling.js';
-import { tidy } from '../../rules/text.js';
+import { cleanText } from '../../rules/text.js';
 import { MONTH_NAMES } from './dates.js';
 
 const LEVEL = `\\d\\d?(st|nd|rd|th) i{1,3} i[vx] vi{0,3} xi{0,2}
@@ -26,10 +26,10 @@ const OTHER_RECORDS_TAB =
 
 /** The class that a cell such as "Class 9" or "Subject: Physics" announces, or ''. */
 export function announcedClass(cell) {
-  const labelled = /^(?:class|subject|batch|کلاس|جماعت|مضمون) ?:-? ?(.+)/i.exec(tidy(cell));
+  const labelled = /^(?:class|subject|batch|کلاس|جماعت|مضمون) ?:-? ?(.+)/i.exec(cleanText(cell));
   const key = squashed(cell);
   const isClass = ONLY_LEVEL.test(key) || (NAMES_COURSE.test(key) && CLASS_WORDS.test(key));
-  return labelled?.[1] ?? (isClass ? tidy(cell) : '');
+  return labelled?.[1] ?? (isClass ? cleanText(cell) : '');
 }
 
 /** A line such as "Girls" or "Evening shift", which parts a class but names none. */
@@ -51,7 +51,7 @@ export function classOfTab(name) {
   const key = squashed(name);
   const words = key.replace(/\d/g, '');
   const plain = words ? PLAIN_TAB.test(words) : key.length > 2;
-  return plain || isLeaversLabel(name) || isOtherRecordsTab(name) ? '' : tidy(name);
+  return plain || isLeaversLabel(name) || isOtherRecordsTab(name) ? '' : cleanText(name);
 }
 
 /** "Maths, Physics" is two classes. "9/A" and "FSc (Part 1, Boys)" are each one. */
@@ -59,8 +59,8 @@ export function splitClasses(cell) {
   return cell
     .split(/[,،;؛|\n](?![^(]*\))/)
     .flatMap((part) => {
-      const pieces = part.split(/(?:[/+&]| and | اور )(?![^(]*\))/i).map(tidy);
-      return pieces.every((piece) => piece.length > 2) ? pieces : [tidy(part)];
+      const pieces = part.split(/(?:[/+&]| and | اور )(?![^(]*\))/i).map(cleanText);
+      return pieces.every((piece) => piece.length > 2) ? pieces : [cleanText(part)];
     })
     .filter(Boolean);
 }

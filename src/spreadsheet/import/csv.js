@@ -20,11 +20,11 @@ function separatorOf(text) {
   return SEPARATORS[counts.indexOf(Math.max(...counts))];
 }
 
-export function readCsvSheet(bytes) {
+export function parseCsvSheet(bytes) {
   const text = legacyHookDecode(bytes)
     .replace(SEPARATOR_LINE, '')
     .replace(/\r{1,2}\n|\r/g, '\n');
-  if (/\0[^\0]/.test(text)) throw new Refusal('notARoster');
+  if (/\0[^\0]/.test(text)) throw new Refusal('notASpreadsheet');
   checkLineCount(text.match(FILLED_LINE)?.length ?? 0);
   const { data, errors } = Papa.parse(text, { delimiter: separatorOf(text), newline: '\n' });
   // A stray quotation mark swallows the rows after it.

@@ -1,9 +1,9 @@
 // Join dates as people type them. The day comes first unless the column shows otherwise.
-import { readDay, shiftDay } from '../../rules/days.js';
+import { parseDay, shiftDay } from '../../rules/days.js';
 import { exactly } from '../../rules/import/spelling.js';
-import { tryReading } from '../../rules/inputs.js';
+import { tryParse } from '../../rules/inputs.js';
 import { Refusal } from '../../rules/refusal.js';
-import { foldText } from '../../rules/text.js';
+import { normalizeText } from '../../rules/text.js';
 
 export const MONTH_NAMES = [
   'jan(uary)? جنوری',
@@ -27,7 +27,7 @@ const TIME_OF_DAY = /[ t]\d\d?:\d\d.*$/;
 const EXCEL_DAY_OF_2000 = 36526;
 
 function partsOf(typed) {
-  const text = foldText(typed)
+  const text = normalizeText(typed)
     .replace(TIME_OF_DAY, '')
     .replace(/^(\d{5})\.\d+$/, '$1');
   const parts = text
@@ -55,10 +55,10 @@ function spelledOut(parts, monthFirst) {
   return /^\d{4}-\d\d-\d\d$/.test(text) ? text : null;
 }
 
-export function readTypedDate(value, monthFirst) {
+export function parseDateCell(value, monthFirst) {
   const day = spelledOut(partsOf(value), monthFirst);
   if (!day) throw new Refusal('dateUnclear', { value });
-  if (tryReading(() => readDay(day)).refusal) {
+  if (tryParse(() => parseDay(day)).refusal) {
     throw new Refusal(monthFirst ? 'noSuchDateMonthFirst' : 'noSuchDate', { value });
   }
   return day;
@@ -74,7 +74,7 @@ export function dateHabits(column) {
   const stored = dates.filter(isStored);
   const written = dates.filter((typed) => !isStored(typed) && partsOf(typed).length === 3);
   const readable = (monthFirst) =>
-    written.filter((typed) => tryReading(() => readTypedDate(typed, monthFirst)).value).length;
+    written.filter((typed) => tryParse(() => parseDateCell(typed, monthFirst)).value).length;
   const [byDay, byMonth] = [readable(false), readable(true)];
   return {
     monthFirst: byMonth === byDay ? null : byMonth > byDay,

@@ -205,9 +205,9 @@ export function isSerialHeading(heading) {
   return SERIAL.test(squashed(heading));
 }
 
-const OF_STUDENT = holding(STUDENT);
+const STUDENT_SQL = holding(STUDENT);
 
 /** Whether a phone column is the child's own, and so second to a parent's. */
 export function isStudentsOwn(heading) {
-  return OF_STUDENT.test(squashed(heading));
+  return STUDENT_SQL.test(squashed(heading));
 }

@@ -1,14 +1,13 @@
-// How much a roster may hold.
+// How much a spreadsheet may hold.
 import { Refusal } from '../../rules/refusal.js';
 
 const MEGABYTE = 1024 * 1024;
-const MOST_MEGABYTES = 10;
+const MAX_BACKUP_MB = 10;
 export const MOST_UNPACKED = 100 * MEGABYTE;
 const MOST_ROWS = 10_000;
 
 export function checkFileSize(size) {
-  if (size > MOST_MEGABYTES * MEGABYTE)
-    throw new Refusal('rosterTooLarge', { most: MOST_MEGABYTES });
+  if (size > MAX_BACKUP_MB * MEGABYTE) throw new Refusal('importTooLarge', { most: MAX_BACKUP_MB });
 }
 
 /** Stops early at a file that is too long even if every other line is a total or a header. */
@@ -17,5 +16,5 @@ export function checkLineCount(count) {
 }
 
 export function checkRowCount(count) {
-  if (count > MOST_ROWS) throw new Refusal('rosterTooLong');
+  if (count > MOST_ROWS) throw new Refusal('importTooLong');
 }

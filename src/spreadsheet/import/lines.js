@@ -1,10 +1,10 @@
 // Telling a table's students from its totals, footnotes, class headings and unused lines.
-import { sumOf } from '../../lib/lists.js';
-import { readTypedBalance } from '../../rules/import/amounts.js';
+import { sumBy } from '../../lib/lists.js';
+import { parseBalanceCell } from '../../rules/import/amounts.js';
 import { squashed } from '../../rules/import/spelling.js';
-import { tryReading } from '../../rules/inputs.js';
-import { foldText } from '../../rules/text.js';
-import { fieldReader, withoutDittos } from './cells.js';
+import { tryParse } from '../../rules/inputs.js';
+import { normalizeText } from '../../rules/text.js';
+import { fieldParser, withoutDittos } from './cells.js';
 import { announcedClass, isLeaversLabel, isStreamLabel } from './classNames.js';
 import { UNUSED } from './headings.js';
 import { isBlank } from './rowSchema.js';
@@ -17,17 +17,17 @@ const NOT_A_NAME = /^[#*]|:|_{3}|( \S+){7}/;
 const SUMMED = ['fee', 'netFee', 'balance', 'advance'];
 
 function amountIn(cell) {
-  return tryReading(() => readTypedBalance(cell || '0', '')).value;
+  return tryParse(() => parseBalanceCell(cell || '0', '')).value;
 }
 
 function isLabelledTotal({ name, father, phone }, filled) {
-  const isTotal = (cell) => TOTAL.test(foldText(cell));
+  const isTotal = (cell) => TOTAL.test(normalizeText(cell));
   if (/[^\d\s,]/.test(name)) return isTotal(name) || (!father && !phone && isTotal(filled[0]));
   return filled.some(isTotal);
 }
 
 function isFootnote(filled) {
-  const first = foldText(filled[0]);
+  const first = normalizeText(filled[0]);
   if (filled.length === 1 && (NOT_A_NAME.test(first) || isStreamLabel(first))) return true;
   return filled.length <= 3 && FOOTNOTE.test(first);
 }
@@ -44,7 +44,7 @@ function spills(cells, headings, { meanings }) {
 /** A nameless line whose amounts are the sums of the rows above it. */
 function isBareTotal(typed, above) {
   const adds = (field) =>
-    amountIn(typed[field]) === sumOf(above, (row) => amountIn(row.typed[field]) ?? 0);
+    amountIn(typed[field]) === sumBy(above, (row) => amountIn(row.typed[field]) ?? 0);
   return above.length > 1 && !typed.roll && SUMMED.every((field) => !typed[field] || adds(field));
 }
 
@@ -78,7 +78,7 @@ function namesClassOnce(rows) {
  * over, and the `className` in force at its end.
  */
 export function siftTable({ sheet, headings, lines }, layout, startingClass) {
-  const fieldsOf = fieldReader(layout, lines);
+  const fieldsOf = fieldParser(layout, lines);
   const leaversSheet = isLeaversLabel(sheet);
   const [rows, remarks] = [[], []];
   let className = hasClassColumn(layout) ? '' : startingClass;

@@ -1,19 +1,25 @@
-// What one row of a roster may say. The same schema reads the file and checks a correction.
+// What one row of a spreadsheet may say. The same schema reads the file and checks a correction.
 import * as v from 'valibot';
 import {
   FULL_PRICE,
-  readTypedBalance,
-  readTypedDiscount,
-  readTypedFee,
+  parseBalanceCell,
+  parseDiscountCell,
+  parseFeeCell,
 } from '../../rules/import/amounts.js';
 import { exactly, hasLostLetters, holding, squashed } from '../../rules/import/spelling.js';
-import { LONGEST_NAME, limited, readBy, refusalIn, together } from '../../rules/inputs.js';
+import {
+  LONGEST_NAME,
+  checkLength,
+  crossFieldRule,
+  issueToRefusal,
+  parsedBy,
+} from '../../rules/inputs.js';
 import { Refusal } from '../../rules/refusal.js';
-import { studentEntry } from '../../rules/students.js';
-import { tidy } from '../../rules/text.js';
+import { studentSchema } from '../../rules/students.js';
+import { cleanText } from '../../rules/text.js';
 import { splitClasses } from './classNames.js';
-import { readTypedDate } from './dates.js';
-import { readTypedPhone } from './phoneCells.js';
+import { parseDateCell } from './dates.js';
+import { parsePhoneCell } from './phoneCells.js';
 
 const NOT_GIVEN = exactly('na notavailable notgiven ندارد');
 const NONE = exactly('nill? null nan none no(phone|number)? unknown 0 نہیں کوئینہیں نامعلوم');
@@ -28,74 +34,76 @@ const STUDYING = exactly(`active present regular current enrolled studying conti
 /** Empty, or a dash or "N/A" that stands for empty. */
 export function isBlank(cell) {
   return (
-    !cell || /^[-–—_.۔\s]*$/.test(tidy(cell)) || (cell[0] !== '#' && NOT_GIVEN.test(squashed(cell)))
+    !cell ||
+    /^[-–—_.۔\s]*$/.test(cleanText(cell)) ||
+    (cell[0] !== '#' && NOT_GIVEN.test(squashed(cell)))
   );
 }
 
 function legible(typed) {
-  const value = tidy(typed);
+  const value = cleanText(typed);
   if (/^#(#+|[A-Z/0]+[!?]|N\/A)$/.test(value)) throw new Refusal('formulaFailed', { value });
   if (hasLostLetters(value)) throw new Refusal('lettersLost', { value });
   return value;
 }
 
 function plainCell(read, blank) {
-  return readBy((typed) => (isBlank(typed) ? blank : read(legible(typed))));
+  return parsedBy((typed) => (isBlank(typed) ? blank : read(legible(typed))));
 }
 
 /** Outside the money columns, "Nil" and 0 are blanks too. */
 function detailCell(read, blank = null) {
-  return readBy((typed) =>
+  return parsedBy((typed) =>
     isBlank(typed) || NONE.test(squashed(typed)) ? blank : read(legible(typed), typed),
   );
 }
 
-function readName(value) {
+function parseNameCell(value) {
   if (!/[^\d%]/.test(squashed(value)) && !value.startsWith('='))
     throw new Refusal('notAName', { value });
-  return limited(value, LONGEST_NAME);
+  return checkLength(value, LONGEST_NAME);
 }
 
-function readStatus(value) {
+function parseStatusCell(value) {
   if (LEFT.test(squashed(value))) return true;
   if (STUDYING.test(squashed(value))) return false;
   throw new Refusal('statusUnclear', { value });
 }
 
 /** `exported` rows come from the app's own workbook, whose names are taken exactly as they are. */
-export function rosterRowEntry({ country, currency, classes }, { monthFirst, exported }) {
+export function importRowSchema({ country, currency, classes }, { monthFirst, exported }) {
   const known = new Set(classes.map(({ name }) => squashed(name)));
-  const nameIn = exported ? (value) => limited(value, LONGEST_NAME) : readName;
+  const nameIn = exported ? (value) => checkLength(value, LONGEST_NAME) : parseNameCell;
   function classesIn(value, typed) {
     if (known.has(squashed(value))) return [value];
-    const names = exported ? typed.split('\n').map(tidy) : splitClasses(typed);
-    return names.filter(squashed).map((name) => limited(name, LONGEST_NAME));
+    const names = exported ? typed.split('\n').map(cleanText) : splitClasses(typed);
+    return names.filter(squashed).map((name) => checkLength(name, LONGEST_NAME));
   }
-  const fee = plainCell((value) => readTypedFee(value, currency), null);
-  const balance = plainCell((value) => readTypedBalance(value, currency), 0);
+  const fee = plainCell((value) => parseFeeCell(value, currency), null);
+  const balance = plainCell((value) => parseBalanceCell(value, currency), 0);
   return v.pipe(
     v.object({
-      name: readBy((typed) => {
-        if (exported ? !tidy(typed) : isBlank(typed)) throw new Refusal('rowNameMissing');
+      name: parsedBy((typed) => {
+        if (exported ? !cleanText(typed) : isBlank(typed)) throw new Refusal('rowNameMissing');
         return nameIn(legible(typed));
       }),
       father: detailCell(nameIn),
-      phone: detailCell((value) => readTypedPhone(value, country, exported), {}),
+      phone: detailCell((value) => parsePhoneCell(value, country, exported), {}),
       roll: v.pipe(
         detailCell((value) => value.replace(/^(\d+)\.0$/, '$1')),
-        studentEntry.entries.rollNo,
+        studentSchema.entries.rollNo,
       ),
       classes: detailCell(classesIn, []),
-      joined: detailCell((value) => readTypedDate(value, monthFirst)),
+      joined: detailCell((value) => parseDateCell(value, monthFirst)),
       fee,
       netFee: fee,
-      discount: plainCell((value) => readTypedDiscount(value, currency), FULL_PRICE),
-      status: plainCell(readStatus, false),
+      discount: plainCell((value) => parseDiscountCell(value, currency), FULL_PRICE),
+      status: plainCell(parseStatusCell, false),
       balance,
       advance: balance,
-      notes: studentEntry.entries.notes,
+      notes: studentSchema.entries.notes,
     }),
-    together(
+    crossFieldRule(
       ['fee', 'discount'],
       (row) => exported || !row.fee || row.discount.discountValue <= row.fee,
       'discountAboveFee',
@@ -108,7 +116,7 @@ export function checkedRow(row, schema) {
   const { success, output, issues = [] } = v.safeParse(schema, row.typed, { abortPipeEarly: true });
   const faults = issues.map(({ path, message }) => ({
     field: path[0].key,
-    refusal: refusalIn(message),
+    refusal: issueToRefusal(message),
   }));
   return { ...row, says: success ? output : null, faults };
 }

@@ -1,12 +1,12 @@
-// Reading every row of a roster, and noting each reading that the owner should know of.
-import { groupedBy, sumOf } from '../../lib/lists.js';
-import { inBatches, unreported } from '../../lib/progress.js';
+// Reading every row of a spreadsheet, and noting each reading that the owner should know of.
+import { groupBy, sumBy } from '../../lib/lists.js';
+import { ignoreProgress, inBatches } from '../../lib/progress.js';
 import { Refusal } from '../../rules/refusal.js';
 import { dateHabits } from './dates.js';
 import { UNUSED, isSerialHeading, meaningOf } from './headings.js';
 import { checkRowCount } from './limits.js';
 import { siftTable } from './lines.js';
-import { checkedRow, rosterRowEntry } from './rowSchema.js';
+import { checkedRow, importRowSchema } from './rowSchema.js';
 import { usedLayouts, usedTables } from './tables.js';
 
 function siftSheet(sheet, tables, layouts) {
@@ -75,14 +75,16 @@ function columnNotes(sheets, layouts) {
  * Gives the `rows`, as `checkedRow` does and each with a `key`, and `notes` as
  * `{ kind, sheet, items }`. `academy` is `{ country, currency, classes }`.
  */
-export async function readRosterRows(roster, academy, report = unreported) {
-  const layouts = usedLayouts(roster);
+export async function parseImportRows(spreadsheet, academy, report = ignoreProgress) {
+  const layouts = usedLayouts(spreadsheet);
   if (layouts.some(({ meanings }) => !meanings.includes('name'))) throw new Refusal('noNameColumn');
-  const bySheet = groupedBy(usedTables(roster), (table) => table.sheet);
-  const sifted = [...bySheet].map(([sheet, tables]) => siftSheet(sheet, tables, roster.layouts));
-  const count = sumOf(sifted, ({ rows }) => rows.length);
+  const bySheet = groupBy(usedTables(spreadsheet), (table) => table.sheet);
+  const sifted = [...bySheet].map(([sheet, tables]) =>
+    siftSheet(sheet, tables, spreadsheet.layouts),
+  );
+  const count = sumBy(sifted, ({ rows }) => rows.length);
   checkRowCount(count);
-  if (count === 0) throw new Refusal('rosterEmpty');
+  if (count === 0) throw new Refusal('importEmpty');
   const sheets = withDateHabits(sifted);
   const found = sheets
     .flatMap(({ rows, monthFirst }) => rows.map((row) => ({ ...row, monthFirst })))
@@ -93,11 +95,11 @@ export async function readRosterRows(roster, academy, report = unreported) {
     if (spills) return { ...row, says: null, faults: [{ refusal: new Refusal('rowSpills') }] };
     return checkedRow(
       row,
-      (schemas[[row.monthFirst, row.exported]] ??= rosterRowEntry(academy, row)),
+      (schemas[[row.monthFirst, row.exported]] ??= importRowSchema(academy, row)),
     );
   }
   return {
     rows: await inBatches(found, report, (batch) => batch.map(check)),
-    notes: [...columnNotes(roster.sheets, layouts), ...sheets.flatMap(sheetNotes)],
+    notes: [...columnNotes(spreadsheet.sheets, layouts), ...sheets.flatMap(sheetNotes)],
   };
 }

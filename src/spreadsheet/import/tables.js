@@ -1,7 +1,7 @@
-// Finding the lists on a roster's sheets: under title rows, one below another, or side by side.
-import { groupedBy, sumOf } from '../../lib/lists.js';
+// Finding the lists on a spreadsheet's sheets: under title rows, one below another, or side by side.
+import { groupBy, sumBy } from '../../lib/lists.js';
 import { exactly, squashed } from '../../rules/import/spelling.js';
-import { tidy } from '../../rules/text.js';
+import { cleanText } from '../../rules/text.js';
 import { announcedClass, classOfTab, isOtherRecordsTab } from './classNames.js';
 import { UNUSED, headingCount, isNameHeading, mayRepeat, meaningsOf } from './headings.js';
 import { checkLineCount } from './limits.js';
@@ -23,7 +23,7 @@ function unwrapped(cell) {
 function filledLines(rows) {
   const lines = [];
   rows.forEach((cells, index) => {
-    if (tidy(cells.join(''))) lines.push({ row: index + 1, cells });
+    if (cleanText(cells.join(''))) lines.push({ row: index + 1, cells });
   });
   return lines;
 }
@@ -44,7 +44,7 @@ function headerPlaces(lines) {
 /** Headings may take two rows, as with "Fee" over "Monthly" and "Balance". */
 function underHeader([header, ...lines]) {
   const below = lines[0]?.row === header.row + 1 ? lines[0].cells : [];
-  const both = header.cells.map((cell, column) => tidy(`${cell} ${below[column] ?? ''}`));
+  const both = header.cells.map((cell, column) => cleanText(`${cell} ${below[column] ?? ''}`));
   const twoRows =
     !/\d/.test(below.join('')) &&
     headingCount(below) > 0 &&
@@ -52,7 +52,7 @@ function underHeader([header, ...lines]) {
     headingCount(both) >= headingCount(header.cells);
   return twoRows
     ? { headings: both, lines: lines.slice(1) }
-    : { headings: header.cells.map(tidy), lines };
+    : { headings: header.cells.map(cleanText), lines };
 }
 
 /** A page-wide register repeats its headings for a second list to the side. */
@@ -79,7 +79,7 @@ function tablesOn({ name, lines }) {
       .map(({ cells }) => cells.filter(Boolean))
       .filter((cells) => turn === 0 || cells.length === 1);
     const announced = titles
-      .map((cells) => tidy(cells.map(announcedClass).join(' ')))
+      .map((cells) => cleanText(cells.map(announcedClass).join(' ')))
       .findLast(Boolean);
     const className = (places.length > 1 && announced) || classOfTab(name) || announced || '';
     return sideBySide(underHeader(lines.slice(place, places[turn + 1]))).map((table) => ({
@@ -102,7 +102,9 @@ function layoutOf({ headings, lines }) {
   return {
     headings: padded,
     meanings: meaningsOf(padded),
-    samples: columns.map((column) => tidy(lines.find(({ cells }) => cells[column])?.cells[column])),
+    samples: columns.map((column) =>
+      cleanText(lines.find(({ cells }) => cells[column])?.cells[column]),
+    ),
   };
 }
 
@@ -114,7 +116,7 @@ export function findTables(sheetsOfText) {
   const filled = sheetsOfText
     .map(({ name, rows }) => ({ name, lines: filledLines(rows) }))
     .filter(({ lines }) => lines.length > 0);
-  checkLineCount(sumOf(filled, ({ name, lines }) => (isOtherRecordsTab(name) ? 0 : lines.length)));
+  checkLineCount(sumBy(filled, ({ name, lines }) => (isOtherRecordsTab(name) ? 0 : lines.length)));
 
   const layouts = {};
   const tables = filled
@@ -158,25 +160,27 @@ export function usedTables({ sheets, tables }) {
 }
 
 /** Their layouts, each with its `key` and the names of the `sheets` that have it. */
-export function usedLayouts(roster) {
-  return [...groupedBy(usedTables(roster), (table) => table.layout)].map(([key, tables]) => ({
-    ...roster.layouts[key],
+export function usedLayouts(spreadsheet) {
+  return [...groupBy(usedTables(spreadsheet), (table) => table.layout)].map(([key, tables]) => ({
+    ...spreadsheet.layouts[key],
     key,
     sheets: [...new Set(tables.map(({ sheet }) => sheet))],
   }));
 }
 
-/** The roster with a column's meaning changed. A column that had that meaning loses it. */
-export function withMeaning(roster, key, column, meaning) {
-  const layout = roster.layouts[key];
+/** The spreadsheet with a column's meaning changed. A column that had that meaning loses it. */
+export function withMeaning(spreadsheet, key, column, meaning) {
+  const layout = spreadsheet.layouts[key];
   const meanings = layout.meanings.map((other) =>
     other === meaning && !mayRepeat(other) ? UNUSED : other,
   );
   meanings[column] = meaning;
-  return { ...roster, layouts: { ...roster.layouts, [key]: { ...layout, meanings } } };
+  return { ...spreadsheet, layouts: { ...spreadsheet.layouts, [key]: { ...layout, meanings } } };
 }
 
-export function withSheetUsed(roster, name, used) {
-  const sheets = roster.sheets.map((sheet) => (sheet.name === name ? { ...sheet, used } : sheet));
-  return { ...roster, sheets };
+export function withSheetUsed(spreadsheet, name, used) {
+  const sheets = spreadsheet.sheets.map((sheet) =>
+    sheet.name === name ? { ...sheet, used } : sheet,
+  );
+  return { ...spreadsheet, sheets };
 }

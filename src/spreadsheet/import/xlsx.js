@@ -14,7 +14,7 @@ const FORMULA_WITHOUT_RESULT =
 function withFailuresShown(part) {
   const xml = strFromU8(part);
   const far = FAR_CELL.exec(xml);
-  if (far) throw new Refusal('rosterSprawls', { cell: far[1] });
+  if (far) throw new Refusal('importTooWide', { cell: far[1] });
   const shown = xml
     .replace(/ t="e"/g, ' t="str"')
     .replace(FORMULA_WITHOUT_RESULT, '<c $1 t="str"><v>=$2</v></c>');
@@ -26,7 +26,7 @@ function restored(bytes) {
   const isXml = ({ name }) => /\.(xml|rels)$/.test(name);
   let unpacked = 0;
   unzipSync(bytes, { filter: (entry) => void (unpacked += isXml(entry) ? entry.originalSize : 0) });
-  if (unpacked > MOST_UNPACKED) throw new Refusal('rosterUnpacksTooLarge');
+  if (unpacked > MOST_UNPACKED) throw new Refusal('importUnpacksTooLarge');
   const parts = unzipSync(bytes, { filter: isXml });
   for (const name of Object.keys(parts)) {
     if (name.startsWith('xl/worksheets/')) parts[name] = withFailuresShown(parts[name]);
@@ -48,7 +48,7 @@ async function sheetsIn(workbook) {
 }
 
 /** Of the app's own export, only the students sheet is read. */
-export async function readWorkbookSheets(bytes) {
+export async function parseWorkbookSheets(bytes) {
   try {
     const sheets = await sheetsIn(restored(bytes));
     return sheets.map(({ sheet, data }) => ({
@@ -56,6 +56,6 @@ export async function readWorkbookSheets(bytes) {
       rows: data.map((row) => row.map(asText)),
     }));
   } catch (cause) {
-    throw cause instanceof Refusal ? cause : new Refusal('notARoster', {}, { cause });
+    throw cause instanceof Refusal ? cause : new Refusal('notASpreadsheet', {}, { cause });
   }
 }

@@ -24,17 +24,17 @@ export function setDay(page, day) {
   return page.clock.setSystemTime(new Date(`${day}T15:00:00+05:00`));
 }
 
-/** `books` is a desk to start from. It also takes `language`, `theme` and `pro`. */
+/** `database` is a gate to start from. It also takes `language`, `theme` and `pro`. */
 export async function openApp(
   page,
-  { books, today = books?.today ?? TODAY, path = '/', ...profile } = {},
+  { database, today = database?.today ?? TODAY, path = '/', ...profile } = {},
 ) {
-  const database = books && '/prepared.db';
-  if (books)
-    await page.route(`**${database}`, (route) =>
-      route.fulfill({ body: books.store.database.serialize() }),
+  const databaseUrl = database && '/prepared.db';
+  if (database)
+    await page.route(`**${databaseUrl}`, (route) =>
+      route.fulfill({ body: database.connection.database.serialize() }),
     );
-  await prepareProfile(page, { database, ...profile });
+  await prepareProfile(page, { databaseUrl, ...profile });
   await setDay(page, today);
   await page.goto(path);
   await expect(page.getByRole('main')).toBeVisible();

@@ -24,7 +24,7 @@ export function enlargeText(page, scale) {
 }
 
 /** Every word in view, with whether it is `broken` over two lines or runs `off` the screen. */
-export function wordsOnShow(page) {
+export function visibleWords(page) {
   return page.evaluate(() => {
     const words = [];
     const texts = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);

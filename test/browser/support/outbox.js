@@ -4,12 +4,12 @@ import { execFileSync } from 'node:child_process';
 import { expect, test as appTest } from './app.js';
 
 function catchOutgoing() {
-  window.caught = { links: [], papers: [] };
+  window.caught = { links: [], pdfs: [] };
   window.open = (link) => {
     window.caught.links.push(link);
     return {};
   };
-  window.print = () => window.top.caught.papers.push(window.frameElement.srcdoc);
+  window.print = () => window.top.caught.pdfs.push(window.frameElement.srcdoc);
 }
 
 async function printedPages(context, html) {
@@ -25,7 +25,7 @@ async function printedPages(context, html) {
   return { pages, text: pages.join(' '), fonts: read('pdffonts', '-') };
 }
 
-/** Adds `outbox`, whose `nextMessage` and `nextPaper` wait for what the app hands over next. */
+/** Adds `outbox`, whose `nextMessage` and `nextPdf` wait for what the app hands over next. */
 export const test = appTest.extend({
   async outbox({ page, context }, run) {
     await page.addInitScript(catchOutgoing);
@@ -36,7 +36,7 @@ export const test = appTest.extend({
     }
     await run({
       waiting,
-      nextPaper: async () => printedPages(context, await takeFrom('papers')),
+      nextPdf: async () => printedPages(context, await takeFrom('pdfs')),
       async nextMessage() {
         const link = await takeFrom('links');
         return { to: link.split('?')[0], text: [...new URL(link).searchParams.values()].join() };

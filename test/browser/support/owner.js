@@ -1,12 +1,12 @@
 // The owner's everyday jobs, in either language. Each starts and ends on Home.
-import { wordsFor } from '../../../src/i18n/locale.js';
+import { createLocale } from '../../../src/i18n/locale.js';
 import { MINOR } from '../../../src/rules/money.js';
 import { expectFigure, fill, mark, tap } from './app.js';
 
 export function ownerAt(page, language) {
-  const words = wordsFor(language, { currency: 'Rs' });
-  const { t } = words;
-  const rupees = (amount) => words.money(amount * MINOR);
+  const locale = createLocale(language, { currency: 'Rs' });
+  const { t } = locale;
+  const rupees = (amount) => locale.money(amount * MINOR);
 
   async function press(...keys) {
     for (const key of keys) await tap(page, t(key), /tabs\./.test(key) ? 'tab' : 'button');
@@ -16,7 +16,7 @@ export function ownerAt(page, language) {
     fill(page, Object.fromEntries(Object.entries(fields).map(([key, text]) => [t(key), text])));
 
   return {
-    ...words,
+    ...locale,
     rupees,
     press,
     open,
@@ -26,16 +26,16 @@ export function ownerAt(page, language) {
         await expectFigure(page, `${t(`figures.${key}`)} ${rupees(amount)}`);
     },
     async collects(name, amount, { family } = {}) {
-      await press('payment.add');
+      await press('payments.add');
       await open(name);
       if (family) await open(t('family.payForAll'), 'checkbox');
       else await type({ 'common.amount': String(amount) });
-      await tap(page, t('payment.save', { amount: rupees(amount), how: t('payment.inCash') }));
+      await tap(page, t('payments.save', { amount: rupees(amount), how: t('payments.inCash') }));
       await press('common.done');
     },
     async takesRegister(className, absentee) {
       await open(className);
-      if (absentee) await mark(page, absentee, t('register.absent'));
+      if (absentee) await mark(page, absentee, t('attendance.absent'));
       await press('common.save', ...(absentee ? ['common.done'] : []));
     },
     async visits(tab, name, job) {

@@ -1,26 +1,26 @@
 // Backup and restore under Node, on databases and archives in a real folder.
 import fs from 'node:fs';
 import path from 'node:path';
-import { openDesk, openMemoryStore } from '../../../dev/nodeDatabase.js';
-import { fileAt, openFileVault } from '../../../dev/nodeFileStore.js';
-import { describeBooks } from '../../../dev/replay/history.js';
-import { seededChance } from '../../../dev/sample/random.js';
-import { readUncopied } from '../../../src/data/backup/contents.js';
-import { makeBackup } from '../../../src/data/backup/create.js';
+import { openNodeConnection, openNodeDatabase } from '../../../dev/nodeDatabase.js';
+import { fileAt, openNodeFileStore } from '../../../dev/nodeFileStore.js';
+import { describeLedgers } from '../../../dev/replay/history.js';
+import { seededRandom } from '../../../dev/sample/random.js';
+import { readPaymentsSinceBackup } from '../../../src/data/backup/contents.js';
+import { createBackupFile } from '../../../src/data/backup/create.js';
 import {
   compareWithStaged,
-  dropStaged,
-  replaceBooks,
+  deleteStaged,
+  replaceDatabase,
   stageBackup,
 } from '../../../src/data/backup/restore.js';
-import { removePayment, takePayment } from '../../../src/data/payments/payments.js';
-import { admitStudent } from '../../../src/data/students/students.js';
+import { createPayment, deletePayment } from '../../../src/data/payments/payments.js';
+import { createStudentWithCharge } from '../../../src/data/students/students.js';
 import { OUTBOX, PHOTOS, SAFETY, STAGING } from '../../../src/db/fileStore.js';
 import { upgradeSchema } from '../../../src/db/migrate.js';
-import { TODAY, everyRow, sampleBooks } from '../../support/academy.js';
+import { TODAY, everyRow, sampleDatabase } from '../../support/academy.js';
 import {
-  ALBUM,
   BAD_FILES,
+  PHOTO_FOLDER,
   afterSql,
   archiveOf,
   contentsOf,
@@ -39,21 +39,24 @@ jest.mock('../../../src/db/migrate.js', () => {
 
 const LABEL = { madeAt: `${TODAY} 15:04`, preferences: { language: 'ur' } };
 
-let archive, original, root, vault, desk;
+let archive, original, root, fileStore, gate;
 
 beforeAll(async () => {
-  const books = await smallAcademy();
-  [archive, original] = [await archiveOf(books), await books.read(everyRow)];
+  const ledgers = await smallAcademy();
+  [archive, original] = [await archiveOf(ledgers), await ledgers.read(everyRow)];
 });
 
 beforeEach(async () => {
   root = temporaryFolder();
-  vault = openFileVault(root);
-  desk = await openDesk({ today: TODAY, store: openMemoryStore(path.join(root, 'live.db')) });
+  fileStore = openNodeFileStore(root);
+  gate = await openNodeDatabase({
+    today: TODAY,
+    connection: openNodeConnection(path.join(root, 'live.db')),
+  });
 });
 
 afterEach(async () => {
-  await desk.close();
+  await gate.close();
   fs.rmSync(root, { recursive: true });
 });
 
@@ -62,30 +65,30 @@ function asFile(bytes) {
 }
 
 async function whileStaged(file, work) {
-  const staged = await stageBackup(vault, file);
-  return work(staged).finally(() => dropStaged(vault, staged));
+  const staged = await stageBackup(fileStore, file);
+  return work(staged).finally(() => deleteStaged(fileStore, staged));
 }
 
 function restore(bytes, safetyCopy = null) {
   return whileStaged(asFile(bytes), (staged) =>
-    desk.replace(replaceBooks, vault, staged, { safetyCopy }),
+    gate.replace(replaceDatabase, fileStore, staged, { safetyCopy }),
   );
 }
 
-/** The vault of a phone whose storage quietly changes a byte of what is written to `folder`. */
+/** The file store of a phone whose storage quietly changes a byte of what is written to `folder`. */
 function spoilWritesTo(folder) {
-  const { write } = vault;
-  vault.write = (to, name, pieces) =>
+  const { write } = fileStore;
+  fileStore.write = (to, name, pieces) =>
     write(to, name, to === folder ? [flipped(Buffer.concat(pieces), 9000)] : pieces);
 }
 
 describe('a backup', () => {
   test('is one dated file with its counts, the preferences and the photos in use', async () => {
     await restore(archive);
-    await vault.write(PHOTOS, 'nobody.jpg', [ALBUM['ali.jpg']]);
-    const name = await desk.read(makeBackup, vault, LABEL);
+    await fileStore.write(PHOTOS, 'nobody.jpg', [PHOTO_FOLDER['ali.jpg']]);
+    const name = await gate.read(createBackupFile, fileStore, LABEL);
     expect(name).toBe('Qalamdan-2027-03-10-1504.zip');
-    expect(await contentsOf(await vault.read(OUTBOX, name))).toEqual({
+    expect(await contentsOf(await fileStore.read(OUTBOX, name))).toEqual({
       manifest: {
         ...LABEL,
         format: 1,
@@ -93,29 +96,34 @@ describe('a backup', () => {
         photos: 2,
         counts: expect.objectContaining({ Student: 3, Receipt: 2, Payment: 3, Refund: 1 }),
       },
-      photos: ALBUM,
+      photos: PHOTO_FOLDER,
       rows: original,
     });
-    expect(await vault.list(STAGING)).toEqual([]);
+    expect(await fileStore.list(STAGING)).toEqual([]);
   });
 
   test.each([
     ['does not read back as it was written', () => spoilWritesTo(OUTBOX)],
-    ['a restore would refuse', () => desk.store.run('UPDATE FeeMonth SET paid = 0')],
+    ['a restore would refuse', () => gate.connection.run('UPDATE FeeMonth SET paid = 0')],
   ])('that %s is never called done', async (title, spoil) => {
     await restore(archive);
     await spoil();
-    await expect(desk.read(makeBackup, vault, LABEL)).rejects.toThrow('backupFailedCheck');
-    expect(await vault.list(OUTBOX)).toEqual([]);
+    await expect(gate.read(createBackupFile, fileStore, LABEL)).rejects.toThrow(
+      'backupFailedCheck',
+    );
+    expect(await fileStore.list(OUTBOX)).toEqual([]);
   });
 
   test('and its check each show progress that only rises, to the end', async () => {
     const [making, checking] = [[], []];
-    const books = await sampleBooks({ months: 10 });
+    const ledgers = await sampleDatabase({ months: 10 });
     const report = (share) => making.push(share);
-    const name = await books.read(makeBackup, vault, { ...LABEL, report });
-    const file = fileAt(vault.locate(OUTBOX, name));
-    await dropStaged(vault, await stageBackup(vault, file, (share) => checking.push(share)));
+    const name = await ledgers.read(createBackupFile, fileStore, { ...LABEL, report });
+    const file = fileAt(fileStore.locate(OUTBOX, name));
+    await deleteStaged(
+      fileStore,
+      await stageBackup(fileStore, file, (share) => checking.push(share)),
+    );
     for (const shares of [making, checking]) {
       expect(shares).toEqual([...shares].sort((a, b) => a - b));
       expect(new Set(shares).size).toBeGreaterThan(5);
@@ -127,13 +135,13 @@ describe('a backup', () => {
 describe('a restore', () => {
   test('brings back every table and every photo', async () => {
     await restore(archive);
-    expect(await desk.read(everyRow)).toEqual(original);
-    expect(filesIn(vault.locate(PHOTOS))).toEqual(ALBUM);
+    expect(await gate.read(everyRow)).toEqual(original);
+    expect(filesIn(fileStore.locate(PHOTOS))).toEqual(PHOTO_FOLDER);
   });
 
   test('opens the archive kept from format 1', async () => {
     await restore(fs.readFileSync('test/cases/backup/format-1.zip'));
-    expect(await desk.read(describeBooks)).toEqual({
+    expect(await gate.read(describeLedgers)).toEqual({
       students: {
         Ali: { lines: ['2027-03 2000/2000 paid'], credit: 0, owes: 0, overdue: 0 },
         Sana: { lines: ['2027-03 1000/2000 partial'], credit: 0, owes: 1000, overdue: 0 },
@@ -147,33 +155,33 @@ describe('a restore', () => {
       receipts: [1, 2],
       collected: { '2027-03-10 cash': 2700, '2027-03-10 bank': 3400 },
     });
-    expect(await vault.list(PHOTOS)).toEqual(['ali.jpg', 'sana.jpg']);
+    expect(await fileStore.list(PHOTOS)).toEqual(['ali.jpg', 'sana.jpg']);
   });
 
   test('brings an older backup up to date before it replaces anything', async () => {
-    upgradeSchema.mockImplementationOnce((store) =>
-      store.script('CREATE TABLE Later (id INTEGER); DELETE FROM Expense;'),
+    upgradeSchema.mockImplementationOnce((connection) =>
+      connection.script('CREATE TABLE Later (id INTEGER); DELETE FROM Expense;'),
     );
     await restore(archive);
-    expect(await desk.read(everyRow)).toEqual({ ...original, Later: [], Expense: [] });
+    expect(await gate.read(everyRow)).toEqual({ ...original, Later: [], Expense: [] });
   });
 
   test('takes a backup that was zipped again, or has lost a photo', async () => {
     await restore(
       await rezipped(archive, (zip) => zip.remove('photos/ali.jpg').folder('photos'), 'DEFLATE'),
     );
-    expect(await desk.read(everyRow)).toEqual(original);
-    expect(await vault.list(PHOTOS)).toEqual(['sana.jpg']);
-    await expect(desk.read(makeBackup, vault, LABEL)).resolves.toBeDefined();
+    expect(await gate.read(everyRow)).toEqual(original);
+    expect(await fileStore.list(PHOTOS)).toEqual(['sana.jpg']);
+    await expect(gate.read(createBackupFile, fileStore, LABEL)).resolves.toBeDefined();
   });
 
   test('names the payments that would be lost, a family’s as one', async () => {
     await restore(archive);
-    desk.today = '2027-04-02';
-    await desk.write(takePayment, [1, 2], { amount: 5000 });
-    await desk.write(takePayment, [3], { amount: 200 });
+    gate.today = '2027-04-02';
+    await gate.write(createPayment, [1, 2], { amount: 5000 });
+    await gate.write(createPayment, [3], { amount: 200 });
     const { here, lost } = await whileStaged(asFile(archive), (staged) =>
-      desk.read(compareWithStaged, staged),
+      gate.read(compareWithStaged, staged),
     );
     expect(here).toMatchObject({ name: 'Roshni Academy', students: 3, payments: 4 });
     expect(lost).toEqual({
@@ -184,42 +192,44 @@ describe('a restore', () => {
         { receiptNo: 3, date: '2027-04-02', amount: 5000_00, names: ['Ali', 'Sana'] },
       ],
     });
-    expect(await desk.read(readUncopied, { fromReceiptNo: 3 })).toMatchObject({ payments: 2 });
+    expect(await gate.read(readPaymentsSinceBackup, { fromReceiptNo: 3 })).toMatchObject({
+      payments: 2,
+    });
   });
 
   test('of an older backup gives no receipt number twice, even a deleted one', async () => {
     await restore(archive);
-    await desk.write(takePayment, [2], { amount: 100 });
-    await desk.write(removePayment, await desk.write(takePayment, [2], { amount: 100 }));
+    await gate.write(createPayment, [2], { amount: 100 });
+    await gate.write(deletePayment, await gate.write(createPayment, [2], { amount: 100 }));
     await restore(archive);
-    expect(await desk.write(takePayment, [2], { amount: 100 })).toBe(5);
+    expect(await gate.write(createPayment, [2], { amount: 100 })).toBe(5);
   });
 
   test('past 30 students is whole on the free plan, and blocks only new ones', async () => {
-    const books = await sampleBooks({ students: 40, months: 1 });
-    desk.pro = false;
-    await restore(await archiveOf(books));
-    expect(await desk.read(everyRow)).toEqual(await books.read(everyRow));
-    await desk.write(takePayment, [40], { amount: 100 });
-    await expect(desk.write(admitStudent, { name: 'New', joinDate: TODAY })).rejects.toThrow(
-      'freeLimit',
-    );
+    const ledgers = await sampleDatabase({ students: 40, months: 1 });
+    gate.pro = false;
+    await restore(await archiveOf(ledgers));
+    expect(await gate.read(everyRow)).toEqual(await ledgers.read(everyRow));
+    await gate.write(createPayment, [40], { amount: 100 });
+    await expect(
+      gate.write(createStudentWithCharge, { name: 'New', joinDate: TODAY }),
+    ).rejects.toThrow('freeLimit');
   });
 
   test('keeps what it replaces, and replaces nothing if it cannot', async () => {
     await restore(archive);
-    await desk.write(takePayment, [2], { amount: 100 });
-    const rows = await desk.read(everyRow);
+    await gate.write(createPayment, [2], { amount: 100 });
+    const rows = await gate.read(everyRow);
     await restore(archive, { name: 'first.zip', ...LABEL });
-    const kept = await vault.read(SAFETY, 'first.zip');
-    expect(await contentsOf(kept)).toMatchObject({ rows, photos: ALBUM });
+    const kept = await fileStore.read(SAFETY, 'first.zip');
+    expect(await contentsOf(kept)).toMatchObject({ rows, photos: PHOTO_FOLDER });
 
-    const before = await desk.read(everyRow);
+    const before = await gate.read(everyRow);
     spoilWritesTo(SAFETY);
     await expect(restore(kept, { name: 'second.zip', ...LABEL })).rejects.toThrow(
       'safetyCopyFailed',
     );
-    expect(await desk.read(everyRow)).toEqual(before);
+    expect(await gate.read(everyRow)).toEqual(before);
   });
 });
 
@@ -231,9 +241,9 @@ describe('a file that cannot be trusted', () => {
 
   async function expectRefusal(bytes, code) {
     await expect(restore(await bytes)).rejects.toThrow(code);
-    expect(await vault.list(STAGING)).toEqual([]);
-    expect(await vault.list(PHOTOS)).toEqual([]);
-    expect((await desk.read(everyRow)).Academy).toEqual([]);
+    expect(await fileStore.list(STAGING)).toEqual([]);
+    expect(await fileStore.list(PHOTOS)).toEqual([]);
+    expect((await gate.read(everyRow)).Academy).toEqual([]);
   }
 
   test.each(Object.keys(BAD_FILES))('is refused as %s', (code) =>
@@ -243,7 +253,7 @@ describe('a file that cannot be trusted', () => {
   test.each([
     ['no database', () => rezipped(archive, (zip) => zip.remove('records.db'))],
     ['an empty database', () => withRecords(() => '')],
-    ['a database that is none', () => withRecords(() => ALBUM['ali.jpg'])],
+    ['a database that is none', () => withRecords(() => PHOTO_FOLDER['ali.jpg'])],
     ['a broken page', () => withRecords((bytes) => bytes.fill(7, 5 * 4096, 6 * 4096))],
     [
       'no academy',
@@ -270,39 +280,39 @@ describe('a file that cannot be trusted', () => {
 
   test('past the limit is not even read', async () => {
     const read = jest.fn();
-    await expect(stageBackup(vault, { size: 501e6, read })).rejects.toThrow('backupTooLarge');
+    await expect(stageBackup(fileStore, { size: 501e6, read })).rejects.toThrow('backupTooLarge');
     expect(read).not.toHaveBeenCalled();
   });
 
   test('each of 200 corruptions is refused, or restores exactly the original', async () => {
-    const chance = seededChance(1);
+    const random = seededRandom(1);
     // Most of an archive is under a checksum, so most blows go to the headers, which are not.
     const headers = [...archive.toString('latin1').matchAll(/PK[^\w\s]{2}/g)].map(
       ({ index }) => index,
     );
     const spot = () =>
-      chance.happens(0.3)
-        ? chance.upTo(archive.length)
-        : Math.min(archive.length - 1, chance.pick(headers) + chance.upTo(62));
+      random.happens(0.3)
+        ? random.upTo(archive.length)
+        : Math.min(archive.length - 1, random.pick(headers) + random.upTo(62));
     const blows = [
-      (at) => flipped(archive, at, 1 << chance.upTo(8)),
+      (at) => flipped(archive, at, 1 << random.upTo(8)),
       (at) => flipped(flipped(archive, at, 255), spot(), 16),
-      (at) => Buffer.from(archive).fill(0, at, Math.min(archive.length, at + 1 + chance.upTo(12))),
+      (at) => Buffer.from(archive).fill(0, at, Math.min(archive.length, at + 1 + random.upTo(12))),
       (at) =>
         Buffer.concat([
           archive.subarray(0, at),
-          archive.subarray(at + chance.pick([-9, 1, 9, 1e9])),
+          archive.subarray(at + random.pick([-9, 1, 9, 1e9])),
         ]),
     ];
     const outcomes = new Set();
     for (let round = 0; round < 200; round += 1) {
-      const refusal = await restore(chance.pick(blows)(spot())).catch((error) => error);
+      const refusal = await restore(random.pick(blows)(spot())).catch((error) => error);
       outcomes.add(refusal ? refusal.name : 'restored');
       if (refusal) continue;
-      expect(await desk.read(everyRow)).toEqual(original);
-      expect(filesIn(vault.locate(PHOTOS))).toEqual(ALBUM);
-      await desk.store.run('DELETE FROM Expense');
-      fs.rmSync(vault.locate(PHOTOS), { recursive: true });
+      expect(await gate.read(everyRow)).toEqual(original);
+      expect(filesIn(fileStore.locate(PHOTOS))).toEqual(PHOTO_FOLDER);
+      await gate.connection.run('DELETE FROM Expense');
+      fs.rmSync(fileStore.locate(PHOTOS), { recursive: true });
     }
     expect(outcomes).toEqual(new Set(['Refusal', 'restored']));
   });

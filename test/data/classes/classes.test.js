@@ -1,46 +1,46 @@
 // Classes, and what is done to a whole class.
-import { describeBooks } from '../../../dev/replay/history.js';
+import { describeLedgers } from '../../../dev/replay/history.js';
 import {
-  foreseeClassWaiver,
-  foreseeMove,
   moveToClass,
+  previewClassWaiver,
+  previewMove,
   waiveClassMonth,
 } from '../../../src/data/classes/classActions.js';
-import { readClasses, removeClass } from '../../../src/data/classes/classes.js';
+import { deleteClassGroup, readClasses } from '../../../src/data/classes/classes.js';
 import { confirmDate } from '../../../src/data/fees/billing.js';
-import { aClass, aPayment, aStudent, booksAfter } from '../../support/academy.js';
+import { aClass, aPayment, aStudent, databaseAfter } from '../../support/academy.js';
 
 const ALI = [aClass(), aStudent('Ali')];
 const PHONE = { phone: '0300-0000001' };
 const FAMILY = [aClass(), aStudent('Ali', PHONE), aStudent('Sana', PHONE)];
 
-async function accountOf(desk, name = 'Ali') {
-  return (await desk.read(describeBooks)).students[name];
+async function accountOf(gate, name = 'Ali') {
+  return (await gate.read(describeLedgers)).students[name];
 }
 
-async function linesOn(desk, day, name) {
-  desk.today = day;
-  await desk.write(confirmDate);
-  return (await accountOf(desk, name)).lines;
+async function linesOn(gate, day, name) {
+  gate.today = day;
+  await gate.write(confirmDate);
+  return (await accountOf(gate, name)).lines;
 }
 
 test('closing and reopening a class keeps its fee', async () => {
-  const desk = await booksAfter([
+  const gate = await databaseAfter([
     ...ALI,
     { do: 'editClass', class: 'A', active: false },
     { do: 'editClass', class: 'A', active: true },
   ]);
-  expect(await linesOn(desk, '2027-04-01')).toContain('2027-04 0/2000 pending');
+  expect(await linesOn(gate, '2027-04-01')).toContain('2027-04 0/2000 pending');
 });
 
 test('a class with students cannot be deleted, and says how many; an empty one can', async () => {
-  const desk = await booksAfter([...FAMILY, aClass('B')]);
-  await expect(desk.write(removeClass, 1)).rejects.toMatchObject({
+  const gate = await databaseAfter([...FAMILY, aClass('B')]);
+  await expect(gate.write(deleteClassGroup, 1)).rejects.toMatchObject({
     code: 'classHasStudents',
     values: { count: 2 },
   });
-  await desk.write(removeClass, 2);
-  expect(await desk.read(readClasses)).toMatchObject([{ name: 'A' }]);
+  await gate.write(deleteClassGroup, 2);
+  expect(await gate.read(readClasses)).toMatchObject([{ name: 'A' }]);
 });
 
 describe('a whole class', () => {
@@ -63,29 +63,29 @@ describe('a whole class', () => {
   ])(
     'waiving its month (whole: %s) lowers a second class’s student by its share and skips touched rows',
     async (whole, ali) => {
-      const desk = await booksAfter(CLASS);
+      const gate = await databaseAfter(CLASS);
       const wanted = { ...TICKED, month: '2027-03', whole };
-      expect((await desk.read(foreseeClassWaiver, wanted)).map(({ skipped }) => skipped)).toEqual([
+      expect((await gate.read(previewClassWaiver, wanted)).map(({ skipped }) => skipped)).toEqual([
         undefined,
         'edited',
         'waived',
         undefined,
       ]);
-      expect(await desk.write(waiveClassMonth, wanted)).toBe(2);
-      expect(await accountOf(desk)).toMatchObject(ali);
-      expect((await accountOf(desk, 'Sana')).lines).toEqual(['2027-03 0/900 pending']);
-      expect(await desk.write(waiveClassMonth, wanted)).toBe(0);
+      expect(await gate.write(waiveClassMonth, wanted)).toBe(2);
+      expect(await accountOf(gate)).toMatchObject(ali);
+      expect((await accountOf(gate, 'Sana')).lines).toEqual(['2027-03 0/900 pending']);
+      expect(await gate.write(waiveClassMonth, wanted)).toBe(0);
     },
   );
 
   test('moving it bills next month what the preview showed', async () => {
-    const desk = await booksAfter(CLASS);
+    const gate = await databaseAfter(CLASS);
     const wanted = { ...TICKED, toClassId: 2 };
-    expect((await desk.read(foreseeMove, wanted)).map(({ newFee }) => newFee)).toEqual([
+    expect((await gate.read(previewMove, wanted)).map(({ newFee }) => newFee)).toEqual([
       100_000, 100_000, 100_000, 90_000,
     ]);
-    await desk.write(moveToClass, wanted);
-    expect(await linesOn(desk, '2027-04-01', 'Sana')).toEqual([
+    await gate.write(moveToClass, wanted);
+    expect(await linesOn(gate, '2027-04-01', 'Sana')).toEqual([
       '2027-03 0/2700 overdue',
       '2027-04 0/900 pending',
     ]);

@@ -1,7 +1,7 @@
 // The worked examples in test/cases/ledger, with numbers bound both ways.
 import fs from 'node:fs';
 import path from 'node:path';
-import { openMemoryStore } from '../../../dev/nodeDatabase.js';
+import { openNodeConnection } from '../../../dev/nodeDatabase.js';
 import { replayHistory } from '../../../dev/replay/history.js';
 
 const folder = path.join(__dirname, '../../cases/ledger');
@@ -15,7 +15,7 @@ describe.each([
   ['integers, as in the browser', true],
 ])('with numbers bound as %s', (name, integers) => {
   test.each(histories)('$title', async (history) => {
-    const store = openMemoryStore(':memory:', { integers });
-    expect(await replayHistory(history, store)).toEqual(history.expect);
+    const connection = openNodeConnection(':memory:', { integers });
+    expect(await replayHistory(history, connection)).toEqual(history.expect);
   });
 });

@@ -1,66 +1,71 @@
-// Saving an imported roster, and taking the records out again.
+// Saving an imported spreadsheet, and taking the records out again.
 import readExcelFile from 'read-excel-file/universal';
 import { readAllRecords } from '../../../src/data/export/records.js';
-import { catchUp } from '../../../src/data/fees/billing.js';
+import { catchUpBilling } from '../../../src/data/fees/billing.js';
 import { readLedger } from '../../../src/data/fees/ledger.js';
-import { findImbalances } from '../../../src/data/fees/ledgerChecks.js';
-import { readAcademyForImport, saveRoster } from '../../../src/data/import/importStudents.js';
+import { findLedgerErrors } from '../../../src/data/fees/ledgerChecks.js';
+import { readAcademyForImport, saveImport } from '../../../src/data/import/importStudents.js';
 import { readMonthFigures } from '../../../src/data/reports/figures.js';
-import { wordsFor } from '../../../src/i18n/locale.js';
-import { discounted } from '../../../src/rules/fees.js';
-import { NO_CHOICES, findNewcomers } from '../../../src/rules/import/newStudents.js';
+import { createLocale } from '../../../src/i18n/locale.js';
+import { applyDiscount } from '../../../src/rules/fees.js';
+import { NO_CHOICES, findNewStudents } from '../../../src/rules/import/newStudents.js';
 import { planImport } from '../../../src/rules/import/plan.js';
-import { blankRoster, recordsWorkbook } from '../../../src/spreadsheet/export/workbook.js';
-import { openRoster } from '../../../src/spreadsheet/import/file.js';
-import { readRosterRows } from '../../../src/spreadsheet/import/rows.js';
+import { blankSpreadsheet, recordsWorkbook } from '../../../src/spreadsheet/export/workbook.js';
+import { openSpreadsheet } from '../../../src/spreadsheet/import/file.js';
+import { parseImportRows } from '../../../src/spreadsheet/import/rows.js';
 import { usedLayouts } from '../../../src/spreadsheet/import/tables.js';
 import {
   TODAY,
   aClass,
   aPayment,
   aStudent,
-  booksAfter,
+  databaseAfter,
   everyRow,
-  sampleBooks,
+  sampleDatabase,
 } from '../../support/academy.js';
-import { csvRoster, longRoster, pickedFile, rosterCase } from '../../support/spreadsheets.js';
+import { csvFile, importCase, longCsvFile, pickedFile } from '../../support/spreadsheets.js';
 
 const INCLUDED = { includesThisMonth: true };
 const NOT_INCLUDED = { includesThisMonth: false };
 const PAID_TODAY = { advanceMethod: 'bank', advanceDate: TODAY };
 const wordsIn = (language) =>
-  wordsFor(language, { currency: 'Rs', walletA: 'JazzCash', walletB: 'Easypaisa', today: TODAY });
+  createLocale(language, {
+    currency: 'Rs',
+    walletA: 'JazzCash',
+    walletB: 'Easypaisa',
+    today: TODAY,
+  });
 
-async function previewIn(books, file, given) {
+async function previewIn(ledgers, file, given) {
   const choices = { ...NO_CHOICES, ...given };
-  const academy = await books.read(readAcademyForImport);
-  const { rows } = await readRosterRows(await openRoster(file), academy);
-  const found = findNewcomers(rows, academy, choices);
-  const save = (report) => books.write(saveRoster, rows, choices, report);
-  return { ...found, ...planImport(found.newcomers, academy, choices), save };
+  const academy = await ledgers.read(readAcademyForImport);
+  const { rows } = await parseImportRows(await openSpreadsheet(file), academy);
+  const found = findNewStudents(rows, academy, choices);
+  const save = (report) => ledgers.write(saveImport, rows, choices, report);
+  return { ...found, ...planImport(found.newStudents, academy, choices), save };
 }
 
-async function importedInto(books, file, choices) {
-  await (await previewIn(books, file, choices)).save();
-  expect(await books.read(findImbalances)).toEqual([]);
-  return books;
+async function importedInto(ledgers, file, choices) {
+  await (await previewIn(ledgers, file, choices)).save();
+  expect(await ledgers.read(findLedgerErrors)).toEqual([]);
+  return ledgers;
 }
 
-async function ledgerOf(books, studentId) {
-  const dues = await books.read(readLedger, studentId);
+async function ledgerOf(ledgers, studentId) {
+  const dues = await ledgers.read(readLedger, studentId);
   return dues.map((due) => `${wordsIn('en').dueName(due)} ${due.paid / 100}/${due.amount / 100}`);
 }
 
-async function exportOf(books, language = 'en') {
+async function exportOf(ledgers, language = 'en') {
   const { name, bytes } = await recordsWorkbook(
-    await books.read(readAllRecords),
+    await ledgers.read(readAllRecords),
     wordsIn(language),
   );
   return pickedFile(name, bytes);
 }
 
 describe('importing', () => {
-  const owing = csvRoster(
+  const owing = csvFile(
     'Name,Class,Joined,Fee,Status,Balance',
     'Ali,IX,1/1/2025,2000,,5000',
     'Sana,IX,1/1/2025,1500,,700',
@@ -69,10 +74,10 @@ describe('importing', () => {
   );
 
   async function ledgersInApril(choices) {
-    const books = await importedInto(await booksAfter([]), owing, choices);
-    books.today = '2027-04-01';
-    await books.write(catchUp);
-    return Promise.all([1, 2, 3, 4].map((id) => ledgerOf(books, id)));
+    const ledgers = await importedInto(await databaseAfter([]), owing, choices);
+    ledgers.today = '2027-04-01';
+    await ledgers.write(catchUpBilling);
+    return Promise.all([1, 2, 3, 4].map((id) => ledgerOf(ledgers, id)));
   }
 
   test('balances that include this month are split, and billing starts next month', async () => {
@@ -93,7 +98,7 @@ describe('importing', () => {
     ]);
   });
 
-  const withAdvances = csvRoster(
+  const withAdvances = csvFile(
     'Name,Class,Fee,Discount,Balance,Advance,Joined',
     'Ali,IX,2000,,500,3000,',
     'Sana,IX,1050,55%,900,1000,',
@@ -102,11 +107,11 @@ describe('importing', () => {
   );
 
   test.each([INCLUDED, NOT_INCLUDED])('Home agrees with the preview: %j', async (answer) => {
-    const books = await booksAfter([]);
-    const { figures, save } = await previewIn(books, withAdvances, { ...answer, ...PAID_TODAY });
+    const ledgers = await databaseAfter([]);
+    const { figures, save } = await previewIn(ledgers, withAdvances, { ...answer, ...PAID_TODAY });
     await save();
     const { due, outstanding, arrears, advances: collected } = figures;
-    expect(await books.read(readMonthFigures, '2027-03')).toMatchObject({
+    expect(await ledgers.read(readMonthFigures, '2027-03')).toMatchObject({
       due,
       outstanding,
       arrears,
@@ -124,13 +129,13 @@ describe('importing', () => {
       'choiceMissing',
     ],
     ['an advance has no date', withAdvances, { ...INCLUDED, advanceMethod: 'cash' }, 'badDate'],
-    ['a class has no fee', rosterCase('clean.csv'), INCLUDED, 'numberMissing'],
-    ['two rows may be one child', csvRoster('Name', 'Ali', 'Ali'), INCLUDED, 'importUnanswered'],
+    ['a class has no fee', importCase('clean.csv'), INCLUDED, 'numberMissing'],
+    ['two rows may be one child', csvFile('Name', 'Ali', 'Ali'), INCLUDED, 'importUnanswered'],
   ])('nothing is saved while %s', async (_, file, choices, code) => {
-    const books = await booksAfter([]);
-    const before = await books.read(everyRow);
-    await expect(importedInto(books, file, choices)).rejects.toMatchObject({ code });
-    expect(await books.read(everyRow)).toEqual(before);
+    const ledgers = await databaseAfter([]);
+    const before = await ledgers.read(everyRow);
+    await expect(importedInto(ledgers, file, choices)).rejects.toMatchObject({ code });
+    expect(await ledgers.read(everyRow)).toEqual(before);
   });
 
   test('importing a file twice adds no one and asks nothing', async () => {
@@ -141,27 +146,27 @@ describe('importing', () => {
         ['X', '2500'],
       ],
     };
-    const books = await importedInto(await booksAfter([]), rosterCase('clean.csv'), choices);
-    const before = await books.read(everyRow);
+    const ledgers = await importedInto(await databaseAfter([]), importCase('clean.csv'), choices);
+    const before = await ledgers.read(everyRow);
     for (const name of ['clean.csv', 'as-typed.csv', 'sheet-per-class.xlsx'])
-      await importedInto(books, rosterCase(name), choices);
-    expect(await books.read(everyRow)).toEqual(before);
+      await importedInto(ledgers, importCase(name), choices);
+    expect(await ledgers.read(everyRow)).toEqual(before);
   });
 
   test('a student already here keeps their ledger, and their class keeps its fee', async () => {
-    const books = await booksAfter([aClass(), aStudent('Ali', { phone: '0300-0000001' })]);
-    const file = csvRoster(
+    const ledgers = await databaseAfter([aClass(), aStudent('Ali', { phone: '0300-0000001' })]);
+    const file = csvFile(
       'Name,Phone,Class,Fee,Balance',
       'ALI,3000000001,B,900,9000',
       'Sana,,a,2500,0',
     );
-    const preview = await previewIn(books, file, NOT_INCLUDED);
+    const preview = await previewIn(ledgers, file, NOT_INCLUDED);
     expect(preview).toMatchObject({
       newClasses: [],
       underbilled: [{ name: 'Sana', shortfall: 500_00 }],
     });
     await preview.save();
-    expect([await ledgerOf(books, 1), await ledgerOf(books, 2)]).toEqual([
+    expect([await ledgerOf(ledgers, 1), await ledgerOf(ledgers, 2)]).toEqual([
       ['March 2027 0/2000'],
       ['March 2027 0/2000'],
     ]);
@@ -172,21 +177,21 @@ describe('importing', () => {
     ['first', 500],
     ['last', 300],
   ])('two balances answered “%s” come to %d', async (answer, owes) => {
-    const books = await booksAfter([]);
-    const file = csvRoster(
+    const ledgers = await databaseAfter([]);
+    const file = csvFile(
       'Name,Father,Subject,Balance',
       'Ali,Tariq,Maths,500',
       'Ali,Tariq,Physics,300',
     );
-    const [{ key }] = (await previewIn(books, file)).questions;
-    expect((await previewIn(books, file, { answers: { [key]: answer } })).students).toMatchObject([
-      { owes: owes * 100 },
-    ]);
+    const [{ key }] = (await previewIn(ledgers, file)).questions;
+    expect((await previewIn(ledgers, file, { answers: { [key]: answer } })).students).toMatchObject(
+      [{ owes: owes * 100 }],
+    );
   });
 
   test('renaming joins two spellings of a class, and gives one to those with none', async () => {
-    const file = csvRoster('Name,Class,Fee', 'Ali,IX,2000', 'Sana,9th,2000', 'Omar,,1500');
-    const preview = await previewIn(await booksAfter([]), file, {
+    const file = csvFile('Name,Class,Fee', 'Ali,IX,2000', 'Sana,9th,2000', 'Omar,,1500');
+    const preview = await previewIn(await databaseAfter([]), file, {
       renamed: [
         ['IX', '9TH'],
         ['', '9th'],
@@ -197,12 +202,12 @@ describe('importing', () => {
   });
 
   test('the free tier takes the first 30, and Pro the rest, with progress', async () => {
-    const books = Object.assign(await booksAfter([]), { pro: false });
-    const free = await previewIn(books, longRoster(150), INCLUDED);
+    const ledgers = Object.assign(await databaseAfter([]), { pro: false });
+    const free = await previewIn(ledgers, longCsvFile(150), INCLUDED);
     expect([await free.save(), free.noRoom.length]).toEqual([30, 120]);
-    books.pro = true;
+    ledgers.pro = true;
     const report = jest.fn();
-    expect(await (await previewIn(books, longRoster(150), INCLUDED)).save(report)).toBe(120);
+    expect(await (await previewIn(ledgers, longCsvFile(150), INCLUDED)).save(report)).toBe(120);
     expect(report.mock.calls.flat()).toEqual([50 / 120, 100 / 120, 1]);
   });
 });
@@ -211,22 +216,22 @@ describe('exporting', () => {
   test.each(['en', 'ur'])(
     'an export in %s gives an empty app the same students and balances',
     async (language) => {
-      const books = await sampleBooks({ students: 150, months: 2, language });
-      const copy = await importedInto(await booksAfter([]), await exportOf(books, language), {
+      const ledgers = await sampleDatabase({ students: 150, months: 2, language });
+      const copy = await importedInto(await databaseAfter([]), await exportOf(ledgers, language), {
         ...INCLUDED,
         ...PAID_TODAY,
       });
-      async function studentsIn(desk) {
-        const { students } = await desk.read(readAllRecords);
+      async function studentsIn(gate) {
+        const { students } = await gate.read(readAllRecords);
         return students.map((student) => ({
           ...student,
           classes: student.classes.sort(),
-          pays: discounted(student.gross, student),
+          pays: applyDiscount(student.gross, student),
         }));
       }
-      expect(await studentsIn(copy)).toEqual(await studentsIn(books));
-      expect(await previewIn(books, await exportOf(books, language))).toMatchObject({
-        newcomers: [],
+      expect(await studentsIn(copy)).toEqual(await studentsIn(ledgers));
+      expect(await previewIn(ledgers, await exportOf(ledgers, language))).toMatchObject({
+        newStudents: [],
         questions: [],
       });
     },
@@ -234,7 +239,7 @@ describe('exporting', () => {
 
   test('charges, waivers, refunds and a family’s receipt are there, as numbers and dates', async () => {
     const family = { phone: '0300-0000001' };
-    const books = await booksAfter([
+    const ledgers = await databaseAfter([
       aClass(),
       aStudent('=1+1', family),
       aStudent('Sana', family),
@@ -244,7 +249,7 @@ describe('exporting', () => {
       aPayment('Sana', 5000, { family: true, method: 'wallet_a' }),
       { do: 'refund', student: 'Sana', amount: 100 },
     ]);
-    const sheets = await readExcelFile((await exportOf(books)).bytes);
+    const sheets = await readExcelFile((await exportOf(ledgers)).bytes);
     const rowsOf = (name) => sheets.find(({ sheet }) => sheet === name).data.slice(1);
     const [march, today] = [new Date('2027-03-01'), new Date(TODAY)];
     expect(rowsOf('Students')[1]).toEqual([
@@ -275,9 +280,9 @@ describe('exporting', () => {
   });
 
   test('every attendance mark, test mark and expense is counted', async () => {
-    const books = await sampleBooks({ students: 10, months: 3 });
-    const { AttendanceRecord, Mark, Expense } = await books.read(everyRow);
-    const [expenses, attendance, marks] = (await readExcelFile((await exportOf(books)).bytes))
+    const ledgers = await sampleDatabase({ students: 10, months: 3 });
+    const { AttendanceRecord, Mark, Expense } = await ledgers.read(everyRow);
+    const [expenses, attendance, marks] = (await readExcelFile((await exportOf(ledgers)).bytes))
       .slice(3)
       .map(({ data }) => data.slice(1));
     const counted = attendance
@@ -291,8 +296,8 @@ describe('exporting', () => {
   });
 
   test.each(['en', 'ur'])('every heading of the %s template is understood', async (language) => {
-    const { name, bytes } = await blankRoster(wordsIn(language));
-    const [{ meanings }] = usedLayouts(await openRoster(pickedFile(name, bytes)));
+    const { name, bytes } = await blankSpreadsheet(wordsIn(language));
+    const [{ meanings }] = usedLayouts(await openSpreadsheet(pickedFile(name, bytes)));
     expect(meanings.join(' ')).toBe(
       'name father phone roll classes joined fee discount status balance advance',
     );

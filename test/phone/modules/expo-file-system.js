@@ -1,4 +1,4 @@
-// expo-file-system over the pretend phone's disk.
+// expo-file-system over the fake phone's disk.
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';

@@ -1,4 +1,4 @@
-// expo-sqlite's native side, played by real SQLite on the pretend phone's disk.
+// expo-sqlite's native side, played by real SQLite on the fake phone's disk.
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { onDisk } from '../disk.js';

@@ -1,19 +1,19 @@
 // Registers and marks sheets, through the real routes on each phone.
-import { setTest } from '../../../src/data/exams/tests.js';
+import { createTest } from '../../../src/data/exams/tests.js';
 import { closeApp, expectText, fill, mark, openApp, tap } from '../../phone/app.js';
-import { TODAY, aClass, booksAfter, manyStudents } from '../../support/academy.js';
+import { TODAY, aClass, databaseAfter, manyStudents } from '../../support/academy.js';
 
-// Watched, not replaced: each row of either sheet draws one RollLine.
+// Watched, not replaced: each row of either sheet draws one ClassStudentRow.
 const drawnRows = jest.spyOn(
   require('../../../src/components/classes/ClassStudentRow.jsx'),
-  'RollLine',
+  'ClassStudentRow',
 );
-const drawnLists = jest.spyOn(require('../../../src/ui/lists.jsx'), 'LongList');
+const drawnLists = jest.spyOn(require('../../../src/ui/lists.jsx'), 'VirtualList');
 
 async function openClassOf(size, path) {
-  const books = await booksAfter([aClass(), ...manyStudents(size)]);
-  await books.write(setTest, { title: 'Algebra', classId: 1, date: TODAY, maxMarks: 50 });
-  await openApp({ books, path });
+  const database = await databaseAfter([aClass(), ...manyStudents(size)]);
+  await database.write(createTest, { title: 'Algebra', classId: 1, date: TODAY, maxMarks: 50 });
+  await openApp({ database, path });
   await expectText('Student 002');
 }
 

@@ -7,10 +7,10 @@ import { Directory, File } from 'expo-file-system';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import JSZip from 'jszip';
-import { billing } from '../../../dev/localPurchases.js';
-import { takePayment } from '../../../src/data/payments/payments.js';
+import { purchases } from '../../../dev/localPurchases.js';
+import { createPayment } from '../../../src/data/payments/payments.js';
 import { locatePhoto } from '../../../src/device/photos';
-import { readBooks, writeBooks } from '../../../src/state/database.js';
+import { runRead, runWrite } from '../../../src/state/database.js';
 import { openDraft } from '../../../src/state/drafts.js';
 import { useEntitlement } from '../../../src/state/pro.js';
 import {
@@ -25,11 +25,17 @@ import {
 } from '../../phone/app.js';
 import { freshDisk, onDisk } from '../../phone/disk.js';
 import { endFault, failAfter } from '../../phone/faults.js';
-import { agreeToRestore, closeFollowUp, keptIn, pickBackup, quitApp } from '../../phone/restore.js';
-import { everyRow, sampleBooks } from '../../support/academy.js';
 import {
-  ALBUM,
+  agreeToRestore,
+  closeFollowUp,
+  filesInFolder,
+  pickBackup,
+  quitApp,
+} from '../../phone/restore.js';
+import { everyRow, sampleDatabase } from '../../support/academy.js';
+import {
   BAD_FILES,
+  PHOTO_FOLDER,
   archiveOf,
   contentsOf,
   filesIn,
@@ -39,17 +45,17 @@ import {
 const NUDGE = /If the phone is lost/;
 const BACKUP_SCREEN = '/settings/backup';
 
-let books, archive, original;
+let database, archive, original;
 
 beforeEach(async () => {
-  books = await smallAcademy();
-  [archive, original] = [await archiveOf(books), await books.read(everyRow)];
+  database = await smallAcademy();
+  [archive, original] = [await archiveOf(database), await database.read(everyRow)];
 });
 
 afterEach(() => void endFault());
 
 function sanaPays(amount) {
-  return act(() => writeBooks(takePayment, [2], { amount }));
+  return act(() => runWrite(createPayment, [2], { amount }));
 }
 
 function goTo(path) {
@@ -58,9 +64,9 @@ function goTo(path) {
 
 test('Acceptance 10: a backup saved to a folder brings everything back on a wiped phone', async () => {
   fs.mkdirSync(onDisk('document', 'qalamdan-photos'));
-  for (const [name, bytes] of Object.entries(ALBUM))
+  for (const [name, bytes] of Object.entries(PHOTO_FOLDER))
     fs.writeFileSync(onDisk('document', 'qalamdan-photos', name), bytes);
-  await openApp({ books, path: '/settings', pro: true, theme: 'dark' });
+  await openApp({ database, path: '/settings', pro: true, theme: 'dark' });
   await tap(/Backup and restore/);
   await tap(/Save to a folder/);
   await tap('Not yet');
@@ -78,15 +84,15 @@ test('Acceptance 10: a backup saved to a folder brings everything back on a wipe
   await agreeToRestore('Restore');
   await closeFollowUp();
   await expectFigure('Outstanding Rs 1,000');
-  expect(await readBooks(everyRow)).toEqual(original);
-  expect(keptIn('photos')).toEqual(ALBUM);
+  expect(await runRead(everyRow)).toEqual(original);
+  expect(filesInFolder('photos')).toEqual(PHOTO_FOLDER);
   expect(JSON.parse(await AsyncStorage.getItem('qalamdan/preferences')).theme).toBe('dark');
   expect(useEntitlement.getState().active).toBe(false);
 });
 
 describe('getting a copy off the phone', () => {
   test('only the owner’s yes counts as a copy that left, and Home asks again 7 days on', async () => {
-    await openApp({ books, path: BACKUP_SCREEN });
+    await openApp({ database, path: BACKUP_SCREEN });
     await expectText('2 payments are only on this phone');
     await tap('Back up now');
     await tap('Not yet');
@@ -105,10 +111,10 @@ describe('getting a copy off the phone', () => {
   });
 
   test('the work shows its progress, and neither a tap nor Back gets past it', async () => {
-    await openApp({ books, path: BACKUP_SCREEN });
+    await openApp({ database, path: BACKUP_SCREEN });
     await expectText('2 payments are only on this phone');
     let carryOn;
-    readBooks(() => new Promise((resolve) => (carryOn = resolve)));
+    runRead(() => new Promise((resolve) => (carryOn = resolve)));
     await tap('Back up now');
     await pressBackKey();
     await expectText('Making the backup');
@@ -119,8 +125,9 @@ describe('getting a copy off the phone', () => {
   });
 
   test('Home asks at the twentieth payment, and stops once a copy has left', async () => {
-    for (let paid = 2; paid < 19; paid += 1) await books.write(takePayment, [2], { amount: 10 });
-    await openApp({ books });
+    for (let paid = 2; paid < 19; paid += 1)
+      await database.write(createPayment, [2], { amount: 10 });
+    await openApp({ database });
     await expectFigure('Outstanding Rs 830');
     await expectGone(NUDGE);
     await sanaPays(10);
@@ -131,7 +138,7 @@ describe('getting a copy off the phone', () => {
   });
 
   test('an academy that never made a copy is asked after its first 7 days', async () => {
-    await openApp({ books });
+    await openApp({ database });
     await expectFigure('Outstanding Rs 1,000');
     await quitApp();
     await openApp({ today: '2027-03-17' });
@@ -139,7 +146,7 @@ describe('getting a copy off the phone', () => {
   });
 
   test('a folder keeps both of two backups, and nothing of a cancelled or failed one', async () => {
-    await openApp({ books, path: BACKUP_SCREEN });
+    await openApp({ database, path: BACKUP_SCREEN });
     Directory.pickDirectoryAsync.mockRejectedValueOnce(
       new Error('The file picker was cancelled by the user'),
     );
@@ -162,10 +169,10 @@ describe('getting a copy off the phone', () => {
 
 describe('restoring over the records', () => {
   test('shows what would be lost, changes nothing until agreed, and can be undone', async () => {
-    await openApp({ books, path: BACKUP_SCREEN });
+    await openApp({ database, path: BACKUP_SCREEN });
     await sanaPays(600);
     await (await openDraft('register')).change({ 1: 'absent' });
-    const newer = await readBooks(everyRow);
+    const newer = await runRead(everyRow);
 
     await pickBackup(archive);
     await expectText(/1 payment of Rs 600 is not in the backup/);
@@ -174,12 +181,16 @@ describe('restoring over the records', () => {
     await expectFigure('In the backup: Payments 2');
     await expectFigure('On this phone: Payments 3');
     await tap('Cancel');
-    expect(await readBooks(everyRow)).toEqual(newer);
-    expect([keptIn('staging'), keptIn('safety'), keptIn('photos')]).toEqual([{}, {}, {}]);
+    expect(await runRead(everyRow)).toEqual(newer);
+    expect([filesInFolder('staging'), filesInFolder('safety'), filesInFolder('photos')]).toEqual([
+      {},
+      {},
+      {},
+    ]);
 
     await pickBackup(archive);
     await agreeToRestore();
-    expect(await readBooks(everyRow)).toEqual({ ...original, Academy: newer.Academy });
+    expect(await runRead(everyRow)).toEqual({ ...original, Academy: newer.Academy });
     expect((await openDraft('register')).resumed).toBe(false);
     await expectGone(/Last receipt number|Restore purchases/);
 
@@ -188,12 +199,12 @@ describe('restoring over the records', () => {
     await agreeToRestore();
     await closeFollowUp();
     await expectFigure('Outstanding Rs 400');
-    expect(await readBooks(everyRow)).toEqual(newer);
-    expect(Object.keys(keptIn('safety'))).toHaveLength(2);
+    expect(await runRead(everyRow)).toEqual(newer);
+    expect(Object.keys(filesInFolder('safety'))).toHaveLength(2);
   });
 
   test('keeps the last three safety copies, and can go back to the oldest', async () => {
-    await openApp({ books });
+    await openApp({ database });
     for (let payments = 1; payments <= 4; payments += 1) {
       for (let paid = 0; paid < payments; paid += 1) await sanaPays(100);
       await goTo(BACKUP_SCREEN);
@@ -207,13 +218,13 @@ describe('restoring over the records', () => {
     await agreeToRestore();
     await closeFollowUp();
     await expectFigure('Outstanding Rs 800');
-    expect(Object.keys(keptIn('safety'))).toHaveLength(3);
+    expect(Object.keys(filesInFolder('safety'))).toHaveLength(3);
   });
 
   test('each kind of bad file, and a full disk, has its own message and changes nothing', async () => {
-    await openApp({ books, path: BACKUP_SCREEN });
+    await openApp({ database, path: BACKUP_SCREEN });
     await sanaPays(600);
-    const before = await readBooks(everyRow);
+    const before = await runRead(everyRow);
     for (const [spoil, message] of Object.values(BAD_FILES)) {
       await pickBackup(await spoil(archive));
       await expectText(message);
@@ -224,21 +235,25 @@ describe('restoring over the records', () => {
     failAfter(2, 'full');
     await tap('Replace my records');
     await expectText(/may be out of space/);
-    expect(await readBooks(everyRow)).toEqual(before);
-    expect([keptIn('staging'), keptIn('safety'), keptIn('photos')]).toEqual([{}, {}, {}]);
+    expect(await runRead(everyRow)).toEqual(before);
+    expect([filesInFolder('staging'), filesInFolder('safety'), filesInFolder('photos')]).toEqual([
+      {},
+      {},
+      {},
+    ]);
   });
 });
 
 describe('restoring on a new phone', () => {
   test('keeps all 40 students, bills the new month, asks for the last receipt and offers Pro back', async () => {
-    const large = await archiveOf(await sampleBooks({ students: 40, months: 1 }));
+    const large = await archiveOf(await sampleDatabase({ students: 40, months: 1 }));
     await openApp({ today: '2027-04-02' });
     await pickBackup(large);
     await agreeToRestore('Restore');
-    const { FeeMonth } = await readBooks(everyRow);
+    const { FeeMonth } = await runRead(everyRow);
     expect(FeeMonth.filter(({ month }) => month === '2027-04')).toHaveLength(40);
 
-    await billing.purchase('lifetime');
+    await purchases.purchase('lifetime');
     await tap(/Restore purchases/);
     await expectText(/Pro is active/);
     await fill({ 'Last receipt number issued': '1' });
@@ -251,7 +266,7 @@ describe('restoring on a new phone', () => {
 
   test('an Urdu backup’s questions outlast a restart, and the reload waits for their answers', async () => {
     await openApp();
-    await pickBackup(await archiveOf(books, { language: 'ur', photos: {} }));
+    await pickBackup(await archiveOf(database, { language: 'ur', photos: {} }));
     await agreeToRestore('Restore');
     expect(await locatePhoto('ali.jpg')).toBeNull();
 
@@ -270,13 +285,13 @@ describe('restoring on a new phone', () => {
 });
 
 describe('records that will not open', () => {
-  async function openOn(database, path = '/') {
-    fs.writeFileSync(onDisk('document', 'SQLite', 'qalamdan.db'), database);
+  async function openOn(bytes, path = '/') {
+    fs.writeFileSync(onDisk('document', 'SQLite', 'qalamdan.db'), bytes);
     await openApp({ path });
   }
 
   test('a damaged file is left alone until a restore sets it aside, where it can be shared', async () => {
-    const damaged = books.store.database.serialize().fill(7, 0, 100);
+    const damaged = database.connection.database.serialize().fill(7, 0, 100);
     await openOn(damaged);
     await tap('Try again');
     await expectText(/The file may be damaged/);
@@ -286,7 +301,7 @@ describe('records that will not open', () => {
     await agreeToRestore();
     await expectText('Last receipt number issued');
     await closeFollowUp();
-    expect(await readBooks(everyRow)).toEqual(original);
+    expect(await runRead(everyRow)).toEqual(original);
 
     await goTo(BACKUP_SCREEN);
     await tap(/Records that would not open/);
@@ -296,11 +311,11 @@ describe('records that will not open', () => {
   });
 
   test('a file that opens but has a broken page can be restored over too', async () => {
-    const { rootpage } = await books.store.first(
+    const { rootpage } = await database.connection.first(
       `SELECT rootpage FROM sqlite_schema WHERE name = 'Mark'`,
     );
     await openOn(
-      books.store.database.serialize().fill(7, (rootpage - 1) * 4096, rootpage * 4096),
+      database.connection.database.serialize().fill(7, (rootpage - 1) * 4096, rootpage * 4096),
       BACKUP_SCREEN,
     );
     await sanaPays(100);
@@ -313,8 +328,8 @@ describe('records that will not open', () => {
   });
 
   test('a newer version’s file asks for an update', async () => {
-    await books.store.script('PRAGMA user_version = 999');
-    await openApp({ books });
+    await database.connection.script('PRAGMA user_version = 999');
+    await openApp({ database });
     await expectText(/Update the app to open them/);
     console.error.mockClear();
   });

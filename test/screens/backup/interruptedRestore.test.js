@@ -1,18 +1,18 @@
 // A restore that is cut short at each change it makes to the phone, and the start that follows.
 import fs from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { amendStudent } from '../../../src/data/students/students.js';
-import { vault } from '../../../src/device/fileStore';
+import { updateStudentDetails } from '../../../src/data/students/students.js';
+import { fileStore } from '../../../src/device/fileStore';
 import { useBackupLog } from '../../../src/state/backupLog.js';
-import { openBooks, readBooks, useBooks } from '../../../src/state/database.js';
+import { openAppDatabase, runRead, useDatabase } from '../../../src/state/database.js';
 import { openDraft } from '../../../src/state/drafts.js';
-import { prefer, usePreferences } from '../../../src/state/preferences.js';
-import { restoreFromFile, resumeRestore } from '../../../src/state/restore.js';
+import { savePreferences, usePreferences } from '../../../src/state/preferences.js';
+import { restoreBackupFile, resumeRestore } from '../../../src/state/restore.js';
 import { openApp, setDay } from '../../phone/app.js';
 import { freshDisk, onDisk } from '../../phone/disk.js';
 import { beforeChange, beforeWrite, endFault, failAfter } from '../../phone/faults.js';
-import { keptIn, quitApp } from '../../phone/restore.js';
-import { TODAY, aClass, aStudent, booksAfter, everyRow } from '../../support/academy.js';
+import { filesInFolder, quitApp } from '../../phone/restore.js';
+import { TODAY, aClass, aStudent, databaseAfter, everyRow } from '../../support/academy.js';
 import { archiveOf, contentsOf, smallAcademy } from '../../support/backups.js';
 
 const OLD_PHOTOS = { 'zara.jpg': Buffer.from('zara') };
@@ -21,17 +21,17 @@ const NEW_PHOTOS = { 'ali.jpg': Buffer.from('ali') };
 let archive, database, oldRows, newRows;
 
 beforeAll(async () => {
-  const [old, backedUp] = [await booksAfter([aClass(), aStudent('Zara')]), await smallAcademy()];
-  await old.write(amendStudent, 1, { photoUri: 'zara.jpg' });
-  database = old.store.database.serialize();
+  const [old, backedUp] = [await databaseAfter([aClass(), aStudent('Zara')]), await smallAcademy()];
+  await old.write(updateStudentDetails, 1, { photoUri: 'zara.jpg' });
+  database = old.connection.database.serialize();
   archive = await archiveOf(backedUp, { photos: NEW_PHOTOS, theme: 'dark' });
   [oldRows, newRows] = [await old.read(everyRow), await backedUp.read(everyRow)];
 
   for (const [call, before] of Object.entries({ setItem: beforeWrite, removeItem: beforeChange })) {
-    const store = AsyncStorage[call].getMockImplementation();
+    const connection = AsyncStorage[call].getMockImplementation();
     AsyncStorage[call].mockImplementation(async (...args) => {
       before();
-      return store(...args);
+      return connection(...args);
     });
   }
 });
@@ -42,14 +42,14 @@ async function restoreUntil(changes, fault, startingFrom) {
   await AsyncStorage.clear();
   setDay(TODAY);
   fs.writeFileSync(onDisk('document', 'SQLite', 'qalamdan.db'), startingFrom);
-  await vault.write('photos', 'zara.jpg', [OLD_PHOTOS['zara.jpg']]);
-  await prefer({ theme: 'light' });
+  await fileStore.write('photos', 'zara.jpg', [OLD_PHOTOS['zara.jpg']]);
+  await savePreferences({ theme: 'light' });
   await (await openDraft('register')).change({ 1: 'absent' });
-  await openBooks().then(resumeRestore);
+  await openAppDatabase().then(resumeRestore);
 
   failAfter(changes, fault);
   const file = { size: archive.length, read: async () => new Uint8Array(archive) };
-  await Promise.allSettled([restoreFromFile(file, () => true)]);
+  await Promise.allSettled([restoreBackupFile(file, () => true)]);
   await quitApp();
   return endFault();
 }
@@ -57,13 +57,13 @@ async function restoreUntil(changes, fault, startingFrom) {
 async function phoneAfterStart() {
   await openApp();
   const phone = {
-    rows: useBooks.getState().failure ? 'unreadable' : await readBooks(everyRow),
-    photos: keptIn('photos'),
+    rows: useDatabase.getState().failure ? 'unreadable' : await runRead(everyRow),
+    photos: filesInFolder('photos'),
     theme: usePreferences.getState().theme,
     draft: (await openDraft('register')).resumed,
     asksLastReceipt: Boolean(useBackupLog.getState().justRestored?.newPhone),
-    canUndo: await Promise.all(Object.values(keptIn('safety')).map(contentsOf)),
-    staging: keptIn('staging'),
+    canUndo: await Promise.all(Object.values(filesInFolder('safety')).map(contentsOf)),
+    staging: filesInFolder('staging'),
   };
   expect(useBackupLog.getState().safetyCopies).toHaveLength(phone.canUndo.length);
   await quitApp();

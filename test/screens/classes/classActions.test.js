@@ -1,6 +1,6 @@
 // Families and a class's own page, through the real routes on each phone.
 import { expectFigure, expectText, fill, openApp, tap } from '../../phone/app.js';
-import { aClass, aStudent, booksAfter } from '../../support/academy.js';
+import { aClass, aStudent, databaseAfter } from '../../support/academy.js';
 
 const PHONE = { phone: '0300-0000001' };
 const ACADEMY = [
@@ -13,7 +13,7 @@ const ACADEMY = [
 ];
 
 async function tickEveryone() {
-  await openApp({ books: await booksAfter(ACADEMY), path: '/class/1' });
+  await openApp({ database: await databaseAfter(ACADEMY), path: '/class/1' });
   await tap('Select students');
   await tap(/Select all/, 'checkbox');
 }
@@ -56,7 +56,7 @@ test('some move to another class at its fee, and the rest are marked left', asyn
 });
 
 test('a family payment leaves out an unticked child, and "Not a sibling" takes one out', async () => {
-  await openApp({ books: await booksAfter(ACADEMY), path: '/student/1' });
+  await openApp({ database: await databaseAfter(ACADEMY), path: '/student/1' });
   await expectText('Family owes Rs 6,500');
   await tap('Add payment');
   await tap(/Pay for the family/, 'checkbox');

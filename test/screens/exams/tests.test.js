@@ -1,13 +1,13 @@
 // Tests and marks sheets, through the real routes on each phone.
 import { screen } from '@testing-library/react-native';
-import { setTest } from '../../../src/data/exams/tests.js';
+import { createTest } from '../../../src/data/exams/tests.js';
 import { closeApp, expectText, fill, find, openApp, tap } from '../../phone/app.js';
-import { TODAY, aClass, booksAfter, manyStudents } from '../../support/academy.js';
+import { TODAY, aClass, databaseAfter, manyStudents } from '../../support/academy.js';
 
 async function openClassOf(size, path) {
-  const books = await booksAfter([aClass(), ...manyStudents(size)]);
-  await books.write(setTest, { title: 'Algebra', classId: 1, date: TODAY, maxMarks: 50 });
-  await openApp({ books, path });
+  const database = await databaseAfter([aClass(), ...manyStudents(size)]);
+  await database.write(createTest, { title: 'Algebra', classId: 1, date: TODAY, maxMarks: 50 });
+  await openApp({ database, path });
   await expectText('Student 002');
 }
 

@@ -1,12 +1,12 @@
 // Expenses, through the real routes on each phone.
 import { expectFigure, fill, openApp, pickOption, tap } from '../../phone/app.js';
-import { aClass, aPayment, aStudent, booksAfter } from '../../support/academy.js';
+import { aClass, aPayment, aStudent, databaseAfter } from '../../support/academy.js';
 
 const ALI = [aClass(), aStudent('Ali Raza')];
 
 test('expenses come off the month’s collection', async () => {
   await openApp({
-    books: await booksAfter([...ALI, aPayment('Ali Raza', 2000)]),
+    database: await databaseAfter([...ALI, aPayment('Ali Raza', 2000)]),
     path: '/expenses',
   });
   await tap('Add expense');

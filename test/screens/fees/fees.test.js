@@ -1,4 +1,4 @@
-// The fee desk, through the real routes on each phone.
+// Fees, through the real routes on each phone.
 import { screen } from '@testing-library/react-native';
 import {
   expectFigure,
@@ -7,24 +7,24 @@ import {
   fill,
   find,
   openApp,
-  pickMoment,
+  pickDateTime,
   returnToApp,
   setDay,
   tap,
 } from '../../phone/app.js';
-import { TODAY, aClass, aPayment, aStudent, booksAfter } from '../../support/academy.js';
+import { TODAY, aClass, aPayment, aStudent, databaseAfter } from '../../support/academy.js';
 
 const ALI = [aClass(), aStudent('Ali Raza')];
 
 async function openAli(...steps) {
-  await openApp({ books: await booksAfter([...ALI, ...steps]), path: '/student/1' });
+  await openApp({ database: await databaseAfter([...ALI, ...steps]), path: '/student/1' });
 }
 
 describe('bad input gets its message beside the field, and stays as typed', () => {
   test('in a payment', async () => {
     await openAli();
     await tap('Add payment');
-    await pickMoment('Date', '2027-03-11');
+    await pickDateTime('Date', '2027-03-11');
     const amounts = {
       0: /more than zero/,
       '-5': /less than zero/,
@@ -41,7 +41,7 @@ describe('bad input gets its message beside the field, and stays as typed', () =
   });
 
   test('in a student', async () => {
-    await openApp({ books: await booksAfter([aClass()]), path: '/student/form' });
+    await openApp({ database: await databaseAfter([aClass()]), path: '/student/form' });
     await tap('Percent', 'radio');
     await fill({ Name: '  ', 'Father’s name': 'Tariq', 'Percent off each month': '101' });
     await tap('Save');
@@ -51,12 +51,12 @@ describe('bad input gets its message beside the field, and stays as typed', () =
   });
 
   test('in a class', async () => {
-    await openApp({ books: await booksAfter([aClass()]), path: '/class/form' });
+    await openApp({ database: await databaseAfter([aClass()]), path: '/class/form' });
     await fill({ 'Class name': ' a', 'Monthly fee': '900' });
-    await pickMoment('Ends', `${TODAY} 15:30`);
+    await pickDateTime('Ends', `${TODAY} 15:30`);
     await tap('Save');
     await find('A class must end after it starts.', 'alert');
-    await pickMoment('Starts', `${TODAY} 14:00`);
+    await pickDateTime('Starts', `${TODAY} 14:00`);
     await tap('Save');
     await expectText('There is already a class with this name.');
   });
@@ -96,7 +96,7 @@ test('a past due, an edit, a waiver and its undoing, all in the history', async 
 });
 
 test('raising a fee offers to reprice this month, and a class with students is closed, not deleted', async () => {
-  await openApp({ books: await booksAfter(ALI), path: '/class/1' });
+  await openApp({ database: await databaseAfter(ALI), path: '/class/1' });
   await tap('Edit class');
   await fill({ 'Monthly fee': '2500' });
   await tap('Save');
@@ -112,7 +112,7 @@ test('raising a fee offers to reprice this month, and a class with students is c
 });
 
 test('a date far ahead is questioned before billing, and its fees can be removed once it is set back', async () => {
-  await openApp({ books: await booksAfter(ALI), today: '2027-06-01' });
+  await openApp({ database: await databaseAfter(ALI), today: '2027-06-01' });
   await expectText('Is today 1 June 2027?');
   await tap('No, I will correct the phone’s date');
   await expectFigure('Due Rs 0');

@@ -9,20 +9,20 @@ import {
   fill,
   find,
   openApp,
-  pickMoment,
+  pickDateTime,
   tap,
   willPickFile,
 } from '../../phone/app.js';
 import { freshDisk, onDisk } from '../../phone/disk.js';
-import { aClass, aPayment, aStudent, booksAfter } from '../../support/academy.js';
-import { csvRoster, longRoster, pickedFile, xlsxRoster } from '../../support/spreadsheets.js';
+import { aClass, aPayment, aStudent, databaseAfter } from '../../support/academy.js';
+import { csvFile, longCsvFile, pickedFile, xlsxFile } from '../../support/spreadsheets.js';
 import '../../phone/withoutBuffer.js';
 
 // Hermes has no Worker of any kind.
 jest.mock('worker_threads', () => ({}));
 
 async function startImport({ name, bytes }) {
-  await openApp({ books: await booksAfter([]), path: '/students' });
+  await openApp({ database: await databaseAfter([]), path: '/students' });
   await tap('Import students');
   willPickFile(name, bytes);
   await tap('Choose a file');
@@ -43,7 +43,7 @@ async function pick(label, option) {
 
 test('the owner mends a column and a row, answers a question, and Home agrees', async () => {
   await startImport(
-    csvRoster(
+    csvFile(
       'Bacha,Father,Subject,Fee,Dues',
       'Ali,Tariq,Maths,2000,500',
       'Ali,Tariq,Physics,,300',
@@ -78,7 +78,7 @@ test('the owner mends a column and a row, answers a question, and Home agrees', 
 });
 
 test('the free tier says how many fit before anything is saved', async () => {
-  const unicodeText = Buffer.from(`\uFEFF${longRoster(32).bytes}`, 'utf16le');
+  const unicodeText = Buffer.from(`\uFEFF${longCsvFile(32).bytes}`, 'utf16le');
   await startImport(pickedFile('list.txt', unicodeText));
   await tap('Next');
   await expectText(/room for 30 of these 32 students/);
@@ -94,7 +94,7 @@ test('an old .xls is refused with what to do, and a large workbook opens with no
     `Student ${at}`,
     `${at} ${'note '.repeat(380)}`,
   ]);
-  const { name, bytes } = await xlsxRoster({ IX: [['Name', 'Notes'], ...rows] });
+  const { name, bytes } = await xlsxFile({ IX: [['Name', 'Notes'], ...rows] });
   willPickFile(name, bytes);
   await tap('Choose a file');
   await tap('Next');
@@ -103,7 +103,7 @@ test('an old .xls is refused with what to do, and a large workbook opens with no
 
 test('an export moves a student and their advance to another phone', async () => {
   await openApp({
-    books: await booksAfter([aClass(), aStudent('Ali'), aPayment('Ali', 2500)]),
+    database: await databaseAfter([aClass(), aStudent('Ali'), aPayment('Ali', 2500)]),
     path: '/export',
   });
   await tap('Make the Excel file');
@@ -124,7 +124,7 @@ test('an export moves a student and their advance to another phone', async () =>
   await tap(/^Yes, included/, 'radio');
   await pick('Method', 'Cash');
   expect(await find('Import 1 student')).toBeDisabled();
-  await pickMoment('Date', '2027-03-02');
+  await pickDateTime('Date', '2027-03-02');
   await tap('Import 1 student');
   await expectFigure('Collected Rs 500');
 });

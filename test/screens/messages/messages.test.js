@@ -1,11 +1,11 @@
 // Messages and documents as each phone hands them over: the exact links, and the shared files.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { readLatestOpening } from '../../../src/data/messages/messageLog.js';
-import { chooseMessageChannel } from '../../../src/data/messages/templates.js';
-import { readBooks } from '../../../src/state/database.js';
+import { readLastMessage } from '../../../src/data/messages/messageLog.js';
+import { updateMessageChannel } from '../../../src/data/messages/templates.js';
+import { runRead } from '../../../src/state/database.js';
 import { closeApp, expectText, fill, openApp, tap } from '../../phone/app.js';
-import { REMINDER_FOR_ALI, aChild, overdueBooks } from '../../support/messages.js';
+import { REMINDER_FOR_ALI, aSibling, overdueDatabase } from '../../support/messages.js';
 
 const TEXT = encodeURIComponent(REMINDER_FOR_ALI);
 const WHATSAPP_LINK = `whatsapp://send?phone=923000000001&text=${TEXT}`;
@@ -26,8 +26,8 @@ function linksTried() {
   return Linking.openURL.mock.calls.flat();
 }
 
-async function remindAli(books) {
-  await openApp({ books: books ?? (await overdueBooks()), path: '/student/1' });
+async function remindAli(database) {
+  await openApp({ database: database ?? (await overdueDatabase()), path: '/student/1' });
   await tap('Send reminder');
 }
 
@@ -42,7 +42,7 @@ test('without WhatsApp it opens SMS, and with neither it says so and logs nothin
   phoneOpens();
   await remindAli();
   await expectText(/Neither WhatsApp nor SMS could be opened/);
-  expect(await readBooks(readLatestOpening, 1)).toBeNull();
+  expect(await runRead(readLastMessage, 1)).toBeNull();
   await tap('OK');
 
   phoneOpens('sms');
@@ -52,10 +52,10 @@ test('without WhatsApp it opens SMS, and with neither it says so and logs nothin
 });
 
 test('an owner who chooses SMS is never taken to WhatsApp', async () => {
-  const books = await overdueBooks();
-  await books.write(chooseMessageChannel, 'sms');
+  const database = await overdueDatabase();
+  await database.write(updateMessageChannel, 'sms');
   phoneOpens('whatsapp', 'sms');
-  await remindAli(books);
+  await remindAli(database);
   await expectText(/Reminder opened in SMS/);
   expect(linksTried()).toEqual([SMS_LINK]);
 });
@@ -63,7 +63,7 @@ test('an owner who chooses SMS is never taken to WhatsApp', async () => {
 test('bulk reminders carry on after the phone closes the app', async () => {
   phoneOpens('whatsapp');
   await openApp({
-    books: await overdueBooks([aChild('Ali', 1), aChild('Bilal', 2)]),
+    database: await overdueDatabase([aSibling('Ali', 1), aSibling('Bilal', 2)]),
     path: '/reminders',
     pro: true,
   });
@@ -77,7 +77,7 @@ test('bulk reminders carry on after the phone closes the app', async () => {
 });
 
 test('a tapped placeholder goes in at the cursor, in an Urdu template too', async () => {
-  await openApp({ books: await overdueBooks(), path: '/templates' });
+  await openApp({ database: await overdueDatabase(), path: '/templates' });
   await tap('اردو', 'tab');
   await tap(/^Fee reminder/);
   await fill({ Message: 'محترم  صاحب' });

@@ -1,6 +1,6 @@
 // Payments, through the real routes on each phone.
 import { screen } from '@testing-library/react-native';
-import { readBooks } from '../../../src/state/database.js';
+import { runRead } from '../../../src/state/database.js';
 import {
   closeApp,
   expectFigure,
@@ -8,17 +8,17 @@ import {
   fill,
   find,
   openApp,
-  pickMoment,
+  pickDateTime,
   pickOption,
   pressBackKey,
   tap,
 } from '../../phone/app.js';
-import { aClass, aPayment, aStudent, booksAfter } from '../../support/academy.js';
+import { aClass, aPayment, aStudent, databaseAfter } from '../../support/academy.js';
 
 const ALI = [aClass(), aStudent('Ali Raza')];
 
 async function openAli(...steps) {
-  await openApp({ books: await booksAfter([...ALI, ...steps]), path: '/student/1' });
+  await openApp({ database: await databaseAfter([...ALI, ...steps]), path: '/student/1' });
 }
 
 test('from the first run to a payment that is still there after a restart', async () => {
@@ -53,7 +53,7 @@ test('a failed write says so, changes nothing and keeps what was typed', async (
   await openAli();
   await tap('Add payment');
   await fill({ Amount: '700' });
-  await readBooks((db) =>
+  await runRead((db) =>
     db.script(
       `CREATE TEMP TRIGGER broken AFTER INSERT ON Allocation BEGIN SELECT RAISE(FAIL, 'disk I/O error'); END`,
     ),
@@ -63,7 +63,7 @@ test('a failed write says so, changes nothing and keeps what was typed', async (
   expect(console.error).toHaveBeenCalledWith(new Error('disk I/O error'));
   console.error.mockClear();
   await tap('OK');
-  await readBooks((db) => db.script('DROP TRIGGER broken'));
+  await runRead((db) => db.script('DROP TRIGGER broken'));
   await tap('Save Rs 700 cash');
   await expectText(/Receipt 1 /);
   await tap('Done');
@@ -76,7 +76,7 @@ test('a payment is corrected under its own number, and then deleted', async () =
   await tap(/Receipt 1/);
   await tap('Correct');
   await pickOption('Method', 'JazzCash');
-  await pickMoment('Date', '2027-03-08');
+  await pickDateTime('Date', '2027-03-08');
   await tap('Save');
   await tap(/8 March · JazzCash/);
   await tap('Delete');

@@ -3,14 +3,14 @@ import fs from 'node:fs';
 import { waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { readLatestOpening } from '../../../src/data/messages/messageLog.js';
-import { readBooks } from '../../../src/state/database.js';
+import { readLastMessage } from '../../../src/data/messages/messageLog.js';
+import { runRead } from '../../../src/state/database.js';
 import { expectFigure, expectText, openApp, tap } from '../../phone/app.js';
 import { onDisk } from '../../phone/disk.js';
-import { overdueBooks, wordsOn } from '../../support/messages.js';
+import { localeOn, overdueDatabase } from '../../support/messages.js';
 
 test('a receipt is shared as an A5 file with a plain name, after a failed print is owned up to', async () => {
-  await openApp({ books: await overdueBooks(), path: '/student/1' });
+  await openApp({ database: await overdueDatabase(), path: '/student/1' });
   await tap('Add payment');
   await tap('Save Rs 1,500 cash');
   const fault = new Error('An error occurred while writing PDF data');
@@ -18,7 +18,7 @@ test('a receipt is shared as an A5 file with a plain name, after a failed print 
   await tap('Share receipt');
   await expectText(/The PDF could not be made or shared/);
   expect(shareAsync).not.toHaveBeenCalled();
-  expect(await readBooks(readLatestOpening, 1)).toBeNull();
+  expect(await runRead(readLastMessage, 1)).toBeNull();
   expect(console.error).toHaveBeenCalledWith(fault);
   console.error.mockClear();
 
@@ -31,11 +31,11 @@ test('a receipt is shared as an A5 file with a plain name, after a failed print 
     { mimeType: 'application/pdf' },
   ]);
   expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 420, height: 595 });
-  expect(wordsOn(fs.readFileSync(file, 'utf8'))).toMatch('One Thousand Five Hundred Rupees only');
+  expect(localeOn(fs.readFileSync(file, 'utf8'))).toMatch('One Thousand Five Hundred Rupees only');
 });
 
 test('an Urdu report is shared on A4 with its font inside', async () => {
-  await openApp({ books: await overdueBooks(), path: '/reports', language: 'ur', pro: true });
+  await openApp({ database: await overdueDatabase(), path: '/reports', language: 'ur', pro: true });
   await expectFigure(/^کل فیس.*1,500/);
   await tap('پی ڈی ایف بھیجیں');
   await waitFor(() =>

@@ -1,6 +1,6 @@
 // The paywall and the entitlement, through the real routes on each phone.
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { billing, revokePurchase, setStoreBehaviour } from '../../../dev/localPurchases.js';
+import { purchases, revokePurchase, setPurchaseBehaviour } from '../../../dev/localPurchases.js';
 import {
   expectFigure,
   expectGone,
@@ -11,19 +11,19 @@ import {
   returnToApp,
   tap,
 } from '../../phone/app.js';
-import { aClass, booksAfter, manyStudents } from '../../support/academy.js';
-import { keepsTheBillingContract } from '../../support/billingContract.js';
+import { aClass, databaseAfter, manyStudents } from '../../support/academy.js';
+import { testPurchaseAdapter } from '../../support/purchaseAdapter.js';
 
-const LOCAL = { ...billing };
-afterEach(() => Object.assign(billing, LOCAL));
+const LOCAL = { ...purchases };
+afterEach(() => Object.assign(purchases, LOCAL));
 
 describe('the local store', () =>
-  keepsTheBillingContract(() => ({ billing, behave: setStoreBehaviour })));
+  testPurchaseAdapter(() => ({ purchases, behave: setPurchaseBehaviour })));
 
 test('a link to the form cannot pass the limit; a double tap buys once, and the form is still filled', async () => {
-  billing.purchase = jest.fn(LOCAL.purchase);
+  purchases.purchase = jest.fn(LOCAL.purchase);
   await openApp({
-    books: await booksAfter([aClass(), ...manyStudents(30)]),
+    database: await databaseAfter([aClass(), ...manyStudents(30)]),
     path: '/student/form?classId=1',
   });
   await fill({ Name: 'Zain' });
@@ -32,16 +32,16 @@ test('a link to the form cannot pass the limit; a double tap buys once, and the 
   await act(async () => void [fireEvent.press(purchase), fireEvent.press(purchase)]);
   await tap('Save');
   await expectFigure('Owes Rs 2,000');
-  expect(billing.purchase.mock.calls).toEqual([['yearly']]);
+  expect(purchases.purchase.mock.calls).toEqual([['yearly']]);
 });
 
 test('a store that never answers holds up no screen, and a return to the app asks again', async () => {
-  billing.currentEntitlement = () => new Promise(() => {});
-  await openApp({ books: await booksAfter([aClass()]), pro: true });
+  purchases.currentEntitlement = () => new Promise(() => {});
+  await openApp({ database: await databaseAfter([aClass()]), pro: true });
   await expectFigure('Due Rs 0');
   await expectGone('Advertisement');
 
-  billing.currentEntitlement = LOCAL.currentEntitlement;
+  purchases.currentEntitlement = LOCAL.currentEntitlement;
   await revokePurchase();
   await returnToApp();
   await expectText('Advertisement');
@@ -49,8 +49,8 @@ test('a store that never answers holds up no screen, and a return to the app ask
 
 test('with no store plugged in, as in a release, the paywall says so and sells nothing', async () => {
   // The path is spelled so that Jest does not swap in the local version.
-  Object.assign(billing, require('../../../src/device/purchases').billing);
-  await openApp({ books: await booksAfter([]), path: '/paywall' });
+  Object.assign(purchases, require('../../../src/device/purchases').purchases);
+  await openApp({ database: await databaseAfter([]), path: '/paywall' });
   await expectText('Purchases are not available in this version of the app.');
   expect(screen.queryByText('Purchase')).toBeNull();
 });

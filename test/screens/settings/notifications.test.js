@@ -7,7 +7,7 @@ import {
   fill,
   find,
   openApp,
-  pickMoment,
+  pickDateTime,
   returnToApp,
   tap,
 } from '../../phone/app.js';
@@ -19,7 +19,7 @@ import {
   tray,
 } from '../../phone/modules/expo-notifications.js';
 import { agreeToRestore, pickBackup, quitApp } from '../../phone/restore.js';
-import { booksAfter } from '../../support/academy.js';
+import { databaseAfter } from '../../support/academy.js';
 import { archiveOf } from '../../support/backups.js';
 
 const BANNER = /not letting Qalamdan show notifications/;
@@ -29,7 +29,7 @@ const BACKUP = { type: 'weekly', weekday: 1, hour: 19, minute: 0, channelId: 're
 beforeEach(freshTray);
 
 async function openSettings() {
-  await openApp({ books: await booksAfter([]), path: '/settings' });
+  await openApp({ database: await databaseAfter([]), path: '/settings' });
 }
 
 function expectScheduled(...triggers) {
@@ -56,7 +56,7 @@ test('both are on from the start, and opening the app again neither doubles them
 
 test('they follow their switches, their times, the fee day and the language', async () => {
   await openSettings();
-  await pickMoment('Time on fee day', '2027-03-10 16:30');
+  await pickDateTime('Time on fee day', '2027-03-10 16:30');
   await flip('Weekly backup reminder', false);
   await expectScheduled({ ...FEE_DAY, hour: 16, minute: 30 });
 
@@ -72,7 +72,7 @@ test('they follow their switches, their times, the fee day and the language', as
 
 test('they follow a restore, and a setting that makes no sense falls back', async () => {
   const reminders = { feeDay: { on: true, time: '07:15' }, backup: { on: true, time: 'noon' } };
-  const archive = await archiveOf(await booksAfter([{ do: 'settings', feeDay: 20 }]), {
+  const archive = await archiveOf(await databaseAfter([{ do: 'settings', feeDay: 20 }]), {
     reminders,
     language: 'fr',
   });

@@ -4,7 +4,7 @@ import { reloadAppAsync } from 'expo';
 import { getLocales } from 'expo-localization';
 import { I18nManager } from 'react-native';
 import { closeApp, expectText, fill, find, openApp, tap } from '../../phone/app.js';
-import { aClass, aPayment, aStudent, booksAfter } from '../../support/academy.js';
+import { aClass, aPayment, aStudent, databaseAfter } from '../../support/academy.js';
 
 test('a phone set to Urdu starts in Urdu, and is not reloaded under a half-filled onboarding', async () => {
   getLocales.mockReturnValue([{ languageCode: 'ur' }]);
@@ -15,7 +15,7 @@ test('a phone set to Urdu starts in Urdu, and is not reloaded under a half-fille
 
 test('choosing Urdu turns the layout and reloads once, even on a phone that ignores it', async () => {
   const turns = ['allowRTL', 'forceRTL'].map((call) => jest.spyOn(I18nManager, call));
-  await openApp({ books: await booksAfter([]), path: '/settings' });
+  await openApp({ database: await databaseAfter([]), path: '/settings' });
   await tap('اردو', 'radio');
   await waitFor(() => expect(reloadAppAsync).toHaveBeenCalledTimes(1));
   turns.forEach((turn) => expect(turn).toHaveBeenLastCalledWith(true));
@@ -27,7 +27,7 @@ test('choosing Urdu turns the layout and reloads once, even on a phone that igno
 });
 
 test('the theme and the colour outlast a restart', async () => {
-  await openApp({ books: await booksAfter([]), path: '/settings' });
+  await openApp({ database: await databaseAfter([]), path: '/settings' });
   await tap('Dark', 'radio');
   await tap('Teal', 'radio');
   await closeApp();
@@ -42,7 +42,7 @@ test('less grace, another currency and a renamed wallet show at once', async () 
     aStudent('Ali', { joined: '2027-03-01' }),
     aPayment('Ali', 500, { method: 'wallet_a' }),
   ];
-  await openApp({ books: await booksAfter(steps), path: '/settings/academy' });
+  await openApp({ database: await databaseAfter(steps), path: '/settings/academy' });
   await fill({ 'Fee day': '29' });
   await tap('Save');
   await expectText('Enter a number from 1 to 28.');

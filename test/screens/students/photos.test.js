@@ -8,20 +8,20 @@ import {
 } from 'expo-image-picker';
 import { closeApp, expectFigure, expectText, fill, openApp, tap } from '../../phone/app.js';
 import { onDisk } from '../../phone/disk.js';
-import { aClass, booksAfter } from '../../support/academy.js';
+import { aClass, databaseAfter } from '../../support/academy.js';
 
 function aPicture() {
   fs.writeFileSync(onDisk('cache', 'taken.jpg'), 'a face');
   return { canceled: false, assets: [{ uri: `file://${onDisk('cache', 'taken.jpg')}` }] };
 }
 
-function keptPhotos() {
+function savedPhotos() {
   const album = onDisk('document', 'qalamdan-photos');
   return fs.readdirSync(album).map((name) => fs.readFileSync(`${album}/${name}`, 'utf8'));
 }
 
 beforeEach(async () => {
-  await openApp({ books: await booksAfter([aClass()]), path: '/student/form?classId=1' });
+  await openApp({ database: await databaseAfter([aClass()]), path: '/student/form?classId=1' });
   await fill({ Name: 'Ali' });
 });
 
@@ -30,13 +30,13 @@ test('a photo is kept with the student, and deleted when a cartoon replaces it',
   await tap('Camera');
   await tap('Save');
   await expectFigure('Owes Rs 2,000');
-  expect(keptPhotos()).toEqual(['a face']);
+  expect(savedPhotos()).toEqual(['a face']);
 
   await tap('Edit student');
   await tap('Cartoon');
   await tap('Cartoon 12');
   await tap('Save');
-  await waitFor(() => expect(keptPhotos()).toEqual([]));
+  await waitFor(() => expect(savedPhotos()).toEqual([]));
 });
 
 test('a refused camera says how to allow it', async () => {
@@ -54,5 +54,5 @@ test('if the phone closes the app behind the camera, the form comes back with th
   await screen.findByDisplayValue('Ali');
   await tap('Save');
   await expectFigure('Owes Rs 2,000');
-  expect(keptPhotos()).toEqual(['a face']);
+  expect(savedPhotos()).toEqual(['a face']);
 });

@@ -7,21 +7,21 @@ import {
   fill,
   find,
   openApp,
-  pickMoment,
+  pickDateTime,
   tap,
 } from '../../phone/app.js';
-import { aClass, aPayment, aStudent, booksAfter } from '../../support/academy.js';
+import { aClass, aPayment, aStudent, databaseAfter } from '../../support/academy.js';
 
 const ALI = [aClass(), aStudent('Ali Raza')];
 
 async function openAli(...steps) {
-  await openApp({ books: await booksAfter([...ALI, ...steps]), path: '/student/1' });
+  await openApp({ database: await databaseAfter([...ALI, ...steps]), path: '/student/1' });
 }
 
 test('an earlier join date asks where billing starts, and "Save and add another" keeps the class', async () => {
-  await openApp({ books: await booksAfter([aClass()]), path: '/student/form?classId=1' });
+  await openApp({ database: await databaseAfter([aClass()]), path: '/student/form?classId=1' });
   await fill({ Name: 'Ali', 'Admission fee (optional)': '500' });
-  await pickMoment('Join date', '2026-09-15');
+  await pickDateTime('Join date', '2026-09-15');
   await expectText(/Saving will bill 7 months, Rs 14,000/);
   await tap('Save and add another');
   await find('From September 2026 (7 months, Rs 14,000)');

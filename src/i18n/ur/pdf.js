@@ -1,6 +1,6 @@
-// Urdu: the five documents, Reports and the dues list.
+// Urdu: the documents.
 export default {
-  papers: {
+  pdf: {
     share: 'پی ڈی ایف بھیجیں',
     shareReceipt: 'رسید بھیجیں',
     shareStatement: 'حساب بھیجیں',
@@ -39,38 +39,8 @@ export default {
     remarks: 'استاد کی رائے',
     recentAttendance: 'پچھلے 30 دن کی حاضری',
   },
-  cards: {
-    one: 'رزلٹ کارڈ',
-    wholeClass: 'تمام رزلٹ کارڈ',
-    share: 'رزلٹ کارڈ بھیجیں',
-    period: 'مدت',
-    thisMonth: 'یہ مہینہ',
-    lastMonths: '{{months}} مہینے',
-    from: 'کب سے',
-    to: 'کب تک',
-    tests_one: 'کارڈ میں {{count}} ٹیسٹ ہوگا۔',
-    tests_other: 'کارڈ میں {{count}} ٹیسٹ ہوں گے۔',
-  },
-  duesList: {
-    total: 'کل بقایا',
-    wholeBalance: 'ہر رقم پورا بقایا ہے، جس میں {{name}} کے ساتھ دوسری کلاسوں کی فیس بھی شامل ہے۔',
-  },
-  report: {
-    fees: 'فیس',
-    adjustments: 'کمی بیشی',
-    adjustmentsHint:
-      'کل فیس میں اضافی فیس شامل ہے، معاف کی گئی نہیں۔ واپس کی گئی رقم وصولی سے نکال دی گئی ہے۔',
-    charges: 'اضافی فیس',
-    waived: 'معاف',
-    refunds: 'رقم کی واپسی',
-    noneThisMonth: 'اس مہینے کوئی اندراج نہیں',
-    trend: 'پچھلے چھ مہینے',
-    attendance: 'کلاسوں کی حاضری',
-    days: 'دن',
-  },
   refused: {
-    noResultsForCard: 'اس مدت میں کوئی نتیجہ نہیں۔',
-    printFailed:
+    pdfFailed:
       'پی ڈی ایف بنائی یا بھیجی نہیں جا سکی۔ دیکھ لیں کہ فون میں جگہ خالی ہے، پھر دوبارہ کوشش کریں۔',
   },
 };

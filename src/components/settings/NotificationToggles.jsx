@@ -1,49 +1,49 @@
 // The reminders in Settings: a switch and a time for each, and a banner if the phone forbids them.
 import { openSettings } from 'expo-linking';
-import { tryAndTell } from '@/components/common/actions.js';
+import { runAction } from '@/components/common/actions.js';
 import { BACKUP_WEEKDAY } from '@/rules/notifications.js';
 import { useAcademy } from '@/state/database.js';
-import { chooseReminder, useNotifications } from '@/state/notifications.js';
+import { updateNotification, useNotifications } from '@/state/notifications.js';
 import { usePreferences } from '@/state/preferences.js';
-import { useWords } from '@/state/useLocale.js';
-import { Advice, Headed, MomentEntry, Slab, SwitchLine } from '@/ui/index.js';
+import { useLocale } from '@/state/useLocale.js';
+import { DateTimeField, Notice, Surface, SwitchRow, TitledSection } from '@/ui/index.js';
 
-export function ReminderChoices() {
-  const { t, time } = useWords();
+export function NotificationToggles() {
+  const { t, time } = useLocale();
   const choices = Object.entries(usePreferences((preferences) => preferences.reminders));
   const permission = useNotifications((phone) => phone.permission);
   const days = { feeDay: useAcademy().feeDay, weekday: t(`calendar.weekdays.${BACKUP_WEEKDAY}`) };
-  const choose = (kind, change) => tryAndTell(() => chooseReminder(kind, change));
+  const choose = (kind, change) => runAction(() => updateNotification(kind, change));
   return (
-    <Headed title={t('ownReminders.title')}>
+    <TitledSection title={t('notifications.title')}>
       {permission === 'denied' && choices.some(([, { on }]) => on) && (
-        <Advice
+        <Notice
           tone="warn"
-          action={{ title: t('ownReminders.allow'), onPress: () => tryAndTell(openSettings) }}
+          action={{ title: t('notifications.allow'), onPress: () => runAction(openSettings) }}
         >
-          {t('ownReminders.denied')}
-        </Advice>
+          {t('notifications.denied')}
+        </Notice>
       )}
-      {permission === 'unsupported' && <Advice>{t('ownReminders.unsupported')}</Advice>}
+      {permission === 'unsupported' && <Notice>{t('notifications.unsupported')}</Notice>}
       {choices.map(([kind, choice]) => (
-        <Slab key={kind}>
-          <SwitchLine
-            label={t(`ownReminders.${kind}.label`)}
-            detail={t(`ownReminders.${kind}.when`, days)}
+        <Surface key={kind}>
+          <SwitchRow
+            label={t(`notifications.${kind}.label`)}
+            detail={t(`notifications.${kind}.when`, days)}
             value={choice.on}
             onChange={(on) => choose(kind, { on })}
           />
           {choice.on && (
-            <MomentEntry
+            <DateTimeField
               mode="time"
-              label={t(`ownReminders.${kind}.time`)}
+              label={t(`notifications.${kind}.time`)}
               value={choice.time}
               shown={time(choice.time)}
               onChange={(picked) => choose(kind, { time: picked })}
             />
           )}
-        </Slab>
+        </Surface>
       ))}
-    </Headed>
+    </TitledSection>
   );
 }

@@ -1,25 +1,5 @@
-// English: registers, tests and rankings.
+// English: tests, rankings and result cards.
 export default {
-  register: {
-    take: 'Take attendance',
-    whichClass: 'Choose a class',
-    present: 'Present',
-    absent: 'Absent',
-    leave: 'Leave',
-    unmarked: 'Unmarked',
-    letters: {
-      present: 'P',
-      absent: 'A',
-      leave: 'L',
-    },
-    allPresent: 'All present',
-    somePresent: '{{students}} present',
-    notTaken: 'Not marked',
-    savedBefore: 'Already saved',
-    resumed: 'Your earlier entries are back. They count once you save.',
-    none: 'No attendance taken yet',
-    rate: 'Attendance so far',
-  },
   tests: {
     add: 'Add test',
     edit: 'Edit test',
@@ -43,12 +23,24 @@ export default {
     unranked: 'Unranked',
     average: 'Class average',
   },
+  resultCards: {
+    one: 'Result card PDF',
+    wholeClass: 'All result cards',
+    share: 'Share result card',
+    period: 'Period',
+    thisMonth: 'This month',
+    lastMonths: '{{months}} months',
+    from: 'From',
+    to: 'To',
+    tests_one: 'The card will hold {{count}} test.',
+    tests_other: 'The card will hold {{count}} tests.',
+  },
   refused: {
-    noOneMarked: 'Mark at least one student first.',
     titleMissing: 'Enter a title.',
     twoDecimals: 'Use at most two decimals.',
     markFlagged: 'Correct the marks for {{name}} first. Everything else you typed is kept.',
     belowEnteredMark: 'Someone already has {{highest}} marks, so the maximum cannot be lower.',
     testHasMarks: 'A test with marks cannot move to another class.',
+    noResultsForCard: 'There are no results in this period.',
   },
 };

@@ -1,6 +1,6 @@
-// English: the five documents, Reports and the dues list.
+// English: the documents.
 export default {
-  papers: {
+  pdf: {
     share: 'Share PDF',
     shareReceipt: 'Share receipt',
     shareStatement: 'Share statement',
@@ -39,38 +39,8 @@ export default {
     remarks: 'Teacher’s remarks',
     recentAttendance: 'Attendance in the last 30 days',
   },
-  cards: {
-    one: 'Result card PDF',
-    wholeClass: 'All result cards',
-    share: 'Share result card',
-    period: 'Period',
-    thisMonth: 'This month',
-    lastMonths: '{{months}} months',
-    from: 'From',
-    to: 'To',
-    tests_one: 'The card will hold {{count}} test.',
-    tests_other: 'The card will hold {{count}} tests.',
-  },
-  duesList: {
-    total: 'Total owed',
-    wholeBalance: 'Each amount is all that the student owes, for {{name}} and any other class.',
-  },
-  report: {
-    fees: 'Fees',
-    adjustments: 'Adjustments',
-    adjustmentsHint:
-      'Due includes charges and leaves out what was waived. Refunds are taken off Collected.',
-    charges: 'Charges',
-    waived: 'Waived',
-    refunds: 'Refunds',
-    noneThisMonth: 'None in this month',
-    trend: 'Last six months',
-    attendance: 'Attendance by class',
-    days: 'Days',
-  },
   refused: {
-    noResultsForCard: 'There are no results in this period.',
-    printFailed:
+    pdfFailed:
       'The PDF could not be made or shared. Check that the phone has free space, then try again.',
   },
 };

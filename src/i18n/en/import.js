@@ -1,6 +1,6 @@
-// English: importing students, and the exported workbook.
+// English: importing students.
 export default {
-  roster: {
+  import: {
     intro: 'Bring in the list you already have',
     introHint:
       'An Excel (.xlsx) or CSV file with a Name column, in English or Urdu. You check everything before it is saved.',
@@ -8,14 +8,18 @@ export default {
     templateHint: 'No list yet? Fill this in. Only the name is required.',
     template: 'Get a blank template',
     step: 'Step {{step}} of {{steps}}',
-    steps: { columns: 'Columns', students: 'Students', classes: 'Classes', billing: 'Billing' },
+    steps: {
+      columns: 'Columns',
+      students: 'Students',
+      classes: 'Classes',
+      billing: 'Billing',
+    },
     next: 'Next',
     previous: 'Previous',
     row: 'Row {{row}}',
     rowOnSheet: 'Row {{row}} of {{sheet}}',
     noteOnSheet: 'Sheet {{sheet}}: {{text}}',
     andMore: '{{shown}} and {{more}} more',
-
     columnsHint: 'Check what each column holds, and change any that is wrong.',
     pickName:
       'No name column was found. Choose “Name” for the column that holds the students’ names.',
@@ -59,7 +63,6 @@ export default {
       discountTakenOff:
         'Discounts are taken off the fee. If they already were, set that column to “Fee after discount”.',
     },
-
     groups: {
       toCheck: 'To check',
       toAdd: 'To add',
@@ -101,7 +104,6 @@ export default {
       only: 'Only {{amount}}',
     },
     forAll: 'Answer the other {{others}} like this too',
-
     classesHint:
       'Confirm each new class’s monthly fee. Whoever pays less gets the difference as a discount.',
     timetableHint: 'New classes start as Monday to Saturday, 4 to 5 pm. Change that under Classes.',
@@ -116,7 +118,6 @@ export default {
     underbilled:
       'These pay more in the file than their classes’ fees, and will be billed {{amount}} a month less in all: {{names}}.',
     joiningLater: 'Joining in a later month, and billed from then: {{names}}.',
-
     includesMonth: 'Do the balances already include {{month}}’s fee?',
     included: 'Yes, included',
     notIncluded: 'No, add it',
@@ -135,59 +136,26 @@ export default {
     imported_one: '{{count}} student added',
     imported_other: '{{count}} students added',
   },
-  workbook: {
-    intro: 'One Excel file with all your records, to keep or to open on a computer.',
-    notBackup: 'This is not a backup: only its Students sheet can be imported again.',
-    make: 'Make the Excel file',
-    ready: 'The file is ready',
-    share: 'Share',
-    saveToPhone: 'Save to phone',
-    sheets: {
-      students: 'Students',
-      fees: 'Fees',
-      payments: 'Payments',
-      expenses: 'Expenses',
-      attendance: 'Attendance',
-      marks: 'Marks',
-    },
-    holds: {
-      students: 'Classes, balances and advances',
-      fees: 'Every month, charge and waiver',
-      payments: 'Receipts and refunds',
-      expenses: 'Rent, salaries and bills',
-      attendance: 'Each student, month by month',
-      marks: 'Every test',
-    },
-    active: 'Active',
-    left: 'Left',
-    item: 'For',
-    receipt: 'Receipt',
-    kind: 'Type',
-    payment: 'Payment',
-    familyPayment: 'Family payment',
-    rate: 'Attendance %',
-    test: 'Test',
-  },
   refused: {
-    rosterTooLarge:
+    importTooLarge:
       'This file is over {{most}} MB. Copy only the students into a new file, and import that.',
-    rosterUnpacksTooLarge:
+    importUnpacksTooLarge:
       'This workbook is too large once unpacked. Copy only the students into a new file, and import that.',
-    rosterTooLong: 'This file has more than 10,000 rows. Split it, and import each part.',
-    rosterSprawls:
+    importTooLong: 'This file has more than 10,000 rows. Split it, and import each part.',
+    importTooWide:
       'This workbook runs as far as cell {{cell}}. Copy only the students, at most 10,000 rows, into a new file.',
     oldWorkbook:
       'This is an old Excel file (.xls). Open it, use Save As to make an Excel Workbook (.xlsx) with no password, and import that.',
     lockedWorkbook:
       'This workbook is locked with a password, or is an old .xls under a new name. Open it in Excel, save it as .xlsx with no password, and import that.',
-    notARoster:
+    notASpreadsheet:
       'This file is damaged, or is not in a format that can be read. Open your list and save it as Excel Workbook (.xlsx) or CSV UTF-8.',
     strayQuote:
       'Row {{row}} has a quotation mark (") that is not closed properly. Remove it, or save the file as .xlsx.',
-    rosterEmpty: 'This file has no students in it. Write one to a row, under a Name heading.',
+    importEmpty: 'This file has no students in it. Write one to a row, under a Name heading.',
     noNameColumn:
       'No name column was found. Write “Name” above the students’ names, save the file and choose it again.',
-    rosterLettersLost:
+    importLettersLost:
       'No name column was found, because this file’s letters were lost in saving. Save the original as Excel Workbook (.xlsx) or CSV UTF-8.',
     rowNameMissing: 'It is missing.',
     notAName: '“{{value}}” is not a name.',

@@ -1,28 +1,28 @@
 // Adds a named charge for one student or for several.
 import { useWatch } from 'react-hook-form';
 import { FormSheet } from '@/components/common/FormSheet.jsx';
-import { BoundAmount, BoundDay, BoundText } from '@/components/common/formFields.jsx';
-import { addCharge } from '@/data/fees/dues.js';
-import { chargeEntry } from '@/rules/dues.js';
-import { tryReading } from '@/rules/inputs.js';
-import { readAmount } from '@/rules/money.js';
-import { useToday, writeBooks } from '@/state/database.js';
-import { useWords } from '@/state/useLocale.js';
-import { Across, Advice, ChipLine } from '@/ui/index.js';
+import { FormAmount, FormDay, FormText } from '@/components/common/formFields.jsx';
+import { createCharge } from '@/data/fees/dues.js';
+import { chargeSchema } from '@/rules/dues.js';
+import { tryParse } from '@/rules/inputs.js';
+import { parseAmount } from '@/rules/money.js';
+import { runWrite, useToday } from '@/state/database.js';
+import { useLocale } from '@/state/useLocale.js';
+import { ChipRow, HStack, Notice } from '@/ui/index.js';
 
 const USUAL_CHARGES = ['admission', 'notes', 'testSeries'];
 
-export function ChargeSheet({ students, onSaved }) {
-  const { t, who } = useWords();
+export function AddChargeSheet({ students, onSaved }) {
+  const { t, who } = useLocale();
   return (
     <FormSheet
       title={t('charge.add')}
       detail={who(students)}
-      schema={chargeEntry(useToday())}
+      schema={chargeSchema(useToday())}
       initial={{ name: '', amount: '', date: '' }}
       save={(typed) =>
-        writeBooks(
-          addCharge,
+        runWrite(
+          createCharge,
           students.map(({ id }) => id),
           typed,
         )
@@ -35,34 +35,34 @@ export function ChargeSheet({ students, onSaved }) {
 }
 
 function ChargeFields({ form, count }) {
-  const { t, money } = useWords();
+  const { t, money } = useLocale();
   const [name, typedAmount] = useWatch({ control: form.control, name: ['name', 'amount'] });
-  const { value: amount } = tryReading(() => readAmount(typedAmount));
+  const { value: amount } = tryParse(() => parseAmount(typedAmount));
   const usual = USUAL_CHARGES.map((kind) => t(`charge.${kind}`)).map((label) => ({
     label,
     value: label,
   }));
   return (
     <>
-      <ChipLine
+      <ChipRow
         label={t('charge.usual')}
         options={usual}
         value={name}
         onChange={(chosen) => form.setValue('name', chosen, { shouldValidate: true })}
       />
-      <BoundText form={form} name="name" label={t('charge.name')} />
-      <Across even>
-        <BoundAmount form={form} />
-        <BoundDay form={form} />
-      </Across>
+      <FormText form={form} name="name" label={t('charge.name')} />
+      <HStack even>
+        <FormAmount form={form} />
+        <FormDay form={form} />
+      </HStack>
       {amount && count > 1 ? (
-        <Advice>
+        <Notice>
           {t('charge.effect', {
             students: count,
             each: money(amount),
             total: money(amount * count),
           })}
-        </Advice>
+        </Notice>
       ) : null}
     </>
   );

@@ -1,25 +1,5 @@
-// Urdu: registers, tests and rankings.
+// Urdu: tests, rankings and result cards.
 export default {
-  register: {
-    take: 'حاضری لگائیں',
-    whichClass: 'کلاس چنیں',
-    present: 'حاضر',
-    absent: 'غیر حاضر',
-    leave: 'رخصت',
-    unmarked: 'باقی',
-    letters: {
-      present: 'ح',
-      absent: 'غ',
-      leave: 'ر',
-    },
-    allPresent: 'سب حاضر',
-    somePresent: '{{students}} حاضر',
-    notTaken: 'حاضری باقی',
-    savedBefore: 'پہلے سے محفوظ',
-    resumed: 'آپ کا پچھلا اندراج واپس آ گیا ہے۔ محفوظ کرنے پر ہی شمار ہوگا۔',
-    none: 'ابھی حاضری نہیں لگی',
-    rate: 'اب تک کی حاضری',
-  },
   tests: {
     add: 'نیا ٹیسٹ',
     edit: 'ٹیسٹ میں تبدیلی',
@@ -43,12 +23,24 @@ export default {
     unranked: 'کوئی پوزیشن نہیں',
     average: 'کلاس کی اوسط',
   },
+  resultCards: {
+    one: 'رزلٹ کارڈ',
+    wholeClass: 'تمام رزلٹ کارڈ',
+    share: 'رزلٹ کارڈ بھیجیں',
+    period: 'مدت',
+    thisMonth: 'یہ مہینہ',
+    lastMonths: '{{months}} مہینے',
+    from: 'کب سے',
+    to: 'کب تک',
+    tests_one: 'کارڈ میں {{count}} ٹیسٹ ہوگا۔',
+    tests_other: 'کارڈ میں {{count}} ٹیسٹ ہوں گے۔',
+  },
   refused: {
-    noOneMarked: 'پہلے کم از کم ایک طالب علم کی حاضری لگائیں۔',
     titleMissing: 'عنوان لکھیں۔',
     twoDecimals: 'اعشاریہ کے بعد زیادہ سے زیادہ دو ہندسے لکھیں۔',
     markFlagged: 'پہلے {{name}} کے نمبر درست کریں۔ باقی سب اندراج موجود ہے۔',
     belowEnteredMark: 'کسی کے {{highest}} نمبر درج ہیں، اس لیے کل نمبر اس سے کم نہیں ہو سکتے۔',
     testHasMarks: 'جس ٹیسٹ کے نمبر درج ہوں اس کی کلاس نہیں بدل سکتی۔',
+    noResultsForCard: 'اس مدت میں کوئی نتیجہ نہیں۔',
   },
 };

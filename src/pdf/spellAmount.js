@@ -6,9 +6,9 @@ import { MINOR } from '../rules/money.js';
 const SPELLERS = { en, ur };
 const RUPEE_LABEL = /^(rs\.?|pkr|inr|₨|₹|روپے)$/i;
 
-export function spelledAmount(amount, currency, { t, own, language }) {
-  return t('papers.inWords', {
+export function spellAmount(amount, currency, { t, isolate, language }) {
+  return t('pdf.inWords', {
     number: SPELLERS[language](amount / MINOR),
-    currency: RUPEE_LABEL.test(currency) ? t('papers.rupees') : own(currency),
+    currency: RUPEE_LABEL.test(currency) ? t('pdf.rupees') : isolate(currency),
   });
 }

@@ -1,0 +1,33 @@
+// English: a month’s figures, Reports and the dues list.
+export default {
+  figures: {
+    due: 'Due',
+    collected: 'Collected',
+    outstanding: 'Outstanding',
+    arrears: 'Arrears from earlier months',
+    expenses: 'Expenses',
+    net: 'Net',
+    paidShare: 'Share of the month’s fees paid',
+    forOtherMonths: 'Collected includes {{amount}} for other months.',
+    paidInOtherMonths: '{{amount}} of Due was paid in another month.',
+    refunded: '{{amount}} was refunded.',
+    nothingBilled: 'Nothing was billed for this month',
+  },
+  duesList: {
+    total: 'Total owed',
+    wholeBalance: 'Each amount is all that the student owes, for {{name}} and any other class.',
+  },
+  reports: {
+    fees: 'Fees',
+    adjustments: 'Adjustments',
+    adjustmentsHint:
+      'Due includes charges and leaves out what was waived. Refunds are taken off Collected.',
+    charges: 'Charges',
+    waived: 'Waived',
+    refunds: 'Refunds',
+    noneThisMonth: 'None in this month',
+    trend: 'Last six months',
+    attendance: 'Attendance by class',
+    days: 'Days',
+  },
+};
