@@ -8,7 +8,7 @@ const MAY_IMPORT = {
   lib: [],
   rules: ['lib'],
   db: ['lib'],
-  ui: ['lib'],
+  ui: ['lib', 'i18n'],
   i18n: ['lib', 'rules'],
   pdf: ['lib', 'rules', 'i18n'],
   spreadsheet: ['lib', 'rules', 'i18n'],
@@ -55,6 +55,10 @@ module.exports = defineConfig([
     rules: { 'no-restricted-properties': ['error', ...HERMES_LACKS] },
   },
   {
+ files: ['app/**', 'src/components/**', 'src/state/**'],
+ rules: { 'no-restricted-syntax': ['error', { selector: ':function[params.0.name="db"]', message: 'Database jobs belong in src/data.' }] },
+},
+{
     files: ['*.js', 'scripts/**', 'dev/**', 'test/**'],
     languageOptions: { globals: globals.node },
   },

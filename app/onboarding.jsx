@@ -7,10 +7,10 @@ import { useSchemaForm } from '@/components/common/useSchemaForm.js';
 import { AcademyFields } from '@/components/settings/AcademyFields.jsx';
 import { LanguagePicker } from '@/components/settings/LanguagePicker.jsx';
 import { createAcademy } from '@/data/settings/academy.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { onboardingSchema } from '@/rules/academy.js';
 import { runWrite } from '@/state/database.js';
 import { savePreferences } from '@/state/preferences.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppText, GAP, VStack, makeStyles } from '@/ui/index.js';
 
 export default function OnboardingScreen() {

@@ -1,7 +1,7 @@
 // The connection over better-sqlite3: in memory for tests and replays, on a file for the benchmark.
 import Database from 'better-sqlite3';
+import { openAcademyGate } from '../src/data/gate.js';
 import { CONNECTION_SETTINGS } from '../src/db/connection.js';
-import { openGate } from '../src/db/gate.js';
 import { upgradeSchema } from '../src/db/migrate.js';
 
 function withIntegers(params) {
@@ -18,20 +18,20 @@ export function openNodeConnection(source = ':memory:', { integers = false } = {
   const database = new Database(source);
   const prepared = new Map();
 
-  async function all(sql, params = []) {
+  function execute(sql, params = []) {
     if (!prepared.has(sql)) prepared.set(sql, database.prepare(sql));
     const statement = prepared.get(sql);
     const bound = integers ? withIntegers(params) : params;
-    if (statement.reader) return statement.all(bound);
-    statement.run(bound);
-    return [];
+    return statement.reader
+      ? { rows: statement.all(bound) }
+      : { rows: [], ...statement.run(bound) };
   }
 
   return {
     database,
-    all,
-    first: async (sql, params) => (await all(sql, params))[0] ?? null,
-    run: all,
+    all: async (sql, params) => execute(sql, params).rows,
+    first: async (sql, params) => execute(sql, params).rows[0] ?? null,
+    run: async (sql, params) => execute(sql, params).changes,
     script: async (sql) => void database.exec(sql),
     close: async () => void database.close(),
   };
@@ -47,6 +47,6 @@ export async function openNodeDatabase({ today, pro = true, connection = openNod
   const gate = { today, pro, connection };
   return Object.assign(
     gate,
-    openGate(connection, () => ({ today: gate.today, pro: gate.pro })),
+    openAcademyGate(connection, () => ({ today: gate.today, pro: gate.pro })),
   );
 }

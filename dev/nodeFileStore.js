@@ -41,6 +41,9 @@ export function openNodeFileStore(root) {
       await db.run('VACUUM INTO ?', [locate(STAGING, 'snapshot')]);
       return read(STAGING, 'snapshot').finally(() => remove(STAGING, 'snapshot'));
     },
+    async copyDatabase(db, folder, name) {
+      await write(folder, name, [await this.snapshot(db)]);
+    },
     async stage(pieces) {
       await write(STAGING, 'staged', pieces);
       return openNodeConnection(locate(STAGING, 'staged'));

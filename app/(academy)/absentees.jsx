@@ -6,7 +6,7 @@ import { MessageButton, useOpenedIds } from '@/components/messages/MessageButton
 import { PhoneHint } from '@/components/messages/PhoneHint.jsx';
 import { StudentListItem } from '@/components/students/StudentListItem.jsx';
 import { readRegister } from '@/data/attendance/registers.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { AppButton, AppText, EmptyMessage, PageFrame, VirtualList, goBack } from '@/ui/index.js';
 

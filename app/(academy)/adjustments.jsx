@@ -5,7 +5,7 @@ import { useRouteMonth } from '@/components/common/useRouteMonth.js';
 import { ProOnly } from '@/components/pro/ProOnly.jsx';
 import { StudentListItem, goToStudent } from '@/components/students/StudentListItem.jsx';
 import { ADJUSTMENT_KINDS, readAdjustments } from '@/data/reports/monthReport.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { usePagedRead } from '@/state/useRead.js';
 import { AppButton, AppText, EmptyMessage, PageFrame, goBack } from '@/ui/index.js';
 

@@ -4,7 +4,7 @@ import { NoClasses } from '@/components/classes/NoClasses.jsx';
 import { DayStepper, useRouteDay } from '@/components/common/DayStepper.jsx';
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { readClassesOn } from '@/data/attendance/registers.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { PageFrame } from '@/ui/index.js';
 

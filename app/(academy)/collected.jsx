@@ -2,8 +2,8 @@
 import { MonthStepper } from '@/components/common/MonthStepper.jsx';
 import { useRouteMonth } from '@/components/common/useRouteMonth.js';
 import { CollectionList } from '@/components/payments/CollectionList.jsx';
+import { useLocale } from '@/i18n/useLocale.js';
 import { monthSpan } from '@/rules/days.js';
-import { useLocale } from '@/state/useLocale.js';
 import { PageFrame } from '@/ui/index.js';
 
 export default function CollectedScreen() {

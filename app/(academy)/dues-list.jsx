@@ -6,7 +6,7 @@ import { usePdfButton } from '@/components/common/usePdfButton.js';
 import { StudentListItem, goToStudent } from '@/components/students/StudentListItem.jsx';
 import { readClasses } from '@/data/classes/classes.js';
 import { readDuesList } from '@/data/reports/duesList.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { usePagedRead, useRead } from '@/state/useRead.js';
 import {
   AppButton,

@@ -5,7 +5,7 @@ import { ReadList } from '@/components/common/ReadResult.jsx';
 import { useRouteMonth } from '@/components/common/useRouteMonth.js';
 import { StudentListItem, goToStudent } from '@/components/students/StudentListItem.jsx';
 import { DUE_FIGURES, readStudentsInFigure } from '@/data/reports/figures.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { usePagedRead } from '@/state/useRead.js';
 import { AppButton, AppText, EmptyMessage, FigureText, PageFrame, Surface } from '@/ui/index.js';
 

@@ -7,11 +7,11 @@ import { confirmDeletion } from '@/components/common/actions.js';
 import { FormAmount, FormDay, FormNote, FormPicker } from '@/components/common/formFields.jsx';
 import { useRouteMonth } from '@/components/common/useRouteMonth.js';
 import { deleteExpenseRecord, readExpenses, saveExpense } from '@/data/expenses/expenses.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { monthOf, monthSpan } from '@/rules/days.js';
 import { EXPENSE_CATEGORY_KEYS, expenseSchema } from '@/rules/expenses.js';
 import { formatAmount } from '@/rules/money.js';
 import { runWrite, useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,

@@ -3,11 +3,11 @@ import { useAction } from '@/components/common/actions.js';
 import { FileReadySheet } from '@/components/export/FileReadySheet.jsx';
 import { BlankSpreadsheetRow } from '@/components/import/BlankSpreadsheetRow.jsx';
 import { readAllRecords } from '@/data/export/records.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { progressRange } from '@/lib/progress.js';
 import { recordsWorkbook } from '@/spreadsheet/export/workbook.js';
-import { runRead } from '@/state/database.js';
+import { runLongJob } from '@/state/database.js';
 import { withProgress } from '@/state/progress.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppButton,
   AppText,
@@ -33,7 +33,7 @@ export default function ExportScreen() {
   const { t } = locale;
   const [make] = useAction(async () => {
     const file = await withProgress('exporting', async (report) => {
-      const records = await runRead(readAllRecords, progressRange(report, 0, 0.2));
+      const records = await runLongJob(readAllRecords, progressRange(report, 0, 0.2));
       return recordsWorkbook(records, locale, progressRange(report, 0.4, 1));
     });
     openSheet(FileReadySheet, { file });

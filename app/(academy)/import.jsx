@@ -6,9 +6,9 @@ import { BlankSpreadsheetRow } from '@/components/import/BlankSpreadsheetRow.jsx
 import { ImportPreview } from '@/components/import/ImportPreview.jsx';
 import { readAcademyForImport } from '@/data/import/importStudents.js';
 import { chooseFile } from '@/device/files';
+import { useLocale } from '@/i18n/useLocale.js';
 import { openSpreadsheet } from '@/spreadsheet/import/file.js';
 import { withProgress } from '@/state/progress.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { AppButton, EmptyMessage, PageFrame, ScrollBody } from '@/ui/index.js';
 

@@ -5,7 +5,7 @@ import { startPayment } from '@/components/payments/PaymentSheet.jsx';
 import { NoStudents } from '@/components/students/NoStudents.jsx';
 import { StudentListItem } from '@/components/students/StudentListItem.jsx';
 import { searchStudents } from '@/data/students/studentList.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { usePagedRead } from '@/state/useRead.js';
 import { PageFrame, SearchInput, goBack } from '@/ui/index.js';
 

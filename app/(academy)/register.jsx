@@ -1,7 +1,6 @@
 // A class's register for one day. A tap redraws its own row and the counts, and nothing else.
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWindowDimensions } from 'react-native';
-import { useStore } from 'zustand';
 import { AttendanceCounts } from '@/components/attendance/AttendanceCounts.jsx';
 import { ClassStudentRow, NoClassStudents } from '@/components/classes/ClassStudentRow.jsx';
 import { DayStepper, useRouteDay } from '@/components/common/DayStepper.jsx';
@@ -9,10 +8,10 @@ import { DraftPage } from '@/components/common/DraftPage.jsx';
 import { ReadPage } from '@/components/common/ReadResult.jsx';
 import { runAction } from '@/components/common/actions.js';
 import { readRegister, saveRegister } from '@/data/attendance/registers.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { countAttendance } from '@/rules/attendance.js';
 import { runWrite } from '@/state/database.js';
-import { draftValue, openDraft, useDraftRow } from '@/state/drafts.js';
-import { useLocale } from '@/state/useLocale.js';
+import { draftValue, useDraftChanges, useDraftRow, useSheetDraft } from '@/state/sheetDrafts.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,
@@ -26,11 +25,6 @@ import {
 const SEGMENTS_WIDTH = 165;
 const FILLS = { present: 'good', absent: 'bad', leave: 'gold' };
 
-async function readRegisterAndDraft(db, classId, date) {
-  const register = await readRegister(db, classId, date);
-  return { ...register, draft: await openDraft(`register/${register.classGroup.uuid}/${date}`) };
-}
-
 function marksOf(students, changes) {
   return Object.fromEntries(students.map(({ id, mark }) => [id, draftValue(changes, id, mark)]));
 }
@@ -38,7 +32,7 @@ function marksOf(students, changes) {
 export default function RegisterScreen() {
   const { t } = useLocale();
   const [date, setDate] = useRouteDay();
-  const result = useRead(readRegisterAndDraft, Number(useLocalSearchParams().classId), date);
+  const result = useRead(readRegister, Number(useLocalSearchParams().classId), date);
   return (
     <ReadPage result={result} title={t('more.attendance')}>
       {(register) => <RegisterForm {...register} onDate={setDate} />}
@@ -46,13 +40,14 @@ export default function RegisterScreen() {
   );
 }
 
-function RegisterForm({ classGroup, date, saved, students, draft, onDate }) {
+function RegisterForm({ classGroup, date, saved, students, onDate }) {
+  const draft = useSheetDraft(`register/${classGroup.uuid}/${date}`);
   const { t, joinDetails } = useLocale();
   const markAllPresent = () =>
     runAction(() => draft.change(Object.fromEntries(students.map(({ id }) => [id, 'present']))));
 
   async function writeRegister() {
-    const marks = marksOf(students, draft.store.getState());
+    const marks = marksOf(students, draft.changes());
     await runWrite(saveRegister, classGroup.id, date, marks);
     return countAttendance(Object.values(marks));
   }
@@ -96,7 +91,7 @@ function RegisterForm({ classGroup, date, saved, students, draft, onDate }) {
 }
 
 function RunningCounts({ students, draft }) {
-  const marks = Object.values(marksOf(students, useStore(draft.store)));
+  const marks = Object.values(marksOf(students, useDraftChanges(draft)));
   return (
     <AttendanceCounts
       counts={countAttendance(marks)}

@@ -3,8 +3,9 @@ import { ReadPage } from '@/components/common/ReadResult.jsx';
 import { ReminderChecklist } from '@/components/messages/ReminderChecklist.jsx';
 import { RoundFinished, RoundStep } from '@/components/messages/RoundSteps.jsx';
 import { ProOnly } from '@/components/pro/ProOnly.jsx';
-import { readReminderRound } from '@/state/reminderRound.js';
-import { useLocale } from '@/state/useLocale.js';
+import { readReminderRound } from '@/data/messages/reminderRound.js';
+import { useLocale } from '@/i18n/useLocale.js';
+import { useReminderRound } from '@/state/reminderRound.js';
 import { useRead } from '@/state/useRead.js';
 
 export default function RemindersScreen() {
@@ -16,9 +17,12 @@ export default function RemindersScreen() {
 }
 
 function ReminderRound() {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   return (
-    <ReadPage result={useRead(readReminderRound)} title={t('more.reminders')}>
+    <ReadPage
+      result={useRead(readReminderRound, useReminderRound(), language)}
+      title={t('more.reminders')}
+    >
       {({ overdue, progress, next }) => {
         if (next) return <RoundStep progress={progress} next={next} />;
         return progress ? (

@@ -10,7 +10,7 @@ import { ClassAttendanceRow } from '@/components/reports/ClassAttendanceRow.jsx'
 import { MonthFigures } from '@/components/reports/MonthFigures.jsx';
 import { TrendChart } from '@/components/reports/TrendChart.jsx';
 import { readMonthReport } from '@/data/reports/monthReport.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,

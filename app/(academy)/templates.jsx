@@ -11,9 +11,10 @@ import {
   updateMessageLanguage,
 } from '@/data/messages/templates.js';
 import { defaultTemplate } from '@/i18n/messageText.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { MESSAGE_CHANNELS, MESSAGE_KINDS } from '@/rules/templates.js';
 import { runWrite, useAcademy } from '@/state/database.js';
-import { getLocale, useLocale } from '@/state/useLocale.js';
+import { getLocale } from '@/state/locale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppIcon,

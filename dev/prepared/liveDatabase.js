@@ -2,9 +2,10 @@
 import { backupDatabaseAsync, deserializeDatabaseAsync } from 'expo-sqlite';
 import { readAcademy } from '../../src/data/settings/academy.js';
 import { openLiveDatabase as openUnprepared } from '../../src/db/liveDatabase.js';
+import { upgradeSchema } from '../../src/db/migrate.js';
 
-export async function openLiveDatabase() {
-  const connection = await openUnprepared();
+export async function openLiveDatabase(upgrade) {
+  const connection = await openUnprepared(upgrade);
   if (!globalThis.preparedDatabase || (await readAcademy(connection))) return connection;
   const supplied = await fetch(globalThis.preparedDatabase);
   const sourceDatabase = await deserializeDatabaseAsync(
@@ -12,5 +13,6 @@ export async function openLiveDatabase() {
   );
   await backupDatabaseAsync({ sourceDatabase, destDatabase: connection.database });
   await sourceDatabase.closeAsync();
+  await upgradeSchema(connection, upgrade);
   return connection;
 }

@@ -1,4 +1,6 @@
 // Plays a written history on a new database, and reports the ledgers as the app would show them.
+import fs from 'node:fs';
+import path from 'node:path';
 import { confirmDate } from '../../src/data/fees/billing.js';
 import { readLedger } from '../../src/data/fees/ledger.js';
 import { readCollection } from '../../src/data/payments/collection.js';
@@ -8,13 +10,16 @@ import { EARLIEST_DAY, LATEST_DAY, dayOf } from '../../src/rules/days.js';
 import { MINOR } from '../../src/rules/money.js';
 import { Refusal } from '../../src/rules/refusal.js';
 import { openNodeDatabase } from '../nodeDatabase.js';
+import { withStartFile } from './start.js';
 import { STEPS } from './steps.js';
 
 /** Gives the gate after the last step, and the steps refused, counted from 1. */
-export async function playHistory({ academy, steps }, connection = undefined) {
+export async function playHistory({ academy, start, steps }, connection = undefined) {
   const gate = await openNodeDatabase({ connection, today: steps[0]?.on ?? dayOf(new Date()) });
-  await gate.write(createAcademy, { name: 'Replay', currency: 'Rs', ...academy });
-  await gate.write(raiseReceiptNumber, academy.firstReceipt ?? 1);
+  if (!start) {
+    await gate.write(createAcademy, { name: 'Replay', currency: 'Rs', ...academy });
+    await gate.write(raiseReceiptNumber, academy.firstReceipt ?? 1);
+  }
   const refused = [];
   for (const [index, step] of steps.entries()) {
     if (!Object.hasOwn(STEPS, step.do)) throw new Error(`Step ${index + 1}: unknown "${step.do}"`);
@@ -22,7 +27,7 @@ export async function playHistory({ academy, steps }, connection = undefined) {
       gate.today = step.on;
       await gate.write(confirmDate);
     }
-    await gate.write(STEPS[step.do], step).catch((error) => {
+    await STEPS[step.do](gate, step).catch((error) => {
       if (!(error instanceof Refusal)) throw error;
       refused.push(index + 1);
     });
@@ -60,4 +65,12 @@ export async function replayHistory(history, connection = undefined) {
   const ledgers = await gate.read(describeLedgers);
   await gate.close();
   return { ...ledgers, refused };
+}
+
+export function replayFile(file) {
+  const history = JSON.parse(fs.readFileSync(file, 'utf8'));
+  if (!history.start) return replayHistory(history);
+  return withStartFile(path.resolve(path.dirname(file), history.start), (connection) =>
+    replayHistory(history, connection),
+  );
 }

@@ -1,6 +1,5 @@
 // `npm run -s replay -- FILE…`: plays each history and prints its closing ledgers as a line of JSON.
-import { readFileSync } from 'node:fs';
-import { replayHistory } from './history.js';
+import { replayFile } from './history.js';
 
 const files = process.argv.slice(2);
 if (files.length === 0) {
@@ -9,7 +8,7 @@ if (files.length === 0) {
 }
 for (const file of files) {
   try {
-    console.log(JSON.stringify(await replayHistory(JSON.parse(readFileSync(file, 'utf8')))));
+    console.log(JSON.stringify(await replayFile(file)));
   } catch (error) {
     console.error(`${file}: ${error.message}`);
     process.exitCode = 1;

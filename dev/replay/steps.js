@@ -20,24 +20,25 @@ import { updateAcademy } from '../../src/data/settings/academy.js';
 import { readFamily } from '../../src/data/students/families.js';
 import { markLeft, restoreStudent } from '../../src/data/students/leaving.js';
 import { createStudentWithCharge, updateStudentDetails } from '../../src/data/students/students.js';
+import { DEFAULT_TIMETABLE } from '../../src/rules/classes.js';
 import { requireRecord } from '../../src/rules/refusal.js';
-
-const TIMETABLE = { days: [1, 2, 3, 4, 5], startTime: '16:00', endTime: '17:00' };
 
 function given(fields) {
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 }
 
-async function idNamed(db, table, name) {
-  return requireRecord(await db.first(`SELECT id FROM ${table} WHERE name = ?`, [name])).id;
+async function idNamed(gate, table, name) {
+  return requireRecord(
+    await gate.connection.first(`SELECT id FROM ${table} WHERE name = ?`, [name]),
+  ).id;
 }
 
-function studentOf(db, step) {
-  return idNamed(db, 'Student', step.student);
+function studentOf(gate, step) {
+  return idNamed(gate, 'Student', step.student);
 }
 
-export async function dueOf(db, step) {
-  const dues = await readLedger(db, await studentOf(db, step));
+export async function dueOf(gate, step) {
+  const dues = await gate.read(readLedger, await studentOf(gate, step));
   return requireRecord(
     dues.find((due) => due.month === step.month && due.name === (step.name ?? null)),
   ).id;
@@ -50,46 +51,52 @@ function discountFields(discount) {
   return { discountType: discountValue === '0' ? 'none' : kind, discountValue };
 }
 
-async function studentFields(db, step) {
+async function studentFields(gate, step) {
   const classIds =
     step.classes &&
-    (await Promise.all(step.classes.map((name) => idNamed(db, 'ClassGroup', name))));
+    (await Promise.all(step.classes.map((name) => idNamed(gate, 'ClassGroup', name))));
   return given({ classIds, phone: step.phone, ...discountFields(step.discount) });
 }
 
 export const STEPS = {
-  open: catchUpBilling,
-  settings: (db, { feeDay, graceDays }) => updateAcademy(db, given({ feeDay, graceDays })),
-  addClass: (db, step) =>
-    createClassGroup(db, { ...TIMETABLE, name: step.class, monthlyFee: step.fee }),
-  async editClass(db, step) {
-    const classId = await idNamed(db, 'ClassGroup', step.class);
-    await updateClassGroup(db, classId, given({ monthlyFee: step.fee, active: step.active }));
-    if (step.thisMonth) await repriceThisMonth(db, await readEnrolledIds(db, classId));
+  open: (gate) => gate.write(catchUpBilling),
+  settings: (gate, { feeDay, graceDays }) =>
+    gate.write(updateAcademy, given({ feeDay, graceDays })),
+  addClass: (gate, step) =>
+    gate.write(createClassGroup, { ...DEFAULT_TIMETABLE, name: step.class, monthlyFee: step.fee }),
+  async editClass(gate, step) {
+    const classId = await idNamed(gate, 'ClassGroup', step.class);
+    await gate.write(
+      updateClassGroup,
+      classId,
+      given({ monthlyFee: step.fee, active: step.active }),
+    );
+    if (step.thisMonth)
+      await gate.write(repriceThisMonth, await gate.read(readEnrolledIds, classId));
   },
-  addStudent: async (db, step) =>
-    createStudentWithCharge(db, {
-      ...(await studentFields(db, step)),
+  addStudent: async (gate, step) =>
+    gate.write(createStudentWithCharge, {
+      ...(await studentFields(gate, step)),
       name: step.student,
-      joinDate: step.joined ?? db.today,
+      joinDate: step.joined ?? gate.today,
       billFrom: step.billFrom,
     }),
-  async editStudent(db, step) {
-    const studentId = await studentOf(db, step);
-    await updateStudentDetails(db, studentId, await studentFields(db, step));
-    if (step.thisMonth) await repriceThisMonth(db, [studentId]);
+  async editStudent(gate, step) {
+    const studentId = await studentOf(gate, step);
+    await gate.write(updateStudentDetails, studentId, await studentFields(gate, step));
+    if (step.thisMonth) await gate.write(repriceThisMonth, [studentId]);
   },
-  leave: async (db, step) => markLeft(db, [await studentOf(db, step)]),
-  restore: async (db, step) => restoreStudent(db, await studentOf(db, step)),
-  async pay(db, step) {
-    const family = (await readFamily(db, await studentOf(db, step))).map(({ id }) => id);
-    return createPayment(db, step.family ? family : family.slice(0, 1), step);
+  leave: async (gate, step) => gate.write(markLeft, [await studentOf(gate, step)]),
+  restore: async (gate, step) => gate.write(restoreStudent, await studentOf(gate, step)),
+  async pay(gate, step) {
+    const family = (await gate.read(readFamily, await studentOf(gate, step))).map(({ id }) => id);
+    return gate.write(createPayment, step.family ? family : family.slice(0, 1), step);
   },
-  deleteReceipt: (db, step) => deletePayment(db, step.receipt),
-  pastDue: async (db, step) => createPastDue(db, await studentOf(db, step), step),
-  editMonth: async (db, step) => updateDueAmount(db, await dueOf(db, step), step),
-  waive: async (db, step) => waiveDue(db, await dueOf(db, step), step),
-  unwaive: async (db, step) => undoWaiver(db, await dueOf(db, step)),
-  charge: async (db, step) => createCharge(db, [await studentOf(db, step)], step),
-  refund: async (db, step) => createRefund(db, await studentOf(db, step), step),
+  deleteReceipt: (gate, step) => gate.write(deletePayment, step.receipt),
+  pastDue: async (gate, step) => gate.write(createPastDue, await studentOf(gate, step), step),
+  editMonth: async (gate, step) => gate.write(updateDueAmount, await dueOf(gate, step), step),
+  waive: async (gate, step) => gate.write(waiveDue, await dueOf(gate, step), step),
+  unwaive: async (gate, step) => gate.write(undoWaiver, await dueOf(gate, step)),
+  charge: async (gate, step) => gate.write(createCharge, [await studentOf(gate, step)], step),
+  refund: async (gate, step) => gate.write(createRefund, await studentOf(gate, step), step),
 };

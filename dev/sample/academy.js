@@ -10,7 +10,9 @@ import { createPayment } from '../../src/data/payments/payments.js';
 import { createAcademy } from '../../src/data/settings/academy.js';
 import { markLeft } from '../../src/data/students/leaving.js';
 import { createStudents } from '../../src/data/students/students.js';
+import { defineWrite } from '../../src/db/jobs.js';
 import { groupBy, sumBy } from '../../src/lib/lists.js';
+import { DEFAULT_TIMETABLE } from '../../src/rules/classes.js';
 import { dayInMonth, monthOf, shiftDay, shiftMonth, weekdayOf } from '../../src/rules/days.js';
 import { WAS_ABSENT } from '../../src/rules/marks.js';
 import { MINOR } from '../../src/rules/money.js';
@@ -21,29 +23,36 @@ const CLASS_SIZE = 28;
 const METHODS = ['cash', 'cash', 'cash', 'cash', 'wallet_a', 'wallet_b', 'bank'];
 
 /** Fills an empty database with `students` active students and `months` of history up to today. */
-export async function fillSampleAcademy(db, { students, months, seed = 1, language = 'en' }) {
-  const first = dayInMonth(shiftMonth(monthOf(db.today), 1 - months), 1);
-  const gate = { ...db, today: first, pro: true };
-  const term = { gate, random: seededRandom(seed), language, size: students, lastDay: db.today };
-  await createAcademy(gate, { name: ACADEMY[language], currency: 'Rs', feeDay: 5, graceDays: 10 });
-  term.classes = await createSampleClasses(term);
-  term.students = await createSampleStudents(term, students + Math.round(students / 25));
+export const fillSampleAcademy = defineWrite(
+  async (db, { students, months, seed = 1, language = 'en' }) => {
+    const first = dayInMonth(shiftMonth(monthOf(db.today), 1 - months), 1);
+    const gate = { ...db, today: first, pro: true };
+    const term = { gate, random: seededRandom(seed), language, size: students, lastDay: db.today };
+    await createAcademy(gate, {
+      name: ACADEMY[language],
+      currency: 'Rs',
+      feeDay: 5,
+      graceDays: 10,
+    });
+    term.classes = await createSampleClasses(term);
+    term.students = await createSampleStudents(term, students + Math.round(students / 25));
 
-  for (; gate.today <= db.today; gate.today = shiftDay(gate.today, 1)) {
-    const day = Number(gate.today.slice(8));
-    await catchUpBilling(gate);
-    if (day === 1) await startMonth(term);
-    for (const student of term.payingOn.get(day) ?? []) await collectFrom(term, student);
-    await takeRegisters(term);
-    if (day === 24) await createSampleTests(term);
-  }
-  gate.today = db.today;
-  await markLeft(
-    gate,
-    term.students.slice(students).map(({ id }) => id),
-    { forgiveThisMonth: true },
-  );
-}
+    for (; gate.today <= db.today; gate.today = shiftDay(gate.today, 1)) {
+      const day = Number(gate.today.slice(8));
+      await catchUpBilling(gate);
+      if (day === 1) await startMonth(term);
+      for (const student of term.payingOn.get(day) ?? []) await collectFrom(term, student);
+      await takeRegisters(term);
+      if (day === 24) await createSampleTests(term);
+    }
+    gate.today = db.today;
+    await markLeft(
+      gate,
+      term.students.slice(students).map(({ id }) => id),
+      { forgiveThisMonth: true },
+    );
+  },
+);
 
 async function createSampleClasses({ gate, random, language, size }) {
   const classes = [];
@@ -52,7 +61,7 @@ async function createSampleClasses({ gate, random, language, size }) {
     const hour = 15 + (index % 5);
     const classGroup = {
       name: COURSES[index % COURSES.length][language] + (batch ? ` (${batch + 1})` : ''),
-      days: [1, 2, 3, 4, 5, 6],
+      days: DEFAULT_TIMETABLE.days,
       startTime: `${hour}:00`,
       endTime: `${hour + 1}:00`,
       monthlyFee: random.pick([1500, 2000, 2500, 3000]),

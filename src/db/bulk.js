@@ -22,17 +22,21 @@ export async function insertRows(db, table, rows, ending = '') {
   if (rows.length === 0) return [];
   const columns = Object.keys(rows[0]);
   const sql = `INSERT INTO ${table} (${columns.join(', ')}) ${rowsOf(columns)} WHERE true ${ending}`;
-  return db.all(sql, packed(rows, columns));
+  if (ending.includes('RETURNING')) return db.all(sql, packed(rows, columns));
+  await db.run(sql, packed(rows, columns));
+  return [];
 }
 
-/** Writes each object's other keys to the row with its `id`. */
+/** Writes each object's other keys to the row with its `id`, unless it has those values already. */
 export async function updateRows(db, table, rows) {
   if (rows.length === 0) return;
   const columns = Object.keys(rows[0]);
-  const changes = columns.filter((name) => name !== 'id').map((name) => `${name} = given.${name}`);
+  const names = columns.filter((name) => name !== 'id');
+  const of = (source) => `(${names.map((name) => `${source}.${name}`).join(', ')})`;
   await db.run(
-    `UPDATE ${table} SET ${changes.join(', ')}
-     FROM (${rowsOf(columns)}) AS given WHERE ${table}.id = given.id`,
+    `UPDATE ${table} SET (${names.join(', ')}) = ${of('given')}
+     FROM (${rowsOf(columns)}) AS given 
+     WHERE ${table}.id = given.id AND ${of(table)} IS NOT ${of('given')}`,
     packed(rows, columns),
   );
 }

@@ -4,7 +4,7 @@
  * @typedef {object} Connection One connection. Parameters are an array for `?`, or an object for `$name`.
  * @property {(sql: string, params?: object) => Promise<object[]>} all
  * @property {(sql: string, params?: object) => Promise<object | null>} first
- * @property {(sql: string, params?: object) => Promise<void>} run
+ * @property {(sql: string, params?: object) => Promise<number>} run gives the rows changed
  * @property {(sql: string) => Promise<void>} script several statements, with no parameters
  * @property {() => Promise<void>} close
  */

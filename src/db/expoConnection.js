@@ -17,7 +17,7 @@ export function wrapExpoDatabase(database) {
     all,
     // Stepping to the end lets a write with RETURNING finish, and report any error, before we go on.
     first: async (sql, params) => (await all(sql, params))[0] ?? null,
-    run: async (sql, params) => void (await database.runAsync(sql, bindable(params))),
+    run: async (sql, params) => (await database.runAsync(sql, bindable(params))).changes,
     script: (sql) => database.execAsync(sql),
     close: () => database.closeAsync(),
   };

@@ -10,6 +10,7 @@
  * @property {(folder: string, name: string, to: string) => Promise<void>} move never leaves half a file
  * @property {(folder: string, name: string) => Promise<void>} remove
  * @property {(db: Connection) => Promise<Uint8Array>} snapshot a consistent copy of a database, without WAL
+ * @property {(db: Connection, folder: string, name: string) => Promise<void>} copyDatabase saves such a copy
  * @property {(pieces: Uint8Array[]) => Promise<Connection>} stage opens such a copy, apart from the records
  * @property {(db: Connection, source: Connection) => Promise<void>} overwrite all of `db`, in one transaction
  */
@@ -17,6 +18,8 @@
 export const PHOTOS = 'photos';
 /** Whole archives of what each restore replaced. */
 export const SAFETY = 'safety';
+/** Copies of the database, made before it is upgraded. */
+export const COPIES = 'copies';
 /** Databases that could not be read, kept when a restore took their place. */
 export const UNREADABLE = 'set-aside';
 /** The backup on its way to the share sheet or a folder. */

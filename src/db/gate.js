@@ -1,28 +1,55 @@
-// The write gate: one queue in front of one connection, and one transaction for each change.
+// The gate: one queue in front of one connection, and one transaction for each change.
 import { createQueue } from '../lib/queue.js';
 import { inTransaction } from './connection.js';
+import { startJobSession } from './jobSession.js';
 
 /**
- * Each job is a function that takes `db` first: the app store, plus what `context()` says as the job
- * starts (`today` and `pro`). A job therefore sees one date, even if it runs across midnight.
+ * Each job's `db` also has what `context()` gives as it starts (`today` and `pro`), so a job sees
+ * one date even across midnight. `beforeWrite` is the job that every write starts with.
  */
-export function openGate(connection, context) {
+export function openGate(connection, { context, beforeWrite }) {
   const listeners = new Set();
-  const queue = createQueue();
-  const enqueue = (job) => queue(() => job({ ...connection, ...context() }));
+  const enqueue = createQueue();
+  let running = null;
 
-  async function announced(job) {
-    const result = await enqueue(job);
-    listeners.forEach((listener) => listener());
-    return result;
+  async function runInQueue(kind, job, work) {
+    if ((job.kind ?? 'read') !== kind)
+      throw new Error(`A ${job.kind ?? 'read'} was run as a ${kind}`);
+    // If the running job made this call, each now waits for the other.
+    const possibleCaller = running;
+    possibleCaller?.watchForStall();
+    return enqueue(async () => {
+      if (possibleCaller?.stall) throw possibleCaller.stall;
+      const session = startJobSession(connection, { kind, long: job.long });
+      running = session;
+      try {
+        const result = await work(session, { ...session.db, ...context() });
+        if (kind === 'write' && session.changed) listeners.forEach((listener) => listener());
+        return result;
+      } finally {
+        running = null;
+      }
+    });
+  }
+
+  function runAsIs(kind, job, args) {
+    return runInQueue(kind, job, (session, db) => session.run(() => job(db, ...args)));
+  }
+
+  async function applyWrite(db, job, args) {
+    if (!job.setsClock) await beforeWrite(db);
+    return job(db, ...args);
   }
 
   return {
-    /** Reads wait their turn too, so that none sees half of a change. */
-    read: (job, ...args) => enqueue((db) => job(db, ...args)),
-    write: (job, ...args) => announced((db) => inTransaction(connection, () => job(db, ...args))),
-    /** For a change that cannot run inside a transaction, such as replacing the whole database. */
-    replace: (job, ...args) => announced((db) => job(db, ...args)),
+    /** Reads wait in the queue too, so that none sees half of a change. */
+    read: (job, ...args) => runAsIs('read', job, args),
+    write: (job, ...args) =>
+      runInQueue('write', job, (session, db) =>
+        inTransaction(connection, () => session.run(() => applyWrite(db, job, args))),
+      ),
+    longJob: (job, ...args) => runAsIs('longJob', job, args),
+    /** `listener` is called after each write that changed a row. */
     onChange: (listener) => listeners.add(listener),
     close() {
       listeners.clear();

@@ -3,11 +3,12 @@ import { CONNECTION_SETTINGS } from './connection.js';
 import { LIVE_FILE, openExpoConnection } from './expoConnection.js';
 import { upgradeSchema } from './migrate.js';
 
-export async function openLiveDatabase() {
+/** `upgrade` is the options of `upgradeSchema`. */
+export async function openLiveDatabase(upgrade) {
   const connection = await openExpoConnection(LIVE_FILE);
   try {
     await connection.script(CONNECTION_SETTINGS);
-    await upgradeSchema(connection);
+    await upgradeSchema(connection, upgrade);
     return connection;
   } catch (error) {
     await connection.close();

@@ -23,6 +23,10 @@ export const fileStore = {
     const file = await copyToStaging(db);
     return readBytes(file).finally(() => file.delete());
   },
+  async copyDatabase(db, folder, name) {
+    await (await copyToStaging(db)).move(appFile(folder, name), { overwrite: true });
+  },
+
   async stage(pieces) {
     const { name } = writePieces(appFile(STAGING, 'staged'), pieces);
     return openExpoConnection(name, plainPath(appFolder(STAGING)));

@@ -26,6 +26,8 @@ export const fileStore = {
   remove: (folder, name) => del(name, folderStore(folder)),
   // The browser's SQLite has no WAL, so its pages are a whole database as they stand.
   snapshot: (db) => db.database.serializeAsync(),
+  copyDatabase: async (db, folder, name) =>
+    fileStore.write(folder, name, [await fileStore.snapshot(db)]),
   stage: async (pieces) =>
     wrapExpoDatabase(await deserializeDatabaseAsync(await bytesOf(new Blob(pieces)))),
   overwrite: overwriteDatabase,

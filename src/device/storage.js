@@ -19,9 +19,19 @@ export function deleteStored(key) {
   return AsyncStorage.removeItem(stored(key));
 }
 
+async function keysUnder(prefix) {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(stored(prefix)));
+}
+
+/** Every value whose key starts with `prefix`, by the rest of its key. */
+export async function readStoredUnder(prefix) {
+  const entries = (await keysUnder(prefix)).map(async (key) => [
+    key.slice(stored(prefix).length),
+    JSON.parse(await AsyncStorage.getItem(key)),
+  ]);
+  return Object.fromEntries(await Promise.all(entries));
+}
+
 export async function deleteStoredUnder(prefix) {
-  const keys = await AsyncStorage.getAllKeys();
-  await Promise.all(
-    keys.filter((key) => key.startsWith(stored(prefix))).map((key) => AsyncStorage.removeItem(key)),
-  );
+  await Promise.all((await keysUnder(prefix)).map((key) => AsyncStorage.removeItem(key)));
 }

@@ -11,6 +11,9 @@ import {
 import { formatAmount } from './money.js';
 import { Refusal } from './refusal.js';
 
+export const DEFAULT_TIMETABLE = { days: [1, 2, 3, 4, 5, 6], startTime: '16:00', endTime: '17:00' };
+export const NEW_CLASS = { name: '', ...DEFAULT_TIMETABLE, monthlyFee: '', active: true };
+
 const timeField = parsedBy((time) => {
   if (!/^([01]\d|2[0-3]):[0-5]\d$/.test(time)) throw new Refusal('badTime');
   return time;

@@ -4,7 +4,7 @@ import { createBackupFile, zipUnreadableFiles } from '../data/backup/create.js';
 import { OUTBOX, UNREADABLE } from '../db/fileStore.js';
 import { fileStore } from '../device/fileStore';
 import { updateBackupLog, useBackupLog } from './backupLog.js';
-import { runRead, useDatabase } from './database.js';
+import { runLongJob, useDatabase } from './database.js';
 import { usePreferences } from './preferences.js';
 import { withProgress } from './progress.js';
 
@@ -26,7 +26,7 @@ async function fromOutbox(name) {
 export async function backUp() {
   const { academy, today } = useDatabase.getState();
   const name = await withProgress('backingUp', (report) =>
-    runRead(createBackupFile, fileStore, { ...archiveInfo(), report }),
+    runLongJob(createBackupFile, fileStore, { ...archiveInfo(), report }),
   );
   return {
     outgoing: await fromOutbox(name),

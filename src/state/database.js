@@ -2,13 +2,16 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { catchUpBilling, confirmDate } from '../data/fees/billing.js';
+import { openAcademyGate } from '../data/gate.js';
 import { readAcademy } from '../data/settings/academy.js';
-import { openGate } from '../db/gate.js';
+import { COPIES } from '../db/fileStore.js';
 import { openLiveDatabase } from '../db/liveDatabase.js';
 import { NewerSchemaError } from '../db/migrate.js';
 import { completeSwap } from '../device/databaseSwap';
+import { fileStore } from '../device/fileStore';
 import { dayOf } from '../rules/days.js';
 import { Refusal } from '../rules/refusal.js';
+import { logAppError } from './errorLog.js';
 import { useEntitlement } from './pro.js';
 
 /** The app's one clock. */
@@ -44,26 +47,31 @@ export function runWrite(job, ...args) {
   return useDatabase.getState().gate.write(job, ...args);
 }
 
-/** Runs a function of `src/data` that replaces the whole database, and waits for the new academy. */
-export async function runReplace(job, ...args) {
-  const { gate } = useDatabase.getState();
-  await gate.replace(job, ...args);
-  await announce(gate);
+/** Runs a backup, an export or other work on the whole database. */
+export function runLongJob(job, ...args) {
+  return useDatabase.getState().gate.longJob(job, ...args);
 }
 
-function explained(cause) {
+/** Runs a long job that replaces the whole database, and waits for the new academy. */
+export async function runReplace(job, ...args) {
+  const { gate } = useDatabase.getState();
+  await gate.longJob(job, ...args);
+  await reloadAcademy(gate);
+}
+
+function openFailure(cause) {
   if (cause instanceof NewerSchemaError) return new Refusal('newerDatabase', {}, { cause });
   const elsewhere = /NoModificationAllowed|Access Handle/.test(String(cause));
   return new Refusal(elsewhere ? 'openElsewhere' : 'databaseWontOpen', {}, { cause });
 }
 
 function setFailure(error) {
-  console.error(error);
-  useDatabase.setState({ failure: explained(error) });
+  logAppError(error);
+  useDatabase.setState({ failure: openFailure(error) });
 }
 
 /** Bills what is due, and tells whether the phone's date has to be confirmed first. */
-async function billOrDoubt(gate) {
+async function tryBilling(gate) {
   try {
     await gate.write(catchUpBilling);
     return false;
@@ -77,10 +85,14 @@ export function refreshScreens() {
   useDatabase.setState(({ revision }) => ({ revision: revision + 1, today: currentDay() }));
 }
 
-async function announce(gate) {
+async function reloadAcademy(gate) {
   refreshScreens();
   const academy = await gate.read(readAcademy);
   if (!shallow(academy, useDatabase.getState().academy)) useDatabase.setState({ academy });
+}
+
+function saveCopy(connection) {
+  return fileStore.copyDatabase(connection, COPIES, 'before-upgrade.db');
 }
 
 /** Never rejects: what went wrong is put in `failure`, for the screen that explains it. */
@@ -89,8 +101,8 @@ export async function openAppDatabase() {
     await closeAppDatabase();
     await completeSwap();
     const context = () => ({ today: currentDay(), pro: useEntitlement.getState().active });
-    const gate = openGate(await openLiveDatabase(), context);
-    gate.onChange(() => announce(gate).catch(setFailure));
+    const gate = openAcademyGate(await openLiveDatabase({ saveCopy }), context);
+    gate.onChange(() => reloadAcademy(gate).catch(setFailure));
     useDatabase.setState({ gate });
     useDatabase.setState({
       academy: await gate.read(readAcademy),
@@ -109,18 +121,18 @@ export async function closeAppDatabase() {
   await gate?.close();
 }
 
-let turnedTo = null;
+let startedDay = null;
 
 /** For opening, returning to the foreground, and midnight. */
 export async function startDay() {
   const { gate, academy } = useDatabase.getState();
-  turnedTo = currentDay();
-  useDatabase.setState({ today: turnedTo });
-  if (gate && academy) useDatabase.setState({ dateUnconfirmed: await billOrDoubt(gate) });
+  startedDay = currentDay();
+  if (startedDay !== useDatabase.getState().today) refreshScreens();
+  if (gate && academy) useDatabase.setState({ dateUnconfirmed: await tryBilling(gate) });
 }
 
 export function isNewDay() {
-  return turnedTo !== currentDay();
+  return startedDay !== currentDay();
 }
 
 export async function confirmPhoneDate() {

@@ -5,8 +5,8 @@ import { readStored, saveStored } from '../device/storage.js';
 import { createQueue } from '../lib/queue.js';
 import { planNotifications } from '../rules/notifications.js';
 import { useDatabase } from './database.js';
+import { getLocale } from './locale.js';
 import { savePreferences, usePreferences } from './preferences.js';
-import { getLocale } from './useLocale.js';
 
 const ASKED = 'notificationsAsked';
 

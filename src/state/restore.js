@@ -21,12 +21,13 @@ import { loadBackupLog, updateBackupLog, useBackupLog } from './backupLog.js';
 import {
   openAppDatabase,
   refreshScreens,
+  runLongJob,
   runRead,
   runReplace,
   startDay,
   useDatabase,
 } from './database.js';
-import { discardAllDrafts } from './drafts.js';
+import { deleteAllDrafts } from './drafts.js';
 import { savePreferences } from './preferences.js';
 import { withProgress } from './progress.js';
 
@@ -39,7 +40,7 @@ async function inspectBackup(file, report) {
   const staged = await stageBackup(fileStore, file, progressRange(report, 0, 0.85));
   try {
     const { failure } = useDatabase.getState();
-    const found = failure ? { unreadable: true } : await runRead(compareWithStaged, staged);
+    const found = failure ? { unreadable: true } : await runLongJob(compareWithStaged, staged);
     return { staged, undoing: file.undoing, ...found };
   } catch (error) {
     await deleteStaged(fileStore, staged);
@@ -94,11 +95,11 @@ async function finishPendingRestore() {
   const arrived = await runRead(hasStamp, stamp);
   const { safetyCopies } = arrived ? log : useBackupLog.getState();
   // Space is freed first, in case the rest needs it.
-  await runRead(clearLeftovers, fileStore, {
+  await runLongJob(clearLeftovers, fileStore, {
     safetyCopies: safetyCopies.map(({ name }) => name),
     keepPhotos,
   });
-  if (arrived) await discardAllDrafts().then(() => savePreferences(preferences));
+  if (arrived) await deleteAllDrafts().then(() => savePreferences(preferences));
   await updateBackupLog({ ...(arrived && log), pendingRestore: null });
 }
 

@@ -1,8 +1,8 @@
 // How a screen shows records: it names a read, and is given the result again after every change.
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { Refusal } from '../rules/refusal.js';
 import { useDatabase } from './database.js';
+import { logAppError } from './errorLog.js';
 
 const FIRST_SCREENFUL = 20;
 
@@ -29,7 +29,7 @@ export function useRead(job, ...args) {
     gate.read(job, ...JSON.parse(key)).then(
       (data) => show({ data }),
       (error) => {
-        if (!(error instanceof Refusal)) console.error(error);
+        logAppError(error);
         show({ error });
       },
     );

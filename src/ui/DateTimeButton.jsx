@@ -2,8 +2,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useLocale } from '../i18n/useLocale.js';
 import { Touchable } from './buttons.jsx';
 import { showDialog } from './overlays.js';
 import { useTheme } from './theme.jsx';
@@ -12,7 +12,7 @@ const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
 /** `latest` is the last day that can be picked. */
 export function DateTimeButton({ label, mode = 'date', value, latest, onChange, children }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   async function pick() {
     const choose = (moment) => onChange(dayjs(moment).format(FORMATS[mode]));
@@ -25,8 +25,8 @@ export function DateTimeButton({ label, mode = 'date', value, latest, onChange, 
       DateTimePickerAndroid.open({ ...picker, onValueChange: (event, moment) => choose(moment) });
       return;
     }
-    let turnedTo = picker.value;
-    const wheel = <Wheel {...picker} onTurn={(moment) => (turnedTo = moment)} />;
+    let startedDay = picker.value;
+    const wheel = <Wheel {...picker} onTurn={(moment) => (startedDay = moment)} />;
     if (
       await showDialog({
         title: label,
@@ -34,7 +34,7 @@ export function DateTimeButton({ label, mode = 'date', value, latest, onChange, 
         choices: [{ title: t('common.done'), value: true }],
       })
     ) {
-      choose(turnedTo);
+      choose(startedDay);
     }
   }
 
@@ -47,9 +47,9 @@ export function DateTimeButton({ label, mode = 'date', value, latest, onChange, 
 
 function Wheel({ value, onTurn, ...picker }) {
   const [moment, setMoment] = useState(value);
-  function turn(event, turnedTo) {
-    setMoment(turnedTo);
-    onTurn(turnedTo);
+  function turn(event, startedDay) {
+    setMoment(startedDay);
+    onTurn(startedDay);
   }
   return (
     <DateTimePicker

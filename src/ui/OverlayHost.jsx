@@ -1,8 +1,8 @@
 // Draws the sheet, the dialog and the confirmation over the screens.
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '../i18n/useLocale.js';
 import { AppIcon, AppText, Subheading } from './AppText.jsx';
 import { Layer } from './Layer';
 import { AppButton } from './buttons.jsx';
@@ -34,7 +34,7 @@ export function OverlayHost({ children }) {
 }
 
 function ChoiceDialog({ question: { title, body, content, choices, dismiss, answer } }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
   useBackKey(() => answer());
   return (

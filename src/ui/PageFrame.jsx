@@ -1,9 +1,9 @@
 // A screen: the header, a body clear of the keyboard and the phone's bars, and a fixed footer.
 import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '../i18n/useLocale.js';
 import { AppText } from './AppText.jsx';
 import { IconOnlyButton } from './buttons.jsx';
 import { HStack, VStack } from './layout.jsx';
@@ -33,7 +33,7 @@ export function PageFrame({
   footer,
   children,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();

@@ -1,8 +1,8 @@
 // Labelled inputs, each with its error beside it.
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
+import { useLocale } from '../i18n/useLocale.js';
 import { AppIcon, AppText } from './AppText.jsx';
 import { DateTimeButton } from './DateTimeButton';
 import { IconOnlyButton, Touchable } from './buttons.jsx';
@@ -94,7 +94,7 @@ export function TextField({ label, error, hint, ...box }) {
 }
 
 export function SearchInput({ label, value, onChange, ...box }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const clear = (
     <IconOnlyButton
       icon="close-circle"

@@ -1,7 +1,7 @@
 // Things that only tell: tags, bars, figures, notices and empty states.
 import { Children } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useLocale } from '../i18n/useLocale.js';
 import { AppIcon, AppText } from './AppText.jsx';
 import { AppButton, Touchable } from './buttons.jsx';
 import { HStack, VStack } from './layout.jsx';
@@ -144,7 +144,7 @@ export function EmptyMessage({ icon, title, detail, children }) {
 }
 
 export function LoadingIndicator() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <ActivityIndicator
       aria-label={t('common.waiting')}

@@ -16,6 +16,11 @@ export function closeSheet() {
   useOverlays.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, closing: true } }));
 }
 
+export function closeAllOverlays() {
+  useOverlays.getState().questions.forEach((question) => question.answer());
+  useOverlays.setState(useOverlays.getInitialState());
+}
+
 /**
  * Asks in a dialog, and gives the `value` of the choice made, or undefined for none. `choices` are
  * `{ title, value, kind }`. `body` is text, `content` any element, and `dismiss` names the way out.

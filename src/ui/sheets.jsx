@@ -1,9 +1,9 @@
 // The bottom sheet. It is drawn in the app's own tree, not a modal, so that dialogs, the share
 // sheet and the camera can open over it at any moment.
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
+import { useLocale } from '../i18n/useLocale.js';
 import { AppText, Subheading } from './AppText.jsx';
 import { IconOnlyButton } from './buttons.jsx';
 import { HStack, ListGroup, VStack } from './layout.jsx';
@@ -17,7 +17,7 @@ const SheetContext = createContext(null);
 const BACKDROP = { accessible: false, focusable: false, tabIndex: -1 };
 
 export function SheetHost({ sheet: { key, Content, props, closing } }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const drawer = useRef(null);
   const [unsaved, setUnsaved] = useState(false);
 
@@ -54,7 +54,7 @@ export function SheetHost({ sheet: { key, Content, props, closing } }) {
 
 /** A sheet's heading, scrolling body and fixed `footer`. While `unsaved`, closing asks first. */
 export function SheetFrame({ title, detail, lead, unsaved = false, footer, children }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
   const { dismiss, setUnsaved } = useContext(SheetContext);
   useEffect(() => setUnsaved(unsaved), [setUnsaved, unsaved]);

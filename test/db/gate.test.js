@@ -4,11 +4,11 @@ import { openNodeConnection, openNodeDatabase } from '../../dev/nodeDatabase.js'
 import { moveToClass, waiveClassMonth } from '../../src/data/classes/classActions.js';
 import { catchUpBilling } from '../../src/data/fees/billing.js';
 import { createCharge } from '../../src/data/fees/dues.js';
-import { findLedgerErrors } from '../../src/data/fees/ledgerChecks.js';
 import { createPayment, deletePayment } from '../../src/data/payments/payments.js';
 import { createRefund } from '../../src/data/payments/refunds.js';
 import { markLeft } from '../../src/data/students/leaving.js';
 import { readStudent } from '../../src/data/students/studentList.js';
+import { findLedgerErrors } from '../../src/db/ledgerChecks.js';
 import { NewerSchemaError, SCHEMA_VERSION, upgradeSchema } from '../../src/db/migrate.js';
 import {
   TODAY,

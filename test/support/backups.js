@@ -11,6 +11,7 @@ import { createTest, saveTestMarks } from '../../src/data/exams/tests.js';
 import { saveExpense } from '../../src/data/expenses/expenses.js';
 import { updateStudentDetails } from '../../src/data/students/students.js';
 import { OUTBOX, PHOTOS } from '../../src/db/fileStore.js';
+import { defineWrite } from '../../src/db/jobs.js';
 import { aClass, aPayment, aStudent, databaseAfter, everyRow } from './academy.js';
 
 export const PHOTO_FOLDER = {
@@ -21,7 +22,7 @@ export const PHOTO_FOLDER = {
 /** Three students, with photos, a family's receipt, a charge and a refund. Sana owes Rs 1,000. */
 export async function smallAcademy(connection = undefined) {
   const phone = '0300-0000001';
-  const ledgers = await databaseAfter(
+  const gate = await databaseAfter(
     [
       aClass(),
       aStudent('Ali', { phone }),
@@ -34,7 +35,7 @@ export async function smallAcademy(connection = undefined) {
     ],
     connection,
   );
-  await ledgers.write(async (db) => {
+  const addOtherRecords = defineWrite(async (db) => {
     await updateStudentDetails(db, 1, { photoUri: 'ali.jpg' });
     await updateStudentDetails(db, 2, { photoUri: 'sana.jpg' });
     await saveRegister(db, 1, db.today, { 1: 'present', 2: 'absent', 3: 'leave' });
@@ -47,22 +48,23 @@ export async function smallAcademy(connection = undefined) {
     await saveTestMarks(db, testId, { 1: '40', 3: '37.5' });
     await saveExpense(db, { category: 'rent', amount: 1500 });
   });
-  return ledgers;
+  await gate.write(addOtherRecords);
+  return gate;
 }
 
 export function temporaryFolder() {
   return fs.mkdtempSync(path.join(os.tmpdir(), 'qalamdan-vault-'));
 }
 
-/** The bytes of a backup of `ledgers`, made at nine in the morning of its day. */
-export async function archiveOf(ledgers, { photos = PHOTO_FOLDER, ...preferences } = {}) {
+/** The bytes of a backup of `gate`, made at nine in the morning of its day. */
+export async function archiveOf(gate, { photos = PHOTO_FOLDER, ...preferences } = {}) {
   const root = temporaryFolder();
   const fileStore = openNodeFileStore(root);
   try {
     for (const [name, bytes] of Object.entries(photos))
       await fileStore.write(PHOTOS, name, [bytes]);
-    const name = await ledgers.read(createBackupFile, fileStore, {
-      madeAt: `${ledgers.today} 09:00`,
+    const name = await gate.longJob(createBackupFile, fileStore, {
+      madeAt: `${gate.today} 09:00`,
       preferences,
     });
     return Buffer.from(await fileStore.read(OUTBOX, name));

@@ -4,7 +4,7 @@ import { NoClasses } from '@/components/classes/NoClasses.jsx';
 import { formatTimetable } from '@/components/classes/timetable.js';
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { readClasses } from '@/data/classes/classes.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { AppText, FloatingAddButton, ListItem, PageFrame, StatusTag, VStack } from '@/ui/index.js';
 

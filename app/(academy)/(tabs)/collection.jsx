@@ -1,8 +1,8 @@
 // Collection: what came in on any day, by method.
 import { DayStepper, useRouteDay } from '@/components/common/DayStepper.jsx';
 import { CollectionList } from '@/components/payments/CollectionList.jsx';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { PageFrame } from '@/ui/index.js';
 
 export default function CollectionScreen() {

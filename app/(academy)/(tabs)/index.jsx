@@ -9,9 +9,9 @@ import { goToNewStudent } from '@/components/pro/paywall.js';
 import { MonthFigures } from '@/components/reports/MonthFigures.jsx';
 import { readHome } from '@/data/home/home.js';
 import { AdSlot } from '@/device/AdSlot.jsx';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useAcademy, useToday } from '@/state/database.js';
 import { usePro } from '@/state/pro.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppIcon,

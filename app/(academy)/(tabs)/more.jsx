@@ -1,8 +1,8 @@
 // More: the jobs that are not done every day.
 import { router } from 'expo-router';
 import { openPaywall } from '@/components/pro/paywall.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { usePro } from '@/state/pro.js';
-import { useLocale } from '@/state/useLocale.js';
 import { ListGroup, ListItem, PageFrame, ScrollBody, StatusTag } from '@/ui/index.js';
 
 const GROUPS = [

@@ -6,7 +6,7 @@ import { goToNewStudent } from '@/components/pro/paywall.js';
 import { NoStudents } from '@/components/students/NoStudents.jsx';
 import { SwipeableStudents } from '@/components/students/SwipeableStudents.jsx';
 import { searchStudents } from '@/data/students/studentList.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { usePagedRead } from '@/state/useRead.js';
 import {
   AppButton,

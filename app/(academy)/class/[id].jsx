@@ -7,8 +7,8 @@ import { formatTimetable } from '@/components/classes/timetable.js';
 import { ReadPage } from '@/components/common/ReadResult.jsx';
 import { ClassTestsTab } from '@/components/exams/TestList.jsx';
 import { readClassPage } from '@/data/classes/classActions.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { AppText, FigureText, HStack, PageFrame, Surface, UnderlinedTabs } from '@/ui/index.js';
 

@@ -15,14 +15,14 @@ import { offerRepricing } from '@/components/fees/offerRepricing.jsx';
 import {
   createClassGroup,
   deleteClassGroup,
-  readClass,
+  readClassForm,
   readEnrolledIds,
   updateClassGroup,
 } from '@/data/classes/classes.js';
-import { classFormValues, classSchema } from '@/rules/classes.js';
+import { useLocale } from '@/i18n/useLocale.js';
+import { classSchema } from '@/rules/classes.js';
 import { WEEK } from '@/rules/days.js';
 import { runRead, runWrite } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   DeleteButton,
@@ -35,25 +35,12 @@ import {
   showSnackbar,
 } from '@/ui/index.js';
 
-const NEW_CLASS = {
-  name: '',
-  days: [1, 2, 3, 4, 5, 6],
-  startTime: '16:00',
-  endTime: '17:00',
-  monthlyFee: '',
-  active: true,
-};
-
-async function readAsTyped(db, classId) {
-  return classId ? classFormValues(await readClass(db, classId)) : NEW_CLASS;
-}
-
 export default function ClassFormScreen() {
   const { t } = useLocale();
   const classId = Number(useLocalSearchParams().id) || null;
   const title = t(classId ? 'classes.edit' : 'classes.add');
   return (
-    <ReadPage result={useRead(readAsTyped, classId)} title={title}>
+    <ReadPage result={useRead(readClassForm, classId)} title={title}>
       {(initial) => <ClassFields title={title} classId={classId} initial={initial} />}
     </ReadPage>
   );

@@ -3,10 +3,10 @@ import { FormNumber, FormPicker, FormText, SubmitButton } from '@/components/com
 import { useSchemaForm } from '@/components/common/useSchemaForm.js';
 import { AcademyFields } from '@/components/settings/AcademyFields.jsx';
 import { updateAcademy } from '@/data/settings/academy.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { academySchema } from '@/rules/academy.js';
 import { PHONE_COUNTRIES } from '@/rules/phones.js';
 import { runWrite, useAcademy } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { HStack, PageFrame, ScrollBody, goBack, showSnackbar } from '@/ui/index.js';
 
 export default function AcademySettingsScreen() {

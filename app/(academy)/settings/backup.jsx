@@ -5,7 +5,7 @@ import { LastBackupCard } from '@/components/backup/lastBackup.jsx';
 import { restorePickedFile } from '@/components/backup/restoreActions.jsx';
 import { useAction } from '@/components/common/actions.js';
 import { ONLY_DOWNLOADS } from '@/device/files';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { AppButton, AppText, ListGroup, ListItem, PageFrame, ScrollBody } from '@/ui/index.js';
 
 export default function BackupScreen() {

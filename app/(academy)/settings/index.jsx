@@ -3,11 +3,12 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useLastBackupText } from '@/components/backup/lastBackup.jsx';
 import { ProStatus } from '@/components/pro/ProStatus.jsx';
+import { ErrorLogRow } from '@/components/settings/ErrorLogRow.jsx';
 import { LanguagePicker } from '@/components/settings/LanguagePicker.jsx';
 import { NotificationToggles } from '@/components/settings/NotificationToggles.jsx';
 import { ThemeSettings } from '@/components/settings/ThemeSettings.jsx';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useAcademy } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppText,
   ListGroup,
@@ -63,6 +64,7 @@ export default function SettingsScreen() {
         <TitledSection title={t('pro.title')}>
           <ProStatus />
         </TitledSection>
+        <ErrorLogRow />
         <AppText kind="secondary" centered>
           {t('settings.version', { version: Constants.expoConfig?.version })}
         </AppText>

@@ -11,7 +11,7 @@ import { FamilyRow } from '@/components/students/FamilyRow.jsx';
 import { StudentMenu } from '@/components/students/StudentMenu.jsx';
 import { StudentSummary } from '@/components/students/StudentSummary.jsx';
 import { readStudentWithFamily } from '@/data/students/families.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { PageFrame, UnderlinedTabs, openSheet } from '@/ui/index.js';
 

@@ -9,17 +9,16 @@ import { openPaywall } from '@/components/pro/paywall.js';
 import { FeeFields, askFirstMonth } from '@/components/students/FeeFields.jsx';
 import { PhoneField } from '@/components/students/PhoneField.jsx';
 import { PictureField } from '@/components/students/PictureField.jsx';
-import { readClasses } from '@/data/classes/classes.js';
-import { readStudent } from '@/data/students/studentList.js';
 import {
   createStudentWithCharge,
   readPlacesLeft,
+  readStudentForm,
   updateStudentDetails,
 } from '@/data/students/students.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { NEUTRAL_CARTOONS, admissionSchema, studentFormValues } from '@/rules/students.js';
 import { runRead, runWrite, useToday } from '@/state/database.js';
 import { takeRecoveredValues, writeWithPhoto } from '@/state/studentPhotos.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,
@@ -31,13 +30,6 @@ import {
   showSnackbar,
 } from '@/ui/index.js';
 
-async function readForForm(db, studentId) {
-  return {
-    classes: await readClasses(db),
-    student: studentId && (await readStudent(db, studentId)),
-  };
-}
-
 export default function StudentFormScreen() {
   const { t } = useLocale();
   const { id, classId } = useLocalSearchParams();
@@ -45,7 +37,7 @@ export default function StudentFormScreen() {
   const [next, setNext] = useState({ turn: 0, classIds: [Number(classId)] });
   const title = t(id ? 'student.edit' : 'students.add');
   return (
-    <ReadPage result={useRead(readForForm, id ? Number(id) : null)} title={title}>
+    <ReadPage result={useRead(readStudentForm, id ? Number(id) : null)} title={title}>
       {(records) => (
         <StudentFields
           key={next.turn}

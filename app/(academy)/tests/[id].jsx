@@ -10,8 +10,8 @@ import { MessageButton, useOpenedIds } from '@/components/messages/MessageButton
 import { PhoneHint } from '@/components/messages/PhoneHint.jsx';
 import { goToStudent } from '@/components/students/StudentListItem.jsx';
 import { readRanking } from '@/data/exams/tests.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { marksOutOf } from '@/rules/marks.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,

@@ -10,24 +10,19 @@ import {
   SubmitButton,
 } from '@/components/common/formFields.jsx';
 import { useSchemaForm } from '@/components/common/useSchemaForm.js';
-import { readClasses } from '@/data/classes/classes.js';
-import { createTest, deleteTest, readTest, updateTest } from '@/data/exams/tests.js';
+import { createTest, deleteTest, readTestForm, updateTest } from '@/data/exams/tests.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { testSchema } from '@/rules/marks.js';
 import { runWrite, useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { DeleteButton, HStack, PageFrame, ScrollBody, goBack, showSnackbar } from '@/ui/index.js';
-
-async function readTestAndClasses(db, testId) {
-  return { classes: await readClasses(db), test: testId && (await readTest(db, testId)) };
-}
 
 export default function TestFormScreen() {
   const { t } = useLocale();
   const { id, classId } = useLocalSearchParams();
   const title = t(id ? 'tests.edit' : 'tests.add');
   return (
-    <ReadPage result={useRead(readTestAndClasses, Number(id) || null)} title={title}>
+    <ReadPage result={useRead(readTestForm, Number(id) || null)} title={title}>
       {(records) => <TestFields title={title} classId={Number(classId)} {...records} />}
     </ReadPage>
   );

@@ -4,7 +4,7 @@ import { ClassChips } from '@/components/classes/ClassChips.jsx';
 import { NoClasses } from '@/components/classes/NoClasses.jsx';
 import { TestList, goToNewTest } from '@/components/exams/TestList.jsx';
 import { readClasses } from '@/data/classes/classes.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { AppButton, FloatingAddButton, PageFrame } from '@/ui/index.js';
 

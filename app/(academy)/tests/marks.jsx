@@ -2,26 +2,20 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { ClassStudentRow, NoClassStudents } from '@/components/classes/ClassStudentRow.jsx';
 import { DraftPage } from '@/components/common/DraftPage.jsx';
 import { ReadPage } from '@/components/common/ReadResult.jsx';
 import { runAction } from '@/components/common/actions.js';
 import { testHeading } from '@/components/exams/testHeading.js';
 import { readMarksSheet, saveTestMarks } from '@/data/exams/tests.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { tryParse } from '@/rules/inputs.js';
 import { WAS_ABSENT, formatMarks, parseMarks } from '@/rules/marks.js';
 import { Refusal } from '@/rules/refusal.js';
 import { runWrite } from '@/state/database.js';
-import { draftValue, openDraft, useDraftRow } from '@/state/drafts.js';
-import { useLocale } from '@/state/useLocale.js';
+import { draftValue, useDraftChanges, useDraftRow, useSheetDraft } from '@/state/sheetDrafts.js';
 import { useRead } from '@/state/useRead.js';
 import { AppText, InputBox, ToggleButton, VirtualList } from '@/ui/index.js';
-
-async function readSheetAndDraft(db, testId) {
-  const sheet = await readMarksSheet(db, testId);
-  return { ...sheet, draft: await openDraft(`marks/${sheet.test.uuid}`) };
-}
 
 function storedText({ absent, marks }) {
   if (absent) return WAS_ABSENT;
@@ -40,7 +34,7 @@ export default function MarksScreen() {
   const { t } = useLocale();
   return (
     <ReadPage
-      result={useRead(readSheetAndDraft, Number(useLocalSearchParams().id))}
+      result={useRead(readMarksSheet, Number(useLocalSearchParams().id))}
       title={t('tests.enterMarks')}
     >
       {(sheet) => <MarksForm {...sheet} />}
@@ -48,11 +42,12 @@ export default function MarksScreen() {
   );
 }
 
-function MarksForm({ test, students, draft }) {
+function MarksForm({ test, students }) {
+  const draft = useSheetDraft(`marks/${test.uuid}`);
   const locale = useLocale();
   const list = useRef(null);
   const fields = useRef([]);
-  const textsNow = () => textsOf(students, draft.store.getState());
+  const textsNow = () => textsOf(students, draft.changes());
   // Near the top of the list, a field is clear of any keyboard and the rows below it are drawn.
   const bringUp = (index) =>
     list.current?.scrollToIndex({ index, viewPosition: 0.2, animated: false });
@@ -109,7 +104,7 @@ function MarksForm({ test, students, draft }) {
 }
 
 function EnteredCount({ students, draft }) {
-  const entered = textsOf(students, useStore(draft.store)).filter((text) => text !== '').length;
+  const entered = textsOf(students, useDraftChanges(draft)).filter((text) => text !== '').length;
   return (
     <AppText kind="secondary">
       {useLocale().t('tests.progress', { entered, students: students.length })}

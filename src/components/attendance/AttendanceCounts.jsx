@@ -1,6 +1,6 @@
 // How many were present, absent and on leave.
+import { useLocale } from '@/i18n/useLocale.js';
 import { ATTENDANCE_MARKS } from '@/rules/attendance.js';
-import { useLocale } from '@/state/useLocale.js';
 import { HStack, StatusTag } from '@/ui/index.js';
 
 export const ATTENDANCE_TONES = { present: 'good', absent: 'bad', leave: 'warn' };

@@ -1,6 +1,6 @@
 // A class on a given day: whether its register is taken, and the way to it.
 import { router } from 'expo-router';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { ListItem, StatusTag } from '@/ui/index.js';
 
 export function goToRegister(classId, date) {

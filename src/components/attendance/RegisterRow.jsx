@@ -1,6 +1,6 @@
 // One day's saved register, as a row: its counts and its percentage.
+import { useLocale } from '@/i18n/useLocale.js';
 import { attendancePercent } from '@/rules/attendance.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppText, ListItem } from '@/ui/index.js';
 import { formatAttendanceCounts } from './AttendanceCounts.jsx';
 

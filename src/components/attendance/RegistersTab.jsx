@@ -1,8 +1,8 @@
 // A class's saved registers, newest first.
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { readClassRegisters } from '@/data/attendance/registers.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { usePagedRead } from '@/state/useRead.js';
 import { AppButton, EmptyMessage } from '@/ui/index.js';
 import { goToRegister } from './RegisterLink.jsx';

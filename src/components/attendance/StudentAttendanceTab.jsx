@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { MonthStepper } from '@/components/common/MonthStepper.jsx';
 import { ReadResult } from '@/components/common/ReadResult.jsx';
 import { readStudentAttendance } from '@/data/attendance/registers.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { groupBy } from '@/lib/lists.js';
 import { attendancePercent } from '@/rules/attendance.js';
 import { WEEK, monthOf, weeksOf } from '@/rules/days.js';
 import { useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,

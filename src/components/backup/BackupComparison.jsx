@@ -1,6 +1,6 @@
 // A backup beside what is on the phone now, with the payments that restoring it would lose.
 import { StyleSheet } from 'react-native';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { AppText, HStack, ListGroup, ListItem, Notice, Separator, VStack } from '@/ui/index.js';
 import { formatBackupTime } from './formatBackupTime.js';
 

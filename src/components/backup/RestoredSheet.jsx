@@ -5,12 +5,12 @@ import { FormNumber, SubmitButton } from '@/components/common/formFields.jsx';
 import { useSchemaForm } from '@/components/common/useSchemaForm.js';
 import { restorePurchasesAndReport } from '@/components/pro/purchaseResult.js';
 import { raiseReceiptNumber } from '@/data/settings/academy.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { lastReceiptSchema } from '@/rules/backup.js';
 import { parseInput } from '@/rules/inputs.js';
 import { updateBackupLog } from '@/state/backupLog.js';
 import { runWrite, useAcademy } from '@/state/database.js';
 import { usePro } from '@/state/pro.js';
-import { useLocale } from '@/state/useLocale.js';
 import { ActionList, AppIcon, AppText, SheetFrame, closeSheet, useOverlays } from '@/ui/index.js';
 import { restoreSafetyCopy } from './restoreActions.jsx';
 

@@ -2,10 +2,10 @@
 import { useEffect, useState } from 'react';
 import { runAction } from '@/components/common/actions.js';
 import { shareFile } from '@/device/files';
+import { useLocale } from '@/i18n/useLocale.js';
 import { SAFETY_COPIES_KEPT } from '@/rules/backup.js';
 import { exportUnreadableFiles, hasUnreadableFiles } from '@/state/backup.js';
 import { useBackupLog } from '@/state/backupLog.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppText, ListGroup, ListItem, TitledSection } from '@/ui/index.js';
 import { formatBackupTime } from './formatBackupTime.js';
 import { restoreSafetyCopy } from './restoreActions.jsx';

@@ -1,7 +1,7 @@
 // Getting a backup off the phone. Only the owner can tell whether it went, so they are asked.
 import { ONLY_DOWNLOADS, saveToFolder, shareFile } from '@/device/files';
 import { backUp } from '@/state/backup.js';
-import { getLocale } from '@/state/useLocale.js';
+import { getLocale } from '@/state/locale.js';
 import { AppText, showDialog, showSnackbar } from '@/ui/index.js';
 
 async function confirmBackupSent({ outgoing, markSent }, how) {

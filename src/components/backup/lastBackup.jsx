@@ -1,10 +1,10 @@
 // When a copy last left the phone: as a sentence, as a card, and as Home's nudge.
 import { useAction } from '@/components/common/actions.js';
 import { readPaymentsSinceBackup } from '@/data/backup/contents.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { BACKUP_DUE_AFTER, needsBackup } from '@/rules/backup.js';
 import { useBackupLog } from '@/state/backupLog.js';
 import { useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { AppIcon, AppText, HStack, Notice, Surface, VStack } from '@/ui/index.js';
 import { shareBackup } from './backupActions.jsx';

@@ -1,8 +1,9 @@
 // The ways into a restore. Each shows the comparison, and asks before anything is replaced.
 import { useAction } from '@/components/common/actions.js';
 import { chooseFile } from '@/device/files';
+import { useLocale } from '@/i18n/useLocale.js';
+import { getLocale } from '@/state/locale.js';
 import { restoreBackupFile, safetyFile } from '@/state/restore.js';
-import { getLocale, useLocale } from '@/state/useLocale.js';
 import { AppButton, showDialog } from '@/ui/index.js';
 import { BackupComparison } from './BackupComparison.jsx';
 

@@ -1,5 +1,5 @@
 // Narrows a list to one class. The value is undefined for all of them.
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { ChipRow } from '@/ui/index.js';
 
 const EVERY_CLASS = 0;

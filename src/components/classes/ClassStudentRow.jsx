@@ -2,7 +2,7 @@
 import { StyleSheet } from 'react-native';
 import { goToNewStudent } from '@/components/pro/paywall.js';
 import { StudentAvatar } from '@/components/students/StudentAvatar.jsx';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { AppButton, AppText, EmptyMessage, GAP, HStack, VStack, useIsNarrow } from '@/ui/index.js';
 
 export function ClassStudentRow({ student, error, children }) {

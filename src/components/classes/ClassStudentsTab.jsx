@@ -4,7 +4,7 @@ import { startPayment } from '@/components/payments/PaymentSheet.jsx';
 import { goToNewStudent } from '@/components/pro/paywall.js';
 import { LeavingSheet } from '@/components/students/LeavingSheet.jsx';
 import { StudentListItem, goToStudent } from '@/components/students/StudentListItem.jsx';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import {
   AppButton,
   EmptyMessage,

@@ -6,11 +6,11 @@ import { MonthStepper } from '@/components/common/MonthStepper.jsx';
 import { ReadResult } from '@/components/common/ReadResult.jsx';
 import { FormReason } from '@/components/common/formFields.jsx';
 import { previewClassWaiver, waiveClassMonth } from '@/data/classes/classActions.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { sumBy } from '@/lib/lists.js';
 import { monthOf } from '@/rules/days.js';
 import { reasonSchema } from '@/rules/inputs.js';
 import { runWrite, useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { FieldFrame, FigureRow, SegmentedButtons } from '@/ui/index.js';
 

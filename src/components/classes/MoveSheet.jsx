@@ -5,8 +5,8 @@ import { ReadResult } from '@/components/common/ReadResult.jsx';
 import { useAction } from '@/components/common/actions.js';
 import { moveToClass, previewMove } from '@/data/classes/classActions.js';
 import { readClasses } from '@/data/classes/classes.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { runWrite, useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,

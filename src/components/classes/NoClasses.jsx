@@ -1,6 +1,6 @@
 // What a screen that needs a class shows until there is one.
 import { router } from 'expo-router';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { AppButton, EmptyMessage } from '@/ui/index.js';
 
 export function NoClasses() {

@@ -1,6 +1,6 @@
 // The tab bar.
 import { View } from 'react-native';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { AppIcon, AppText, Touchable, makeStyles } from '@/ui/index.js';
 
 /** Each tab's route, with its icon. */

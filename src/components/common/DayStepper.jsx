@@ -1,10 +1,10 @@
 // Picks a day, today or earlier: a step at a time, or from the calendar.
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { useLocale } from '@/i18n/useLocale.js';
 import { parsePastDay, shiftDay } from '@/rules/days.js';
 import { tryParse } from '@/rules/inputs.js';
 import { useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppIcon, AppText, ArrowStepper, DateTimeButton, HStack } from '@/ui/index.js';
 import { runAction } from './actions.js';
 

@@ -1,6 +1,6 @@
 // The frame of a register or a marks sheet: a draft, a Save button, and a question before leaving.
-import { useDraftChanged } from '@/state/drafts.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
+import { useDraftChanged } from '@/state/sheetDrafts.js';
 import { AppButton, Notice, PageFrame, showSnackbar } from '@/ui/index.js';
 import { runAction, useAction } from './actions.js';
 

@@ -1,6 +1,6 @@
 // What a change will do to several students, with those it affects alike on one line.
+import { useLocale } from '@/i18n/useLocale.js';
 import { groupBy } from '@/lib/lists.js';
-import { useLocale } from '@/state/useLocale.js';
 import { ListGroup, ListItem } from '@/ui/index.js';
 
 export function EffectList({ students, describe }) {

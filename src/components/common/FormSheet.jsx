@@ -1,5 +1,5 @@
 // A sheet that holds one small form, and closes with a confirmation once it is saved.
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { SheetFrame, closeSheet, showSnackbar } from '@/ui/index.js';
 import { SubmitButton } from './formFields.jsx';
 import { useSchemaForm } from './useSchemaForm.js';

@@ -1,7 +1,7 @@
 // Picks a month, up to this one, a step at a time.
+import { useLocale } from '@/i18n/useLocale.js';
 import { monthOf, shiftMonth } from '@/rules/days.js';
 import { useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppText, ArrowStepper } from '@/ui/index.js';
 
 export function MonthStepper({ value, onChange }) {

@@ -1,7 +1,7 @@
 // Covers the screens during a backup, restore, import or export, and shows how far it has come.
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useProgress } from '@/state/progress.js';
-import { useLocale } from '@/state/useLocale.js';
 import { Layer } from '@/ui/Layer';
 import { AppText, GAP, HStack, PercentBar, Surface, makeStyles, useTheme } from '@/ui/index.js';
 import { useBackKey } from '@/ui/useBackKey';

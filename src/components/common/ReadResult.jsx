@@ -1,12 +1,14 @@
 // Shows the result of `useRead`, or that it is on its way, or why it failed.
+import { useLocale } from '@/i18n/useLocale.js';
 import { refreshScreens } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppButton,
   EmptyMessage,
   LoadingIndicator,
   PageFrame,
+  SheetFrame,
   VirtualList,
+  closeSheet,
   goBack,
 } from '@/ui/index.js';
 
@@ -38,7 +40,18 @@ export function ReadPage({ result, title, children }) {
   );
 }
 
-function ReadFailure({ error }) {
+/** The same for a sheet, so that nothing in it can be confirmed before its warnings are read. */
+export function ReadSheet({ result, title, children }) {
+  if (result.data !== undefined) return children(result.data);
+  if (!result.error) return <LoadingIndicator />;
+  return (
+    <SheetFrame title={title}>
+      <ReadFailure error={result.error} onGone={closeSheet} />
+    </SheetFrame>
+  );
+}
+
+function ReadFailure({ error, onGone = goBack }) {
   const { t, errorText } = useLocale();
   const gone = error.code === 'gone';
   return (
@@ -49,7 +62,7 @@ function ReadFailure({ error }) {
       <AppButton
         kind="outline"
         title={t(gone ? 'common.goBack' : 'common.tryAgain')}
-        onPress={gone ? goBack : refreshScreens}
+        onPress={gone ? onGone : refreshScreens}
       />
     </EmptyMessage>
   );

@@ -1,13 +1,13 @@
 // Running what the owner asked for: once at a time, and never failing in silence.
 import { useRef, useState } from 'react';
-import { Refusal } from '@/rules/refusal.js';
-import { getLocale } from '@/state/useLocale.js';
+import { logAppError } from '@/state/errorLog.js';
+import { getLocale } from '@/state/locale.js';
 import { showDialog, showSnackbar } from '@/ui/index.js';
 
-/** Tells the owner, in their language. A fault that is not a refusal also goes to the log. */
+/** Tells the owner, in their language.  */
 function showErrorDialog(error) {
   const { t, errorText } = getLocale();
-  if (!(error instanceof Refusal)) console.error(error);
+  logAppError(error);
   showDialog({ title: t('common.notDone'), body: errorText(error) });
 }
 

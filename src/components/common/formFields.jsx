@@ -1,9 +1,9 @@
 // The kit's inputs, joined to a form. Each takes the `form`, the field's `name` and a `label`.
 import { useController } from 'react-hook-form';
+import { useLocale } from '@/i18n/useLocale.js';
 import { issueToRefusal } from '@/rules/inputs.js';
 import { PAYMENT_METHODS } from '@/rules/payments.js';
 import { useAcademy, useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppButton,
   AppText,

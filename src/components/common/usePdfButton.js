@@ -15,8 +15,8 @@ import { resultCardsPdf } from '@/pdf/resultCards.js';
 import { statementPdf } from '@/pdf/statement.js';
 import { Refusal } from '@/rules/refusal.js';
 import { runRead, useDatabase } from '@/state/database.js';
+import { getLocale } from '@/state/locale.js';
 import { usePreferences } from '@/state/preferences.js';
-import { getLocale } from '@/state/useLocale.js';
 import { paletteFor } from '@/ui/index.js';
 import { useAction } from './actions.js';
 
@@ -44,7 +44,6 @@ async function createAndSharePdf({ read, render }, which) {
   try {
     await sharePdf(await withNastaliq(pdf, loadPdfFonts));
   } catch (cause) {
-    console.error(cause);
     throw new Refusal('pdfFailed', {}, { cause });
   }
 }

@@ -4,9 +4,9 @@ import { ReadResult } from '@/components/common/ReadResult.jsx';
 import { usePdfButton } from '@/components/common/usePdfButton.js';
 import { withPro } from '@/components/pro/paywall.js';
 import { readResults } from '@/data/exams/tests.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { dayInMonth, laterOf, monthOf, shiftMonth } from '@/rules/days.js';
 import { useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,

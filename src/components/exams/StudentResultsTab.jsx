@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { readResults } from '@/data/exams/tests.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { AppButton, EmptyMessage, ListItem } from '@/ui/index.js';
 import { startResultCard } from './ResultCardSheet.jsx';

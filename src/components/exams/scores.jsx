@@ -1,7 +1,7 @@
 // A rank and a score, as a ranking and a student's results show them.
 import { View } from 'react-native';
+import { useLocale } from '@/i18n/useLocale.js';
 import { marksOutOf, marksPercent } from '@/rules/marks.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppText, RADIUS, StatusTag, VStack, makeStyles } from '@/ui/index.js';
 
 /** Gold for the first three, and a dash for the unranked. */

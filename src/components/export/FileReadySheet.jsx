@@ -1,7 +1,7 @@
 // Hands over a workbook that has just been made: to another app, or into a folder.
 import { useAction } from '@/components/common/actions.js';
 import { ONLY_DOWNLOADS, saveToFolder, shareFile } from '@/device/files';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { AppButton, SheetFrame, closeSheet, showSnackbar } from '@/ui/index.js';
 
 export function FileReadySheet({ file }) {

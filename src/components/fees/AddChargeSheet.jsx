@@ -3,11 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { FormAmount, FormDay, FormText } from '@/components/common/formFields.jsx';
 import { createCharge } from '@/data/fees/dues.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { chargeSchema } from '@/rules/dues.js';
 import { tryParse } from '@/rules/inputs.js';
 import { parseAmount } from '@/rules/money.js';
 import { runWrite, useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { ChipRow, HStack, Notice } from '@/ui/index.js';
 
 const USUAL_CHARGES = ['admission', 'notes', 'testSeries'];

@@ -1,8 +1,9 @@
 // What the owner is asked when the phone's date has jumped ahead, or been set back.
 import { runAction } from '@/components/common/actions.js';
 import { deleteFutureFees } from '@/data/fees/billing.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { confirmPhoneDate, runWrite, useDatabase } from '@/state/database.js';
-import { getLocale, useLocale } from '@/state/useLocale.js';
+import { getLocale } from '@/state/locale.js';
 import { Notice, showDialog, showSnackbar } from '@/ui/index.js';
 
 function askIfDateIsRight(topic, ifSo) {

@@ -1,8 +1,8 @@
 // Deletes something from the ledger, after saying what that will do and asking why.
 import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { FormReason } from '@/components/common/formFields.jsx';
+import { useLocale } from '@/i18n/useLocale.js';
 import { reasonSchema } from '@/rules/inputs.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppText } from '@/ui/index.js';
 
 export function DeletionSheet({ title, effect, remove, children }) {

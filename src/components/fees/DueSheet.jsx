@@ -3,11 +3,11 @@ import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { useAction } from '@/components/common/actions.js';
 import { FormAmount, FormReason } from '@/components/common/formFields.jsx';
 import { deleteDue, undoWaiver, updateDueAmount, waiveDue } from '@/data/fees/dues.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { dueEditSchema } from '@/rules/dues.js';
 import { reasonSchema } from '@/rules/inputs.js';
 import { formatAmount } from '@/rules/money.js';
 import { runWrite } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   ActionList,
   AppText,

@@ -3,10 +3,10 @@ import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { MonthStepper } from '@/components/common/MonthStepper.jsx';
 import { FormAmount, useFormField } from '@/components/common/formFields.jsx';
 import { createPastDue } from '@/data/fees/dues.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { pastDueSchema } from '@/rules/dues.js';
 import { formatAmount } from '@/rules/money.js';
 import { runWrite, useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { FieldFrame } from '@/ui/index.js';
 
 export function PastDueSheet({ student, month }) {

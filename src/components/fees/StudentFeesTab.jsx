@@ -2,10 +2,10 @@
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { AmountAndStatus } from '@/components/students/StudentListItem.jsx';
 import { readLedger } from '@/data/fees/ledger.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { groupBy } from '@/lib/lists.js';
 import { monthOf, shiftMonth } from '@/rules/days.js';
 import { useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { AppButton, EmptyMessage, HStack, ListItem, openSheet } from '@/ui/index.js';
 import { AddChargeSheet } from './AddChargeSheet.jsx';

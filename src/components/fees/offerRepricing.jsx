@@ -2,7 +2,7 @@
 import { EffectList } from '@/components/common/EffectList.jsx';
 import { repriceThisMonth } from '@/data/fees/feePlans.js';
 import { runWrite } from '@/state/database.js';
-import { getLocale } from '@/state/useLocale.js';
+import { getLocale } from '@/state/locale.js';
 import { showDialog } from '@/ui/index.js';
 
 /** `repricings` is what the change gave back: this month's fees, each with its `newAmount`. */

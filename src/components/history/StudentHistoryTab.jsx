@@ -1,7 +1,7 @@
 // Every correction made to the student's ledger, with its old and new values and its reason.
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { readStudentHistory } from '@/data/history/history.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { AppText, EmptyMessage, ListItem } from '@/ui/index.js';
 

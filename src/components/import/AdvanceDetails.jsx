@@ -1,7 +1,7 @@
 // Asks how and when a spreadsheet's advances were paid. Neither is assumed, since both reach Collection.
+import { useLocale } from '@/i18n/useLocale.js';
 import { PAYMENT_METHODS } from '@/rules/payments.js';
 import { useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppText, DateTimeField, HStack, PickerField, Surface } from '@/ui/index.js';
 
 export function AdvanceDetails({ total, choices: { advanceMethod, advanceDate }, choose }) {

@@ -2,10 +2,10 @@
 import { useAction } from '@/components/common/actions.js';
 import { saveImport } from '@/data/import/importStudents.js';
 import { importText } from '@/i18n/importText.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { sumBy } from '@/lib/lists.js';
 import { runWrite } from '@/state/database.js';
 import { withProgress } from '@/state/progress.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppText,
   FigureRow,

@@ -1,8 +1,8 @@
 // Offers the blank spreadsheet, on both the import and the export screen.
 import { useAction } from '@/components/common/actions.js';
 import { FileReadySheet } from '@/components/export/FileReadySheet.jsx';
+import { useLocale } from '@/i18n/useLocale.js';
 import { blankSpreadsheet } from '@/spreadsheet/export/workbook.js';
-import { useLocale } from '@/state/useLocale.js';
 import { ListGroup, ListItem, openSheet } from '@/ui/index.js';
 
 export function BlankSpreadsheetRow() {

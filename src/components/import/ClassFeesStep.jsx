@@ -4,9 +4,9 @@ import * as v from 'valibot';
 import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { FormText } from '@/components/common/formFields.jsx';
 import { importText } from '@/i18n/importText.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { classSchema } from '@/rules/classes.js';
 import { cleanText } from '@/rules/text.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppText,
   EmptyMessage,

@@ -1,10 +1,10 @@
 // The import's first step: which sheets are read, and what each column means.
 import { useAction } from '@/components/common/actions.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { MEANINGS } from '@/spreadsheet/import/headings.js';
 import { parseImportRows } from '@/spreadsheet/import/rows.js';
 import { usedLayouts, withMeaning, withSheetUsed } from '@/spreadsheet/import/tables.js';
 import { withProgress } from '@/state/progress.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppText, ListItem, Notice, PickerField, VirtualList } from '@/ui/index.js';
 import { Inset } from './Inset.jsx';
 import { StepFrame } from './StepFrame.jsx';

@@ -1,7 +1,7 @@
 // Says how many of a spreadsheet's students the free tier has room for, when that is not all of them.
 import { openPaywall } from '@/components/pro/paywall.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { refreshScreens } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { Notice } from '@/ui/index.js';
 
 export function FreeLimitNotice({ plan: { students, noRoom } }) {

@@ -1,9 +1,9 @@
 // The four steps between an opened spreadsheet and its students being saved, and what is chosen in them.
 import { router } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
+import { useLocale } from '@/i18n/useLocale.js';
 import { NO_CHOICES, findNewStudents } from '@/rules/import/newStudents.js';
 import { planImport } from '@/rules/import/plan.js';
-import { useLocale } from '@/state/useLocale.js';
 import { confirmDiscard } from '@/ui/index.js';
 import { BillingStep } from './BillingStep.jsx';
 import { ClassFeesStep } from './ClassFeesStep.jsx';

@@ -1,6 +1,6 @@
 // Asks whether a spreadsheet's balances already include this month's fee, and says what each answer does.
+import { useLocale } from '@/i18n/useLocale.js';
 import { shiftMonth } from '@/rules/days.js';
-import { useLocale } from '@/state/useLocale.js';
 import { ListGroup, RadioItem, TitledSection } from '@/ui/index.js';
 
 /** `answer` is true, false, or null before the owner has given one. */

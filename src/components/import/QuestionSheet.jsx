@@ -1,9 +1,9 @@
 // Asks what a spreadsheet leaves open: whether two rows are one child, or which of their amounts holds.
 import { useState } from 'react';
 import { importText } from '@/i18n/importText.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { paidMonthly } from '@/rules/import/merging.js';
 import { answersLike } from '@/rules/import/newStudents.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppText, ListGroup, ListItem, SheetFrame, SwitchRow, closeSheet } from '@/ui/index.js';
 
 /** `others` are the open questions of the same kind. `onAnswers` gets answers by question key. */

@@ -2,8 +2,8 @@
 import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { FormText } from '@/components/common/formFields.jsx';
 import { importText } from '@/i18n/importText.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { checkedRow, importRowSchema } from '@/spreadsheet/import/rowSchema.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppButton, ListGroup, Notice, SheetFrame, closeSheet, showSnackbar } from '@/ui/index.js';
 import { SourceRow } from './previewRows.jsx';
 

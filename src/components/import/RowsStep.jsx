@@ -1,7 +1,7 @@
 // The import's second step: who will be added, and each row or question that needs the owner.
 import { useState } from 'react';
 import { importText } from '@/i18n/importText.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import {
   AppButton,
   ChipRow,

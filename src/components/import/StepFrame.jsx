@@ -1,5 +1,5 @@
 // One step of the import preview, with the way back and the way on at its foot.
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { AppButton, AppText, HStack, PageFrame, VStack } from '@/ui/index.js';
 
 /** `onward` is the main button, under any `hint`. */

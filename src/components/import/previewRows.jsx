@@ -1,6 +1,6 @@
 // The rows of the import preview: a line of the file, a student to be added, and a question.
 import { importText } from '@/i18n/importText.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { AppText, ListItem, StatusTag, VStack } from '@/ui/index.js';
 
 export function SourceRow({ row, onPress }) {

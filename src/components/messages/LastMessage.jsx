@@ -1,6 +1,6 @@
 // The last message that was opened for a student.
 import { readLastMessage } from '@/data/messages/messageLog.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { AppText } from '@/ui/index.js';
 

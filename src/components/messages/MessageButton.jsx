@@ -1,7 +1,7 @@
 // A row's message button in a list of parents to tell. It turns into a tick once opened.
 import { TextButton } from '@/components/common/TextButton.jsx';
 import { readOpenedIds } from '@/data/messages/messageLog.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { useMessageButton } from './useMessageButton.js';
 

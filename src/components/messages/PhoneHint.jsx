@@ -1,7 +1,7 @@
 // Says why a student cannot be messaged, and leads to the form where that is put right.
 import { router } from 'expo-router';
 import { TextButton } from '@/components/common/TextButton.jsx';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { closeSheet } from '@/ui/index.js';
 
 export function goToPhoneField(student) {

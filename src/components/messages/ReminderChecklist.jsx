@@ -2,8 +2,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useAction } from '@/components/common/actions.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { beginRound } from '@/state/reminderRound.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppButton,
   AppText,

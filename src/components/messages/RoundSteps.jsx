@@ -3,9 +3,10 @@ import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import { runAction, useAction } from '@/components/common/actions.js';
 import { StudentListItem, goToStudent } from '@/components/students/StudentListItem.jsx';
+import { useLocale } from '@/i18n/useLocale.js';
 import { divideHalfUp } from '@/rules/money.js';
+import { composeMessage } from '@/state/messages.js';
 import { endRound, skipInRound } from '@/state/reminderRound.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppButton,
   AppText,
@@ -22,7 +23,8 @@ import { SpeechBubble, useMessageLanguage } from './InLanguage.jsx';
 import { useMessageButton } from './useMessageButton.js';
 
 /** `progress` and `next` come from `readReminderRound`. */
-export function RoundStep({ progress, next: { subject, students, text, channel } }) {
+export function RoundStep({ progress, next: { subject, ...message } }) {
+  const { students, text, channel } = composeMessage(message);
   const { t } = useLocale();
   const language = useMessageLanguage();
   const open = useMessageButton(subject, students);

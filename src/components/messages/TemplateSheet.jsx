@@ -5,9 +5,10 @@ import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { useFormField } from '@/components/common/formFields.jsx';
 import { deleteCustomTemplate, saveCustomTemplate } from '@/data/messages/templates.js';
 import { defaultTemplate, messageText } from '@/i18n/messageText.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { PLACEHOLDERS_BY_KIND, templateSchema, withPlaceholder } from '@/rules/templates.js';
 import { runWrite, useAcademy, useToday } from '@/state/database.js';
-import { getLocale, useLocale } from '@/state/useLocale.js';
+import { getLocale } from '@/state/locale.js';
 import {
   AppButton,
   AppText,

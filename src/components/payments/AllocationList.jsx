@@ -1,8 +1,8 @@
 // The months that a payment pays: the sheet's preview before saving, and the receipt after.
 import { StyleSheet } from 'react-native';
 import { STATUS_TONES } from '@/components/students/StudentListItem.jsx';
+import { useLocale } from '@/i18n/useLocale.js';
 import { sumBy } from '@/lib/lists.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppText,
   FieldFrame,

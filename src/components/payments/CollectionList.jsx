@@ -2,8 +2,8 @@
 import { router } from 'expo-router';
 import { ReadResult } from '@/components/common/ReadResult.jsx';
 import { readCollection } from '@/data/payments/collection.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { PAYMENT_METHODS } from '@/rules/payments.js';
-import { useLocale } from '@/state/useLocale.js';
 import { usePagedRead } from '@/state/useRead.js';
 import {
   AppButton,

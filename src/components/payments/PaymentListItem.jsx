@@ -1,8 +1,8 @@
 // A payment or a refund in a list. It opens the receipt, or the refund's deletion.
 import { DeletionSheet } from '@/components/fees/DeletionSheet.jsx';
 import { deleteRefund } from '@/data/payments/refunds.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { runWrite } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppText, ListItem, openSheet } from '@/ui/index.js';
 import { ReceiptSheet } from './ReceiptSheet.jsx';
 

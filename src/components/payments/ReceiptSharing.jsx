@@ -3,7 +3,7 @@ import { usePdfButton } from '@/components/common/usePdfButton.js';
 import { useOpenedIds } from '@/components/messages/MessageButton.jsx';
 import { PhoneHint } from '@/components/messages/PhoneHint.jsx';
 import { useMessageButton } from '@/components/messages/useMessageButton.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { AppButton, HStack } from '@/ui/index.js';
 
 export function ReceiptSharing({ receiptNo, students }) {

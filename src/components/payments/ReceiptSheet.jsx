@@ -1,13 +1,13 @@
 // A receipt as it was issued, with what can be done to it.
 import { FormSheet } from '@/components/common/FormSheet.jsx';
-import { ReadResult } from '@/components/common/ReadResult.jsx';
+import { ReadResult, ReadSheet } from '@/components/common/ReadResult.jsx';
 import { FormPaymentDetails, FormReason } from '@/components/common/formFields.jsx';
 import { DeletionSheet } from '@/components/fees/DeletionSheet.jsx';
 import { deletePayment, updatePaymentDetails } from '@/data/payments/payments.js';
 import { readReceipt, readWaivedDuesPaidBy } from '@/data/payments/receipts.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { paymentCorrectionSchema } from '@/rules/payments.js';
 import { runWrite, useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,
@@ -103,12 +103,21 @@ function CorrectionSheet({ receipt: { receiptNo, method, date, note } }) {
   );
 }
 
-function ReceiptDeletionSheet({ receipt: { receiptNo, amount, parts } }) {
+function ReceiptDeletionSheet({ receipt }) {
+  const title = useLocale().t('payments.deleteTitle', { number: receipt.receiptNo });
+  return (
+    <ReadSheet result={useRead(readWaivedDuesPaidBy, receipt.receiptNo)} title={title}>
+      {(waived) => <ReceiptDeletion title={title} receipt={receipt} waived={waived} />}
+    </ReadSheet>
+  );
+}
+
+function ReceiptDeletion({ title, receipt: { receiptNo, amount, parts }, waived }) {
   const { t, money, list, dueName } = useLocale();
-  const { data: waived = [] } = useRead(readWaivedDuesPaidBy, receiptNo);
+
   return (
     <DeletionSheet
-      title={t('payments.deleteTitle', { number: receiptNo })}
+      title={title}
       effect={t(parts.length > 1 ? 'payments.deleteFamilyEffect' : 'payments.deleteEffect', {
         amount: money(amount),
       })}

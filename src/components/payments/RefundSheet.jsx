@@ -2,10 +2,10 @@
 import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { FormAmount, FormPaymentDetails } from '@/components/common/formFields.jsx';
 import { createRefund } from '@/data/payments/refunds.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { formatAmount } from '@/rules/money.js';
 import { paymentSchema } from '@/rules/payments.js';
 import { runWrite, useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 
 export function RefundSheet({ student }) {
   const { t, joinDetails, balance } = useLocale();

@@ -1,7 +1,7 @@
 // The student's payments and refunds, newest first.
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { readPaymentsAndRefunds } from '@/data/fees/ledger.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { EmptyMessage } from '@/ui/index.js';
 import { PaymentListItem, paymentKey } from './PaymentListItem.jsx';

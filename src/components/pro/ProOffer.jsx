@@ -1,9 +1,9 @@
 // The paywall: why it opened, what Pro gives, and the app store's three products.
 import { useCallback, useEffect, useState } from 'react';
 import { runAction, useAction } from '@/components/common/actions.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { FREE_STUDENTS } from '@/rules/pro.js';
 import { buyPro, fetchProProducts, restorePro } from '@/state/pro.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppButton,
   AppIcon,

@@ -1,9 +1,9 @@
 // The tier in Settings: what the owner has, until when, and Restore purchases.
 import { useAction } from '@/components/common/actions.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { dayOf } from '@/rules/days.js';
 import { FREE_STUDENTS } from '@/rules/pro.js';
 import { useEntitlement } from '@/state/pro.js';
-import { useLocale } from '@/state/useLocale.js';
 import { ListGroup, ListItem } from '@/ui/index.js';
 import { openPaywall } from './paywall.js';
 import { restorePurchasesAndReport } from './purchaseResult.js';

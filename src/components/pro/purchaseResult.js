@@ -1,7 +1,7 @@
 // Asking the app store, and telling the owner how it went.
 import { PurchaseError } from '@/rules/pro.js';
+import { getLocale } from '@/state/locale.js';
 import { restorePro } from '@/state/pro.js';
-import { getLocale } from '@/state/useLocale.js';
 import { showDialog, showSnackbar } from '@/ui/index.js';
 
 /** `{ answer }`, or `{ failure }` with the app store's reason. Any other error is thrown. */

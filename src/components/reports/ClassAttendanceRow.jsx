@@ -5,8 +5,8 @@ import { goToRegister } from '@/components/attendance/RegisterLink.jsx';
 import { RegisterRow } from '@/components/attendance/RegisterRow.jsx';
 import { ReadResult } from '@/components/common/ReadResult.jsx';
 import { readClassRegisters } from '@/data/attendance/registers.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { attendancePercent } from '@/rules/attendance.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppText,

@@ -1,7 +1,7 @@
 // A month's due, collected, outstanding and arrears. Each figure opens the list behind it.
 import { router } from 'expo-router';
+import { useLocale } from '@/i18n/useLocale.js';
 import { divideHalfUp } from '@/rules/money.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppText,
   FigureRow,

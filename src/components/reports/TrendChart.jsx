@@ -1,7 +1,7 @@
 // Six months of collected against expenses. A month's bars open that month's report.
 import { View } from 'react-native';
+import { useLocale } from '@/i18n/useLocale.js';
 import { TREND_SERIES, withBars } from '@/rules/trend.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppText, GAP, HStack, Subheading, Surface, Touchable, makeStyles } from '@/ui/index.js';
 
 export function TrendChart({ trend, onMonth }) {

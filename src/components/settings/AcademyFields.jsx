@@ -1,6 +1,6 @@
 // The fields that Onboarding asks for, and that Settings lets the owner change.
 import { FormNumber, FormText } from '@/components/common/formFields.jsx';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { AppText, HStack } from '@/ui/index.js';
 
 export function AcademyFields({ form }) {

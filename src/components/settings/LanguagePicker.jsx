@@ -1,13 +1,14 @@
 // English or Urdu, each under its own name.
 import { runAction } from '@/components/common/actions.js';
-import { LANGUAGES, i18n } from '@/i18n/i18n.js';
+import { LANGUAGES } from '@/i18n/i18n.js';
+import { createLocale } from '@/i18n/locale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { savePreferences } from '@/state/preferences.js';
-import { useLocale } from '@/state/useLocale.js';
 import { FieldFrame, SegmentedButtons } from '@/ui/index.js';
 
 export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({
   value,
-  label: i18n.t('common.thisLanguage', { lng: value }),
+  label: createLocale(value).t('common.thisLanguage'),
 }));
 
 export function LanguagePicker() {

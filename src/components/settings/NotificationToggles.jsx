@@ -1,11 +1,11 @@
 // The reminders in Settings: a switch and a time for each, and a banner if the phone forbids them.
 import { openSettings } from 'expo-linking';
 import { runAction } from '@/components/common/actions.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { BACKUP_WEEKDAY } from '@/rules/notifications.js';
 import { useAcademy } from '@/state/database.js';
 import { updateNotification, useNotifications } from '@/state/notifications.js';
 import { usePreferences } from '@/state/preferences.js';
-import { useLocale } from '@/state/useLocale.js';
 import { DateTimeField, Notice, Surface, SwitchRow, TitledSection } from '@/ui/index.js';
 
 export function NotificationToggles() {

@@ -1,8 +1,8 @@
 // The theme and the accent colour.
 import { StyleSheet, View } from 'react-native';
 import { runAction } from '@/components/common/actions.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { THEMES, savePreferences, usePreferences } from '@/state/preferences.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   ACCENTS,
   AppIcon,

@@ -1,14 +1,15 @@
 // Deletes a student for good, once the owner has seen what goes with them and typed a word.
 import { useState } from 'react';
+import { ReadSheet } from '@/components/common/ReadResult.jsx';
 import { useAction } from '@/components/common/actions.js';
 import { readPaymentsAndRefunds } from '@/data/fees/ledger.js';
 import { deleteStudent } from '@/data/students/students.js';
 import { LANGUAGES } from '@/i18n/i18n.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { sumBy } from '@/lib/lists.js';
 import { normalizeText } from '@/rules/text.js';
 import { runWrite } from '@/state/database.js';
 import { writeWithPhoto } from '@/state/studentPhotos.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,
@@ -24,12 +25,25 @@ import {
 import { LeavingSheet } from './LeavingSheet.jsx';
 
 export function DeleteStudentSheet({ student }) {
-  const { t, money, isolate } = useLocale();
-  const [typed, setTyped] = useState('');
-  const collected = sumBy(
-    useRead(readPaymentsAndRefunds, student.id).data ?? [],
-    (move) => move.amount,
+  const { t, isolate } = useLocale();
+  const title = t('common.deleteNamed', { name: isolate(student.name) });
+  return (
+    <ReadSheet result={useRead(readPaymentsAndRefunds, student.id)} title={title}>
+      {(payments) => (
+        <DeleteConfirmation
+          title={title}
+          student={student}
+          collected={sumBy(payments, ({ amount }) => amount)}
+        />
+      )}
+    </ReadSheet>
   );
+}
+
+function DeleteConfirmation({ title, student, collected }) {
+  const { t, money } = useLocale();
+  const [typed, setTyped] = useState('');
+
   // Either language's word will do: not every phone has an Urdu keyboard.
   const confirmed = LANGUAGES.some(
     (lng) => normalizeText(typed) === normalizeText(t('deleteStudent.word', { lng })),
@@ -44,7 +58,7 @@ export function DeleteStudentSheet({ student }) {
 
   return (
     <SheetFrame
-      title={t('common.deleteNamed', { name: isolate(student.name) })}
+      title={title}
       footer={
         <>
           <AppButton

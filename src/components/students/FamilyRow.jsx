@@ -2,9 +2,9 @@
 import { useAction } from '@/components/common/actions.js';
 import { useReminderButton } from '@/components/messages/useMessageButton.js';
 import { updateNotSibling } from '@/data/students/families.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { sumBy } from '@/lib/lists.js';
 import { runWrite } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppButton,
   ListGroup,

@@ -2,12 +2,12 @@
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { FormAmount, FormDay, FormNumber, FormOptions } from '@/components/common/formFields.jsx';
+import { useLocale } from '@/i18n/useLocale.js';
 import { monthOf, monthsFrom, shiftMonth } from '@/rules/days.js';
 import { applyDiscount, grossFee } from '@/rules/fees.js';
 import { parseInput, tryParse } from '@/rules/inputs.js';
 import { DISCOUNT_TYPES, studentSchema } from '@/rules/students.js';
 import { useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { HStack, Notice, showDialog } from '@/ui/index.js';
 
 const PRICED_BY = ['classIds', 'discountType', 'discountValue', 'joinDate'];

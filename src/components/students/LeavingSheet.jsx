@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useAction } from '@/components/common/actions.js';
 import { RefundSheet } from '@/components/payments/RefundSheet.jsx';
 import { markLeft, readUnpaidThisMonth } from '@/data/students/leaving.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { sumBy } from '@/lib/lists.js';
 import { runWrite, useToday } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,

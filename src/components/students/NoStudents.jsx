@@ -1,7 +1,7 @@
 // What a list of students shows when a search finds no one, or there is no one yet.
 import { router } from 'expo-router';
 import { goToNewStudent } from '@/components/pro/paywall.js';
-import { useLocale } from '@/state/useLocale.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { AppButton, EmptyMessage } from '@/ui/index.js';
 
 export function NoStudents({ query, onClear }) {

@@ -1,9 +1,9 @@
 // The parent's phone. A number that no message could reach is kept, with a word of warning.
 import { useState } from 'react';
 import { FormText } from '@/components/common/formFields.jsx';
+import { useLocale } from '@/i18n/useLocale.js';
 import { internationalPhone } from '@/rules/phones.js';
 import { useAcademy } from '@/state/database.js';
-import { useLocale } from '@/state/useLocale.js';
 
 export function PhoneField({ form }) {
   const { t } = useLocale();

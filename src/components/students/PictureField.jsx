@@ -1,8 +1,8 @@
 // The student form's picture: a photo from the camera or the gallery, or a cartoon.
 import { useWatch } from 'react-hook-form';
 import { useAction } from '@/components/common/actions.js';
+import { useLocale } from '@/i18n/useLocale.js';
 import { takePictureFor } from '@/state/studentPhotos.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppIcon,
   AppText,

@@ -3,13 +3,14 @@ import { useEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { cachedImage } from '@/device/images';
 import { locatePhoto } from '@/device/photos';
+import { logAppError } from '@/state/errorLog.js';
 import { CARTOONS } from './cartoons.js';
 
 /** `picture` is one just taken and not yet kept. `size` is 'small', 'row' or 'large'. */
 export function StudentAvatar({ student: { photoUri, avatarIndex }, picture, size = 'row' }) {
   const [found, setFound] = useState({});
   useEffect(() => {
-    if (photoUri) locatePhoto(photoUri).then((uri) => setFound({ photoUri, uri }), console.error);
+    if (photoUri) locatePhoto(photoUri).then((uri) => setFound({ photoUri, uri }), logAppError);
   }, [photoUri]);
   const uri = picture ?? (found.photoUri === photoUri && found.uri);
   return (

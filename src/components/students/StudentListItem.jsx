@@ -1,7 +1,7 @@
 // A student's row: who they are, and where their account stands.
 import { router } from 'expo-router';
+import { useLocale } from '@/i18n/useLocale.js';
 import { balanceStatus } from '@/rules/fees.js';
-import { useLocale } from '@/state/useLocale.js';
 import { AppText, ListItem, StatusTag, VStack } from '@/ui/index.js';
 import { StudentAvatar } from './StudentAvatar.jsx';
 

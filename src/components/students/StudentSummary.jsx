@@ -5,8 +5,8 @@ import { LastMessage } from '@/components/messages/LastMessage.jsx';
 import { PhoneHint } from '@/components/messages/PhoneHint.jsx';
 import { useReminderButton } from '@/components/messages/useMessageButton.js';
 import { startPayment } from '@/components/payments/PaymentSheet.jsx';
+import { useLocale } from '@/i18n/useLocale.js';
 import { balanceStatus } from '@/rules/fees.js';
-import { useLocale } from '@/state/useLocale.js';
 import {
   AppButton,
   AppText,

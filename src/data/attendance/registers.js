@@ -1,6 +1,7 @@
 // Registers, and each student's attendance.
 import { STORED_MARKS, packDay, unpackDay } from '../../db/attendanceFormat.js';
 import { insertRows, jsonList } from '../../db/bulk.js';
+import { defineWrite } from '../../db/jobs.js';
 import { EARLIEST_DAY, LATEST_DAY, monthSpan, parsePastDay, weekdayOf } from '../../rules/days.js';
 import { Refusal } from '../../rules/refusal.js';
 import { CLASS_STUDENT_COLUMNS, classStudentsSql } from '../classes/classStudents.js';
@@ -45,7 +46,7 @@ export async function readRegister(db, classId, date) {
 }
 
 /** `marks` gives a mark, or null for none, by student id. Anyone without one is left as they are. */
-export async function saveRegister(db, classId, date, marks) {
+export const saveRegister = defineWrite(async (db, classId, date, marks) => {
   const day = packDay(parsePastDay(date, db.today));
   const rows = Object.entries(marks)
     .filter(([, mark]) => mark)
@@ -56,8 +57,13 @@ export async function saveRegister(db, classId, date, marks) {
       mark: STORED_MARKS.indexOf(mark),
     }));
   if (rows.length === 0) throw new Refusal('noOneMarked');
-  await insertRows(db, 'AttendanceRecord', rows, 'ON CONFLICT DO UPDATE SET mark = excluded.mark');
-}
+  await insertRows(
+    db,
+    'AttendanceRecord',
+    rows,
+    'ON CONFLICT DO UPDATE SET mark = excluded.mark WHERE mark != excluded.mark',
+  );
+});
 
 /** A class's newest `limit` registers, in one `month` or in any, each with its date and counts. */
 export async function readClassRegisters(db, { classId, month, limit = -1 }) {

@@ -34,12 +34,12 @@ export function packArchive({ manifest, records, photos }, report) {
   return zipPieces(entries, report);
 }
 
-/** Whatever goes wrong while `read` looks at a backup's contents means that they are damaged. */
-export async function unlessDamaged(read) {
+/** For a call that only parses the backup's bytes. Running out of memory is not their fault. */
+async function parseOrRefuse(parse) {
   try {
-    return await read();
+    return await parse();
   } catch (cause) {
-    throw cause instanceof Refusal ? cause : new Refusal('backupDamaged', {}, { cause });
+    throw cause instanceof RangeError ? cause : new Refusal('backupDamaged', {}, { cause });
   }
 }
 
@@ -71,23 +71,23 @@ function listEntries(bytes) {
 export async function openArchive(bytes) {
   const entries = listEntries(bytes);
   checkBackupSize(sumBy(entries, (entry) => entry.originalSize));
-  return unlessDamaged(async () => {
-    const zip = await JSZip.loadAsync(bytes, { checkCRC32: true });
-    const manifest = JSON.parse(await zip.file(MANIFEST).async('string'));
-    if (manifest.format > FORMAT) throw new Refusal('backupNewer');
+  const zip = await parseOrRefuse(() => JSZip.loadAsync(bytes, { checkCRC32: true }));
+  const manifest = await parseOrRefuse(async () =>
+    JSON.parse(await zip.file(MANIFEST).async('string')),
+  );
+  if (manifest?.format > FORMAT) throw new Refusal('backupNewer');
 
-    // No checksum covers a name, but a zip has each twice: fflate read one, and JSZip the other.
-    const names = entries.map(({ name }) => name);
-    const agree =
-      names.length === Object.keys(zip.files).length && new Set(names).size === names.length;
-    const known = (name) =>
-      [MANIFEST, RECORDS, PHOTO_FOLDER].includes(name) || PHOTO_ENTRY.test(name);
-    if (!agree || !zip.file(RECORDS) || !names.every((name) => known(name) && zip.files[name]))
-      throw new Refusal('backupDamaged');
-    return {
-      manifest: v.parse(manifestSchema, manifest),
-      records: zip.file(RECORDS),
-      photos: zip.file(PHOTO_ENTRY).map((entry) => [entry.name.slice(PHOTO_FOLDER.length), entry]),
-    };
-  });
+  // No checksum covers a name, but a zip has each twice: fflate read one, and JSZip the other.
+  const names = entries.map(({ name }) => name);
+  const agree =
+    names.length === Object.keys(zip.files).length && new Set(names).size === names.length;
+  const known = (name) =>
+    [MANIFEST, RECORDS, PHOTO_FOLDER].includes(name) || PHOTO_ENTRY.test(name);
+  if (!agree || !zip.file(RECORDS) || !names.every((name) => known(name) && zip.files[name]))
+    throw new Refusal('backupDamaged');
+  return {
+    manifest: await parseOrRefuse(() => v.parse(manifestSchema, manifest)),
+    records: zip.file(RECORDS),
+    photos: zip.file(PHOTO_ENTRY).map((entry) => [entry.name.slice(PHOTO_FOLDER.length), entry]),
+  };
 }

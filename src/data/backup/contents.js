@@ -3,15 +3,6 @@ import { jsonList } from '../../db/bulk.js';
 
 const LOST_PAYMENTS_SHOWN = 50;
 
-/** The number of rows in each table, whatever the schema's version. */
-export async function countRows(db) {
-  const tables = await db.all(
-    `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%' ORDER BY name`,
-  );
-  const counts = tables.map(({ name }) => `(SELECT count(*) FROM "${name}") AS "${name}"`);
-  return db.first(`SELECT ${counts.join(', ')}`);
-}
-
 /** The academy and its counts, as the owner knows them. Null before onboarding. */
 export function readRecordCounts(db) {
   return db.first(

@@ -1,10 +1,12 @@
 // Making a backup. These jobs need the gate's turn but no transaction, so they run as reads.
 import { OUTBOX, PHOTOS, STAGING, UNREADABLE, clearFolder } from '../../db/fileStore.js';
+import { defineLongJob } from '../../db/jobs.js';
+import { countRows } from '../../db/tableChecks.js';
 import { eachWithProgress, ignoreProgress, progressRange } from '../../lib/progress.js';
 import { Refusal } from '../../rules/refusal.js';
 import { readAcademy } from '../settings/academy.js';
 import { openArchive, packArchive } from './archive.js';
-import { countRows, readPhotoNames } from './contents.js';
+import { readPhotoNames } from './contents.js';
 import { stageDatabase } from './staging.js';
 import { zipPieces } from './zip.js';
 
@@ -53,25 +55,23 @@ export function replaceRefusal(cause, code) {
  * Makes a backup in the outbox, puts it through a restore's checks, and gives its name. `madeAt`
  * is the local time, as 'YYYY-MM-DD HH:mm'.
  */
-export async function createBackupFile(
-  db,
-  fileStore,
-  { madeAt, preferences, report = ignoreProgress },
-) {
-  const name = `Qalamdan-${madeAt.replace(' ', '-').replace(':', '')}.zip`;
-  const archive = { folder: OUTBOX, name, madeAt, preferences };
-  await clearFolder(fileStore, OUTBOX);
-  try {
-    const readBack = await saveArchive(db, fileStore, archive, progressRange(report, 0, 0.5));
-    await (await stageDatabase(fileStore, readBack, progressRange(report, 0.5, 1))).close();
-    return name;
-  } catch (error) {
+export const createBackupFile = defineLongJob(
+  async (db, fileStore, { madeAt, preferences, report = ignoreProgress }) => {
+    const name = `Qalamdan-${madeAt.replace(' ', '-').replace(':', '')}.zip`;
+    const archive = { folder: OUTBOX, name, madeAt, preferences };
     await clearFolder(fileStore, OUTBOX);
-    throw replaceRefusal(error, 'backupFailedCheck');
-  } finally {
-    await clearFolder(fileStore, STAGING);
-  }
-}
+    try {
+      const readBack = await saveArchive(db, fileStore, archive, progressRange(report, 0, 0.5));
+      await (await stageDatabase(fileStore, readBack, progressRange(report, 0.5, 1))).close();
+      return name;
+    } catch (error) {
+      await clearFolder(fileStore, OUTBOX);
+      throw replaceRefusal(error, 'backupFailedCheck');
+    } finally {
+      await clearFolder(fileStore, STAGING);
+    }
+  },
+);
 
 /** Puts the databases that would not open in the outbox as one zip, and gives its name. */
 export async function zipUnreadableFiles(fileStore, report) {

@@ -2,10 +2,11 @@
 // wherever a restore stops, the phone holds all the old records or all the new.
 import { v4 as uuid } from 'uuid';
 import { PHOTOS, SAFETY, STAGING, clearFolder } from '../../db/fileStore.js';
+import { defineLongJob } from '../../db/jobs.js';
 import { eachWithProgress, ignoreProgress, progressRange } from '../../lib/progress.js';
 import { checkBackupSize } from '../../rules/backup.js';
 import { Refusal } from '../../rules/refusal.js';
-import { raiseReceiptNumber, readAcademy } from '../settings/academy.js';
+import { raiseReceiptCounter, readAcademy } from '../settings/academy.js';
 import { openArchive } from './archive.js';
 import { readPaymentsNotIn, readPhotoNames, readRecordCounts } from './contents.js';
 import { replaceRefusal, saveArchive } from './create.js';
@@ -59,14 +60,14 @@ async function isReadable(db) {
 }
 
 /** The outline of what is `here`, and the payments that would be `lost`; or `unreadable`. */
-export async function compareWithStaged(db, staged) {
+export const compareWithStaged = defineLongJob(async (db, staged) => {
   if (!(await isReadable(db))) return { unreadable: true };
   return { here: await readRecordCounts(db), lost: await readPaymentsNotIn(db, staged.connection) };
-}
+});
 
 /** Readies the staged database to take over from `academy`, if there is one, and adds its photos. */
 export async function prepareStaged(fileStore, staged, academy, report) {
-  if (academy) await raiseReceiptNumber(staged.connection, academy.nextReceiptNo);
+  if (academy) await raiseReceiptCounter(staged.connection, academy.nextReceiptNo);
   // A name is only ever given to one picture, so those already here are left alone.
   const here = new Set(await fileStore.list(PHOTOS));
   const missing = staged.photos.filter((name) => !here.has(name));
@@ -77,28 +78,25 @@ export async function prepareStaged(fileStore, staged, academy, report) {
  * For the gate's `replace`. What is here is first archived as `safetyCopy`
  * (`{ name, madeAt, preferences }`), which is null only before onboarding.
  */
-export async function replaceDatabase(
-  db,
-  fileStore,
-  staged,
-  { safetyCopy, report = ignoreProgress },
-) {
-  if (safetyCopy) {
-    const archive = { folder: SAFETY, ...safetyCopy };
-    await saveArchive(db, fileStore, archive, progressRange(report, 0, 0.7)).catch((error) => {
-      throw replaceRefusal(error, 'safetyCopyFailed');
-    });
-  }
-  await prepareStaged(fileStore, staged, await readAcademy(db), progressRange(report, 0.7, 0.8));
-  await fileStore.overwrite(db, staged.connection);
-  // expo-sqlite does not look at how its copying ended.
-  if (!(await hasStamp(db, staged.stamp))) throw new Refusal('restoreFailed');
-  await report(1);
-}
+export const replaceDatabase = defineLongJob(
+  async (db, fileStore, staged, { safetyCopy, report = ignoreProgress }) => {
+    if (safetyCopy) {
+      const archive = { folder: SAFETY, ...safetyCopy };
+      await saveArchive(db, fileStore, archive, progressRange(report, 0, 0.7)).catch((error) => {
+        throw replaceRefusal(error, 'safetyCopyFailed');
+      });
+    }
+    await prepareStaged(fileStore, staged, await readAcademy(db), progressRange(report, 0.7, 0.8));
+    await fileStore.overwrite(db, staged.connection);
+    // expo-sqlite does not look at how its copying ended.
+    if (!(await hasStamp(db, staged.stamp))) throw new Refusal('restoreFailed');
+    await report(1);
+  },
+);
 
 /** After a restore, finished or not: frees the space of all but the records and `safetyCopies`. */
-export async function clearLeftovers(db, fileStore, { safetyCopies, keepPhotos }) {
+export const clearLeftovers = defineLongJob(async (db, fileStore, { safetyCopies, keepPhotos }) => {
   await clearFolder(fileStore, SAFETY, safetyCopies);
   if (!keepPhotos) await clearFolder(fileStore, PHOTOS, await readPhotoNames(db));
   await db.script('PRAGMA wal_checkpoint(TRUNCATE)');
-}
+});

@@ -1,12 +1,14 @@
 // Unpacks a backup's database apart from the records, and checks that it can be trusted.
+import { findLedgerErrors } from '../../db/ledgerChecks.js';
 import { SCHEMA_VERSION, readSchemaVersion, upgradeSchema } from '../../db/migrate.js';
+import { countRows, hasBrokenForeignKey } from '../../db/tableChecks.js';
 import { progressRange } from '../../lib/progress.js';
 import { Refusal } from '../../rules/refusal.js';
-import { findLedgerErrors } from '../fees/ledgerChecks.js';
 import { readAcademy } from '../settings/academy.js';
-import { unlessDamaged } from './archive.js';
-import { countRows } from './contents.js';
 import { entryPieces } from './zip.js';
+
+// What SQLite says of a damaged file. Any other error is the app's or the phone's.
+const DAMAGE = /malformed|not a database|unsupported file format|corrupt/i;
 
 function damagedUnless(sound) {
   if (!sound) throw new Refusal('backupDamaged');
@@ -20,7 +22,7 @@ async function checkStructure(connection, manifest, report) {
   damagedUnless(version > 0);
   damagedUnless((await connection.first('PRAGMA integrity_check(1)')).integrity_check === 'ok');
   await report(0.75);
-  damagedUnless(!(await connection.first('SELECT 1 FROM pragma_foreign_key_check LIMIT 1')));
+  damagedUnless(!(await hasBrokenForeignKey(connection)));
   const counts = await countRows(connection);
   damagedUnless(Object.entries(manifest.counts).every(([table, rows]) => counts[table] === rows));
 }
@@ -37,14 +39,14 @@ export async function stageDatabase(fileStore, { records, manifest }, report) {
   );
   try {
     await report(0.25);
-    await unlessDamaged(() => checkStructure(connection, manifest, report));
+    await checkStructure(connection, manifest, report);
     await upgradeSchema(connection);
     await report(0.9);
-    await unlessDamaged(() => checkLedger(connection));
+    await checkLedger(connection);
     await report(1);
     return connection;
   } catch (error) {
     await connection.close();
-    throw error;
+    throw DAMAGE.test(error.message) ? new Refusal('backupDamaged', {}, { cause: error }) : error;
   }
 }

@@ -1,11 +1,12 @@
 // A class's own page, and what can be done to several of its students at once.
 import { jsonList } from '../../db/bulk.js';
+import { IS_MONTHLY_FEE } from '../../db/dueKinds.js';
+import { defineWrite } from '../../db/jobs.js';
 import { planClassWaiver } from '../../rules/classWaiver.js';
 import { monthOf } from '../../rules/days.js';
 import { applyDiscount } from '../../rules/fees.js';
 import { parseInput, reasonSchema } from '../../rules/inputs.js';
 import { Refusal } from '../../rules/refusal.js';
-import { catchUpBilling } from '../fees/billing.js';
 import { updateDues } from '../fees/dues.js';
 import { repriceThisMonth, updateFeePlans } from '../fees/feePlans.js';
 import { BILLED } from '../reports/figures.js';
@@ -46,7 +47,7 @@ function readOtherFees(db, studentIds, classIds) {
 export async function previewClassWaiver(db, { classId, studentIds, month, whole }) {
   const classGroup = await readClass(db, classId);
   const fees = await db.all(
-    `SELECT * FROM FeeMonth WHERE studentId IN ${jsonList('?')} AND month = ? AND place = 0`,
+    `SELECT * FROM FeeMonth WHERE studentId IN ${jsonList('?')} AND month = ? AND ${IS_MONTHLY_FEE}`,
     [JSON.stringify(studentIds), month],
   );
   const feeOf = new Map(fees.map((due) => [due.studentId, due]));
@@ -57,16 +58,15 @@ export async function previewClassWaiver(db, { classId, studentIds, month, whole
 }
 
 /** Gives how many students' months were waived or lowered. */
-export async function waiveClassMonth(db, wanted) {
+export const waiveClassMonth = defineWrite(async (db, wanted) => {
   const { reason } = parseInput(reasonSchema, wanted);
-  await catchUpBilling(db);
   const changes = (await previewClassWaiver(db, wanted)).filter((change) => !change.skipped);
   await updateDues(
     db,
     changes.map((change) => ({ ...change, kind: change.waived ? 'waived' : 'edited', reason })),
   );
   return changes.length;
-}
+});
 
 async function readDestination(db, classId, toClassId) {
   const target = await readClass(db, toClassId);
@@ -84,14 +84,15 @@ export async function previewMove(db, { classId, toClassId, studentIds }) {
 }
 
 /** The new fee applies from the next month billed or, with `thisMonth`, from this one. */
-export async function moveToClass(db, { classId, toClassId, studentIds, thisMonth = false }) {
-  await readDestination(db, classId, toClassId);
-  await catchUpBilling(db);
-  await db.run(`DELETE FROM Enrollment WHERE classId = ? AND studentId IN ${jsonList('?')}`, [
-    classId,
-    JSON.stringify(studentIds),
-  ]);
-  await createEnrollments(db, studentIds, [toClassId]);
-  await updateFeePlans(db, studentIds);
-  if (thisMonth) await repriceThisMonth(db, studentIds);
-}
+export const moveToClass = defineWrite(
+  async (db, { classId, toClassId, studentIds, thisMonth = false }) => {
+    await readDestination(db, classId, toClassId);
+    await db.run(`DELETE FROM Enrollment WHERE classId = ? AND studentId IN ${jsonList('?')}`, [
+      classId,
+      JSON.stringify(studentIds),
+    ]);
+    await createEnrollments(db, studentIds, [toClassId]);
+    await updateFeePlans(db, studentIds);
+    if (thisMonth) await repriceThisMonth(db, studentIds);
+  },
+);

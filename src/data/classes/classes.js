@@ -1,11 +1,11 @@
 // Classes: their days, times and fees.
 import { v4 as uuid } from 'uuid';
 import { insertRows, updateRows } from '../../db/bulk.js';
-import { classFormValues, classSchema } from '../../rules/classes.js';
+import { defineWrite } from '../../db/jobs.js';
+import { NEW_CLASS, classFormValues, classSchema } from '../../rules/classes.js';
 import { parseInput } from '../../rules/inputs.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
 import { normalizeText } from '../../rules/text.js';
-import { catchUpBilling } from '../fees/billing.js';
 import { updateFeePlans } from '../fees/feePlans.js';
 
 function unpacked(classGroup) {
@@ -46,7 +46,7 @@ async function parseClassGroup(db, classId, typed) {
 }
 
 /** Gives the new class's id. */
-export async function createClassGroup(db, typed) {
+export const createClassGroup = defineWrite(async (db, typed) => {
   const classGroup = await parseClassGroup(db, null, typed);
   const [{ id }] = await insertRows(
     db,
@@ -55,20 +55,23 @@ export async function createClassGroup(db, typed) {
     'RETURNING id',
   );
   return id;
-}
+});
 
 /** Changes the fields given. Gives this month's fees that could be repriced too. */
-export async function updateClassGroup(db, classId, typed) {
+export const updateClassGroup = defineWrite(async (db, classId, typed) => {
   const before = classFormValues(await readClass(db, classId));
   const classGroup = await parseClassGroup(db, classId, { ...before, ...typed });
-  await catchUpBilling(db);
   await updateRows(db, 'ClassGroup', [{ id: classId, ...classGroup }]);
   return updateFeePlans(db, await readEnrolledIds(db, classId));
-}
+});
 
 /** The class's registers and tests stay on its students' pages. */
-export async function deleteClassGroup(db, classId) {
+export const deleteClassGroup = defineWrite(async (db, classId) => {
   const { length: count } = await readEnrolledIds(db, classId);
   if (count > 0) throw new Refusal('classHasStudents', { count });
   await db.run('UPDATE ClassGroup SET deleted = 1, active = 0 WHERE id = ?', [classId]);
+});
+
+export async function readClassForm(db, classId) {
+  return classId ? classFormValues(await readClass(db, classId)) : NEW_CLASS;
 }

@@ -1,6 +1,7 @@
 // Tests, their marks and their rankings.
 import { v4 as uuid } from 'uuid';
 import { insertRows, jsonList, updateRows } from '../../db/bulk.js';
+import { defineWrite } from '../../db/jobs.js';
 import { EARLIEST_DAY, LATEST_DAY } from '../../rules/days.js';
 import { parseInput } from '../../rules/inputs.js';
 import {
@@ -13,6 +14,7 @@ import {
 } from '../../rules/marks.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
 import { CLASS_STUDENT_COLUMNS, classStudentsSql } from '../classes/classStudents.js';
+import { readClasses } from '../classes/classes.js';
 
 const TESTS = `
   SELECT t.*, c.name AS className, (SELECT count(*) FROM Mark WHERE testId = t.id) AS entered
@@ -42,12 +44,12 @@ export function readTests(db, { classId = null, limit = -1 }) {
 }
 
 /** Gives the new test's id. */
-export async function createTest(db, typed) {
+export const createTest = defineWrite(async (db, typed) => {
   const test = { ...parseInput(testSchema, typed), uuid: uuid() };
   return (await insertRows(db, 'Test', [test], 'RETURNING id'))[0].id;
-}
+});
 
-export async function updateTest(db, testId, typed) {
+export const updateTest = defineWrite(async (db, testId, typed) => {
   const test = parseInput(testSchema, typed);
   const { classId, entered } = await readTest(db, testId);
   const { highest } = await db.first('SELECT max(marks) AS highest FROM Mark WHERE testId = ?', [
@@ -59,11 +61,11 @@ export async function updateTest(db, testId, typed) {
   if (entered > 0 && test.classId !== classId)
     throw new Refusal('testHasMarks', { field: 'classId' });
   await updateRows(db, 'Test', [{ ...test, id: testId }]);
-}
+});
 
-export async function deleteTest(db, testId) {
+export const deleteTest = defineWrite(async (db, testId) => {
   await db.run('DELETE FROM Test WHERE id = ?', [testId]);
-}
+});
 
 /** The test and its students in roll order, each with `marks`, `absent` and `rank`, or nulls. */
 export async function readMarksSheet(db, testId) {
@@ -81,7 +83,7 @@ export async function readRanking(db, testId) {
 }
 
 /** `typed` gives text or WAS_ABSENT by student id. A blank clears a mark; others are untouched. */
-export async function saveTestMarks(db, testId, typed) {
+export const saveTestMarks = defineWrite(async (db, testId, typed) => {
   const { maxMarks } = await readTest(db, testId);
   const rows = Object.entries(typed).map(([id, text]) => {
     const absent = text === WAS_ABSENT;
@@ -101,7 +103,7 @@ export async function saveTestMarks(db, testId, typed) {
     'Mark',
     rows.filter((row) => row.absent || row.marks !== null),
   );
-}
+});
 
 /**
  * These students' results, newest test first, with how many `sat` each test. A `testId`, or a
@@ -123,4 +125,8 @@ export function readResults(
      WHERE ${theirs} ORDER BY t.date DESC, t.id DESC`,
     { ids: JSON.stringify(studentIds), testId, first, last },
   );
+}
+
+export async function readTestForm(db, testId) {
+  return { classes: await readClasses(db), test: testId && (await readTest(db, testId)) };
 }

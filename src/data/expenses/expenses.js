@@ -1,6 +1,7 @@
 // What the academy spends.
 import { v4 as uuid } from 'uuid';
 import { insertRows, updateRows } from '../../db/bulk.js';
+import { defineWrite } from '../../db/jobs.js';
 import { monthSpan } from '../../rules/days.js';
 import { expenseSchema } from '../../rules/expenses.js';
 import { parseInput } from '../../rules/inputs.js';
@@ -16,12 +17,12 @@ export async function readExpenses(db, month) {
 }
 
 /** Adds an expense, or with an `expenseId` changes that one. */
-export async function saveExpense(db, typed, expenseId = null) {
+export const saveExpense = defineWrite(async (db, typed, expenseId = null) => {
   const expense = parseInput(expenseSchema(db.today), typed);
   if (expenseId) await updateRows(db, 'Expense', [{ ...expense, id: expenseId }]);
   else await insertRows(db, 'Expense', [{ ...expense, uuid: uuid() }]);
-}
+});
 
-export async function deleteExpenseRecord(db, expenseId) {
+export const deleteExpenseRecord = defineWrite(async (db, expenseId) => {
   await db.run('DELETE FROM Expense WHERE id = ?', [expenseId]);
-}
+});

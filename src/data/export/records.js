@@ -1,8 +1,10 @@
 // Every record that goes into the exported workbook.
 import { STORED_MARKS, packDay, unpackDay } from '../../db/attendanceFormat.js';
+import { defineLongJob } from '../../db/jobs.js';
 import { ignoreProgress } from '../../lib/progress.js';
 import { monthOf, monthSpan } from '../../rules/days.js';
 import { withDueStatus } from '../../rules/fees.js';
+import { paymentsAndRefundsSql } from '../payments/paymentsAndRefunds.js';
 import { readOverdueCutoff } from '../settings/academy.js';
 import { STUDENT_SQL } from '../students/studentList.js';
 
@@ -17,10 +19,7 @@ const DUES = `
   SELECT studentId, month, name, carried, amount, paid, waived, graceFrom FROM FeeMonth
   ORDER BY studentId, month, place`;
 
-const MONEY_MOVES = `
-  SELECT date, receiptNo, studentId, amount, method, note FROM Payment
-  UNION ALL
-  SELECT date, NULL, studentId, -amount, method, note FROM Refund
+const PAYMENTS = `${paymentsAndRefundsSql('true')}
   ORDER BY date, receiptNo NULLS LAST, studentId`;
 
 const MARKS = `
@@ -46,7 +45,7 @@ async function readAttendanceByMonth(db, report) {
 }
 
 /** `fees` include charges. Among `payments`, a refund is negative and has no receipt number. */
-export async function readAllRecords(db, report = ignoreProgress) {
+export const readAllRecords = defineLongJob(async (db, report = ignoreProgress) => {
   const late = await readOverdueCutoff(db);
   const students = await db.all(STUDENTS);
   const records = {
@@ -54,10 +53,10 @@ export async function readAllRecords(db, report = ignoreProgress) {
     students: students.map((student) => ({ ...student, classes: JSON.parse(student.classes) })),
     attendance: await readAttendanceByMonth(db, report),
     fees: (await db.all(DUES)).map((due) => withDueStatus(due, late)),
-    payments: await db.all(MONEY_MOVES),
+    payments: await db.all(PAYMENTS),
     expenses: await db.all('SELECT date, category, amount, note FROM Expense ORDER BY date, id'),
     marks: await db.all(MARKS),
   };
   await report(1);
   return records;
-}
+});

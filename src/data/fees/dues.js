@@ -1,29 +1,29 @@
 // Changes made by hand to what a student owes: past dues, charges, edits and waivers.
 import { jsonList, updateRows } from '../../db/bulk.js';
+import { IS_MONTHLY_FEE } from '../../db/dueKinds.js';
+import { defineWrite } from '../../db/jobs.js';
 import { dayInMonth, monthOf } from '../../rules/days.js';
 import { chargeSchema, dueEditSchema, pastDueSchema } from '../../rules/dues.js';
 import { parseInput, reasonSchema } from '../../rules/inputs.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
 import { addHistory } from '../history/history.js';
-import { catchUpBilling, createDues } from './billing.js';
+import { createDues } from './billing.js';
 import { applyCredit, releaseSurplus } from './credit.js';
 
-export async function createPastDue(db, studentId, typed) {
+export const createPastDue = defineWrite(async (db, studentId, typed) => {
   const { month, amount } = parseInput(pastDueSchema(db.today), typed);
-  await catchUpBilling(db);
   const billed = await db.first(
-    'SELECT 1 FROM FeeMonth WHERE studentId = ? AND month = ? AND place = 0',
+    `SELECT 1 FROM FeeMonth WHERE studentId = ? AND month = ? AND ${IS_MONTHLY_FEE}`,
     [studentId, month],
   );
   if (billed) throw new Refusal('monthHasFee', { month, field: 'month' });
   const source = month < monthOf(db.today) ? 'past_due' : 'manual';
   await createDues(db, [{ studentId, month, amount, source, graceFrom: dayInMonth(month, 1) }]);
-}
+});
 
-export async function createCharge(db, studentIds, typed) {
+export const createCharge = defineWrite(async (db, studentIds, typed) => {
   const { name, amount, date } = parseInput(chargeSchema(db.today), typed);
   const month = monthOf(date);
-  await catchUpBilling(db);
   const places = await db.all(
     `SELECT id AS studentId,
        (SELECT coalesce(max(place), 0) + 1 FROM FeeMonth WHERE studentId = s.id AND month = ?) AS place
@@ -35,41 +35,40 @@ export async function createCharge(db, studentIds, typed) {
     db,
     places.map((place) => ({ ...place, ...charge })),
   );
-}
+});
 
-export async function updateDueAmount(db, dueId, typed) {
+export const updateDueAmount = defineWrite(async (db, dueId, typed) => {
   const { amount, reason } = parseInput(dueEditSchema, typed);
   const due = await readDue(db, dueId);
   if (due.waived) throw new Refusal('editWaived');
   await updateDues(db, [{ due, kind: 'edited', amount, reason }]);
-}
+});
 
 /** Forgives what is unpaid; with `whole`, what was paid also becomes credit. */
-export async function waiveDue(db, dueId, { whole = false, ...typed } = {}) {
+export const waiveDue = defineWrite(async (db, dueId, { whole = false, ...typed } = {}) => {
   const { reason } = parseInput(reasonSchema, typed);
   const due = await readDue(db, dueId);
   if (due.waived) throw new Refusal('alreadyWaived');
   if (!whole && due.paid > 0 && due.paid === due.amount) throw new Refusal('nothingToForgive');
   await updateDues(db, [{ due, kind: 'waived', waived: 1, keeps: whole ? 0 : due.paid, reason }]);
-}
+});
 
-export async function undoWaiver(db, dueId) {
+export const undoWaiver = defineWrite(async (db, dueId) => {
   const due = await readDue(db, dueId);
   if (!due.waived) throw new Refusal('notWaived');
   await updateDues(db, [{ due, kind: 'waiverUndone' }]);
-}
+});
 
 /** Only for a due or charge added by hand. What it held becomes credit. */
-export async function deleteDue(db, dueId, typed = {}) {
+export const deleteDue = defineWrite(async (db, dueId, typed = {}) => {
   const { reason } = parseInput(reasonSchema, typed);
   const due = await readDue(db, dueId);
   if (due.source === 'auto') throw new Refusal('automaticFee');
   await updateDues(db, [{ due, kind: 'dueDeleted', amount: 0, reason }]);
   await db.run('DELETE FROM FeeMonth WHERE id = ?', [dueId]);
-}
+});
 
 async function readDue(db, dueId) {
-  await catchUpBilling(db);
   return requireRecord(await db.first('SELECT * FROM FeeMonth WHERE id = ?', [dueId]));
 }
 

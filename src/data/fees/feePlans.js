@@ -1,8 +1,10 @@
 // Each student's monthly price, kept in step with their classes and discount.
 import { jsonList, updateRows } from '../../db/bulk.js';
+import { IS_MONTHLY_FEE } from '../../db/dueKinds.js';
+import { defineWrite } from '../../db/jobs.js';
 import { monthOf } from '../../rules/days.js';
 import { applyDiscount, graceStart } from '../../rules/fees.js';
-import { catchUpBilling, createDues } from './billing.js';
+import { createDues } from './billing.js';
 import { updateDues } from './dues.js';
 
 /**
@@ -57,7 +59,7 @@ function readRepricings(db, studentIds) {
   return db.all(
     `SELECT f.*, s.name AS studentName, p.monthlyFee AS newAmount
      FROM Student s CROSS JOIN FeePlan p USING (id) CROSS JOIN FeeMonth f ON f.studentId = s.id
-     WHERE s.id IN ${jsonList('?')} AND s.status = 'active' AND f.month = ? AND f.place = 0
+     WHERE s.id IN ${jsonList('?')} AND s.status = 'active' AND f.month = ? AND ${IS_MONTHLY_FEE}
        AND f.source = 'auto' AND NOT f.waived AND NOT f.edited AND p.monthlyFee != f.amount
      ORDER BY s.nameKey`,
     [JSON.stringify(studentIds), monthOf(db.today)],
@@ -65,11 +67,10 @@ function readRepricings(db, studentIds) {
 }
 
 /** Brings this month's automatic, untouched fees to today's prices. */
-export async function repriceThisMonth(db, studentIds) {
-  await catchUpBilling(db);
+export const repriceThisMonth = defineWrite(async (db, studentIds) => {
   const dues = await readRepricings(db, studentIds);
   await updateDues(
     db,
     dues.map((due) => ({ due, kind: 'repriced', amount: due.newAmount })),
   );
-}
+});

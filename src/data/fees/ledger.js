@@ -1,5 +1,6 @@
 // One student's ledger, as their page and their statement show it.
 import { withDueStatus } from '../../rules/fees.js';
+import { paymentsAndRefundsSql } from '../payments/paymentsAndRefunds.js';
 import { readOverdueCutoff } from '../settings/academy.js';
 
 /** Every fee and charge, oldest first, each with its `status`, `unpaid` and `overdue`. */
@@ -16,9 +17,7 @@ export async function readLedger(db, studentId) {
 /** Payments and refunds, newest first. A refund has a `refundId` and a negative amount. */
 export function readPaymentsAndRefunds(db, studentId) {
   return db.all(
-    `SELECT receiptNo, NULL AS refundId, amount, method, date, note FROM Payment WHERE studentId = $studentId
-     UNION ALL
-     SELECT NULL, id, -amount, method, date, note FROM Refund WHERE studentId = $studentId
+    `${paymentsAndRefundsSql('studentId = $studentId')}
      ORDER BY date DESC, refundId DESC, receiptNo DESC`,
     { studentId },
   );

@@ -2,18 +2,18 @@
 import { monthOf } from '../../rules/days.js';
 import { readClassesOn } from '../attendance/registers.js';
 import { countFutureFees } from '../fees/billing.js';
+import { paymentsAndRefundsSql } from '../payments/paymentsAndRefunds.js';
 import { readMonthFigures } from '../reports/figures.js';
 import { readOverdueCutoff } from '../settings/academy.js';
 
 export async function readHome(db) {
   const day = await db.first(
     `SELECT count(DISTINCT receiptNo) AS paymentsToday,
-       coalesce(sum(amount), 0) -
-         (SELECT coalesce(sum(amount), 0) FROM Refund WHERE date = $today) AS collectedToday,
+       coalesce(sum(amount), 0) AS collectedToday,
        (SELECT count(DISTINCT studentId) FROM OpenDue WHERE graceFrom < $late
           AND studentId NOT IN (SELECT id FROM Student WHERE status = 'left')) AS overdueCount,
        EXISTS (SELECT 1 FROM ClassGroup WHERE NOT deleted) AS hasClasses
-     FROM Payment WHERE date = $today`,
+     FROM (${paymentsAndRefundsSql('date = $today')})`,
     { today: db.today, late: await readOverdueCutoff(db) },
   );
   return {

@@ -1,7 +1,9 @@
 // Saving an imported spreadsheet, by the same operations that admit, bill and take payment by hand.
+import { defineLongWrite } from '../../db/jobs.js';
 import { groupBy } from '../../lib/lists.js';
 import { ignoreProgress, inBatches } from '../../lib/progress.js';
 import { previewPayment } from '../../rules/allocation.js';
+import { DEFAULT_TIMETABLE } from '../../rules/classes.js';
 import { dayInMonth, parsePastDay, shiftMonth } from '../../rules/days.js';
 import { graceStart } from '../../rules/fees.js';
 import { findNewStudents } from '../../rules/import/newStudents.js';
@@ -17,9 +19,6 @@ import { createReceipts } from '../payments/payments.js';
 import { readAcademy } from '../settings/academy.js';
 import { STUDENT_SQL } from '../students/studentList.js';
 import { createStudents, readPlacesLeft } from '../students/students.js';
-
-// A spreadsheet has no timetable, and a class must have one.
-const USUAL_TIMETABLE = { days: [1, 2, 3, 4, 5, 6], startTime: '16:00', endTime: '17:00' };
 
 /** All that reading, matching and planning a spreadsheet need to know of the academy. */
 export async function readAcademyForImport(db) {
@@ -43,7 +42,7 @@ export async function readAcademyForImport(db) {
  * Plans again from the `rows` and the owner's `choices`, so that saving twice adds no one. Gives
  * the number of students added.
  */
-export async function saveImport(db, rows, choices, report = ignoreProgress) {
+export const saveImport = defineLongWrite(async (db, rows, choices, report = ignoreProgress) => {
   const academy = await readAcademyForImport(db);
   const { newStudents, questions } = findNewStudents(rows, academy, choices);
   if (choices.includesThisMonth === null || questions.some(({ answer }) => !answer)) {
@@ -54,7 +53,7 @@ export async function saveImport(db, rows, choices, report = ignoreProgress) {
   for (const { name, typedFee } of plan.newClasses) {
     classIds.set(
       name,
-      await createClassGroup(db, { ...USUAL_TIMETABLE, name, monthlyFee: typedFee }),
+      await createClassGroup(db, { ...DEFAULT_TIMETABLE, name, monthlyFee: typedFee }),
     );
   }
 
@@ -76,7 +75,7 @@ export async function saveImport(db, rows, choices, report = ignoreProgress) {
     return ids;
   }
   return (await inBatches(plan.students, report, saveBatch)).length;
-}
+});
 
 function asAdmission(student, classIds, { billFrom }) {
   const { name, father, phone, roll, classes, discount, joinDate, notes, left } = student;

@@ -7,8 +7,9 @@ import { readClass } from '../classes/classes.js';
 import { readTest } from '../exams/tests.js';
 import { readOpenDues } from '../fees/credit.js';
 import { readReceipt } from '../payments/receipts.js';
-import { readOverdueCutoff } from '../settings/academy.js';
+import { readAcademy, readOverdueCutoff } from '../settings/academy.js';
 import { readStudents } from '../students/studentList.js';
+import { readCustomTemplates } from './templates.js';
 
 async function readReminderData(db, { studentIds }, students) {
   const open = await readOpenDues(db, studentIds);
@@ -65,5 +66,18 @@ export async function readMessageData(db, subject) {
     students,
     balance: sumBy(students, (student) => student.owes),
     ...(await READERS[subject.kind](db, subject, students)),
+  };
+}
+
+/** All that a message is written from. `customTemplate` is missing where the owner has none. */
+export async function readMessage(db, subject, appLanguage) {
+  const academy = await readAcademy(db);
+  const language = academy.messageLanguage ?? appLanguage;
+  return {
+    academy,
+    language,
+    kind: subject.kind,
+    data: await readMessageData(db, subject),
+    customTemplate: (await readCustomTemplates(db, language))[subject.kind],
   };
 }

@@ -1,6 +1,7 @@
 // Which messages were opened. Whether one was then sent, the app cannot know.
 import { v4 as uuid } from 'uuid';
 import { insertRows, jsonList } from '../../db/bulk.js';
+import { defineWrite } from '../../db/jobs.js';
 import { searchStudents } from '../students/studentList.js';
 
 function aboutOf({ round, receiptNo, testId, classId, date }) {
@@ -8,7 +9,7 @@ function aboutOf({ round, receiptNo, testId, classId, date }) {
 }
 
 /** `subject` is as `readMessageData` takes it, and `time` is 'HH:mm'. */
-export async function logOpenedMessage(db, subject, channel, time) {
+export const logOpenedMessage = defineWrite(async (db, subject, channel, time) => {
   const opening = {
     kind: subject.kind,
     about: aboutOf(subject),
@@ -20,7 +21,7 @@ export async function logOpenedMessage(db, subject, channel, time) {
     'MessageLog',
     subject.studentIds.map((studentId) => ({ ...opening, studentId, uuid: uuid() })),
   );
-}
+});
 
 /** Those of the subject's students for whom this very message has been opened. */
 export async function readOpenedIds(db, subject) {

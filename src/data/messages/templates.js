@@ -1,4 +1,5 @@
 // The owner's own message templates, and their choice of language and app.
+import { defineWrite } from '../../db/jobs.js';
 import { parseInput } from '../../rules/inputs.js';
 import { templateSchema } from '../../rules/templates.js';
 
@@ -8,23 +9,23 @@ export async function readCustomTemplates(db, language) {
   return Object.fromEntries(rows.map(({ kind, body }) => [kind, body]));
 }
 
-export async function saveCustomTemplate(db, { kind, language }, typed) {
+export const saveCustomTemplate = defineWrite(async (db, { kind, language }, typed) => {
   await db.run(
     `INSERT INTO Template (kind, language, body) VALUES (?, ?, ?)
      ON CONFLICT DO UPDATE SET body = excluded.body`,
     [kind, language, parseInput(templateSchema, typed).body],
   );
-}
+});
 
-export async function deleteCustomTemplate(db, { kind, language }) {
+export const deleteCustomTemplate = defineWrite(async (db, { kind, language }) => {
   await db.run('DELETE FROM Template WHERE kind = ? AND language = ?', [kind, language]);
-}
+});
 
 /** Null follows the app's language. */
-export async function updateMessageLanguage(db, language) {
+export const updateMessageLanguage = defineWrite(async (db, language) => {
   await db.run('UPDATE Academy SET messageLanguage = ?', [language]);
-}
+});
 
-export async function updateMessageChannel(db, channel) {
+export const updateMessageChannel = defineWrite(async (db, channel) => {
   await db.run('UPDATE Academy SET messageChannel = ?', [channel]);
-}
+});

@@ -1,12 +1,9 @@
 // What came in over some days, and what was refunded, by method.
 import { sumBy } from '../../lib/lists.js';
 import { PAYMENT_METHODS } from '../../rules/payments.js';
+import { paymentsAndRefundsSql } from './paymentsAndRefunds.js';
 
-const MOVES = `
-  SELECT receiptNo, NULL AS refundId, studentId, amount, method, date FROM Payment
-  WHERE date BETWEEN $first AND $last
-  UNION ALL
-  SELECT NULL, id, studentId, -amount, method, date FROM Refund WHERE date BETWEEN $first AND $last`;
+const IN_PERIOD = paymentsAndRefundsSql('date BETWEEN $first AND $last');
 
 /**
  * The totals from the `first` day to the `last`, and the newest `limit` entries. A family's receipt
@@ -14,7 +11,7 @@ const MOVES = `
  */
 export async function readCollection(db, { first, last, limit = -1 }) {
   const sums = await db.all(
-    `SELECT method, sum(amount) AS amount, count(DISTINCT receiptNo) AS payments FROM (${MOVES}) GROUP BY method`,
+    `SELECT method, sum(amount) AS amount, count(DISTINCT receiptNo) AS payments FROM (${IN_PERIOD}) GROUP BY method`,
     { first, last },
   );
   const entries = await db.all(
@@ -22,7 +19,7 @@ export async function readCollection(db, { first, last, limit = -1 }) {
          OR id IN (SELECT studentId FROM Payment WHERE receiptNo = m.receiptNo)) AS names
      FROM (
        SELECT receiptNo, refundId, min(studentId) AS studentId, sum(amount) AS amount, method, date
-       FROM (${MOVES}) GROUP BY date, refundId, receiptNo
+       FROM (${IN_PERIOD}) GROUP BY date, refundId, receiptNo
        ORDER BY date DESC, refundId DESC, receiptNo DESC LIMIT $limit
      ) AS m`,
     { first, last, limit },

@@ -1,19 +1,18 @@
 // Taking, correcting and deleting payments. A family's goes the same way as one student's.
 import { v4 as uuid } from 'uuid';
 import { insertRows } from '../../db/bulk.js';
+import { defineWrite } from '../../db/jobs.js';
 import { sumBy } from '../../lib/lists.js';
 import { previewPayment } from '../../rules/allocation.js';
 import { parseInput, reasonSchema } from '../../rules/inputs.js';
 import { paymentCorrectionSchema, paymentSchema } from '../../rules/payments.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
-import { catchUpBilling } from '../fees/billing.js';
 import { applyCredit, readCreditPayments, readOpenDues } from '../fees/credit.js';
 import { addHistory } from '../history/history.js';
 
 /** One receipt for these students. The first one keeps any excess. Gives the receipt's number. */
-export async function createPayment(db, studentIds, typed) {
+export const createPayment = defineWrite(async (db, studentIds, typed) => {
   const { amount, ...details } = parseInput(paymentSchema(db.today), typed);
-  await catchUpBilling(db);
   const spare = await readCreditPayments(db, studentIds);
   const students = [...new Set(studentIds)].map((id) => ({
     id,
@@ -21,7 +20,7 @@ export async function createPayment(db, studentIds, typed) {
   }));
   const parts = previewPayment(amount, students, await readOpenDues(db, studentIds));
   return createReceipts(db, [{ parts, ...details }]);
-}
+});
 
 /**
  * Stores planned payments, each `{ parts, method, date, note }`, under the next receipt numbers.
@@ -59,7 +58,7 @@ export async function createReceipts(db, planned) {
 }
 
 /** Changes the method, date or note of a whole receipt, under the same number. */
-export async function updatePaymentDetails(db, receiptNo, typed) {
+export const updatePaymentDetails = defineWrite(async (db, receiptNo, typed) => {
   const { reason, ...after } = parseInput(paymentCorrectionSchema(db.today), typed);
   const payments = await readReceiptPayments(db, receiptNo);
   const { method, date, note } = payments[0];
@@ -74,10 +73,10 @@ export async function updatePaymentDetails(db, receiptNo, typed) {
     db,
     payments.map(({ studentId }) => ({ studentId, ...change })),
   );
-}
+});
 
 /** Reopens all that the receipt paid. Its number is never used again. */
-export async function deletePayment(db, receiptNo, typed = {}) {
+export const deletePayment = defineWrite(async (db, receiptNo, typed = {}) => {
   const { reason } = parseInput(reasonSchema, typed);
   const payments = await readReceiptPayments(db, receiptNo);
   if (payments.some((payment) => payment.fundedRefund)) throw new Refusal('fundedRefund');
@@ -99,10 +98,9 @@ export async function deletePayment(db, receiptNo, typed = {}) {
     db,
     payments.map((payment) => payment.studentId),
   );
-}
+});
 
 async function readReceiptPayments(db, receiptNo) {
-  await catchUpBilling(db);
   const payments = await db.all(
     `SELECT *, EXISTS (SELECT 1 FROM RefundShare WHERE paymentId = p.id) AS fundedRefund
      FROM Payment p WHERE receiptNo = ?`,

@@ -1,18 +1,17 @@
 // Giving an advance back.
 import { v4 as uuid } from 'uuid';
 import { insertRows } from '../../db/bulk.js';
+import { defineWrite } from '../../db/jobs.js';
 import { takeInOrder } from '../../rules/allocation.js';
 import { parseInput, reasonSchema } from '../../rules/inputs.js';
 import { paymentSchema } from '../../rules/payments.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
-import { catchUpBilling } from '../fees/billing.js';
 import { applyCredit, readCreditPayments } from '../fees/credit.js';
 import { addHistory } from '../history/history.js';
 
 /** Comes only out of credit, highest receipt number first. Gives the refund's id. */
-export async function createRefund(db, studentId, typed) {
+export const createRefund = defineWrite(async (db, studentId, typed) => {
   const refund = parseInput(paymentSchema(db.today), typed);
-  await catchUpBilling(db);
   const newestFirst = (await readCreditPayments(db, [studentId])).reverse();
   const { portions, rest } = takeInOrder(refund.amount, newestFirst, (payment) => payment.spare);
   if (rest > 0)
@@ -31,11 +30,10 @@ export async function createRefund(db, studentId, typed) {
     { studentId, kind: 'refunded', money, before: 0, after: amount, reason: note },
   ]);
   return id;
-}
+});
 
-export async function deleteRefund(db, refundId, typed = {}) {
+export const deleteRefund = defineWrite(async (db, refundId, typed = {}) => {
   const { reason } = parseInput(reasonSchema, typed);
-  await catchUpBilling(db);
   const { studentId, amount, ...money } = requireRecord(
     await db.first('DELETE FROM Refund WHERE id = ? RETURNING studentId, amount, method, date', [
       refundId,
@@ -45,4 +43,4 @@ export async function deleteRefund(db, refundId, typed = {}) {
     { studentId, kind: 'refundDeleted', money, before: amount, after: 0, reason },
   ]);
   await applyCredit(db, [studentId]);
-}
+});

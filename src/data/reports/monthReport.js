@@ -1,7 +1,9 @@
 // The monthly report, and the lists behind those of its figures that no other screen shows.
 import { packDay } from '../../db/attendanceFormat.js';
+import { IS_MONTHLY_FEE } from '../../db/dueKinds.js';
 import { monthSpan, monthsFrom, shiftMonth } from '../../rules/days.js';
 import { readCollection } from '../payments/collection.js';
+import { collectedSql } from '../payments/paymentsAndRefunds.js';
 import { BILLED, readMonthFigures } from './figures.js';
 
 const MONTHS_CHARTED = 6;
@@ -13,7 +15,7 @@ function datedIn(month) {
 // The charges within Due, what was waived out of it, and the refunds taken off Collected.
 const ADJUSTED = {
   charges: `SELECT id, studentId, name AS dueName, graceFrom AS date, ${BILLED} AS part
-    FROM FeeMonth WHERE month = $month AND name IS NOT NULL`,
+    FROM FeeMonth WHERE month = $month AND NOT ${IS_MONTHLY_FEE}`,
   waived: `SELECT id, studentId, name AS dueName, NULL AS date, amount - paid AS part
     FROM FeeMonth WHERE month = $month AND waived = 1`,
   refunds: `SELECT id, studentId, NULL AS dueName, date, amount AS part
@@ -51,10 +53,9 @@ export async function readMonthReport(db, month) {
 }
 
 function readTrend(db, month) {
-  const sum = (table) =>
-    `(SELECT coalesce(sum(amount), 0) FROM ${table} WHERE ${datedIn('value')})`;
   return db.all(
-    `SELECT value AS month, ${sum('Payment')} - ${sum('Refund')} AS collected, ${sum('Expense')} AS expenses
+    `SELECT value AS month, ${collectedSql(datedIn('value'))} AS collected, 
+       (SELECT coalesce(sum(amount), 0) FROM Expense WHERE ${datedIn('value')}) AS expenses
      FROM json_each(?) ORDER BY value`,
     [JSON.stringify(monthsFrom(shiftMonth(month, 1 - MONTHS_CHARTED), month))],
   );

@@ -1,6 +1,7 @@
 // The academy's own record: its name, fee settings and receipt counter.
 import { v4 as uuid } from 'uuid';
 import { updateRows } from '../../db/bulk.js';
+import { defineWrite } from '../../db/jobs.js';
 import { academySchema, onboardingSchema } from '../../rules/academy.js';
 import { overdueCutoff } from '../../rules/fees.js';
 import { parseInput } from '../../rules/inputs.js';
@@ -16,26 +17,28 @@ export async function readOverdueCutoff(db) {
   return overdueCutoff(await db.first('SELECT feeDay, graceDays FROM Academy'), db.today);
 }
 
-export async function createAcademy(db, typed) {
+export const createAcademy = defineWrite(async (db, typed) => {
   await db.run(
     `INSERT INTO Academy (id, uuid, name, currency, feeDay, graceDays, lastUsedOn)
      VALUES (1, $uuid, $name, $currency, $feeDay, $graceDays, $today)`,
     { ...parseInput(onboardingSchema, typed), uuid: uuid(), today: db.today },
   );
-}
+});
 
 /** Changes the settings given, and keeps the rest. */
-export async function updateAcademy(db, typed) {
+export const updateAcademy = defineWrite(async (db, typed) => {
   const before = await readAcademy(db);
   const academy = parseInput(academySchema(before), { ...before, ...typed });
   await updateRows(db, 'Academy', [{ id: before.id, ...academy }]);
   if (academy.country !== before.country) await updatePhoneKeys(db, academy.country);
-}
+});
 
 /** Makes the next receipt number at least `next`. It never falls. */
-export async function raiseReceiptNumber(db, next) {
-  await db.run('UPDATE Academy SET nextReceiptNo = max(nextReceiptNo, ?)', [next]);
+export async function raiseReceiptCounter(db, next) {
+  await db.run('UPDATE Academy SET nextReceiptNo = $next WHERE nextReceiptNo < $next', { next });
 }
+
+export const raiseReceiptNumber = defineWrite(raiseReceiptCounter);
 
 async function updatePhoneKeys(db, country) {
   const students = await db.all('SELECT id, phone FROM Student WHERE phone IS NOT NULL');

@@ -1,4 +1,5 @@
 // Families: students who share a phone number, unless one was taken out.
+import { defineWrite } from '../../db/jobs.js';
 import { requireRecord } from '../../rules/refusal.js';
 import { readOpenDues } from '../fees/credit.js';
 import { readStudent, selectStudents } from './studentList.js';
@@ -34,6 +35,6 @@ export async function readFamilyDues(db, studentId) {
 }
 
 /** Takes a student out of the family that their number would put them in, or puts them back. */
-export async function updateNotSibling(db, studentId, notSibling) {
+export const updateNotSibling = defineWrite(async (db, studentId, notSibling) => {
   await db.run('UPDATE Student SET notSibling = ? WHERE id = ?', [Number(notSibling), studentId]);
-}
+});

@@ -1,6 +1,7 @@
 // Admitting, changing and deleting students.
 import { v4 as uuid } from 'uuid';
 import { insertRows, jsonList, updateRows } from '../../db/bulk.js';
+import { defineWrite } from '../../db/jobs.js';
 import { laterOf, monthOf, parseMonth, shiftMonth } from '../../rules/days.js';
 import { applyDiscount, grossFee } from '../../rules/fees.js';
 import { parseInput } from '../../rules/inputs.js';
@@ -10,7 +11,7 @@ import { Refusal, requireRecord } from '../../rules/refusal.js';
 import { NEUTRAL_CARTOONS, studentFormValues, studentSchema } from '../../rules/students.js';
 import { normalizeText } from '../../rules/text.js';
 import { readClasses } from '../classes/classes.js';
-import { billedUpTo, catchUpBilling } from '../fees/billing.js';
+import { billNewMonths, billedUpTo } from '../fees/billing.js';
 import { createCharge } from '../fees/dues.js';
 import { billLate, updateFeePlans } from '../fees/feePlans.js';
 import { readAcademy } from '../settings/academy.js';
@@ -37,7 +38,7 @@ function withKeys(student, country) {
  * The one place where students are added, and so where the free limit is held. Besides the form's
  * fields, each may have `billFrom`, a month later than the join month, and `left`. Gives the ids.
  */
-export async function createStudents(db, typedList) {
+export const createStudents = defineWrite(async (db, typedList) => {
   const admissions = typedList.map(({ billFrom, left = false, ...typed }) => {
     const { classIds, ...student } = parseInput(studentSchema, typed);
     const joinMonth = monthOf(student.joinDate);
@@ -91,20 +92,19 @@ export async function createStudents(db, typedList) {
       classIds.map((classId) => ({ studentId: id, classId, since: student.joinDate })),
     ),
   );
-  await catchUpBilling(db);
+  await billNewMonths(db);
   return numbered.map(({ id }) => id);
-}
+});
 
 /** `charge` is an admission fee to add with them, as `createCharge` takes it. Gives the id. */
-export async function createStudentWithCharge(db, typed, charge = null) {
+export const createStudentWithCharge = defineWrite(async (db, typed, charge = null) => {
   const ids = await createStudents(db, [typed]);
   if (charge) await createCharge(db, ids, charge);
   return ids[0];
-}
+});
 
 /** Changes the fields given. Gives this month's fee, in a list, if it could be repriced too. */
-export async function updateStudentDetails(db, studentId, typed) {
-  await catchUpBilling(db);
+export const updateStudentDetails = defineWrite(async (db, studentId, typed) => {
   const before = await readStudent(db, studentId);
   const { classIds, ...student } = parseInput(studentSchema, {
     ...studentFormValues(before),
@@ -120,7 +120,7 @@ export async function updateStudentDetails(db, studentId, typed) {
   const repricings = await updateFeePlans(db, [studentId]);
   if (student.joinDate !== before.joinDate) await followJoinDate(db, before, student.joinDate);
   return repricings;
-}
+});
 
 /** Puts each student in each class that they are not in yet, from today or a later join date. */
 export async function createEnrollments(db, studentIds, classIds) {
@@ -147,7 +147,7 @@ async function followJoinDate(db, { id, status, joinDate: was }, joinDate) {
 }
 
 /** Removes the student with all their records. A family's receipt keeps the others' shares. */
-export async function deleteStudent(db, studentId) {
+export const deleteStudent = defineWrite(async (db, studentId) => {
   await db.run('DELETE FROM Refund WHERE studentId = ?', [studentId]);
   const paid = await db.all('DELETE FROM Payment WHERE studentId = ? RETURNING receiptNo', [
     studentId,
@@ -158,4 +158,11 @@ export async function deleteStudent(db, studentId) {
     [JSON.stringify(paid.map((payment) => payment.receiptNo))],
   );
   await db.run('DELETE FROM Student WHERE id = ?', [studentId]);
+});
+
+export async function readStudentForm(db, studentId) {
+  return {
+    classes: await readClasses(db),
+    student: studentId && (await readStudent(db, studentId)),
+  };
 }

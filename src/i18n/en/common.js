@@ -37,6 +37,12 @@ export default {
     discard: 'Discard changes',
     keepEditing: 'Keep editing',
   },
+  crash: {
+    title: 'This screen could not be shown',
+    detail:
+      'All that you saved is still here. If it happens again, back up and share the error log.',
+  },
+  errorLog: { share: 'Share the error log', hint: 'It holds no names, phone numbers or amounts' },
   progress: {
     backingUp: 'Making the backup',
     checking: 'Checking the backup',

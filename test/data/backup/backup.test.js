@@ -42,8 +42,8 @@ const LABEL = { madeAt: `${TODAY} 15:04`, preferences: { language: 'ur' } };
 let archive, original, root, fileStore, gate;
 
 beforeAll(async () => {
-  const ledgers = await smallAcademy();
-  [archive, original] = [await archiveOf(ledgers), await ledgers.read(everyRow)];
+  const source = await smallAcademy();
+  [archive, original] = [await archiveOf(source), await source.read(everyRow)];
 });
 
 beforeEach(async () => {
@@ -71,7 +71,7 @@ async function whileStaged(file, work) {
 
 function restore(bytes, safetyCopy = null) {
   return whileStaged(asFile(bytes), (staged) =>
-    gate.replace(replaceDatabase, fileStore, staged, { safetyCopy }),
+    gate.longJob(replaceDatabase, fileStore, staged, { safetyCopy }),
   );
 }
 
@@ -86,7 +86,7 @@ describe('a backup', () => {
   test('is one dated file with its counts, the preferences and the photos in use', async () => {
     await restore(archive);
     await fileStore.write(PHOTOS, 'nobody.jpg', [PHOTO_FOLDER['ali.jpg']]);
-    const name = await gate.read(createBackupFile, fileStore, LABEL);
+    const name = await gate.longJob(createBackupFile, fileStore, LABEL);
     expect(name).toBe('Qalamdan-2027-03-10-1504.zip');
     expect(await contentsOf(await fileStore.read(OUTBOX, name))).toEqual({
       manifest: {
@@ -108,7 +108,7 @@ describe('a backup', () => {
   ])('that %s is never called done', async (title, spoil) => {
     await restore(archive);
     await spoil();
-    await expect(gate.read(createBackupFile, fileStore, LABEL)).rejects.toThrow(
+    await expect(gate.longJob(createBackupFile, fileStore, LABEL)).rejects.toThrow(
       'backupFailedCheck',
     );
     expect(await fileStore.list(OUTBOX)).toEqual([]);
@@ -116,9 +116,9 @@ describe('a backup', () => {
 
   test('and its check each show progress that only rises, to the end', async () => {
     const [making, checking] = [[], []];
-    const ledgers = await sampleDatabase({ months: 10 });
+    const source = await sampleDatabase({ months: 10 });
     const report = (share) => making.push(share);
-    const name = await ledgers.read(createBackupFile, fileStore, { ...LABEL, report });
+    const name = await source.longJob(createBackupFile, fileStore, { ...LABEL, report });
     const file = fileAt(fileStore.locate(OUTBOX, name));
     await deleteStaged(
       fileStore,
@@ -172,7 +172,7 @@ describe('a restore', () => {
     );
     expect(await gate.read(everyRow)).toEqual(original);
     expect(await fileStore.list(PHOTOS)).toEqual(['sana.jpg']);
-    await expect(gate.read(createBackupFile, fileStore, LABEL)).resolves.toBeDefined();
+    await expect(gate.longJob(createBackupFile, fileStore, LABEL)).resolves.toBeDefined();
   });
 
   test('names the payments that would be lost, a family’s as one', async () => {
@@ -181,7 +181,7 @@ describe('a restore', () => {
     await gate.write(createPayment, [1, 2], { amount: 5000 });
     await gate.write(createPayment, [3], { amount: 200 });
     const { here, lost } = await whileStaged(asFile(archive), (staged) =>
-      gate.read(compareWithStaged, staged),
+      gate.longJob(compareWithStaged, staged),
     );
     expect(here).toMatchObject({ name: 'Roshni Academy', students: 3, payments: 4 });
     expect(lost).toEqual({
@@ -206,10 +206,10 @@ describe('a restore', () => {
   });
 
   test('past 30 students is whole on the free plan, and blocks only new ones', async () => {
-    const ledgers = await sampleDatabase({ students: 40, months: 1 });
+    const source = await sampleDatabase({ students: 40, months: 1 });
     gate.pro = false;
-    await restore(await archiveOf(ledgers));
-    expect(await gate.read(everyRow)).toEqual(await ledgers.read(everyRow));
+    await restore(await archiveOf(source));
+    expect(await gate.read(everyRow)).toEqual(await source.read(everyRow));
     await gate.write(createPayment, [40], { amount: 100 });
     await expect(
       gate.write(createStudentWithCharge, { name: 'New', joinDate: TODAY }),

@@ -10,7 +10,6 @@ import {
 import { readEnrolledIds } from '../../../src/data/classes/classes.js';
 import { catchUpBilling, confirmDate, deleteFutureFees } from '../../../src/data/fees/billing.js';
 import { deleteDue } from '../../../src/data/fees/dues.js';
-import { findLedgerErrors } from '../../../src/data/fees/ledgerChecks.js';
 import { readHome } from '../../../src/data/home/home.js';
 import { readCollection } from '../../../src/data/payments/collection.js';
 import { createPayment, updatePaymentDetails } from '../../../src/data/payments/payments.js';
@@ -20,6 +19,7 @@ import { readStudentsInFigure } from '../../../src/data/reports/figures.js';
 import { readFamilyDues } from '../../../src/data/students/families.js';
 import { searchStudents } from '../../../src/data/students/studentList.js';
 import { deleteStudent } from '../../../src/data/students/students.js';
+import { findLedgerErrors } from '../../../src/db/ledgerChecks.js';
 import { sumBy } from '../../../src/lib/lists.js';
 import { previewPayment } from '../../../src/rules/allocation.js';
 import { monthSpan, shiftDay } from '../../../src/rules/days.js';
@@ -31,26 +31,27 @@ import { referenceLedgers } from '../../support/referenceLedger.js';
 
 const seed = Number(process.env.SEED ?? 2027);
 
-const classA = async (db, step) => ({
+const classA = async (gate, step) => ({
   ...step,
   classId: 1,
   toClassId: 2,
-  studentIds: await readEnrolledIds(db, 1),
+  studentIds: await gate.read(readEnrolledIds, 1),
 });
 
 const ACTS = {
   ...STEPS,
-  correct: (db, step) => updatePaymentDetails(db, step.receipt, step),
-  deleteDue: async (db, step) => deleteDue(db, await dueOf(db, step)),
-  deleteRefund: (db, step) => deleteRefund(db, step.id),
-  waiveClass: async (db, step) => waiveClassMonth(db, await classA(db, step)),
-  moveClass: async (db, step) => moveToClass(db, await classA(db, step)),
-  erase: (db, step) => deleteStudent(db, step.id),
-  async clockBack(db, step) {
-    const earlier = { ...db, today: shiftDay(db.today, -40) };
-    await catchUpBilling(earlier);
-    if (step.remove) await deleteFutureFees(earlier);
-    await catchUpBilling(db);
+  correct: (gate, step) => gate.write(updatePaymentDetails, step.receipt, step),
+  deleteDue: async (gate, step) => gate.write(deleteDue, await dueOf(gate, step)),
+  deleteRefund: (gate, step) => gate.write(deleteRefund, step.id),
+  waiveClass: async (gate, step) => gate.write(waiveClassMonth, await classA(gate, step)),
+  moveClass: async (gate, step) => gate.write(moveToClass, await classA(gate, step)),
+  erase: (gate, step) => gate.write(deleteStudent, step.id),
+  async clockBack(gate, step) {
+    gate.today = shiftDay(step.on, -40);
+    await gate.write(confirmDate);
+    if (step.remove) await gate.write(deleteFutureFees);
+    gate.today = step.on;
+    await gate.write(confirmDate);
   },
 };
 
@@ -60,7 +61,7 @@ async function playChecking(steps) {
     gate.today = step.on;
     await gate.write(confirmDate);
     const before = JSON.stringify(await gate.read(everyRow));
-    const error = await gate.write(ACTS[step.do], step).then(
+    const error = await ACTS[step.do](gate, step).then(
       () => null,
       (thrown) => thrown,
     );

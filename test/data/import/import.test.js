@@ -3,9 +3,9 @@ import readExcelFile from 'read-excel-file/universal';
 import { readAllRecords } from '../../../src/data/export/records.js';
 import { catchUpBilling } from '../../../src/data/fees/billing.js';
 import { readLedger } from '../../../src/data/fees/ledger.js';
-import { findLedgerErrors } from '../../../src/data/fees/ledgerChecks.js';
 import { readAcademyForImport, saveImport } from '../../../src/data/import/importStudents.js';
 import { readMonthFigures } from '../../../src/data/reports/figures.js';
+import { findLedgerErrors } from '../../../src/db/ledgerChecks.js';
 import { createLocale } from '../../../src/i18n/locale.js';
 import { applyDiscount } from '../../../src/rules/fees.js';
 import { NO_CHOICES, findNewStudents } from '../../../src/rules/import/newStudents.js';
@@ -58,7 +58,7 @@ async function ledgerOf(ledgers, studentId) {
 
 async function exportOf(ledgers, language = 'en') {
   const { name, bytes } = await recordsWorkbook(
-    await ledgers.read(readAllRecords),
+    await ledgers.longJob(readAllRecords),
     wordsIn(language),
   );
   return pickedFile(name, bytes);
@@ -222,7 +222,7 @@ describe('exporting', () => {
         ...PAID_TODAY,
       });
       async function studentsIn(gate) {
-        const { students } = await gate.read(readAllRecords);
+        const { students } = await gate.longJob(readAllRecords);
         return students.map((student) => ({
           ...student,
           classes: student.classes.sort(),

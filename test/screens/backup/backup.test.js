@@ -10,8 +10,9 @@ import JSZip from 'jszip';
 import { purchases } from '../../../dev/localPurchases.js';
 import { createPayment } from '../../../src/data/payments/payments.js';
 import { locatePhoto } from '../../../src/device/photos';
+import { readStoredUnder } from '../../../src/device/storage.js';
 import { runRead, runWrite } from '../../../src/state/database.js';
-import { openDraft } from '../../../src/state/drafts.js';
+import { saveDraft } from '../../../src/state/drafts.js';
 import { useEntitlement } from '../../../src/state/pro.js';
 import {
   expectFigure,
@@ -171,7 +172,7 @@ describe('restoring over the records', () => {
   test('shows what would be lost, changes nothing until agreed, and can be undone', async () => {
     await openApp({ database, path: BACKUP_SCREEN });
     await sanaPays(600);
-    await (await openDraft('register')).change({ 1: 'absent' });
+    await saveDraft('register', { 1: 'absent' });
     const newer = await runRead(everyRow);
 
     await pickBackup(archive);
@@ -191,7 +192,7 @@ describe('restoring over the records', () => {
     await pickBackup(archive);
     await agreeToRestore();
     expect(await runRead(everyRow)).toEqual({ ...original, Academy: newer.Academy });
-    expect((await openDraft('register')).resumed).toBe(false);
+    expect(Object.hasOwn(await readStoredUnder('draft/'), 'register')).toBe(false);
     await expectGone(/Last receipt number|Restore purchases/);
 
     await tap(/Undo/);

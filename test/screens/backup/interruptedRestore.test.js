@@ -3,9 +3,10 @@ import fs from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { updateStudentDetails } from '../../../src/data/students/students.js';
 import { fileStore } from '../../../src/device/fileStore';
+import { readStoredUnder } from '../../../src/device/storage.js';
 import { useBackupLog } from '../../../src/state/backupLog.js';
 import { openAppDatabase, runRead, useDatabase } from '../../../src/state/database.js';
-import { openDraft } from '../../../src/state/drafts.js';
+import { saveDraft } from '../../../src/state/drafts.js';
 import { savePreferences, usePreferences } from '../../../src/state/preferences.js';
 import { restoreBackupFile, resumeRestore } from '../../../src/state/restore.js';
 import { openApp, setDay } from '../../phone/app.js';
@@ -44,7 +45,7 @@ async function restoreUntil(changes, fault, startingFrom) {
   fs.writeFileSync(onDisk('document', 'SQLite', 'qalamdan.db'), startingFrom);
   await fileStore.write('photos', 'zara.jpg', [OLD_PHOTOS['zara.jpg']]);
   await savePreferences({ theme: 'light' });
-  await (await openDraft('register')).change({ 1: 'absent' });
+  await saveDraft('register', { 1: 'absent' });
   await openAppDatabase().then(resumeRestore);
 
   failAfter(changes, fault);
@@ -60,7 +61,7 @@ async function phoneAfterStart() {
     rows: useDatabase.getState().failure ? 'unreadable' : await runRead(everyRow),
     photos: filesInFolder('photos'),
     theme: usePreferences.getState().theme,
-    draft: (await openDraft('register')).resumed,
+    draft: Object.hasOwn(await readStoredUnder('draft/'), 'register'),
     asksLastReceipt: Boolean(useBackupLog.getState().justRestored?.newPhone),
     canUndo: await Promise.all(Object.values(filesInFolder('safety')).map(contentsOf)),
     staging: filesInFolder('staging'),

@@ -1,6 +1,7 @@
 // Payments, through the real routes on each phone.
 import { screen } from '@testing-library/react-native';
-import { runRead } from '../../../src/state/database.js';
+import { defineLongJob } from '../../../src/db/jobs.js';
+import { runLongJob } from '../../../src/state/database.js';
 import {
   closeApp,
   expectFigure,
@@ -53,9 +54,11 @@ test('a failed write says so, changes nothing and keeps what was typed', async (
   await openAli();
   await tap('Add payment');
   await fill({ Amount: '700' });
-  await runRead((db) =>
-    db.script(
-      `CREATE TEMP TRIGGER broken AFTER INSERT ON Allocation BEGIN SELECT RAISE(FAIL, 'disk I/O error'); END`,
+  await runLongJob(
+    defineLongJob((db) =>
+      db.script(
+        `CREATE TEMP TRIGGER broken AFTER INSERT ON Allocation BEGIN SELECT RAISE(FAIL, 'disk I/O error'); END`,
+      ),
     ),
   );
   await tap('Save Rs 700 cash');
@@ -63,7 +66,7 @@ test('a failed write says so, changes nothing and keeps what was typed', async (
   expect(console.error).toHaveBeenCalledWith(new Error('disk I/O error'));
   console.error.mockClear();
   await tap('OK');
-  await runRead((db) => db.script('DROP TRIGGER broken'));
+  await runLongJob(defineLongJob((db) => db.script('DROP TRIGGER broken')));
   await tap('Save Rs 700 cash');
   await expectText(/Receipt 1 /);
   await tap('Done');

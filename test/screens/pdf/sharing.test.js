@@ -5,6 +5,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { readLastMessage } from '../../../src/data/messages/messageLog.js';
 import { runRead } from '../../../src/state/database.js';
+import { useErrorLog } from '../../../src/state/errorLog.js';
 import { expectFigure, expectText, openApp, tap } from '../../phone/app.js';
 import { onDisk } from '../../phone/disk.js';
 import { localeOn, overdueDatabase } from '../../support/messages.js';
@@ -19,8 +20,7 @@ test('a receipt is shared as an A5 file with a plain name, after a failed print 
   await expectText(/The PDF could not be made or shared/);
   expect(shareAsync).not.toHaveBeenCalled();
   expect(await runRead(readLastMessage, 1)).toBeNull();
-  expect(console.error).toHaveBeenCalledWith(fault);
-  console.error.mockClear();
+  expect(useErrorLog.getState().entries[0].text).toMatch(/pdfFailed[^]*Caused by Error/);
 
   await tap('OK');
   await tap('Share receipt');

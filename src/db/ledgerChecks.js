@@ -1,4 +1,5 @@
-// Checks that the ledger balances. A restore runs this on its staging copy, and so do the tests.
+// Checks that the ledger balances. An upgrade and a restore both have to pass them.
+import { IS_MONTHLY_FEE } from './dueKinds.js';
 
 const BROKEN_WHEN = {
   // A payment is not its allocations, its refunds and its credit.
@@ -15,8 +16,7 @@ const BROKEN_WHEN = {
     SELECT coalesce(sum(s.amount), 0) FROM RefundShare s CROSS JOIN Payment p ON p.id = s.paymentId
     WHERE s.refundId = r.id AND p.studentId = r.studentId)`,
   idleCredit: 'SELECT 1 FROM StudentCredit JOIN OpenDue USING (studentId)',
-  billedTwice:
-    'SELECT 1 FROM FeeMonth WHERE name IS NULL GROUP BY month, studentId HAVING count(*) > 1',
+  billedTwice: `SELECT 1 FROM FeeMonth WHERE ${IS_MONTHLY_FEE} GROUP BY month, studentId HAVING count(*) > 1`,
 };
 
 /** The names of the checks that fail; empty for a sound ledger. */
@@ -24,4 +24,16 @@ export async function findLedgerErrors(db) {
   const checks = Object.entries(BROKEN_WHEN).map(([name, sql]) => `EXISTS (${sql}) AS ${name}`);
   const broken = await db.first(`SELECT ${checks.join(', ')}`);
   return Object.keys(broken).filter((name) => broken[name]);
+}
+
+/** The sums that no upgrade may change. */
+export function readMoneyTotals(db) {
+  return db.first(
+    `SELECT total(amount) AS billedTotal, total(paid) AS paidTotal,
+       total(amount * waived) AS waivedTotal,
+       (SELECT total(amount) FROM Payment) AS paymentsTotal,
+       (SELECT total(amount) FROM Refund) AS refundsTotal,
+       (SELECT total(amount) FROM Expense) AS expensesTotal
+     FROM FeeMonth`,
+  );
 }

@@ -1,0 +1,62 @@
+// What stands around every screen: the language, the theme, the direction of writing and overlays.
+import { LocaleProvider } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { Platform, View, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { LocaleContext } from '@/i18n/useLocale.js';
+import { useAppLocale } from '@/state/locale.js';
+import { usePreferences } from '@/state/preferences.js';
+import { COLUMN_WIDTH, OverlayHost, ThemeProvider, makeStyles, useTheme } from '@/ui/index.js';
+import { ProgressOverlay } from './ProgressOverlay.jsx';
+import { runAction } from './actions.js';
+import { useDirection } from './useDirection.js';
+
+export function AppFrame({ children }) {
+  const locale = useAppLocale();
+  const { theme, accent } = usePreferences();
+  const phoneMode = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <LocaleContext value={locale}>
+      <ThemeProvider mode={theme === 'system' ? phoneMode : theme} accent={accent} rtl={locale.rtl}>
+        <PhoneColumn>{children}</PhoneColumn>
+      </ThemeProvider>
+    </LocaleContext>
+  );
+}
+
+function PhoneColumn({ children }) {
+  const { palette, rtl } = useTheme();
+  const styles = useStyles();
+  const direction = rtl ? 'rtl' : 'ltr';
+  useDirection(rtl);
+  useEffect(() => void runAction(() => setBackgroundColorAsync(palette.page)), [palette.page]);
+  useEffect(() => void hideAsync(), []);
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <StatusBar style="light" />
+      <View dir={direction} role="main" style={styles.column}>
+        <LocaleProvider direction={direction}>
+          <OverlayHost>
+            <ProgressOverlay>{children}</ProgressOverlay>
+          </OverlayHost>
+        </LocaleProvider>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = makeStyles((palette, rtl) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: palette.border },
+  column: {
+    flex: 1,
+    width: '100%',
+    backgroundColor: palette.page,
+    ...Platform.select({
+      web: { maxWidth: COLUMN_WIDTH },
+      default: { direction: rtl ? 'rtl' : 'ltr' },
+    }),
+  },
+}));
