@@ -15,12 +15,12 @@ export const CONNECTION_SETTINGS = `
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;`;
 
-/** Runs `work` so that either all of it is stored or none. */
-export async function inTransaction(connection, work) {
+/** Runs `work` so that either all of it is stored or none. Without `commit`, none is. */
+export async function inTransaction(connection, work, { commit = true } = {}) {
   await connection.script('BEGIN IMMEDIATE');
   try {
     const result = await work();
-    await connection.script('COMMIT');
+    await connection.script(commit ? 'COMMIT' : 'ROLLBACK');
     return result;
   } catch (error) {
     // After a full disk SQLite has already rolled back, and objects to being asked again.

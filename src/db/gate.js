@@ -23,9 +23,7 @@ export function openGate(connection, { context, beforeWrite }) {
       const session = startJobSession(connection, { kind, long: job.long });
       running = session;
       try {
-        const result = await work(session, { ...session.db, ...context() });
-        if (kind === 'write' && session.changed) listeners.forEach((listener) => listener());
-        return result;
+        return await work(session, { ...session.db, ...context() });
       } finally {
         running = null;
       }
@@ -36,18 +34,24 @@ export function openGate(connection, { context, beforeWrite }) {
     return runInQueue(kind, job, (session, db) => session.run(() => job(db, ...args)));
   }
 
-  async function applyWrite(db, job, args) {
-    if (!job.setsClock) await beforeWrite(db);
-    return job(db, ...args);
+  function runInTransaction(job, args, commit) {
+    return runInQueue('write', job, async (session, db) => {
+      const work = async () => {
+        if (!job.setsClock) await beforeWrite(db);
+        return job(db, ...args);
+      };
+      const result = await inTransaction(connection, () => session.run(work), { commit });
+      if (commit && session.changed) listeners.forEach((listener) => listener());
+      return result;
+    });
   }
 
   return {
     /** Reads wait in the queue too, so that none sees half of a change. */
     read: (job, ...args) => runAsIs('read', job, args),
-    write: (job, ...args) =>
-      runInQueue('write', job, (session, db) =>
-        inTransaction(connection, () => session.run(() => applyWrite(db, job, args))),
-      ),
+    write: (job, ...args) => runInTransaction(job, args, true),
+    /** Runs a write and takes it back, to show what saving it would do. */
+    preview: (job, ...args) => runInTransaction(job, args, false),
     longJob: (job, ...args) => runAsIs('longJob', job, args),
     /** `listener` is called after each write that changed a row. */
     onChange: (listener) => listeners.add(listener),

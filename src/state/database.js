@@ -1,7 +1,6 @@
 // The open database, and the only way that screens reach it.
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { catchUpBilling, confirmDate } from '../data/fees/billing.js';
 import { openAcademyGate } from '../data/gate.js';
 import { readAcademy } from '../data/settings/academy.js';
 import { COPIES } from '../db/fileStore.js';
@@ -15,7 +14,7 @@ import { logAppError } from './errorLog.js';
 import { useEntitlement } from './pro.js';
 
 /** The app's one clock. */
-function currentDay() {
+export function currentDay() {
   return dayOf(new Date());
 }
 
@@ -47,6 +46,11 @@ export function runWrite(job, ...args) {
   return useDatabase.getState().gate.write(job, ...args);
 }
 
+/** Gives what a write would give, and saves nothing. */
+export function runPreview(job, ...args) {
+  return useDatabase.getState().gate.preview(job, ...args);
+}
+
 /** Runs a backup, an export or other work on the whole database. */
 export function runLongJob(job, ...args) {
   return useDatabase.getState().gate.longJob(job, ...args);
@@ -68,17 +72,6 @@ function openFailure(cause) {
 function setFailure(error) {
   logAppError(error);
   useDatabase.setState({ failure: openFailure(error) });
-}
-
-/** Bills what is due, and tells whether the phone's date has to be confirmed first. */
-async function tryBilling(gate) {
-  try {
-    await gate.write(catchUpBilling);
-    return false;
-  } catch (error) {
-    if (error.code === 'dateUnconfirmed') return true;
-    throw error;
-  }
 }
 
 export function refreshScreens() {
@@ -119,23 +112,4 @@ export async function closeAppDatabase() {
   const { gate } = useDatabase.getState();
   useDatabase.setState({ gate: null });
   await gate?.close();
-}
-
-let startedDay = null;
-
-/** For opening, returning to the foreground, and midnight. */
-export async function startDay() {
-  const { gate, academy } = useDatabase.getState();
-  startedDay = currentDay();
-  if (startedDay !== useDatabase.getState().today) refreshScreens();
-  if (gate && academy) useDatabase.setState({ dateUnconfirmed: await tryBilling(gate) });
-}
-
-export function isNewDay() {
-  return startedDay !== currentDay();
-}
-
-export async function confirmPhoneDate() {
-  await runWrite(confirmDate);
-  useDatabase.setState({ dateUnconfirmed: false });
 }

@@ -18,13 +18,13 @@ import { SAFETY_COPIES_KEPT } from '../rules/backup.js';
 import { Refusal } from '../rules/refusal.js';
 import { archiveInfo, lastCopyEntry } from './backup.js';
 import { loadBackupLog, updateBackupLog, useBackupLog } from './backupLog.js';
+import { startDay } from './clock.js';
 import {
   openAppDatabase,
   refreshScreens,
   runLongJob,
   runRead,
   runReplace,
-  startDay,
   useDatabase,
 } from './database.js';
 import { deleteAllDrafts } from './drafts.js';

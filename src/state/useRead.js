@@ -12,6 +12,15 @@ const FIRST_SCREENFUL = 20;
  * stays on show with `current` false until the new data arrives.
  */
 export function useRead(job, ...args) {
+  return useJobResult('read', job, args);
+}
+
+/** The same for a write, which is run and taken back. */
+export function usePreview(job, ...args) {
+  return useJobResult('preview', job, args);
+}
+
+function useJobResult(method, job, args) {
   const focused = useIsFocused();
   const revision = useDatabase((state) => (focused ? state.revision : null));
   const gate = useDatabase((state) => state.gate);
@@ -26,14 +35,14 @@ export function useRead(job, ...args) {
     const request = { job, key, revision };
     asked.current = request;
     const show = (result) => asked.current === request && setOutcome({ ...result, key });
-    gate.read(job, ...JSON.parse(key)).then(
+    gate[method](job, ...JSON.parse(key)).then(
       (data) => show({ data }),
       (error) => {
         logAppError(error);
         show({ error });
       },
     );
-  }, [gate, job, key, revision]);
+  }, [gate, method, job, key, revision]);
 
   return { data: outcome.data, error: outcome.error, current: outcome.key === key };
 }

@@ -5,15 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../i18n/useLocale.js';
 import { AppIcon, AppText, Subheading } from './AppText.jsx';
 import { Layer } from './Layer';
-import { AppButton } from './buttons.jsx';
+import { AppButton, Touchable } from './buttons.jsx';
 import { VStack } from './layout.jsx';
 import { useOverlays } from './overlays.js';
 import { SheetHost } from './sheets.jsx';
 import { makeStyles } from './theme.jsx';
-import { GAP, RADIUS } from './tokens.js';
+import { GAP, RADIUS, TOUCH_TARGET } from './tokens.js';
 import { useBackKey } from './useBackKey';
 
 const SNACKBAR_MS = 2800;
+const SNACKBAR_WITH_ACTION_MS = 8000;
 
 export function OverlayHost({ children }) {
   const { sheet, questions, snackbar } = useOverlays();
@@ -28,7 +29,7 @@ export function OverlayHost({ children }) {
         </Layer>
       )}
       {question && <ChoiceDialog key={question.key} question={question} />}
-      {snackbar && <Snackbar key={snackbar.key} text={snackbar.text} />}
+      {snackbar && <Snackbar key={snackbar.key} text={snackbar.text} action={snackbar.action} />}
     </>
   );
 }
@@ -60,18 +61,38 @@ function ChoiceDialog({ question: { title, body, content, choices, dismiss, answ
   );
 }
 
-function Snackbar({ text }) {
+function hideSnackbar() {
+  useOverlays.setState({ snackbar: null });
+}
+
+function Snackbar({ text, action }) {
+  const styles = useStyles();
   const clearOfStatusBar = { top: useSafeAreaInsets().top + GAP.sm };
   useEffect(() => {
-    const timer = setTimeout(() => useOverlays.setState({ snackbar: null }), SNACKBAR_MS);
+    const timer = setTimeout(hideSnackbar, action ? SNACKBAR_WITH_ACTION_MS : SNACKBAR_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [action]);
   return (
-    <View role="status" aria-live="polite" style={[useStyles().snackbar, clearOfStatusBar]}>
-      <AppIcon name="checkmark-circle" size={20} tone="onFill" />
-      <AppText kind="small" tone="onFill">
-        {text}
-      </AppText>
+    <View style={[styles.snackbar, clearOfStatusBar]}>
+      <View role="status" aria-live="polite" style={styles.message}>
+        <AppIcon name="checkmark-circle" size={20} tone="onFill" />
+        <AppText kind="small" tone="onFill">
+          {text}
+        </AppText>
+      </View>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            hideSnackbar();
+            action.onPress();
+          }}
+        >
+          <AppText kind="strong" tone="onFill">
+            {action.title}
+          </AppText>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -88,19 +109,26 @@ const useStyles = makeStyles((palette) => ({
     backgroundColor: palette.card,
   },
   body: { gap: GAP.md },
+  // It lies over the header's title, and leaves Back in view.
   snackbar: {
     position: 'absolute',
-    start: GAP.lg,
-    end: GAP.lg,
+    start: TOUCH_TARGET + GAP.sm,
+    end: GAP.sm,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP.sm,
-    minHeight: 48,
-    paddingHorizontal: GAP.lg,
-    paddingVertical: GAP.sm,
     borderRadius: RADIUS.md,
     backgroundColor: palette.fill.good,
     boxShadow: '0 3px 10px #00000040',
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: GAP.md,
+    paddingVertical: GAP.sm,
     pointerEvents: 'none',
   },
+  action: { paddingHorizontal: GAP.lg, borderStartWidth: 1, borderStartColor: '#FFFFFF55' },
 }));

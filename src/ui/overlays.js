@@ -51,7 +51,7 @@ export function confirmDiscard(t) {
   });
 }
 
-/** Confirms, for a moment, that something was done. */
-export function showSnackbar(text) {
-  useOverlays.setState({ snackbar: { key: (serial += 1), text } });
+/** Confirms, for a moment, that something was done. `action` is a button, as `{ title, onPress }`. */
+export function showSnackbar(text, action) {
+  useOverlays.setState({ snackbar: { key: (serial += 1), text, action } });
 }

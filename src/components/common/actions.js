@@ -35,6 +35,17 @@ export function useAction(job) {
   return [runOnce, busy];
 }
 
+/** Confirms a save with `text`, beside an Undo button that runs `undo`. */
+export function confirmWithUndo(text, undo) {
+  const { t } = getLocale();
+  const onPress = () =>
+    runAction(async () => {
+      await undo();
+      showSnackbar(t('common.undone'));
+    });
+  showSnackbar(text, { title: t('common.undo'), onPress });
+}
+
 /** Asks the `question` (`{ title, body }`), and on a yes runs `remove` and confirms it. */
 export function confirmDeletion(question, remove) {
   const { t } = getLocale();

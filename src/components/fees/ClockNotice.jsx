@@ -2,7 +2,8 @@
 import { runAction } from '@/components/common/actions.js';
 import { deleteFutureFees } from '@/data/fees/billing.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { confirmPhoneDate, runWrite, useDatabase } from '@/state/database.js';
+import { confirmPhoneDate } from '@/state/clock.js';
+import { runWrite, useDatabase } from '@/state/database.js';
 import { getLocale } from '@/state/locale.js';
 import { Notice, showDialog, showSnackbar } from '@/ui/index.js';
 

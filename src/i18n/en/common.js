@@ -12,6 +12,8 @@ export default {
     deleteNamed: 'Delete {{name}}?',
     yesDelete: 'Yes, delete',
     deleted: 'Deleted',
+    undo: 'Undo',
+    undone: 'Undone',
     cancel: 'Cancel',
     close: 'Close',
     clear: 'Clear',

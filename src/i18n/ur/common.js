@@ -12,6 +12,8 @@ export default {
     deleteNamed: '{{name}} کو حذف کریں؟',
     yesDelete: 'ہاں، حذف کریں',
     deleted: 'حذف ہو گیا',
+    undo: 'واپس لیں',
+    undone: 'واپس لے لیا',
     cancel: 'رہنے دیں',
     close: 'بند کریں',
     clear: 'صاف کریں',
