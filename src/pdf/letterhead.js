@@ -15,6 +15,13 @@ import { pdfStyles } from './styles.js';
 
 // Sizes are in points.
 export const A4 = { name: 'A4', width: 595, height: 842, margin: 36, fontSize: 10 };
+export const A4_LANDSCAPE = {
+  name: 'A4 landscape',
+  width: 842,
+  height: 595,
+  margin: 28,
+  fontSize: 8,
+};
 export const A5 = { name: 'A5', width: 420, height: 595, margin: 26, fontSize: 9 };
 
 // At four bytes each, this many letters still fit the 255 bytes that a file name may have.

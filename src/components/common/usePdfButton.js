@@ -48,9 +48,9 @@ async function createAndSharePdf({ read, render }, which) {
   }
 }
 
-/** The props of a button that shares the PDF of this `name`. `which` is what its read takes. */
-export function usePdfButton(name, which) {
-  const pdf = PDFS[name];
+/** The props of a button that shares a PDF, given as `{ read, render, proFeature }`. `read` takes `which`. */
+export function usePdfButton(document, which) {
+  const pdf = PDFS[document] ?? document;
   const share = () => createAndSharePdf(pdf, which);
   const [onPress, busy] = useAction(() =>
     pdf.proFeature ? withPro(pdf.proFeature, share) : share(),
