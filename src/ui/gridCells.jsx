@@ -1,0 +1,87 @@
+// The three kinds of box in a DataGrid: a heading, a name and a cell.
+import { View } from 'react-native';
+import { AppText } from './AppText.jsx';
+import { Touchable } from './buttons.jsx';
+import { makeStyles } from './theme.jsx';
+import { GAP } from './tokens.js';
+
+const LETTERS_ON_A_LINE = 16;
+
+export function GridHeading({ title, detail, marked, corner, size }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.heading, corner && styles.inset, marked && styles.marked, size]}>
+      <AppText kind="small" tone="brand" centered={!corner} lines={1}>
+        {title}
+      </AppText>
+      {detail ? (
+        <AppText kind="label" tone="text" centered lines={1} style={styles.fine}>
+          {detail}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+/** A name as one line or two. The second is filled first, since names differ most at their ends. */
+function nameLines(name) {
+  const words = name.split(' ');
+  let end = words.pop();
+  while (words.length > 0 && `${words.at(-1)} ${end}`.length <= LETTERS_ON_A_LINE)
+    end = `${words.pop()} ${end}`;
+  return words.length > 0 ? [words.join(' '), end] : [end];
+}
+
+export function GridName({ row: { title, detail, tone, onPress }, size }) {
+  const styles = useStyles();
+  return (
+    <GridBox onPress={onPress} style={[styles.box, styles.inset, size]}>
+      {nameLines(title).map((line, index) => (
+        <AppText key={index} kind="small" lines={1} style={styles.tight}>
+          {line}
+        </AppText>
+      ))}
+      {detail ? (
+        <AppText kind="label" tone={tone} lines={1} style={[styles.tight, styles.fine]}>
+          {detail}
+        </AppText>
+      ) : null}
+    </GridBox>
+  );
+}
+
+export function GridCell({ text, detail, tone, size, ...box }) {
+  const styles = useStyles();
+  return (
+    <GridBox style={[styles.box, styles.cell, styles[tone], size]} {...box}>
+      <AppText kind="small" tone={tone} centered lines={1}>
+        {text}
+      </AppText>
+      {detail ? (
+        <AppText kind="label" tone={tone} centered lines={1} style={styles.fine}>
+          {detail}
+        </AppText>
+      ) : null}
+    </GridBox>
+  );
+}
+
+function GridBox({ label, onPress, ...view }) {
+  if (onPress) return <Touchable label={label} onPress={onPress} {...view} />;
+  return label ? <View accessible role="group" aria-label={label} {...view} /> : <View {...view} />;
+}
+
+const useStyles = makeStyles((palette, rtl) => ({
+  // Only what needs attention is tinted, so that it stands out from a full grid.
+  bad: { backgroundColor: palette.wash.bad },
+  warn: { backgroundColor: palette.wash.warn },
+  info: { backgroundColor: palette.wash.info },
+  heading: { justifyContent: 'center', paddingHorizontal: 2 },
+  marked: { borderBottomWidth: 3, borderBottomColor: palette.fill.gold, paddingTop: 3 },
+  box: { justifyContent: 'center', borderBottomWidth: 1, borderColor: palette.border },
+  cell: { borderEndWidth: 1 },
+  inset: { paddingStart: GAP.md, paddingEnd: GAP.xs },
+  // Three lines share a row by overlapping the room above and below their letters.
+  tight: { flexShrink: 0, marginVertical: rtl ? -2.5 : -1 },
+  fine: { fontSize: rtl ? 12 : 11 },
+}));
