@@ -1,17 +1,26 @@
 // Things to press. Each is at least 48 dp and dims under the thumb.
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { AppIcon, AppText } from './AppText.jsx';
+import { acceptTap } from './TapShield.jsx';
 import { makeStyles, useTheme } from './theme.jsx';
 import { GAP, RADIUS, TOUCH_TARGET } from './tokens.js';
 
-/** `onPress` is called with no arguments. */
-export function Touchable({ label, role = 'button', disabled, onPress, style, ...pressable }) {
+/** `onPress` is called with no arguments, and once for a double tap unless it is `repeatable`. */
+export function Touchable({
+  label,
+  role = 'button',
+  disabled,
+  repeatable,
+  onPress,
+  style,
+  ...pressable
+}) {
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => (repeatable || acceptTap(event)) && onPress()}
       style={({ pressed }) => [
         plain.target,
         style,

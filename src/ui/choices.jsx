@@ -149,9 +149,9 @@ export function ArrowStepper({ back, forward, children }) {
   const styles = useStyles();
   return (
     <HStack style={styles.box} gap="xs">
-      <IconOnlyButton icon="chevron-back" {...back} />
+      <IconOnlyButton icon="chevron-back" repeatable {...back} />
       <VStack grow>{children}</VStack>
-      <IconOnlyButton icon="chevron-forward" {...forward} />
+      <IconOnlyButton icon="chevron-forward" repeatable {...forward} />
     </HStack>
   );
 }
