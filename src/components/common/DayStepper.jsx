@@ -8,11 +8,15 @@ import { useToday } from '@/state/database.js';
 import { AppIcon, AppText, ArrowStepper, DateTimeButton, HStack } from '@/ui/index.js';
 import { runAction } from './actions.js';
 
-/** The day in the screen's link, or else today, and a way to change it that refuses the future. */
+/**
+ * The day in the screen's link, or else today, and a way to change it that refuses the future.
+ * Today is never put in the link, so a screen that is on it follows midnight.
+ */
 export function useRouteDay() {
   const { date } = useLocalSearchParams();
   const today = useToday();
-  const choose = (day) => runAction(() => router.setParams({ date: parsePastDay(day, today) }));
+  const choose = (day) =>
+    runAction(() => router.setParams({ date: parsePastDay(day, today) === today ? '' : day }));
   return [tryParse(() => parsePastDay(date, today)).value ?? today, choose];
 }
 
