@@ -1,8 +1,19 @@
 // The draft of a register or a marks sheet: the rows that the owner has changed, by student id.
+// It lies over what is stored, so reading the records again never touches it.
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/shallow';
 import { deleteDraft, saveDraft, useDrafts } from './drafts.js';
 
 const NO_CHANGES = {};
+const SHEET_NAME = /^(register|marks)\//;
+
+export function registerDraftName(classGroup, date) {
+  return `register/${classGroup.uuid}/${date}`;
+}
+
+export function marksDraftName(test) {
+  return `marks/${test.uuid}`;
+}
 
 /** The same object for as long as `name` is the same. It is `resumed` if changes were waiting. */
 export function useSheetDraft(name) {
@@ -12,6 +23,7 @@ export function useSheetDraft(name) {
       name,
       changes,
       resumed: changes() !== NO_CHANGES,
+      isChanged: () => changes() !== NO_CHANGES,
       change: (rows) => saveDraft(name, { ...changes(), ...rows }),
       discard: () => deleteDraft(name),
     };
@@ -32,6 +44,17 @@ export function useDraftRow({ name }, id, stored) {
   return useDrafts((drafts) => draftValue(drafts[name] ?? NO_CHANGES, id, stored));
 }
 
-export function useDraftChanged({ name }) {
+export function useHasDraft(name) {
   return useDrafts((drafts) => name in drafts);
+}
+
+/** Every sheet with a draft, as its `kind`, its class's or test's `uuid`, and a register's `date`. */
+export function useDraftedSheets() {
+  const names = useDrafts(
+    useShallow((drafts) => Object.keys(drafts).filter((name) => SHEET_NAME.test(name))),
+  );
+  return names.map((name) => {
+    const [kind, uuid, date] = name.split('/');
+    return { kind, uuid, date };
+  });
 }

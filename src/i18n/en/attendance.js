@@ -16,9 +16,12 @@ export default {
     somePresent: '{{students}} present',
     notTaken: 'Not marked',
     savedBefore: 'Already saved',
-    resumed: 'Your earlier entries are back. They count once you save.',
+
     none: 'No attendance taken yet',
     rate: 'Attendance so far',
+  },
+  drafts: {
+    resumed: 'Your earlier entries are back. Save to keep them.',
   },
   refused: {
     noOneMarked: 'Mark at least one student first.',
