@@ -9,12 +9,12 @@ import { LanguagePicker } from '@/components/settings/LanguagePicker.jsx';
 import { createAcademy } from '@/data/settings/academy.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { onboardingSchema } from '@/rules/academy.js';
-import { runWrite } from '@/state/database.js';
+import { runWrite, useToday } from '@/state/database.js';
 import { savePreferences } from '@/state/preferences.js';
 import { AppText, GAP, VStack, makeStyles } from '@/ui/index.js';
 
 export default function OnboardingScreen() {
-  const { t, language, rtl } = useLocale();
+  const { t, language, rtl, date } = useLocale();
   const styles = useStyles();
   const form = useSchemaForm({
     schema: onboardingSchema,
@@ -48,6 +48,7 @@ export default function OnboardingScreen() {
         <VStack gap="md" style={styles.form}>
           <LanguagePicker />
           <AcademyFields form={form} />
+          <AppText kind="secondary">{t('onboarding.today', { date: date(useToday()) })}</AppText>
           <SubmitButton form={form} title={t('onboarding.begin')} />
           <RestoreButton />
         </VStack>

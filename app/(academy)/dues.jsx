@@ -1,4 +1,4 @@
-// The students behind a month's Due, Outstanding or Arrears, leavers included.
+// The students behind a month's Due, Paid, Outstanding or Arrears, leavers included.
 import { router, useLocalSearchParams } from 'expo-router';
 import { MonthStepper } from '@/components/common/MonthStepper.jsx';
 import { ReadList } from '@/components/common/ReadResult.jsx';
@@ -13,7 +13,7 @@ export default function DuesScreen() {
   const { t, money } = useLocale();
   const params = useLocalSearchParams();
   const figure = DUE_FIGURES.includes(params.figure) ? params.figure : 'outstanding';
-  const tone = figure === 'due' ? 'text' : 'bad';
+  const tone = { due: 'text', paid: 'good' }[figure] ?? 'bad';
   const [month, setMonth] = useRouteMonth();
   const result = usePagedRead(readStudentsInFigure, { figure, month });
   const { count, total } = result.data ?? {};
@@ -40,7 +40,9 @@ export default function DuesScreen() {
         empty={
           <EmptyMessage
             icon="checkmark-done"
-            title={t(figure === 'due' ? 'figures.nothingBilled' : 'fees.nothingOwed')}
+            title={t(
+              { due: 'figures.nothingBilled', paid: 'payments.none' }[figure] ?? 'fees.nothingOwed',
+            )}
           >
             <AppButton
               kind="outline"

@@ -3,9 +3,10 @@ import { saveRegister } from '../../src/data/attendance/registers.js';
 import { createClassGroup } from '../../src/data/classes/classes.js';
 import { createTest, saveTestMarks } from '../../src/data/exams/tests.js';
 import { saveExpense } from '../../src/data/expenses/expenses.js';
-import { catchUpBilling } from '../../src/data/fees/billing.js';
+import { catchUpBilling } from '../../src/data/fees/clock.js';
 import { readOpenDues } from '../../src/data/fees/credit.js';
-import { createCharge, waiveDue } from '../../src/data/fees/dues.js';
+import { createCharge } from '../../src/data/fees/dues.js';
+import { waiveDue } from '../../src/data/fees/waivers.js';
 import { createPayment } from '../../src/data/payments/payments.js';
 import { createAcademy } from '../../src/data/settings/academy.js';
 import { markLeft } from '../../src/data/students/leaving.js';
@@ -49,7 +50,7 @@ export const fillSampleAcademy = defineWrite(
     await markLeft(
       gate,
       term.students.slice(students).map(({ id }) => id),
-      { forgiveThisMonth: true },
+      { waiveLastMonth: true },
     );
   },
 );

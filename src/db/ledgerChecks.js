@@ -15,6 +15,9 @@ const BROKEN_WHEN = {
   refunds: `SELECT 1 FROM Refund r WHERE amount != (
     SELECT coalesce(sum(s.amount), 0) FROM RefundShare s CROSS JOIN Payment p ON p.id = s.paymentId
     WHERE s.refundId = r.id AND p.studentId = r.studentId)`,
+  // A fee's class parts do not add up to it.
+  classParts: `SELECT 1 FROM FeePart GROUP BY feeMonthId
+    HAVING sum(amount) != (SELECT amount FROM FeeMonth WHERE id = feeMonthId)`,
   idleCredit: 'SELECT 1 FROM StudentCredit JOIN OpenDue USING (studentId)',
   billedTwice: `SELECT 1 FROM FeeMonth WHERE ${IS_MONTHLY_FEE} GROUP BY month, studentId HAVING count(*) > 1`,
 };

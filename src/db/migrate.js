@@ -3,10 +3,11 @@ import { ignoreProgress, progressRange } from '../lib/progress.js';
 import { inTransaction } from './connection.js';
 import { findLedgerErrors, readMoneyTotals } from './ledgerChecks.js';
 import { FIRST_SCHEMA } from './migrations/001-first-schema.js';
+import { upgradeToSchema2 } from './migrations/002/index.js';
 import { countRows, hasBrokenForeignKey } from './tableChecks.js';
 
 /** Each step takes the connection and a `report` for its progress. A released one never changes. */
-export const MIGRATIONS = [(connection) => connection.script(FIRST_SCHEMA)];
+export const MIGRATIONS = [(connection) => connection.script(FIRST_SCHEMA), upgradeToSchema2];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

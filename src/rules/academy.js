@@ -1,8 +1,17 @@
 // What the academy’s settings accept.
 import * as v from 'valibot';
-import { LONGEST_NAME, oneOf, parseInput, parsedBy, requiredText, wholeBetween } from './inputs.js';
+import {
+  LONGEST_NAME,
+  crossFieldRule,
+  oneOf,
+  parseInput,
+  parsedBy,
+  requiredText,
+  wholeBetween,
+} from './inputs.js';
 import { PHONE_COUNTRIES } from './phones.js';
 import { Refusal } from './refusal.js';
+import { normalizeText } from './text.js';
 
 export const LAST_RECEIPT_NO = 999_999_999;
 
@@ -13,17 +22,34 @@ export const onboardingSchema = v.object({
   graceDays: wholeBetween(0, 365),
 });
 
-/** The next receipt number can be raised from `nextReceiptNo`, and never lowered. */
-export function academySchema({ nextReceiptNo }) {
-  return v.object({
-    ...onboardingSchema.entries,
-    walletA: requiredText(24),
-    walletB: requiredText(24),
-    country: oneOf(PHONE_COUNTRIES),
-    nextReceiptNo: parsedBy((typed) => {
-      const number = parseInput(wholeBetween(1, LAST_RECEIPT_NO), typed);
-      if (number < nextReceiptNo) throw new Refusal('receiptLowered', { least: nextReceiptNo });
-      return number;
+// Both languages' names for the two other methods.
+const METHOD_NAMES = ['cash', 'bank', 'نقد', 'کیش', 'بینک'];
+
+const walletField = parsedBy((typed) => {
+  const name = parseInput(requiredText(24), typed);
+  if (METHOD_NAMES.includes(normalizeText(name))) throw new Refusal('methodNameTaken');
+  return name;
+});
+
+/** The next receipt number can be anything past the last one issued. */
+export function academySchema({ lastIssuedNo }) {
+  return v.pipe(
+    v.object({
+      ...onboardingSchema.entries,
+      walletA: walletField,
+      walletB: walletField,
+      country: oneOf(PHONE_COUNTRIES),
+      nextReceiptNo: parsedBy((typed) => {
+        const number = parseInput(wholeBetween(1, LAST_RECEIPT_NO), typed);
+        if (number <= lastIssuedNo)
+          throw new Refusal('receiptLowered', { least: lastIssuedNo + 1 });
+        return number;
+      }),
     }),
-  });
+    crossFieldRule(
+      ['walletA', 'walletB'],
+      ({ walletA, walletB }) => normalizeText(walletA) !== normalizeText(walletB),
+      'methodNameTaken',
+    ),
+  );
 }

@@ -26,9 +26,37 @@ export function matchCredit(payments, dues) {
     return takeInOrder(payment.spare, open, (due) => room.get(due)).portions.map(
       ({ item, amount }) => {
         room.set(item, room.get(item) - amount);
-        return { paymentId: payment.id, feeMonthId: item.id, amount };
+        return { paymentId: payment.id, feeMonthId: item.id, amount, due: item };
       },
     );
+  });
+}
+
+function isLater(due, other) {
+  return due.month === other.month ? due.place > other.place : due.month > other.month;
+}
+
+/**
+ * How reopened dues get back the money they released. `claims` come oldest due first, then lowest
+ * receipt, each with its due's `unpaid` and its payment's `spare`. `holdings` are what those
+ * payments hold on unwaived dues, newest first. A move has no `from` when it comes out of credit.
+ */
+export function planTakeBack(claims, holdings) {
+  const unpaid = new Map(claims.map((claim) => [claim.feeMonthId, claim.unpaid]));
+  const credit = new Map(claims.map((claim) => [claim.paymentId, { left: claim.spare }]));
+  const held = groupBy(
+    holdings.map((from) => ({ from, left: from.amount })),
+    ({ from }) => from.paymentId,
+  );
+  return claims.flatMap(({ feeMonthId, paymentId, ...claim }) => {
+    const later = (held.get(paymentId) ?? []).filter(({ from }) => isLater(from, claim));
+    const wanted = Math.min(claim.amount, unpaid.get(feeMonthId));
+    const { portions } = takeInOrder(wanted, [credit.get(paymentId), ...later], ({ left }) => left);
+    return portions.map(({ item, amount }) => {
+      item.left -= amount;
+      unpaid.set(feeMonthId, unpaid.get(feeMonthId) - amount);
+      return { feeMonthId, paymentId, amount, from: item.from };
+    });
   });
 }
 

@@ -2,9 +2,9 @@
 import * as v from 'valibot';
 import {
   LONGEST_NAME,
-  amountField,
   crossFieldRule,
   numberSet,
+  optionalAmountField,
   parsedBy,
   requiredText,
 } from './inputs.js';
@@ -25,7 +25,7 @@ export const classSchema = v.pipe(
     days: numberSet,
     startTime: timeField,
     endTime: timeField,
-    monthlyFee: amountField,
+    monthlyFee: optionalAmountField,
     active: v.optional(v.boolean(), true),
   }),
   crossFieldRule(
@@ -37,5 +37,12 @@ export const classSchema = v.pipe(
 
 /** A stored class, as the form holds one. */
 export function classFormValues({ name, days, startTime, endTime, monthlyFee, active }) {
-  return { name, days, startTime, endTime, monthlyFee: formatAmount(monthlyFee), active };
+  return {
+    name,
+    days,
+    startTime,
+    endTime,
+    monthlyFee: monthlyFee ? formatAmount(monthlyFee) : '',
+    active,
+  };
 }

@@ -1,19 +1,40 @@
 // What a month costs, and when it becomes overdue.
 import { sumBy } from '../lib/lists.js';
-import { dayInMonth, laterOf, monthOf, shiftDay } from './days.js';
-import { shareOf } from './money.js';
+import { dayInMonth, laterOf, monthOf } from './days.js';
+import { MINOR, shareOf, splitAmount } from './money.js';
 
-/** The classes' fees less the discount; null, for no fee at all, when `gross` is null. */
+/** A month's fees less the discount. */
 export function applyDiscount(gross, { discountType, discountValue }) {
-  if (gross === null) return null;
   if (discountType === 'percent') return shareOf(gross, 100 - discountValue, 100);
   return Math.max(0, gross - discountValue);
 }
 
-/** What the active ones among `classes` cost together, or null if none is active. */
-export function grossFee(classes) {
-  const running = classes.filter((classGroup) => classGroup.active);
-  return running.length ? sumBy(running, (classGroup) => classGroup.monthlyFee) : null;
+/** Splits `amount` between classes in proportion to `parts`, which are `{ classId, amount }`. */
+export function scaleParts(parts, amount) {
+  const ordered = [...parts].sort((one, other) => one.classId - other.classId);
+  return splitAmount(
+    amount,
+    ordered.map((part) => part.amount / MINOR),
+  )
+    .map((share, index) => ({ classId: ordered[index].classId, amount: share }))
+    .filter((part) => part.amount > 0);
+}
+
+/**
+ * What a student in these `classes` pays a month, and each class's part of it. The `amount` is
+ * null for a student who is not billed.
+ */
+export function studentPrice(student, classes) {
+  const active = classes.filter((classGroup) => classGroup.active);
+  const fees = active.map(({ id, monthlyFee }) => ({ classId: id, amount: monthlyFee ?? 0 }));
+  const gross = sumBy(fees, (fee) => fee.amount);
+  const billed = student.agreedFee ? active.length > 0 || classes.length === 0 : gross > 0;
+  if (!billed) return { amount: null, parts: [] };
+
+  const amount = student.agreedFee || applyDiscount(gross, student);
+  const equally = student.agreedFee && fees.some((fee) => fee.amount === 0);
+  const weights = equally ? fees.map((fee) => ({ ...fee, amount: MINOR })) : fees;
+  return { amount, parts: scaleParts(weights, amount) };
 }
 
 /** Grace never starts before a student joins, or before a late bill was raised. */
@@ -21,21 +42,10 @@ export function graceStart(month, joinDate, billedLateOn = '') {
   return laterOf(monthOf(joinDate) === month ? joinDate : dayInMonth(month, 1), billedLateOn);
 }
 
-/**
- * A due is past its grace exactly when its `graceFrom` is before the day returned.
- * Grace counts from the later of the fee day and `graceFrom`, which lies in the due's own month,
- * so one comparison settles it in SQL as in JavaScript.
- */
-export function overdueCutoff({ feeDay, graceDays }, today) {
-  const cutoff = shiftDay(today, -graceDays);
-  const month = monthOf(cutoff);
-  return dayInMonth(month, feeDay) < cutoff ? cutoff : dayInMonth(month, 1);
-}
-
-/** A stored due with what depends on today: `status`, `unpaid` and `overdue`. */
-export function withDueStatus(due, cutoff) {
+/** Adds `status` and `unpaid` to a due, and how much is `overdue` if it is `pastGrace`. */
+export function withDueStatus({ pastGrace, ...due }) {
   const unpaid = due.waived ? 0 : due.amount - due.paid;
-  const overdue = due.graceFrom < cutoff ? unpaid : 0;
+  const overdue = pastGrace ? unpaid : 0;
   return { ...due, unpaid, overdue, status: statusOf(due, unpaid, overdue) };
 }
 

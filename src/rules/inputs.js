@@ -78,6 +78,10 @@ export function oneOf(choices, fallback) {
 
 export const amountField = parsedBy(parseAmount);
 
+export const optionalAmountField = parsedBy((typed) =>
+  cleanText(typed) ? parseAmount(typed) : null,
+);
+
 export function pastDayField(today) {
   return parsedBy((day) => parsePastDay(day || today, today));
 }

@@ -14,5 +14,5 @@ export function paymentSchema(today) {
 }
 
 export function paymentCorrectionSchema(today) {
-  return v.object({ ...moneyDetails(today), reason: reasonField });
+  return v.object({ ...paymentSchema(today).entries, reason: reasonField });
 }

@@ -1,5 +1,6 @@
 // Phone numbers: one international form, however they were typed.
 import { getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { isValidPhoneNumber as isMobileNumber } from 'libphonenumber-js/mobile';
 import { cleanText, westernDigits } from './text.js';
 
 const DIALLED = /^\+?[\d ()./-]+$/;
@@ -35,6 +36,11 @@ export function internationalPhone(typed, country) {
   const text = cleanPhone(typed);
   const number = text ? parsePhoneNumberFromString(text, country) : undefined;
   return number?.isValid() ? number.number : null;
+}
+
+/** `phoneKey` is a valid number in international form. */
+export function isLandline(phoneKey) {
+  return !isMobileNumber(phoneKey);
 }
 
 /**

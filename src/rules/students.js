@@ -7,12 +7,14 @@ import {
   crossFieldRule,
   numberSet,
   oneOf,
+  optionalAmountField,
   optionalText,
+  parseInput,
   parsedBy,
   requiredText,
   wholeBetween,
 } from './inputs.js';
-import { LARGEST_AMOUNT, MINOR, parseAmount, parseWholeNumber } from './money.js';
+import { LARGEST_AMOUNT, MINOR, formatAmount, parseWholeNumber } from './money.js';
 import { cleanPhone, looksLikePhone } from './phones.js';
 import { Refusal } from './refusal.js';
 import { cleanText, westernDigits } from './text.js';
@@ -47,10 +49,15 @@ function studentWith(extra) {
       name: requiredText(LONGEST_NAME),
       fatherName: optionalText(LONGEST_NAME),
       phone: phoneField,
+      phone2: phoneField,
       rollNo: parsedBy((typed) => checkLength(westernDigits(cleanText(typed)), 20) || null),
       classIds: numberSet,
       discountType: oneOf(DISCOUNT_TYPES, 'none'),
       discountValue: parsedBy((typed) => parseWholeNumber(cleanText(typed) || 0)),
+      agreedFee: optionalAmountField,
+      feeDay: parsedBy((typed) =>
+        cleanText(typed) ? parseInput(wholeBetween(1, 28), typed) : null,
+      ),
       joinDate: parsedBy(parseDay),
       notes: parsedBy((typed) => checkLength(typed.trim(), LONGEST_NOTES) || null),
       photoUri: optionalText(100),
@@ -70,15 +77,16 @@ function studentWith(extra) {
   );
 }
 
-/** A discount in whole units or per cent, as it is stored. */
-function storedDiscount({ discountType, discountValue }) {
+/** A discount in whole units or per cent, as it is stored. An agreed fee takes its place. */
+function storedDiscount({ discountType, discountValue, agreedFee }) {
+  if (agreedFee) return { discountType: 'none', discountValue: 0 };
   return { discountType, discountValue: discountValue * DISCOUNT_UNIT[discountType] };
 }
 
 export const studentSchema = studentWith({});
 
 export const admissionSchema = studentWith({
-  admissionFee: parsedBy((typed) => (cleanText(typed) ? parseAmount(typed) : null)),
+  admissionFee: optionalAmountField,
 });
 
 /** A stored student, as the form holds one. */
@@ -88,10 +96,13 @@ export function studentFormValues(student) {
     name,
     fatherName: student.fatherName ?? '',
     phone: student.phone ?? '',
+    phone2: student.phone2 ?? '',
     rollNo: student.rollNo ?? '',
     classIds,
     discountType,
     discountValue: discountValue ? String(discountValue / DISCOUNT_UNIT[discountType]) : '',
+    agreedFee: student.agreedFee ? formatAmount(student.agreedFee) : '',
+    feeDay: String(student.feeDay ?? ''),
     joinDate,
     notes: student.notes ?? '',
     photoUri,

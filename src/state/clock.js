@@ -1,5 +1,5 @@
 // Starting each day: billing what is due, unless the phone’s date has to be confirmed first.
-import { catchUpBilling, confirmDate } from '../data/fees/billing.js';
+import { catchUpBilling, confirmDate } from '../data/fees/clock.js';
 import { currentDay, refreshScreens, runWrite, useDatabase } from './database.js';
 
 /** Bills what is due, and tells whether the phone's date has to be confirmed first. */
@@ -27,7 +27,7 @@ export function isNewDay() {
   return startedDay !== currentDay();
 }
 
-export async function confirmPhoneDate() {
-  await runWrite(confirmDate);
+export async function confirmPhoneDate(options) {
+  await runWrite(confirmDate, options);
   useDatabase.setState({ dateUnconfirmed: false });
 }

@@ -1,6 +1,7 @@
 // How a screen shows records: it names a read, and is given the result again after every change.
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
+import { ActiveContext } from '../lib/activeContext.js';
 import { useDatabase } from './database.js';
 import { logAppError } from './errorLog.js';
 
@@ -15,20 +16,22 @@ export function useRead(job, ...args) {
   return useJobResult('read', job, args);
 }
 
-/** The same for a write, which is run and taken back. */
+/** The same for a write, which is run and taken back. It is `ready` once it shows what Save will do. */
 export function usePreview(job, ...args) {
-  return useJobResult('preview', job, args);
+  const result = useJobResult('preview', job, args);
+  return { ...result, ready: result.current && !result.error };
 }
 
 function useJobResult(method, job, args) {
-  const focused = useIsFocused();
-  const revision = useDatabase((state) => (focused ? state.revision : null));
+  const [focused, active] = [useIsFocused(), useContext(ActiveContext)];
+  const revision = useDatabase((state) => (focused && active ? state.revision : null));
   const gate = useDatabase((state) => state.gate);
   const key = JSON.stringify(args);
   const asked = useRef(null);
   const [outcome, setOutcome] = useState({});
 
   useEffect(() => {
+    if (!active) asked.current = null;
     const last = asked.current;
     if (!gate || revision === null) return;
     if (last?.job === job && last.key === key && last.revision === revision) return;
@@ -42,7 +45,7 @@ function useJobResult(method, job, args) {
         show({ error });
       },
     );
-  }, [gate, method, job, key, revision]);
+  }, [active, gate, method, job, key, revision]);
 
   return { data: outcome.data, error: outcome.error, current: outcome.key === key };
 }

@@ -5,7 +5,7 @@ import { makeStyles, typeface, useTheme } from './theme.jsx';
 import { TONES, TYPE } from './tokens.js';
 
 /** `kind` is a key of TYPE and `tone` a colour of the palette. `grow` takes a row's spare width. */
-export function AppText({ kind = 'body', tone, centered, grow, lines, style, ...text }) {
+export function AppText({ kind = 'body', tone, centered, grow, struck, lines, style, ...text }) {
   const [kinds, tones, styles] = [useKinds(), useTones(), useStyles()];
   const usual = kind === 'secondary' || kind === 'label' ? 'secondary' : 'text';
   return (
@@ -17,6 +17,7 @@ export function AppText({ kind = 'body', tone, centered, grow, lines, style, ...
         tones[tone ?? usual],
         centered && styles.centered,
         grow && styles.grow,
+        struck && styles.struck,
         style,
       ]}
       {...text}
@@ -62,4 +63,5 @@ const useStyles = makeStyles((palette, rtl) => ({
   },
   centered: { textAlign: 'center' },
   grow: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
 }));

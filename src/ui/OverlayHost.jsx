@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../i18n/useLocale.js';
+import { ActiveContext } from '../lib/activeContext.js';
 import { AppIcon, AppText, Subheading } from './AppText.jsx';
 import { Layer } from './Layer';
 import { AppButton, Touchable } from './buttons.jsx';
@@ -13,6 +14,7 @@ import { makeStyles } from './theme.jsx';
 import { GAP, RADIUS, TOUCH_TARGET } from './tokens.js';
 import { useBackKey } from './useBackKey';
 
+const FOOTER_HEIGHT = 84;
 const SNACKBAR_MS = 2800;
 const SNACKBAR_WITH_ACTION_MS = 8000;
 
@@ -25,7 +27,9 @@ export function OverlayHost({ children }) {
       {sheet && (
         // A sheet on its way down takes no more taps, so a second tap cannot save again.
         <Layer key={sheet.key} covered={sheet.closing || Boolean(question)}>
-          <SheetHost sheet={sheet} />
+          <ActiveContext value={!sheet.closing}>
+            <SheetHost sheet={sheet} />
+          </ActiveContext>
         </Layer>
       )}
       {question && <ChoiceDialog key={question.key} question={question} />}
@@ -67,13 +71,15 @@ function hideSnackbar() {
 
 function Snackbar({ text, action }) {
   const styles = useStyles();
-  const clearOfStatusBar = { top: useSafeAreaInsets().top + GAP.sm };
+  const insets = useSafeAreaInsets();
+  // One with a button lies in the thumb's reach, clear of any footer. Others lie over the title.
+  const place = action ? { bottom: insets.bottom + FOOTER_HEIGHT } : { top: insets.top + GAP.sm };
   useEffect(() => {
     const timer = setTimeout(hideSnackbar, action ? SNACKBAR_WITH_ACTION_MS : SNACKBAR_MS);
     return () => clearTimeout(timer);
   }, [action]);
   return (
-    <View style={[styles.snackbar, clearOfStatusBar]}>
+    <View style={[styles.snackbar, place]}>
       <View role="status" aria-live="polite" style={styles.message}>
         <AppIcon name="checkmark-circle" size={20} tone="onFill" />
         <AppText kind="small" tone="onFill">
@@ -109,11 +115,11 @@ const useStyles = makeStyles((palette) => ({
     backgroundColor: palette.card,
   },
   body: { gap: GAP.md },
-  // It lies over the header's title, and leaves Back in view.
+
   snackbar: {
     position: 'absolute',
-    start: TOUCH_TARGET + GAP.sm,
-    end: GAP.sm,
+    start: GAP.lg,
+    end: GAP.lg,
     flexDirection: 'row',
     borderRadius: RADIUS.md,
     backgroundColor: palette.fill.good,

@@ -120,6 +120,20 @@ export function Notice({ tone = 'info', action, children }) {
   );
 }
 
+/** One tinted line about something that needs attention, which opens it. */
+export function AttentionRow({ tone = 'warn', icon = NOTICE_ICONS[tone], text, ...touch }) {
+  const styles = useStyles();
+  return (
+    <Touchable style={[styles.attention, styles[tone]]} {...touch}>
+      <AppIcon name={icon} size={20} tone={tone} />
+      <AppText kind="small" grow>
+        {text}
+      </AppText>
+      <AppIcon name="chevron-forward" size={18} />
+    </Touchable>
+  );
+}
+
 /** What a list shows when it is empty. Its children are the buttons for the next step. */
 export function EmptyMessage({ icon, title, detail, children }) {
   const styles = useStyles();
@@ -167,6 +181,14 @@ const useStyles = makeStyles((palette) => ({
   tallies: { columnGap: GAP.lg },
   share: { flexGrow: 1 },
   notice: { padding: GAP.md, gap: GAP.sm, borderRadius: RADIUS.sm },
+  attention: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+    paddingHorizontal: GAP.md,
+    paddingVertical: GAP.xs,
+    borderRadius: RADIUS.md,
+  },
   nothing: { padding: GAP.xl },
   halo: { padding: GAP.lg, borderRadius: RADIUS.pill },
   nextSteps: { marginTop: GAP.xs, minWidth: 200 },

@@ -10,7 +10,18 @@ import { GAP, RADIUS, TOUCH_TARGET } from './tokens.js';
  * A title over a `detail`, between `lead` (or an `icon`) and `trail`. With `onPress` and no `trail`
  * it ends in a chevron. With `ticked` true or false it is a checkbox.
  */
-export function ListItem({ title, detail, icon, lead, trail, tone, ticked, onPress, ...touch }) {
+export function ListItem({
+  title,
+  detail,
+  icon,
+  lead,
+  trail,
+  tone,
+  struck,
+  ticked,
+  onPress,
+  ...touch
+}) {
   const styles = useStyles();
   const tickable = ticked !== undefined;
   const content = (
@@ -24,7 +35,7 @@ export function ListItem({ title, detail, icon, lead, trail, tone, ticked, onPre
       )}
       {icon ? <AppIcon name={icon} tone={tone ?? 'brand'} /> : lead}
       <VStack style={styles.titles}>
-        <AppText kind="strong" tone={tone} lines={2}>
+        <AppText kind="strong" tone={tone} lines={2} struck={struck}>
           {title}
         </AppText>
         {detail ? (

@@ -9,7 +9,11 @@ let serial = 0;
 /** Shows `Content`, which draws a `SheetFrame`, in place of any sheet that is open. */
 export function openSheet(Content, props = {}) {
   Keyboard.dismiss();
-  useOverlays.setState({ sheet: { key: (serial += 1), Content, props, closing: false } });
+  useOverlays.setState(({ snackbar }) => ({
+    sheet: { key: (serial += 1), Content, props, closing: false },
+    // Its button would lie over the sheet's own.
+    snackbar: snackbar?.action ? null : snackbar,
+  }));
 }
 
 export function closeSheet() {

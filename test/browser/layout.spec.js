@@ -3,7 +3,8 @@ import fs from 'node:fs';
 import { saveRegister } from '../../src/data/attendance/registers.js';
 import { updateClassGroup } from '../../src/data/classes/classes.js';
 import { createPastDue, updateDueAmount } from '../../src/data/fees/dues.js';
-import { createPayment, updatePaymentDetails } from '../../src/data/payments/payments.js';
+import { correctPayment } from '../../src/data/payments/corrections.js';
+import { createPayment } from '../../src/data/payments/payments.js';
 import { updateStudentDetails } from '../../src/data/students/students.js';
 import { createLocale } from '../../src/i18n/locale.js';
 import { sampleDatabase } from '../support/academy.js';
@@ -118,7 +119,7 @@ async function awkwardDatabase(language) {
   await database.write(updateDueAmount, 1, { amount: 100 });
   await database.write(createPayment, [3], { amount: 20_000 });
   await database.write(
-    updatePaymentDetails,
+    correctPayment,
     await database.write(createPayment, [1], { amount: 12_500 }),
     {
       method: 'wallet_b',

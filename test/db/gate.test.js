@@ -1,10 +1,12 @@
 // Failures, crowds and midnight at the write gate.
 import { execFileSync } from 'node:child_process';
 import { openNodeConnection, openNodeDatabase } from '../../dev/nodeDatabase.js';
-import { moveToClass, waiveClassMonth } from '../../src/data/classes/classActions.js';
-import { catchUpBilling } from '../../src/data/fees/billing.js';
+import { moveToClass } from '../../src/data/classes/classActions.js';
+import { catchUpBilling } from '../../src/data/fees/clock.js';
 import { createCharge } from '../../src/data/fees/dues.js';
-import { createPayment, deletePayment } from '../../src/data/payments/payments.js';
+import { waiveClassMonth } from '../../src/data/fees/waivers.js';
+import { deletePayment } from '../../src/data/payments/corrections.js';
+import { createPayment } from '../../src/data/payments/payments.js';
 import { createRefund } from '../../src/data/payments/refunds.js';
 import { markLeft } from '../../src/data/students/leaving.js';
 import { readStudent } from '../../src/data/students/studentList.js';
@@ -44,7 +46,7 @@ test.each([
   ['a class charge', createCharge, [1, 2, 3], { name: 'Notes', amount: 300 }],
   ['a class waiver', waiveClassMonth, { ...TICKED, month: '2027-03', whole: true }, null],
   ['a class move', moveToClass, { ...TICKED, toClassId: 2, thisMonth: true }, null],
-  ['marking a class left', markLeft, [1, 2, 3], { forgiveThisMonth: true }],
+  ['marking a class left', markLeft, [1, 2, 3], { waiveLastMonth: true }],
 ])('%s that fails at any statement changes nothing', async (name, job, subject, typed) => {
   const watch = watchedConnection();
   const gate = await databaseAfter(

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { openNodeConnection, openNodeDatabase } from '../../dev/nodeDatabase.js';
 import { saveRegister } from '../../src/data/attendance/registers.js';
 import { updateClassGroup } from '../../src/data/classes/classes.js';
-import { catchUpBilling } from '../../src/data/fees/billing.js';
+import { catchUpBilling } from '../../src/data/fees/clock.js';
 import { readLedger } from '../../src/data/fees/ledger.js';
 import { createPayment } from '../../src/data/payments/payments.js';
 import { createRefund } from '../../src/data/payments/refunds.js';

@@ -56,6 +56,8 @@ test.each(Object.keys(SOURCES))(
     await upgradeSchema(rebuilt, { migrations: [...MIGRATIONS, rebuildStudent] });
     const rows = await everyRow(rebuilt);
     expect(Object.keys(released).filter((table) => released[table].length === 0)).toEqual([]);
+    // A running total that schema 2 no longer keeps.
+    released.Payment.forEach((payment) => delete payment.ownMonth);
     expect(rows).toMatchObject(released);
     expect(rows).toEqual({
       ...(await everyRow(plain)),

@@ -32,7 +32,9 @@ function ClassListItem({ classGroup }) {
       detail={formatTimetable(classGroup, locale)}
       trail={
         <VStack align="end" gap="xs">
-          <AppText kind="strong">{money(classGroup.monthlyFee)}</AppText>
+          {classGroup.monthlyFee !== null && (
+            <AppText kind="strong">{money(classGroup.monthlyFee)}</AppText>
+          )}
           <StatusTag tone={classGroup.active ? 'brand' : 'secondary'}>
             {classGroup.active
               ? t('students.count', { count: classGroup.headcount })

@@ -63,7 +63,7 @@ function Overview({ home }) {
   const { t } = useLocale();
   return (
     <>
-      <ClockNotice futureFees={home.futureFees} />
+      <ClockNotice />
       <CollectedToday home={home} />
       <HStack even>
         <QuickTile
@@ -113,7 +113,7 @@ function ThisMonth({ home: { figures, overdueCount } }) {
     <Surface style={styles.month}>
       <HStack spread>
         <Subheading>{monthName(figures.month)}</Subheading>
-        <Touchable onPress={() => router.navigate('/students?chip=overdue')}>
+        <Touchable onPress={() => router.navigate(`/students?chip=overdue&visit=${Date.now()}`)}>
           <StatusTag tone={overdueCount ? 'bad' : 'good'}>
             {t('home.overdue', { students: overdueCount })}
           </StatusTag>

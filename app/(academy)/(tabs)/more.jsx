@@ -14,6 +14,7 @@ const GROUPS = [
     { name: 'expenses', route: '/expenses', icon: 'receipt-outline' },
     { name: 'duesList', route: '/dues-list', icon: 'list-outline' },
     { name: 'reports', route: '/reports', icon: 'bar-chart-outline', needsPro: true },
+    { name: 'history', route: '/history', icon: 'time-outline' },
   ],
   [
     { name: 'reminders', route: '/reminders', icon: 'chatbubbles-outline', needsPro: true },

@@ -23,7 +23,10 @@ export default function StudentListScreen() {
   const { t } = useLocale();
   const params = useLocalSearchParams();
   const chip = CHIPS.includes(params.chip) ? params.chip : 'all';
-  const [query, setQuery] = useState('');
+  // A link to a chip comes with a new `visit`, so that an old search does not hide its students.
+  const [search, setSearch] = useState({ query: '' });
+  const query = search.visit === params.visit ? search.query : '';
+  const setQuery = (typed) => setSearch({ query: typed, visit: params.visit });
   const result = usePagedRead(searchStudents, { chip, query });
   const counts = result.data?.counts;
   const chooseChip = (chosen) => router.setParams({ chip: chosen });

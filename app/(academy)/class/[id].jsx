@@ -2,6 +2,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { RegistersTab } from '@/components/attendance/RegistersTab.jsx';
+import { ClassMenu } from '@/components/classes/ClassMenu.jsx';
 import { ClassStudentsTab, TickedActions } from '@/components/classes/ClassStudentsTab.jsx';
 import { formatTimetable } from '@/components/classes/timetable.js';
 import { ReadPage } from '@/components/common/ReadResult.jsx';
@@ -10,7 +11,15 @@ import { readClassPage } from '@/data/classes/classActions.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useToday } from '@/state/database.js';
 import { useRead } from '@/state/useRead.js';
-import { AppText, FigureText, HStack, PageFrame, Surface, UnderlinedTabs } from '@/ui/index.js';
+import {
+  AppText,
+  FigureText,
+  HStack,
+  PageFrame,
+  Surface,
+  UnderlinedTabs,
+  openSheet,
+} from '@/ui/index.js';
 
 const TABS = { students: ClassStudentsTab, registers: RegistersTab, tests: ClassTestsTab };
 
@@ -26,7 +35,7 @@ export default function ClassDetailScreen() {
   );
 }
 
-function ClassPage({ classGroup, students, totals }) {
+function ClassPage({ classGroup, students, former, totals }) {
   const locale = useLocale();
   const { t } = locale;
   const [tab, setTab] = useState('students');
@@ -53,12 +62,18 @@ function ClassPage({ classGroup, students, totals }) {
           label: t('classes.edit'),
           onPress: () => router.push(`/class/form?id=${classGroup.id}`),
         },
+        {
+          icon: 'ellipsis-vertical',
+          label: t('common.moreActions'),
+          onPress: () => openSheet(ClassMenu, { classGroup, students }),
+        },
       ]}
       footer={
         tickedIds && (
           <TickedActions
             classGroup={classGroup}
             students={students.filter(({ id }) => tickedIds.has(id))}
+            everyone={tickedIds.size === students.length}
             onSaved={() => setTickedIds(null)}
           />
         )
@@ -67,6 +82,7 @@ function ClassPage({ classGroup, students, totals }) {
       <Tab
         classGroup={classGroup}
         students={students}
+        former={former}
         header={header}
         tickedIds={tickedIds}
         onTick={setTickedIds}
@@ -89,7 +105,6 @@ function ClassTotals({ totals }) {
           tone={totals.outstanding ? 'bad' : 'text'}
         />
       </HStack>
-      <AppText kind="secondary">{t('classes.totalsHint')}</AppText>
     </Surface>
   );
 }

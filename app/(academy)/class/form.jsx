@@ -53,8 +53,8 @@ function ClassFields({ title, classId, initial }) {
     initial,
     save: (typed) =>
       classId ? runWrite(updateClassGroup, classId, typed) : runWrite(createClassGroup, typed),
-    async after(repricings) {
-      if (classId) await offerRepricing(repricings);
+    async after(changes) {
+      if (classId) await offerRepricing(changes.result);
       showSnackbar(t('common.saved'));
       goBack();
     },

@@ -99,8 +99,8 @@ function StudentFields({ title, student, classes, classIds, onAnother }) {
       writeWithPhoto({ ...typed, before: student.photoUri }, (photoUri) =>
         runWrite(updateStudentDetails, student.id, { ...typed, photoUri }),
       ),
-    async after(repricings) {
-      await offerRepricing(repricings);
+    async after({ result }) {
+      await offerRepricing(result.repricings);
       showSnackbar(t('common.saved'));
       goBack();
     },

@@ -7,10 +7,13 @@ import { StudentListItem, goToStudent } from '@/components/students/StudentListI
 import { useLocale } from '@/i18n/useLocale.js';
 import {
   AppButton,
+  AppText,
   EmptyMessage,
   HStack,
   IconOnlyButton,
+  ListGroup,
   ListItem,
+  TitledSection,
   VStack,
   VirtualList,
   openSheet,
@@ -24,7 +27,7 @@ const ACTION_ROWS = [
   { 'move.short': MoveSheet, 'leaving.mark': LeavingSheet },
 ];
 
-export function ClassStudentsTab({ classGroup, students, header, tickedIds, onTick }) {
+export function ClassStudentsTab({ classGroup, students, former, header, tickedIds, onTick }) {
   const { t, joinDetails } = useLocale();
   if (tickedIds) return <TickList students={students} tickedIds={tickedIds} onTick={onTick} />;
   return (
@@ -52,6 +55,7 @@ export function ClassStudentsTab({ classGroup, students, header, tickedIds, onTi
         </>
       }
       empty={<EmptyMessage icon="people-outline" title={t('classes.noStudents')} />}
+      footer={former.length > 0 && <FormerStudents students={former} />}
       renderRow={(student) => (
         <HStack gap="none">
           <VStack grow>
@@ -69,6 +73,28 @@ export function ClassStudentsTab({ classGroup, students, header, tickedIds, onTi
         </HStack>
       )}
     />
+  );
+}
+
+function FormerStudents({ students }) {
+  const { t, money } = useLocale();
+  return (
+    <TitledSection title={t('classes.formerOwing')}>
+      <ListGroup>
+        {students.map((student) => (
+          <StudentListItem
+            key={student.id}
+            student={student}
+            trail={
+              <AppText kind="strong" tone="bad">
+                {money(student.unpaid)}
+              </AppText>
+            }
+            onPress={() => goToStudent(student.id)}
+          />
+        ))}
+      </ListGroup>
+    </TitledSection>
   );
 }
 
@@ -103,8 +129,9 @@ function TickList({ students, tickedIds, onTick }) {
 }
 
 /** Each action opens a sheet that shows its effect before anything is saved. */
-export function TickedActions(ticked) {
+export function TickedActions({ everyone, ...ticked }) {
   const { t } = useLocale();
+  const studentIds = everyone ? undefined : ticked.students.map(({ id }) => id);
   return ACTION_ROWS.map((row, index) => (
     <HStack even key={index}>
       {Object.entries(row).map(([title, Sheet]) => (
@@ -113,7 +140,7 @@ export function TickedActions(ticked) {
           kind="outline"
           title={t(title)}
           disabled={ticked.students.length === 0}
-          onPress={() => openSheet(Sheet, ticked)}
+          onPress={() => openSheet(Sheet, { ...ticked, studentIds })}
         />
       ))}
     </HStack>

@@ -1,34 +1,32 @@
-// Waives a month for the students ticked, showing first what it does to each.
+// Waives a class's month, showing first what it does to each student.
 import { useState } from 'react';
-import { EffectList } from '@/components/common/EffectList.jsx';
 import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { MonthStepper } from '@/components/common/MonthStepper.jsx';
 import { ReadResult } from '@/components/common/ReadResult.jsx';
 import { FormReason } from '@/components/common/formFields.jsx';
-import { previewClassWaiver, waiveClassMonth } from '@/data/classes/classActions.js';
+import { LedgerChanges } from '@/components/fees/LedgerChanges.jsx';
+import { waiveClassMonth } from '@/data/fees/waivers.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { sumBy } from '@/lib/lists.js';
 import { monthOf } from '@/rules/days.js';
 import { reasonSchema } from '@/rules/inputs.js';
 import { runWrite, useToday } from '@/state/database.js';
-import { useRead } from '@/state/useRead.js';
-import { FieldFrame, FigureRow, SegmentedButtons } from '@/ui/index.js';
+import { usePreview } from '@/state/useRead.js';
+import { FieldFrame, FigureRow, Notice, SegmentedButtons } from '@/ui/index.js';
 
-export function ClassWaiverSheet({ classGroup, students, onSaved }) {
-  const { t, money, who } = useLocale();
+/** Without `studentIds` it is for everyone who was billed for the class, leavers included. */
+export function ClassWaiverSheet({ classGroup, studentIds, onSaved }) {
+  const { t, money } = useLocale();
   const [month, setMonth] = useState(monthOf(useToday()));
   const [whole, setWhole] = useState(true);
-  const wanted = { classId: classGroup.id, studentIds: students.map(({ id }) => id), month, whole };
-  const result = useRead(previewClassWaiver, wanted);
-  const effects = result.data ?? [];
-  const changes = effects.filter((effect) => !effect.skipped);
-
-  function describeEffect({ skipped, waived, due, amount }) {
-    if (skipped) return t(`classWaiver.skipped.${skipped}`);
-    return waived
-      ? t('status.waived')
-      : t('classWaiver.lowered', { from: money(due.amount), to: money(amount) });
-  }
+  const wanted = { classId: classGroup.id, studentIds, month, whole };
+  const preview = usePreview(waiveClassMonth, wanted);
+  const { students = [], holdsMoney } = preview.data ?? {};
+  const billed = ({ waived, paid, amount }) => (waived ? paid : amount);
+  const total = sumBy(
+    students.flatMap(({ dues }) => dues),
+    ({ before, after }) => billed(before ?? after) - billed(after),
+  );
 
   const paidLabel = t('classWaiver.alreadyPaid');
   const paidOptions = [
@@ -38,20 +36,21 @@ export function ClassWaiverSheet({ classGroup, students, onSaved }) {
   return (
     <FormSheet
       title={t('classWaiver.title')}
-      detail={who(students)}
+      detail={classGroup.name}
       schema={reasonSchema}
       initial={{ reason: '' }}
       save={(typed) => runWrite(waiveClassMonth, { ...wanted, ...typed })}
       button={{
-        title: t('classWaiver.confirm', { count: changes.length }),
-        disabled: !result.current || changes.length === 0,
+        title: t('classWaiver.confirm', { count: students.length }),
+        disabled: !preview.current || students.length === 0,
       }}
+      done={t('status.waived')}
       onSaved={onSaved}
     >
       {(form) => (
         <>
           <MonthStepper value={month} onChange={setMonth} />
-          {effects.some(({ due }) => due?.paid > 0) && (
+          {holdsMoney && (
             <FieldFrame label={paidLabel}>
               <SegmentedButtons
                 label={paidLabel}
@@ -61,18 +60,18 @@ export function ClassWaiverSheet({ classGroup, students, onSaved }) {
               />
             </FieldFrame>
           )}
-          <ReadResult result={result}>
-            {() => <EffectList students={effects} describe={describeEffect} />}
+          <ReadResult result={preview}>
+            {() =>
+              students.length > 0 ? (
+                <>
+                  <LedgerChanges named students={students} />
+                  <FigureRow label={t('classWaiver.total')} value={money(total)} />
+                </>
+              ) : (
+                <Notice>{t('classWaiver.nothing')}</Notice>
+              )
+            }
           </ReadResult>
-          <FigureRow
-            label={t('classWaiver.total')}
-            value={money(
-              sumBy(
-                changes,
-                ({ due, waived, keeps, amount }) => due.amount - (waived ? keeps : amount),
-              ),
-            )}
-          />
           <FormReason form={form} />
         </>
       )}

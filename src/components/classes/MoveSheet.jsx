@@ -1,29 +1,19 @@
 // Moves the students ticked to another class, showing first what each will pay.
 import { useState } from 'react';
-import { EffectList } from '@/components/common/EffectList.jsx';
-import { ReadResult } from '@/components/common/ReadResult.jsx';
-import { useAction } from '@/components/common/actions.js';
-import { moveToClass, previewMove } from '@/data/classes/classActions.js';
+import { FormSheet } from '@/components/common/FormSheet.jsx';
+import { ReadResult, ReadSheet } from '@/components/common/ReadResult.jsx';
+import { LedgerChanges } from '@/components/fees/LedgerChanges.jsx';
+import { moveToClass } from '@/data/classes/classActions.js';
 import { readClasses } from '@/data/classes/classes.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { runWrite, useToday } from '@/state/database.js';
-import { useRead } from '@/state/useRead.js';
-import {
-  AppButton,
-  FieldFrame,
-  ListGroup,
-  ListItem,
-  Notice,
-  PickerField,
-  SheetFrame,
-  closeSheet,
-  showSnackbar,
-} from '@/ui/index.js';
+import { usePreview, useRead } from '@/state/useRead.js';
+import { ListGroup, ListItem, Notice, PickerField, SheetFrame } from '@/ui/index.js';
 
 export function MoveSheet({ classGroup, students, onSaved }) {
   const { t } = useLocale();
   return (
-    <ReadResult result={useRead(readClasses)}>
+    <ReadSheet result={useRead(readClasses)} title={t('move.title')}>
       {(classes) => {
         const options = classes
           .filter(({ id, active }) => active && id !== classGroup.id)
@@ -36,7 +26,7 @@ export function MoveSheet({ classGroup, students, onSaved }) {
           </SheetFrame>
         );
       }}
-    </ReadResult>
+    </ReadSheet>
   );
 }
 
@@ -45,55 +35,50 @@ function MoveChoice({ classGroup, students, options, onSaved }) {
   const month = monthName(useToday());
   const [toClassId, setToClassId] = useState(options[0].value);
   const [thisMonth, setThisMonth] = useState(false);
-  const wanted = { classId: classGroup.id, toClassId, studentIds: students.map(({ id }) => id) };
-  const result = useRead(previewMove, wanted);
-  const repriced = result.data?.some(({ monthlyFee, newFee }) => monthlyFee !== newFee);
+  const wanted = {
+    classId: classGroup.id,
+    toClassId,
+    thisMonth,
+    studentIds: students.map(({ id }) => id),
+  };
+  const preview = usePreview(moveToClass, wanted);
 
-  const [move, busy] = useAction(async () => {
-    await runWrite(moveToClass, { ...wanted, thisMonth: thisMonth && repriced });
-    closeSheet();
-    showSnackbar(t('move.done'));
-    onSaved();
-  });
-
-  function describeFee({ monthlyFee, newFee }) {
-    if (monthlyFee === newFee) return t('move.sameFee', { amount: money(newFee) });
-    return t('common.fromTo', { from: money(monthlyFee ?? 0), to: money(newFee) });
+  function describeFee({ plan }) {
+    const [from, to] = [plan?.before, plan?.after].map((each) => each?.monthlyFee ?? 0);
+    return from === to ? t('move.sameFee') : t('move.newFee', { from: money(from), to: money(to) });
   }
 
   return (
-    <SheetFrame
+    <FormSheet
       title={t('move.title')}
       detail={who(students)}
-      footer={
-        <AppButton
-          title={t('move.confirm', { count: students.length })}
-          busy={busy}
-          onPress={move}
-        />
-      }
+      save={() => runWrite(moveToClass, wanted)}
+      button={{ title: t('move.confirm', { count: students.length }), disabled: !preview.ready }}
+      done={t('move.done')}
+      onSaved={onSaved}
     >
-      <PickerField
-        label={t('move.to')}
-        options={options}
-        value={toClassId}
-        onChange={setToClassId}
-      />
-      <FieldFrame label={t('move.fees')}>
-        <ReadResult result={result}>
-          {(effects) => <EffectList students={effects} describe={describeFee} />}
-        </ReadResult>
-      </FieldFrame>
-      {repriced && (
-        <ListGroup>
-          <ListItem
-            title={t('reprice.now', { month })}
-            detail={t('reprice.skips')}
-            ticked={thisMonth}
-            onPress={() => setThisMonth(!thisMonth)}
+      {() => (
+        <>
+          <PickerField
+            label={t('move.to')}
+            options={options}
+            value={toClassId}
+            onChange={setToClassId}
           />
-        </ListGroup>
+          {preview.data?.result.length > 0 && (
+            <ListGroup>
+              <ListItem
+                title={t('reprice.now', { month })}
+                ticked={thisMonth}
+                onPress={() => setThisMonth(!thisMonth)}
+              />
+            </ListGroup>
+          )}
+          <ReadResult result={preview}>
+            {(changes) => <LedgerChanges students={changes.students} lead={describeFee} />}
+          </ReadResult>
+        </>
       )}
-    </SheetFrame>
+    </FormSheet>
   );
 }

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useRestoreFollowUp } from '@/components/backup/useRestoreFollowUp.js';
-import { askAboutDate } from '@/components/fees/ClockNotice.jsx';
+import { askAboutDate } from '@/components/fees/ConfirmDateSheet.jsx';
 import { useNotificationSchedule } from '@/components/settings/useNotificationSchedule.js';
 import { initLastCopy } from '@/state/backup.js';
 import { isNewDay, startDay } from '@/state/clock.js';

@@ -1,10 +1,12 @@
 // Shows the result of `useRead`, or that it is on its way, or why it failed.
 import { useLocale } from '@/i18n/useLocale.js';
+import { Refusal } from '@/rules/refusal.js';
 import { refreshScreens } from '@/state/database.js';
 import {
   AppButton,
   EmptyMessage,
   LoadingIndicator,
+  Notice,
   PageFrame,
   SheetFrame,
   VirtualList,
@@ -54,6 +56,8 @@ export function ReadSheet({ result, title, children }) {
 function ReadFailure({ error, onGone = goBack }) {
   const { t, errorText } = useLocale();
   const gone = error.code === 'gone';
+  // A preview is refused for the same reasons as its write.
+  if (error instanceof Refusal && !gone) return <Notice tone="warn">{errorText(error)}</Notice>;
   return (
     <EmptyMessage
       icon="alert-circle-outline"

@@ -1,35 +1,27 @@
 // What can be done to one row of the ledger: edit, waive, undo a waiver, delete.
-import { FormSheet } from '@/components/common/FormSheet.jsx';
-import { useAction } from '@/components/common/actions.js';
-import { FormAmount, FormReason } from '@/components/common/formFields.jsx';
-import { deleteDue, undoWaiver, updateDueAmount, waiveDue } from '@/data/fees/dues.js';
+import { DeletionSheet } from '@/components/common/DeletionSheet.jsx';
+import { deleteDue } from '@/data/fees/dues.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { dueEditSchema } from '@/rules/dues.js';
-import { reasonSchema } from '@/rules/inputs.js';
-import { formatAmount } from '@/rules/money.js';
 import { runWrite } from '@/state/database.js';
+import { ActionList, SheetFrame, openSheet } from '@/ui/index.js';
 import {
-  ActionList,
-  AppText,
-  SheetFrame,
-  closeSheet,
-  openSheet,
-  showSnackbar,
-} from '@/ui/index.js';
-import { DeletionSheet } from './DeletionSheet.jsx';
+  AmountEditSheet,
+  UndoWaiverSheet,
+  WaiverSheet,
+  useDueHeading,
+} from './dueChangeSheets.jsx';
 
-function useDueHeading(due) {
-  const { t, money, dueName } = useLocale();
-  return {
-    title: dueName(due),
-    detail: t('fees.paidOf', { paid: money(due.paid), amount: money(due.amount) }),
-  };
+export function formatPartialWaiver({ className, amount }, { t, money, isolate }) {
+  return className
+    ? t('fees.classWaived', { amount: money(amount), name: isolate(className) })
+    : t('fees.partWaived', { amount: money(amount) });
 }
 
 /** The ways this due can be waived. One that holds money has to say what becomes of it. */
 function waysToWaive(due, { t, money }) {
   const [unpaid, paid] = [money(due.unpaid), money(due.paid)];
   const kind = due.name ? 'Charge' : 'Month';
+  if (due.amount === 0) return [];
   if (due.paid === 0)
     return [
       {
@@ -44,7 +36,7 @@ function waysToWaive(due, { t, money }) {
     whole: true,
   };
   const rest = {
-    title: t('fees.forgiveRest', { unpaid }),
+    title: t('fees.waiveRest', { unpaid }),
     detail: t('fees.moneyStays', { paid }),
     whole: false,
   };
@@ -55,14 +47,15 @@ export function DueSheet({ due }) {
   const locale = useLocale();
   const { t, money } = locale;
   const heading = useDueHeading(due);
-  const [undo] = useAction(async () => {
-    await runWrite(undoWaiver, due.id);
-    closeSheet();
-    showSnackbar(t('history.waiverUndone'));
-  });
 
+  const undoing = (due.waived || due.partialWaivers.length > 0) && {
+    icon: 'arrow-undo-outline',
+    title: t('fees.undoWaiver'),
+    detail: !due.waived && formatPartialWaiver(due.partialWaivers.at(-1), locale),
+    onPress: () => openSheet(UndoWaiverSheet, { due }),
+  };
   const changes = due.waived
-    ? [{ icon: 'arrow-undo-outline', title: t('fees.undoWaiver'), onPress: undo }]
+    ? []
     : [
         {
           icon: 'create-outline',
@@ -90,46 +83,7 @@ export function DueSheet({ due }) {
   };
   return (
     <SheetFrame {...heading}>
-      <ActionList actions={[...changes, deletion]} />
+      <ActionList actions={[undoing, ...changes, deletion]} />
     </SheetFrame>
-  );
-}
-
-function AmountEditSheet({ due }) {
-  const { t } = useLocale();
-  return (
-    <FormSheet
-      {...useDueHeading(due)}
-      schema={dueEditSchema}
-      initial={{ amount: formatAmount(due.amount), reason: '' }}
-      save={(typed) => runWrite(updateDueAmount, due.id, typed)}
-    >
-      {(form) => (
-        <>
-          <FormAmount form={form} large hint={due.paid > 0 && t('fees.surplusHint')} />
-          <FormReason form={form} />
-        </>
-      )}
-    </FormSheet>
-  );
-}
-
-function WaiverSheet({ due, way, whole }) {
-  return (
-    <FormSheet
-      {...useDueHeading(due)}
-      schema={reasonSchema}
-      initial={{ reason: '' }}
-      save={(typed) => runWrite(waiveDue, due.id, { ...typed, whole })}
-      button={{ title: way.title }}
-      done={useLocale().t('history.waived')}
-    >
-      {(form) => (
-        <>
-          <AppText>{way.detail}</AppText>
-          <FormReason form={form} />
-        </>
-      )}
-    </FormSheet>
   );
 }

@@ -9,7 +9,7 @@ import { useToday } from '@/state/database.js';
 import { useRead } from '@/state/useRead.js';
 import { AppButton, EmptyMessage, HStack, ListItem, openSheet } from '@/ui/index.js';
 import { AddChargeSheet } from './AddChargeSheet.jsx';
-import { DueSheet } from './DueSheet.jsx';
+import { DueSheet, formatPartialWaiver } from './DueSheet.jsx';
 import { PastDueSheet } from './PastDueSheet.jsx';
 
 function newestMonthFirst(dues) {
@@ -64,7 +64,8 @@ export function StudentFeesTab({ student, header }) {
 }
 
 function DueRow({ due }) {
-  const { t, money, month, dueName, joinDetails } = useLocale();
+  const locale = useLocale();
+  const { t, money, month, dueName, joinDetails } = locale;
   const partPaid = due.paid > 0 && due.paid < due.amount;
   return (
     <ListItem
@@ -73,6 +74,7 @@ function DueRow({ due }) {
         (due.name || due.carried) && month(due.month),
         due.source === 'past_due' && !due.carried && t('fees.pastDue'),
         due.edited && t('fees.edited'),
+        ...due.partialWaivers.map((waiver) => formatPartialWaiver(waiver, locale)),
         partPaid && t('fees.paidPart', { amount: money(due.paid) }),
         partPaid && due.overdue && t('fees.overduePart', { amount: money(due.overdue) }),
       )}

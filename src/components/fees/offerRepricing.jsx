@@ -17,7 +17,9 @@ export async function offerRepricing(repricings) {
       <EffectList
         students={repricings.map((due) => ({ ...due, name: due.studentName }))}
         describe={(due) =>
-          t('common.fromTo', { from: money(due.amount), to: money(due.newAmount) })
+          due.amount === due.newAmount
+            ? t('reprice.newClasses', { amount: money(due.amount) })
+            : t('common.fromTo', { from: money(due.amount), to: money(due.newAmount) })
         }
       />
     ),

@@ -32,7 +32,9 @@ export function CollectionList({ first, last, isToday }) {
               <AppButton
                 icon="cash-outline"
                 title={t('payments.add')}
-                onPress={() => router.push('/pay')}
+                onPress={() =>
+                  router.push(first === last && !isToday ? `/pay?date=${first}` : '/pay')
+                }
               />
             </EmptyMessage>
           }

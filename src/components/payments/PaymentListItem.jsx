@@ -1,45 +1,50 @@
-// A payment or a refund in a list. It opens the receipt, or the refund's deletion.
-import { DeletionSheet } from '@/components/fees/DeletionSheet.jsx';
-import { deleteRefund } from '@/data/payments/refunds.js';
+// A payment, a refund or a cancelled receipt in a list. It opens to be read.
 import { useLocale } from '@/i18n/useLocale.js';
-import { runWrite } from '@/state/database.js';
-import { AppText, ListItem, openSheet } from '@/ui/index.js';
+import { AppText, ListItem, StatusTag, VStack, openSheet } from '@/ui/index.js';
+import { CancelledReceiptSheet } from './CancelledReceiptSheet.jsx';
 import { ReceiptSheet } from './ReceiptSheet.jsx';
+import { RefundDetailsSheet } from './RefundSheet.jsx';
 
-export function paymentKey({ receiptNo, refundId }) {
-  return receiptNo ?? -refundId;
+export function paymentKey({ receiptNo, refundId, cancelled }) {
+  return [receiptNo, refundId, cancelled].join();
 }
 
 /** An `entry` with `names` is titled by them; one without, by its receipt number. */
 export function PaymentListItem({ entry, undated }) {
   const { t, money, method, shortDay, joinDetails, list } = useLocale();
-  const { receiptNo, refundId, amount, names } = entry;
+  const { receiptNo, refundId, amount, names, cancelled } = entry;
   const what = refundId ? t('refund.one') : t('payments.receipt', { number: receiptNo });
+  const trail = cancelled ? (
+    <VStack align="end" gap="xs">
+      <AppText struck tone="secondary">
+        {money(cancelled)}
+      </AppText>
+      <StatusTag tone="secondary">{t('payments.cancelled')}</StatusTag>
+    </VStack>
+  ) : (
+    <AppText kind="strong" tone={refundId ? 'bad' : 'good'}>
+      {money(amount)}
+    </AppText>
+  );
 
-  function openEntry() {
-    if (!refundId) return openSheet(ReceiptSheet, { receiptNo });
-    return openSheet(DeletionSheet, {
-      title: t('refund.deleteTitle'),
-      effect: t('refund.deleteEffect', { amount: money(-amount) }),
-      remove: (typed) => runWrite(deleteRefund, refundId, typed),
-    });
+  function openDetails() {
+    if (refundId) openSheet(RefundDetailsSheet, { refundId });
+    else openSheet(cancelled ? CancelledReceiptSheet : ReceiptSheet, { receiptNo });
   }
 
   return (
     <ListItem
       title={names ? list(names) : what}
+      struck={Boolean(cancelled)}
+      tone={cancelled ? 'secondary' : undefined}
       detail={joinDetails(
         names && what,
         !undated && shortDay(entry.date),
         method(entry.method),
         entry.note,
       )}
-      trail={
-        <AppText kind="strong" tone={refundId ? 'bad' : 'good'}>
-          {money(amount)}
-        </AppText>
-      }
-      onPress={openEntry}
+      trail={trail}
+      onPress={openDetails}
     />
   );
 }

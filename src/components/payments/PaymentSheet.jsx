@@ -1,7 +1,7 @@
 // Takes a payment for a student or their family, showing what it will pay as it is typed.
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ReadResult } from '@/components/common/ReadResult.jsx';
+import { ReadSheet } from '@/components/common/ReadResult.jsx';
 import { FormAmount, FormPaymentDetails, SubmitButton } from '@/components/common/formFields.jsx';
 import { useSchemaForm } from '@/components/common/useSchemaForm.js';
 import { StudentAvatar } from '@/components/students/StudentAvatar.jsx';
@@ -19,15 +19,16 @@ import { AppText, ListGroup, ListItem, SheetFrame, openSheet, toggleItem } from 
 import { AllocationList } from './AllocationList.jsx';
 import { ReceiptSheet } from './ReceiptSheet.jsx';
 
-export function startPayment(studentId, onSaved) {
-  openSheet(PaymentSheet, { studentId, onSaved });
+/** `options` are the `date` to open on, if not today, and `onSaved`. */
+export function startPayment(studentId, options) {
+  openSheet(PaymentSheet, { studentId, ...options });
 }
 
-function PaymentSheet({ studentId, onSaved }) {
+function PaymentSheet({ studentId, ...options }) {
   return (
-    <ReadResult result={useRead(readFamilyDues, studentId)}>
-      {(account) => <PaymentFields {...account} onSaved={onSaved} />}
-    </ReadResult>
+    <ReadSheet result={useRead(readFamilyDues, studentId)} title={useLocale().t('payments.add')}>
+      {(account) => <PaymentFields {...account} {...options} />}
+    </ReadSheet>
   );
 }
 
@@ -39,7 +40,7 @@ function suggestedAmount(students) {
   return owedBy(students) ? formatAmount(owedBy(students)) : '';
 }
 
-function PaymentFields({ family, dues, onSaved }) {
+function PaymentFields({ family, dues, date = '', onSaved }) {
   const locale = useLocale();
   const { t, money } = locale;
   const today = useToday();
@@ -49,7 +50,7 @@ function PaymentFields({ family, dues, onSaved }) {
 
   const form = useSchemaForm({
     schema: paymentSchema(today),
-    initial: { amount: suggestedAmount([student]), method: 'cash', date: '', note: '' },
+    initial: { amount: suggestedAmount([student]), method: 'cash', date, note: '' },
     save: (typed) => runWrite(createPayment, payerIds, typed),
     after(receiptNo) {
       openSheet(ReceiptSheet, { receiptNo, justSaved: true });

@@ -1,33 +1,37 @@
 // A receipt as it was issued, with what can be done to it.
-import { FormSheet } from '@/components/common/FormSheet.jsx';
+import { DeletionSheet } from '@/components/common/DeletionSheet.jsx';
 import { ReadResult, ReadSheet } from '@/components/common/ReadResult.jsx';
-import { FormPaymentDetails, FormReason } from '@/components/common/formFields.jsx';
-import { DeletionSheet } from '@/components/fees/DeletionSheet.jsx';
-import { deletePayment, updatePaymentDetails } from '@/data/payments/payments.js';
-import { readReceipt, readWaivedDuesPaidBy } from '@/data/payments/receipts.js';
+import { useAction } from '@/components/common/actions.js';
+import { BalanceAfter } from '@/components/fees/LedgerChanges.jsx';
+import { deletePayment } from '@/data/payments/corrections.js';
+import { readReceipt } from '@/data/payments/receipts.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { paymentCorrectionSchema } from '@/rules/payments.js';
-import { runWrite, useToday } from '@/state/database.js';
-import { useRead } from '@/state/useRead.js';
+import { runWrite } from '@/state/database.js';
+import { usePreview, useRead } from '@/state/useRead.js';
 import {
   AppButton,
   AppIcon,
   AppText,
-  DeleteButton,
   HStack,
   Notice,
   SheetFrame,
   closeSheet,
   openSheet,
+  showSnackbar,
 } from '@/ui/index.js';
 import { AllocationList } from './AllocationList.jsx';
+import { CorrectOrDelete } from './CorrectOrDelete.jsx';
+import { CorrectPaymentSheet } from './CorrectPaymentSheet.jsx';
 import { ReceiptSharing } from './ReceiptSharing.jsx';
 
 export function ReceiptSheet({ receiptNo, justSaved }) {
   return (
-    <ReadResult result={useRead(readReceipt, receiptNo)}>
+    <ReadSheet
+      result={useRead(readReceipt, receiptNo)}
+      title={useLocale().t('payments.receipt', { number: receiptNo })}
+    >
       {(receipt) => <IssuedReceipt receipt={receipt} justSaved={justSaved} />}
-    </ReadResult>
+    </ReadSheet>
   );
 }
 
@@ -35,19 +39,28 @@ function IssuedReceipt({ receipt, justSaved }) {
   const { t, money, method, shortDay, joinDetails, list } = useLocale();
   const students = receipt.parts.map((part) => part.student);
   const number = t('payments.receipt', { number: receipt.receiptNo });
-  const corrections = (
+  const [undo, undoing] = useAction(async () => {
+    await runWrite(deletePayment, receipt.receiptNo);
+    closeSheet();
+    showSnackbar(t('payments.wasCancelled', { number: receipt.receiptNo }));
+  });
+  const onReissued = (receiptNo) => openSheet(ReceiptSheet, { receiptNo });
+  const actions = justSaved ? (
     <HStack even>
       <AppButton
         kind="outline"
-        icon="create-outline"
-        title={t('payments.correct')}
-        onPress={() => openSheet(CorrectionSheet, { receipt })}
+        icon="arrow-undo-outline"
+        title={t('common.undo')}
+        busy={undoing}
+        onPress={undo}
       />
-      <DeleteButton
-        title={t('common.delete')}
-        onPress={() => openSheet(ReceiptDeletionSheet, { receipt })}
-      />
+      <AppButton kind="outline" title={t('common.done')} onPress={closeSheet} />
     </HStack>
+  ) : (
+    <CorrectOrDelete
+      onCorrect={() => openSheet(CorrectPaymentSheet, { receipt, onReissued })}
+      onDelete={() => openSheet(DeletePaymentSheet, { receipt })}
+    />
   );
   return (
     <SheetFrame
@@ -63,11 +76,7 @@ function IssuedReceipt({ receipt, justSaved }) {
       footer={
         <>
           <ReceiptSharing receiptNo={receipt.receiptNo} students={students} />
-          {justSaved ? (
-            <AppButton kind="outline" title={t('common.done')} onPress={closeSheet} />
-          ) : (
-            corrections
-          )}
+          {actions}
         </>
       }
     >
@@ -83,51 +92,30 @@ function IssuedReceipt({ receipt, justSaved }) {
   );
 }
 
-function CorrectionSheet({ receipt: { receiptNo, method, date, note } }) {
-  const { t } = useLocale();
-  return (
-    <FormSheet
-      title={t('payments.correctTitle', { number: receiptNo })}
-      detail={t('payments.correctHint')}
-      schema={paymentCorrectionSchema(useToday())}
-      initial={{ method, date, note: note ?? '', reason: '' }}
-      save={(typed) => runWrite(updatePaymentDetails, receiptNo, typed)}
-    >
-      {(form) => (
-        <>
-          <FormPaymentDetails form={form} />
-          <FormReason form={form} />
-        </>
-      )}
-    </FormSheet>
-  );
-}
-
-function ReceiptDeletionSheet({ receipt }) {
-  const title = useLocale().t('payments.deleteTitle', { number: receipt.receiptNo });
-  return (
-    <ReadSheet result={useRead(readWaivedDuesPaidBy, receipt.receiptNo)} title={title}>
-      {(waived) => <ReceiptDeletion title={title} receipt={receipt} waived={waived} />}
-    </ReadSheet>
-  );
-}
-
-function ReceiptDeletion({ title, receipt: { receiptNo, amount, parts }, waived }) {
+function DeletePaymentSheet({ receipt: { receiptNo, amount, parts } }) {
   const { t, money, list, dueName } = useLocale();
-
+  const preview = usePreview(deletePayment, receiptNo);
   return (
     <DeletionSheet
-      title={title}
+      title={t('payments.deleteTitle', { number: receiptNo })}
+      disabled={!preview.ready}
       effect={t(parts.length > 1 ? 'payments.deleteFamilyEffect' : 'payments.deleteEffect', {
         amount: money(amount),
       })}
       remove={(typed) => runWrite(deletePayment, receiptNo, typed)}
     >
-      {waived.length > 0 && (
-        <Notice tone="warn">
-          {t('payments.staysWaived', { months: list(waived.map(dueName)) })}
-        </Notice>
-      )}
+      <ReadResult result={preview}>
+        {({ students, reopened }) => (
+          <>
+            {reopened.length > 0 && (
+              <Notice tone="warn">
+                {t('payments.undoesWaiver', { months: list(reopened.map(dueName)) })}
+              </Notice>
+            )}
+            <BalanceAfter students={students} />
+          </>
+        )}
+      </ReadResult>
     </DeletionSheet>
   );
 }

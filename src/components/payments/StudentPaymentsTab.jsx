@@ -1,6 +1,6 @@
 // The student's payments and refunds, newest first.
 import { ReadList } from '@/components/common/ReadResult.jsx';
-import { readPaymentsAndRefunds } from '@/data/fees/ledger.js';
+import { readPaymentsAndRefunds } from '@/data/payments/paymentsAndRefunds.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { EmptyMessage } from '@/ui/index.js';
@@ -10,7 +10,7 @@ export function StudentPaymentsTab({ student, header }) {
   const { t } = useLocale();
   return (
     <ReadList
-      result={useRead(readPaymentsAndRefunds, student.id)}
+      result={useRead(readPaymentsAndRefunds, student.id, { withCancelled: true })}
       keyOf={paymentKey}
       header={header}
       empty={

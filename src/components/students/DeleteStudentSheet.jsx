@@ -2,8 +2,8 @@
 import { useState } from 'react';
 import { ReadSheet } from '@/components/common/ReadResult.jsx';
 import { useAction } from '@/components/common/actions.js';
-import { readPaymentsAndRefunds } from '@/data/fees/ledger.js';
-import { deleteStudent } from '@/data/students/students.js';
+import { readPaymentsAndRefunds } from '@/data/payments/paymentsAndRefunds.js';
+import { deleteStudent } from '@/data/students/deleteStudent.js';
 import { LANGUAGES } from '@/i18n/i18n.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { sumBy } from '@/lib/lists.js';

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { FormAmount, FormDay, FormNumber, FormOptions } from '@/components/common/formFields.jsx';
 import { useLocale } from '@/i18n/useLocale.js';
 import { monthOf, monthsFrom, shiftMonth } from '@/rules/days.js';
-import { applyDiscount, grossFee } from '@/rules/fees.js';
+import { studentPrice } from '@/rules/fees.js';
 import { parseInput, tryParse } from '@/rules/inputs.js';
 import { DISCOUNT_TYPES, studentSchema } from '@/rules/students.js';
 import { useToday } from '@/state/database.js';
@@ -17,7 +17,11 @@ function feeFor(typed, classes) {
   const priced = Object.fromEntries(PRICED_BY.map((name) => [name, typed[name]]));
   const { value: entry } = tryParse(() => parseInput(studentSchema, { ...priced, name: '?' }));
   return (
-    entry && applyDiscount(grossFee(classes.filter(({ id }) => entry.classIds.includes(id))), entry)
+    entry &&
+    studentPrice(
+      entry,
+      classes.filter(({ id }) => entry.classIds.includes(id)),
+    ).amount
   );
 }
 

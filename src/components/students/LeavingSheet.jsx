@@ -1,24 +1,19 @@
-// Marks students left, offering to waive this month and to give back an advance.
+// Marks students left, from the day they stopped coming, and offers to give back an advance.
 import { useState } from 'react';
-import { useAction } from '@/components/common/actions.js';
+import { FormSheet } from '@/components/common/FormSheet.jsx';
+import { LedgerPreview } from '@/components/fees/LedgerChanges.jsx';
 import { RefundSheet } from '@/components/payments/RefundSheet.jsx';
-import { markLeft, readUnpaidThisMonth } from '@/data/students/leaving.js';
+import { markLeft, readLastPresentDay } from '@/data/students/leaving.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { sumBy } from '@/lib/lists.js';
 import { runWrite, useToday } from '@/state/database.js';
-import { useRead } from '@/state/useRead.js';
+import { usePreview, useRead } from '@/state/useRead.js';
 import {
   AppButton,
-  AppText,
-  FigureRow,
+  DateTimeField,
   ListGroup,
   ListItem,
-  Notice,
-  SheetFrame,
-  closeSheet,
   openSheet,
   showDialog,
-  showSnackbar,
 } from '@/ui/index.js';
 
 /** Offers each of these leavers their advance back, one after another. */
@@ -36,50 +31,80 @@ async function offerRefunds([student, ...others], locale) {
   else await next();
 }
 
-export function LeavingSheet({ students, onSaved }) {
+/** `classGroup` is the class whose page it was opened from, if any. */
+export function LeavingSheet({ students, classGroup, onSaved }) {
   const locale = useLocale();
-  const { t, money } = locale;
-  const month = locale.monthName(useToday());
+  const { t, money, list, monthName, shortDay } = locale;
+  const today = useToday();
   const ids = students.map(({ id }) => id);
-  const [forgiveThisMonth, setForgive] = useState(false);
-  const unpaid = sumBy(useRead(readUnpaidThisMonth, ids).data ?? [], (due) => due.unpaid);
-  const stillOwed = sumBy(students, (student) => student.owes) - (forgiveThisMonth ? unpaid : 0);
-  const inCredit = students.filter((student) => student.credit > 0);
+  const [date, setDate] = useState(today);
+  const [waiveLastMonth, setWaiveLastMonth] = useState(false);
+  const preview = usePreview(markLeft, ids, { date, waiveLastMonth });
+  const unpaid = preview.data?.result;
 
-  const [mark, busy] = useAction(async () => {
-    await runWrite(markLeft, ids, { forgiveThisMonth });
-    closeSheet();
-    showSnackbar(t('leaving.marked'));
+  function describeClasses({ classNames }) {
+    const others = classNames.filter((name) => name !== classGroup?.name);
+    return (
+      classNames.length > 1 &&
+      t(classGroup ? 'leaving.alsoLeaves' : 'leaving.leaves', { classes: list(others) })
+    );
+  }
+
+  function afterSaving(values, changes) {
     onSaved?.();
-    await offerRefunds(inCredit, locale);
-  });
+    offerRefunds(
+      changes.students.filter((student) => student.credit > 0),
+      locale,
+    );
+  }
 
   return (
-    <SheetFrame
+    <FormSheet
       title={t('leaving.title')}
       detail={locale.who(students)}
-      footer={<AppButton title={t('leaving.confirm')} busy={busy} onPress={mark} />}
+      save={() => runWrite(markLeft, ids, { date, waiveLastMonth })}
+      button={{ title: t('leaving.confirm'), disabled: !preview.ready }}
+      done={t('leaving.marked')}
+      onSaved={afterSaving}
     >
-      <AppText>{t('leaving.effect')}</AppText>
-      {unpaid > 0 && (
-        <ListGroup>
-          <ListItem
-            title={t('leaving.waive', { month, amount: money(unpaid) })}
-            ticked={forgiveThisMonth}
-            onPress={() => setForgive(!forgiveThisMonth)}
+      {() => (
+        <>
+          <DateTimeField
+            label={t('leaving.day')}
+            hint={t('leaving.effect')}
+            value={date}
+            shown={shortDay(date)}
+            latest={today}
+            onChange={setDate}
           />
-        </ListGroup>
+          {ids.length === 1 && (
+            <LastPresentDay studentId={ids[0]} chosen={date} onChoose={setDate} />
+          )}
+          {unpaid > 0 && (
+            <ListGroup>
+              <ListItem
+                title={t('leaving.waive', { month: monthName(date), amount: money(unpaid) })}
+                ticked={waiveLastMonth}
+                onPress={() => setWaiveLastMonth(!waiveLastMonth)}
+              />
+            </ListGroup>
+          )}
+          <LedgerPreview result={preview} lead={describeClasses} />
+        </>
       )}
-      <FigureRow
-        label={t('payments.stillOwed')}
-        value={money(stillOwed)}
-        tone={stillOwed ? 'bad' : 'good'}
-      />
-      {inCredit.length > 0 && (
-        <Notice>
-          {t('leaving.advance', { amount: money(sumBy(inCredit, (student) => student.credit)) })}
-        </Notice>
-      )}
-    </SheetFrame>
+    </FormSheet>
+  );
+}
+
+function LastPresentDay({ studentId, chosen, onChoose }) {
+  const { t, shortDay } = useLocale();
+  const { data: day } = useRead(readLastPresentDay, studentId);
+  if (!day || day === chosen) return null;
+  return (
+    <AppButton
+      kind="outline"
+      title={t('leaving.lastPresent', { date: shortDay(day) })}
+      onPress={() => onChoose(day)}
+    />
   );
 }

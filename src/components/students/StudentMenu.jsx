@@ -3,19 +3,19 @@ import { useAction } from '@/components/common/actions.js';
 import { startResultCard } from '@/components/exams/ResultCardSheet.jsx';
 import { RefundSheet } from '@/components/payments/RefundSheet.jsx';
 import { updateNotSibling } from '@/data/students/families.js';
-import { restoreStudent } from '@/data/students/leaving.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { runWrite } from '@/state/database.js';
 import { ActionList, SheetFrame, closeSheet, openSheet, showSnackbar } from '@/ui/index.js';
 import { DeleteStudentSheet } from './DeleteStudentSheet.jsx';
 import { LeavingSheet } from './LeavingSheet.jsx';
+import { RestoreStudentSheet } from './RestoreStudentSheet.jsx';
 
 export function StudentMenu({ student }) {
   const { t, balance } = useLocale();
-  const [change] = useAction(async (done, job, ...args) => {
-    await runWrite(job, student.id, ...args);
+  const [countAsSibling] = useAction(async () => {
+    await runWrite(updateNotSibling, student.id, false);
     closeSheet();
-    showSnackbar(done);
+    showSnackbar(t('common.saved'));
   });
   const left = student.status === 'left';
   return (
@@ -35,13 +35,13 @@ export function StudentMenu({ student }) {
           student.notSibling && {
             icon: 'people-outline',
             title: t('family.putBack'),
-            onPress: () => change(t('common.saved'), updateNotSibling, false),
+            onPress: countAsSibling,
           },
           left && {
             icon: 'person-add-outline',
             title: t('leaving.restore'),
-            detail: t('leaving.restoreEffect'),
-            onPress: () => change(t('leaving.restored'), restoreStudent),
+
+            onPress: () => openSheet(RestoreStudentSheet, { student }),
           },
           !left && {
             icon: 'exit-outline',

@@ -6,6 +6,7 @@ import { NEW_CLASS, classFormValues, classSchema } from '../../rules/classes.js'
 import { parseInput } from '../../rules/inputs.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
 import { normalizeText } from '../../rules/text.js';
+import { trackChanges } from '../fees/changeTracking.js';
 import { updateFeePlans } from '../fees/feePlans.js';
 
 function unpacked(classGroup) {
@@ -57,12 +58,13 @@ export const createClassGroup = defineWrite(async (db, typed) => {
   return id;
 });
 
-/** Changes the fields given. Gives this month's fees that could be repriced too. */
+/** Changes the fields given. See `trackChanges`; the `result` is what `updateFeePlans` gives. */
 export const updateClassGroup = defineWrite(async (db, classId, typed) => {
   const before = classFormValues(await readClass(db, classId));
   const classGroup = await parseClassGroup(db, classId, { ...before, ...typed });
   await updateRows(db, 'ClassGroup', [{ id: classId, ...classGroup }]);
-  return updateFeePlans(db, await readEnrolledIds(db, classId));
+  const studentIds = await readEnrolledIds(db, classId);
+  return trackChanges(db, studentIds, () => updateFeePlans(db, studentIds));
 });
 
 /** The class's registers and tests stay on its students' pages. */

@@ -1,24 +1,23 @@
 // One student's ledger, as their page and their statement show it.
 import { withDueStatus } from '../../rules/fees.js';
-import { paymentsAndRefundsSql } from '../payments/paymentsAndRefunds.js';
-import { readOverdueCutoff } from '../settings/academy.js';
+import { IS_OVERDUE } from './overdue.js';
 
-/** Every fee and charge, oldest first, each with its `status`, `unpaid` and `overdue`. */
+/**
+ * Every fee and charge, oldest first, each with its `status`, `unpaid` and `overdue`, and its
+ * `partialWaivers` as `{ className, amount }`.
+ */
 export async function readLedger(db, studentId) {
-  const late = await readOverdueCutoff(db);
   const dues = await db.all(
-    `SELECT id, studentId, month, place, name, carried, source, amount, paid, waived, edited, graceFrom
-     FROM FeeMonth WHERE month IN BilledMonth AND studentId = ? ORDER BY month, place`,
-    [studentId],
+    `SELECT id, studentId, month, place, name, carried, source, amount, paid, waived, edited,
+       graceFrom, ${IS_OVERDUE} AS pastGrace,
+       iif(lowered, (
+         SELECT json_group_array(json_object('className', c.name, 'amount', w.amount))
+         FROM PartialWaiver w LEFT JOIN ClassGroup c ON c.id = w.classId WHERE w.feeMonthId = f.id
+       ), '[]') AS partialWaivers
+     FROM FeeMonth f WHERE month IN BilledMonth AND studentId = $studentId ORDER BY month, place`,
+    { studentId, today: db.today },
   );
-  return dues.map((due) => withDueStatus(due, late));
-}
-
-/** Payments and refunds, newest first. A refund has a `refundId` and a negative amount. */
-export function readPaymentsAndRefunds(db, studentId) {
-  return db.all(
-    `${paymentsAndRefundsSql('studentId = $studentId')}
-     ORDER BY date DESC, refundId DESC, receiptNo DESC`,
-    { studentId },
+  return dues.map((due) =>
+    withDueStatus({ ...due, partialWaivers: JSON.parse(due.partialWaivers) }),
   );
 }

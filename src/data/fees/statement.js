@@ -1,7 +1,8 @@
 // All that a student's fee statement holds.
 import { statementLines } from '../../rules/statement.js';
+import { readPaymentsAndRefunds } from '../payments/paymentsAndRefunds.js';
 import { readStudent } from '../students/studentList.js';
-import { readLedger, readPaymentsAndRefunds } from './ledger.js';
+import { readLedger } from './ledger.js';
 
 export async function readStatement(db, studentId) {
   const student = await readStudent(db, studentId);

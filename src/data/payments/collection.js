@@ -1,26 +1,31 @@
 // What came in over some days, and what was refunded, by method.
 import { sumBy } from '../../lib/lists.js';
 import { PAYMENT_METHODS } from '../../rules/payments.js';
-import { paymentsAndRefundsSql } from './paymentsAndRefunds.js';
+import { NEWEST_FIRST, paymentsAndRefundsSql, withCancelledSql } from './paymentsAndRefunds.js';
 
-const IN_PERIOD = paymentsAndRefundsSql('date BETWEEN $first AND $last');
+const IN_PERIOD = 'date BETWEEN $first AND $last';
 
 /**
  * The totals from the `first` day to the `last`, and the newest `limit` entries. A family's receipt
- * is one entry with several `names`; a refund has a `refundId` and a negative amount.
+ * is one entry with several `names`; a refund has a `refundId` and a negative amount. A
+ * cancelled receipt has an amount of 0, and what it was for as `cancelled`.
  */
 export async function readCollection(db, { first, last, limit = -1 }) {
   const sums = await db.all(
-    `SELECT method, sum(amount) AS amount, count(DISTINCT receiptNo) AS payments FROM (${IN_PERIOD}) GROUP BY method`,
+    `SELECT method, sum(amount) AS amount, count(DISTINCT receiptNo) AS payments FROM (${paymentsAndRefundsSql(IN_PERIOD)}) GROUP BY method`,
     { first, last },
   );
   const entries = await db.all(
-    `SELECT m.*, (SELECT json_group_array(name) FROM Student WHERE id = m.studentId
-         OR id IN (SELECT studentId FROM Payment WHERE receiptNo = m.receiptNo)) AS names
+    `SELECT m.*, iif(cancelled,
+       (SELECT json_group_array(studentName) FROM CancelledPayment
+        WHERE date = m.date AND receiptNo = m.receiptNo),
+       (SELECT json_group_array(name) FROM Student WHERE id = m.studentId
+        OR id IN (SELECT studentId FROM Payment WHERE receiptNo = m.receiptNo))) AS names
      FROM (
-       SELECT receiptNo, refundId, min(studentId) AS studentId, sum(amount) AS amount, method, date
-       FROM (${IN_PERIOD}) GROUP BY date, refundId, receiptNo
-       ORDER BY date DESC, refundId DESC, receiptNo DESC LIMIT $limit
+       SELECT receiptNo, refundId, min(studentId) AS studentId, sum(amount) AS amount,
+         sum(cancelled) AS cancelled, method, date
+       FROM (${withCancelledSql(IN_PERIOD)}) AS entry
+       GROUP BY date, refundId, receiptNo, entry.cancelled IS NULL ${NEWEST_FIRST} LIMIT $limit
      ) AS m`,
     { first, last, limit },
   );

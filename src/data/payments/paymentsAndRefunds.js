@@ -12,3 +12,19 @@ export function paymentsAndRefundsSql(where) {
 export function collectedSql(where) {
   return `(SELECT coalesce(sum(amount), 0) FROM (${paymentsAndRefundsSql(where)}))`;
 }
+
+/** SQL: the same rows with a null `cancelled`, and cancelled payments, whose amount is 0. */
+export function withCancelledSql(where) {
+  return `
+    SELECT *, NULL AS cancelled FROM (${paymentsAndRefundsSql(where)})
+    UNION ALL
+    SELECT receiptNo, NULL, studentId, 0, method, date, NULL, amount FROM CancelledPayment WHERE ${where}`;
+}
+
+export const NEWEST_FIRST = 'ORDER BY date DESC, refundId DESC, receiptNo DESC';
+
+/** A student's payments and refunds, newest first. */
+export function readPaymentsAndRefunds(db, studentId, { withCancelled = false } = {}) {
+  const rows = (withCancelled ? withCancelledSql : paymentsAndRefundsSql)('studentId = $studentId');
+  return db.all(`${rows} ${NEWEST_FIRST}`, { studentId });
+}

@@ -32,12 +32,3 @@ export async function readReceipt(db, receiptNo) {
     credit: total('credit'),
   };
 }
-
-/** The waived dues that hold some of this receipt's money. Deleting it leaves them waived. */
-export function readWaivedDuesPaidBy(db, receiptNo) {
-  return db.all(
-    `SELECT f.* FROM Payment p CROSS JOIN Allocation a ON a.paymentId = p.id
-     CROSS JOIN FeeMonth f ON f.id = a.feeMonthId WHERE p.receiptNo = ? AND f.waived`,
-    [receiptNo],
-  );
-}

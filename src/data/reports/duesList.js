@@ -1,24 +1,23 @@
 // Everyone who owes, in one class or in all, leavers included.
 import { readClass } from '../classes/classes.js';
-import { readOverdueCutoff } from '../settings/academy.js';
+import { IS_OVERDUE } from '../fees/overdue.js';
 import { selectStudents } from '../students/studentList.js';
 
 /** The first `limit` students by name, with the `count` of them all and what they `owe` together. */
 export async function readDuesList(db, { classId = null, limit = -1 } = {}) {
-  const late = await readOverdueCutoff(db);
   const theirDues = `FROM OpenDue WHERE $classId IS NULL
     OR studentId IN (SELECT studentId FROM Enrollment WHERE classId = $classId)`;
   const totals = await db.first(
     `SELECT count(DISTINCT studentId) AS count, coalesce(sum(unpaid), 0) AS owe,
-       coalesce(sum(unpaid) FILTER (WHERE graceFrom < $late), 0) AS overdue ${theirDues}`,
-    { classId, late },
+       coalesce(sum(unpaid) FILTER (WHERE ${IS_OVERDUE}), 0) AS overdue ${theirDues}`,
+    { classId, today: db.today },
   );
   const students = await selectStudents(
     db,
     `WHERE s.id IN (
        SELECT id FROM Student WHERE id IN (SELECT studentId ${theirDues}) ORDER BY nameKey, id LIMIT $limit
      ) ORDER BY s.nameKey, s.id`,
-    { classId, late, limit },
+    { classId, limit },
   );
   return { ...totals, students, className: classId && (await readClass(db, classId)).name };
 }

@@ -1,44 +1,38 @@
 // A month's figures. Home, Expenses and Reports all read them here.
 import { monthSpan } from '../../rules/days.js';
+import { collectedSql } from '../payments/paymentsAndRefunds.js';
 
 /** SQL for what a row of FeeMonth adds to Due: what was billed, less what was waived. */
 export const BILLED = 'iif(waived, paid, amount)';
 
 /**
- * `due` is billed less waived; `outstanding` its unpaid part; `arrears` what is unpaid from before.
- * `collected` is the payments dated in the month less its refunds; `forOtherMonths` is the part of
- * those payments that went to arrears or advances, and `paidInOtherMonths` the part of Due that
- * was paid earlier or later.
+ * `due` is billed less waived, of which `paid` is paid and `outstanding` is not. `arrears` is unpaid
+ * from before. `collected` is the payments dated in the month less its refunds, whatever they paid.
  */
 export async function readMonthFigures(db, month) {
   const [first, last] = monthSpan(month);
-  const { ownMonth, received, ...figures } = await db.first(
+  const figures = await db.first(
     `SELECT
-       (SELECT coalesce(sum(amount), 0) FROM FeeMonth WHERE month = $month AND waived = 0) +
-       (SELECT coalesce(sum(paid), 0) FROM FeeMonth WHERE month = $month AND waived = 1) AS due,
-       (SELECT coalesce(sum(amount), 0) FROM Refund WHERE date BETWEEN $first AND $last) AS refunded,
+       (SELECT coalesce(sum(amount), 0) FROM FeeMonth WHERE month = $month AND waived = 0)
+       + (SELECT coalesce(sum(paid), 0) FROM FeeMonth WHERE month = $month AND waived = 1) AS due,
+       ${collectedSql('date BETWEEN $first AND $last')} AS collected,
        (SELECT coalesce(sum(amount), 0) FROM Expense WHERE date BETWEEN $first AND $last) AS expenses,
-       unpaid.*, paid.*
-     FROM
-       (SELECT coalesce(sum(unpaid) FILTER (WHERE month = $month), 0) AS outstanding,
-          coalesce(sum(unpaid) FILTER (WHERE month < $month), 0) AS arrears FROM OpenDue) AS unpaid,
-       (SELECT coalesce(sum(amount), 0) AS received, coalesce(sum(ownMonth), 0) AS ownMonth
-        FROM Payment WHERE date BETWEEN $first AND $last) AS paid`,
+       coalesce(sum(unpaid) FILTER (WHERE month = $month), 0) AS outstanding,
+       coalesce(sum(unpaid) FILTER (WHERE month < $month), 0) AS arrears
+     FROM OpenDue`,
     { month, first, last },
   );
-  const collected = received - figures.refunded;
   return {
     ...figures,
     month,
-    collected,
-    net: collected - figures.expenses,
-    forOtherMonths: received - ownMonth,
-    paidInOtherMonths: figures.due - figures.outstanding - ownMonth,
+    paid: figures.due - figures.outstanding,
+    net: figures.collected - figures.expenses,
   };
 }
 
 const BEHIND = {
   due: `SELECT studentId, ${BILLED} AS part FROM FeeMonth WHERE month = $month`,
+  paid: 'SELECT studentId, paid AS part FROM FeeMonth WHERE month = $month',
   outstanding: 'SELECT studentId, unpaid AS part FROM OpenDue WHERE month = $month',
   arrears: 'SELECT studentId, unpaid AS part FROM OpenDue WHERE month < $month',
 };

@@ -16,8 +16,9 @@ function datedIn(month) {
 const ADJUSTED = {
   charges: `SELECT id, studentId, name AS dueName, graceFrom AS date, ${BILLED} AS part
     FROM FeeMonth WHERE month = $month AND NOT ${IS_MONTHLY_FEE}`,
-  waived: `SELECT id, studentId, name AS dueName, NULL AS date, amount - paid AS part
-    FROM FeeMonth WHERE month = $month AND waived = 1`,
+  waived: `SELECT id, studentId, name AS dueName, NULL AS date, waived * (amount - paid)
+      + (SELECT coalesce(sum(amount), 0) FROM PartialWaiver WHERE feeMonthId = f.id) AS part
+    FROM FeeMonth f WHERE month = $month AND (waived OR lowered)`,
   refunds: `SELECT id, studentId, NULL AS dueName, date, amount AS part
     FROM Refund WHERE ${datedIn('$month')}`,
 };

@@ -3,7 +3,6 @@ import { v4 as uuid } from 'uuid';
 import { updateRows } from '../../db/bulk.js';
 import { defineWrite } from '../../db/jobs.js';
 import { academySchema, onboardingSchema } from '../../rules/academy.js';
-import { overdueCutoff } from '../../rules/fees.js';
 import { parseInput } from '../../rules/inputs.js';
 import { internationalPhone } from '../../rules/phones.js';
 
@@ -12,15 +11,10 @@ export function readAcademy(db) {
   return db.first('SELECT * FROM Academy');
 }
 
-/** The day before which a due's grace has run out, under today's settings. */
-export async function readOverdueCutoff(db) {
-  return overdueCutoff(await db.first('SELECT feeDay, graceDays FROM Academy'), db.today);
-}
-
 export const createAcademy = defineWrite(async (db, typed) => {
   await db.run(
-    `INSERT INTO Academy (id, uuid, name, currency, feeDay, graceDays, lastUsedOn)
-     VALUES (1, $uuid, $name, $currency, $feeDay, $graceDays, $today)`,
+    `INSERT INTO Academy (id, uuid, name, currency, feeDay, graceDays, lastUsedOn, billedOn)
+     VALUES (1, $uuid, $name, $currency, $feeDay, $graceDays, $today, $today)`,
     { ...parseInput(onboardingSchema, typed), uuid: uuid(), today: db.today },
   );
 });
@@ -41,10 +35,11 @@ export async function raiseReceiptCounter(db, next) {
 export const raiseReceiptNumber = defineWrite(raiseReceiptCounter);
 
 async function updatePhoneKeys(db, country) {
-  const students = await db.all('SELECT id, phone FROM Student WHERE phone IS NOT NULL');
-  const keys = students.map(({ id, phone }) => ({
+  const students = await db.all('SELECT id, phone, phone2 FROM Student');
+  const keys = students.map(({ id, phone, phone2 }) => ({
     id,
     phoneKey: internationalPhone(phone, country),
+    phoneKey2: internationalPhone(phone2, country),
   }));
   await updateRows(db, 'Student', keys);
 }

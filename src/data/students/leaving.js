@@ -1,48 +1,103 @@
-// Students who leave, and who come back. Their ledger stays as it is.
+// Students who leave, and who come back. Every row of their ledger stays.
+import { STORED_MARKS, unpackDay } from '../../db/attendanceFormat.js';
 import { jsonList, updateRows } from '../../db/bulk.js';
 import { IS_MONTHLY_FEE } from '../../db/dueKinds.js';
 import { defineWrite } from '../../db/jobs.js';
-import { monthOf } from '../../rules/days.js';
+import { sumBy } from '../../lib/lists.js';
+import { monthOf, parsePastDay } from '../../rules/days.js';
 import { Refusal } from '../../rules/refusal.js';
-import { billedUpTo } from '../fees/billing.js';
-import { updateDues } from '../fees/dues.js';
-import { billLate } from '../fees/feePlans.js';
+import { createEnrollments, endEnrollments } from '../classes/enrollments.js';
+import { startBilling } from '../fees/billing.js';
+import { trackChanges } from '../fees/changeTracking.js';
+import { selectDues, updateDues } from '../fees/dueChanges.js';
+import { waiverOf } from '../fees/waivers.js';
+import { addHistory } from '../history/history.js';
+import { readStudent } from './studentList.js';
 
-/** This month's fees that these students have not paid in full. */
-export function readUnpaidThisMonth(db, studentIds) {
-  return db.all(
-    `SELECT * FROM OpenDue WHERE studentId IN ${jsonList('?')} AND month = ? AND ${IS_MONTHLY_FEE}`,
-    [JSON.stringify(studentIds), monthOf(db.today)],
-  );
-}
-
-/** With `forgiveThisMonth`, what is unpaid of this month's fee is waived. */
-export const markLeft = defineWrite(async (db, studentIds, { forgiveThisMonth = false } = {}) => {
-  const ids = JSON.stringify(studentIds);
-  const marked = await db.all(
-    `UPDATE Student SET status = 'left', leftDate = ?
-     WHERE id IN ${jsonList('?')} AND +status = 'active' RETURNING id`,
-    [db.today, ids],
-  );
-  if (marked.length < studentIds.length) throw new Refusal('alreadyLeft');
-  await db.run(`UPDATE FeePlan SET billedThrough = NULL WHERE id IN ${jsonList('?')}`, [ids]);
-  if (!forgiveThisMonth) return;
-  const dues = await readUnpaidThisMonth(db, studentIds);
-  await updateDues(
-    db,
-    dues.map((due) => ({ due, kind: 'waived', waived: 1, keeps: due.paid })),
-  );
-});
-
-/** Bills this month if it has no fee, and never the months away. The free limit does not apply. */
-export const restoreStudent = defineWrite(async (db, studentId) => {
-  const restored = await db.first(
-    `UPDATE Student SET status = 'active', leftDate = NULL WHERE id = ? AND status = 'left' RETURNING id`,
+/** The last day that a student was present, if they have been marked absent since; else null. */
+export async function readLastPresentDay(db, studentId) {
+  const lastMarked = (mark) =>
+    `max(date) FILTER (WHERE mark = ${STORED_MARKS.indexOf(mark)}) AS ${mark}`;
+  const { present, absent } = await db.first(
+    `SELECT ${lastMarked('present')}, ${lastMarked('absent')} FROM StudentAttendance WHERE studentId = ?`,
     [studentId],
   );
-  if (!restored) throw new Refusal('alreadyActive');
-  const { billFrom } = await db.first('SELECT billFrom FROM FeePlan WHERE id = ?', [studentId]);
-  const billedThrough = billedUpTo(monthOf(db.today), billFrom);
-  await updateRows(db, 'FeePlan', [{ id: studentId, billedThrough }]);
-  await billLate(db, [studentId]);
+  return present && absent > present ? unpackDay(present) : null;
+}
+
+/**
+ * `date` is the day they stopped coming. Fees for later months are waived whole and, with
+ * `waiveLastMonth`, so is what is unpaid of that day's month. The `result` is that unpaid amount.
+ */
+export const markLeft = defineWrite(
+  async (db, studentIds, { waiveLastMonth = false, date = db.today } = {}) => {
+    const month = monthOf(parsePastDay(date, db.today));
+    const ids = JSON.stringify(studentIds);
+    return trackChanges(db, studentIds, async () => {
+      const marked = await db.run(
+        `UPDATE Student SET status = 'left', leftDate = ? WHERE id IN ${jsonList('?')} AND +status = 'active'`,
+        [date, ids],
+      );
+      if (marked < studentIds.length) throw new Refusal('alreadyLeft');
+      await db.run(`UPDATE FeePlan SET billedThrough = NULL WHERE id IN ${jsonList('?')}`, [ids]);
+      await addHistory(
+        db,
+        studentIds.map((studentId) => ({ studentId, kind: 'left', day: date })),
+      );
+
+      // A balance carried in from a spreadsheet is older than the month that it is filed under.
+      const fees = await selectDues(
+        db,
+        `month IN BilledMonth AND month >= ? AND studentId IN ${jsonList('?')}
+       AND ${IS_MONTHLY_FEE} AND amount > 0 AND NOT waived AND NOT carried`,
+        [month, ids],
+      );
+      const unpaid = fees.filter((fee) => fee.month === month && fee.paid < fee.amount);
+      const waived = [
+        ...(waiveLastMonth ? unpaid : []),
+        ...fees.filter((fee) => fee.month > month),
+      ];
+      await updateDues(
+        db,
+        waived.map((fee) =>
+          waiverOf(fee, { whole: fee.month > month, flags: { waivedByLeaving: 1 } }),
+        ),
+      );
+      return sumBy(unpaid, (fee) => fee.amount - fee.paid);
+    });
+  },
+);
+
+/**
+ * Bills this month if it has no fee, and never the months away. The free limit does not apply.
+ * With `undoWaivers`, the waivers that leaving made are undone. The `result` is those dues.
+ */
+export const restoreStudent = defineWrite(async (db, studentId, { undoWaivers = false } = {}) => {
+  const { status, classIds, leftDate } = await readStudent(db, studentId);
+  if (status === 'active') throw new Refusal('alreadyActive');
+  return trackChanges(db, [studentId], async () => {
+    if (leftDate < db.today) await endEnrollments(db, [studentId], classIds);
+    await updateRows(db, 'Student', [{ id: studentId, status: 'active', leftDate: null }]);
+    await createEnrollments(db, [studentId], classIds);
+    await addHistory(db, [{ studentId, kind: 'restored' }]);
+
+    const waived = await selectDues(
+      db,
+      'month IN BilledMonth AND studentId = ? AND waivedByLeaving',
+      [studentId],
+    );
+    if (undoWaivers)
+      await updateDues(
+        db,
+        waived.map((due) => ({ due, kind: 'waiverUndone' })),
+      );
+    else
+      await updateRows(
+        db,
+        'FeeMonth',
+        waived.map(({ id }) => ({ id, waivedByLeaving: 0 })),
+      );
+    await startBilling(db, [studentId]);
+    return waived;
+  });
 });

@@ -1,10 +1,10 @@
 // Students with their balances: one, several, or a searched and filtered list.
 import { jsonList } from '../../db/bulk.js';
-import { overdueCutoff } from '../../rules/fees.js';
 import { phoneFragment } from '../../rules/phones.js';
 import { requireRecord } from '../../rules/refusal.js';
 import { normalizeText } from '../../rules/text.js';
-import { readAcademy, readOverdueCutoff } from '../settings/academy.js';
+import { IS_OVERDUE } from '../fees/overdue.js';
+import { readAcademy } from '../settings/academy.js';
 
 /** SQL for the classes and balance of Student `s`. `classNames` is a JSON list. */
 export const STUDENT_SQL = {
@@ -15,13 +15,15 @@ export const STUDENT_SQL = {
 };
 
 const WITH_BALANCE = `
-  SELECT s.id, s.name, s.fatherName, s.rollNo, s.phone, s.phoneKey, s.photoUri, s.avatarIndex, s.status,
+  SELECT s.id, s.name, s.fatherName, s.rollNo, s.phone, s.phoneKey, s.phone2, s.phoneKey2,
+    s.photoUri, s.avatarIndex, s.status, s.feeDay,
+   
     ${STUDENT_SQL.classNames} AS classNames, ${STUDENT_SQL.owes} AS owes, ${STUDENT_SQL.credit} AS credit,
-    (SELECT coalesce(sum(unpaid), 0) FROM OpenDue WHERE studentId = s.id AND graceFrom < $late) AS overdue
+    (SELECT coalesce(sum(unpaid), 0) FROM OpenDue WHERE studentId = s.id AND ${IS_OVERDUE}) AS overdue
   FROM Student s`;
 
 const OWING = 'SELECT studentId FROM OpenDue';
-const OVERDUE = `${OWING} WHERE graceFrom < $late`;
+const OVERDUE = `${OWING} WHERE ${IS_OVERDUE}`;
 const ACTIVE = `s.status = 'active'`;
 
 const CHIPS = {
@@ -39,8 +41,7 @@ const CHIPS = {
  * and `credit`. Every screen, message and document gets its balances from here.
  */
 export async function selectStudents(db, clauses, params = {}) {
-  const late = params.late ?? (await readOverdueCutoff(db));
-  const students = await db.all(`${WITH_BALANCE} ${clauses}`, { ...params, late });
+  const students = await db.all(`${WITH_BALANCE} ${clauses}`, { ...params, today: db.today });
   return students.map((student) => ({ ...student, classNames: JSON.parse(student.classNames) }));
 }
 
@@ -85,21 +86,21 @@ function searchFor(query, country) {
 export async function searchStudents(db, { chip = 'all', query = '', limit = -1 } = {}) {
   const academy = await readAcademy(db);
   const { match, order, params } = searchFor(query, academy.country);
-  const late = overdueCutoff(academy, db.today);
+
   const students = await selectStudents(
     db,
     `WHERE s.id IN (
        SELECT s.id FROM Student s WHERE ${CHIPS[chip]} AND ${match}
        ORDER BY ${order} s.status, s.nameKey, s.id LIMIT $limit
      ) ORDER BY ${order} +s.status, s.nameKey, s.id`,
-    { ...params, late, limit },
+    { ...params, limit },
   );
   const { everyone, active, owing, overdue } = await db.first(
     `SELECT count(*) AS everyone, count(*) FILTER (WHERE ${ACTIVE}) AS active,
        count(*) FILTER (WHERE ${ACTIVE} AND s.id IN (${OWING})) AS owing,
        count(*) FILTER (WHERE ${CHIPS.overdue}) AS overdue
      FROM Student s WHERE ${match}`,
-    { ...params, late },
+    { ...params, today: db.today },
   );
   const counts = {
     all: active,

@@ -44,7 +44,10 @@ export default {
     detail:
       'All that you saved is still here. If it happens again, back up and share the error log.',
   },
-  errorLog: { share: 'Share the error log', hint: 'It holds no names, phone numbers or amounts' },
+  errorLog: {
+    share: 'Share the error log',
+    hint: 'It holds no names, phone numbers or amounts',
+  },
   progress: {
     backingUp: 'Making the backup',
     checking: 'Checking the backup',
@@ -97,6 +100,7 @@ export default {
     reminders: 'Bulk reminders',
     templates: 'Message templates',
     settings: 'Settings',
+    history: 'History',
   },
   status: {
     all: 'All',

@@ -21,13 +21,19 @@ export default {
     noneHint: 'Tap Add payment to record the first.',
     correct: 'Correct',
     correctTitle: 'Correct receipt {{number}}',
-    correctHint: 'To change the amount, delete the payment and take it again.',
     deleteTitle: 'Delete receipt {{number}}?',
     deleteEffect:
       '{{amount}} comes out of the collection, and what it paid is owed again. The number will not be reused.',
     deleteFamilyEffect:
       'This is a family’s receipt. All {{amount}} comes out of the collection, and what it paid for each child is owed again.',
-    staysWaived: '{{months}} will stay waived. Undo the waiver if this money is still owed.',
+    cancelled: 'Cancelled',
+    wasCancelled: 'Receipt {{number}} cancelled',
+    cancelledOn: 'Cancelled on {{date}}. It counts in no total.',
+    replacedBy: 'Receipt {{number}} took its place.',
+    studentDeleted: 'The student has been deleted.',
+    changeStudent: 'Change student',
+    willReissue: 'Receipt {{number}} will be cancelled, and receipt {{next}} issued in its place.',
+    undoesWaiver: 'The waiver of the rest of {{months}} is undone too.',
   },
   refund: {
     one: 'Refund',
@@ -37,6 +43,7 @@ export default {
     deleteEffect: '{{amount}} goes back into the student’s account and that day’s collection.',
     offerTitle: 'Refund the advance?',
     offerBody: '{{name}} has {{amount}} in advance.',
+    correctTitle: 'Correct the refund',
   },
   collection: {
     total: 'Total',
@@ -47,5 +54,7 @@ export default {
   refused: {
     fundedRefund: 'A refund was given out of this payment. Delete the refund first.',
     refundAboveAdvance: 'Only the advance can be refunded: {{amount}} at most.',
+    refundBeforePayment: 'That much had not been paid in advance by this date. Choose a later one.',
+    datedAfterRefund: 'Some of it was refunded on {{date}}, so it cannot be dated after that.',
   },
 };

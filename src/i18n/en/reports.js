@@ -8,10 +8,8 @@ export default {
     expenses: 'Expenses',
     net: 'Net',
     paidShare: 'Share of the month’s fees paid',
-    forOtherMonths: 'Collected includes {{amount}} for other months.',
-    paidInOtherMonths: '{{amount}} of Due was paid in another month.',
-    refunded: '{{amount}} was refunded.',
     nothingBilled: 'Nothing was billed for this month',
+    paid: 'Paid',
   },
   duesList: {
     total: 'Total owed',

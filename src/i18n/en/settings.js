@@ -4,6 +4,7 @@ export default {
     promise: 'Fees, attendance and results, all on this phone.',
     begin: 'Get started',
     wontOpen: 'Your records could not be opened',
+    today: 'Today is {{date}}. If not, correct the phone’s date first.',
   },
   academy: {
     title: 'Academy and fees',
@@ -19,7 +20,7 @@ export default {
     walletB: 'Second wallet',
     country: 'Country for phone numbers',
     nextReceipt: 'Next receipt number',
-    nextReceiptHint: 'Raise it to follow a paper receipt book. It cannot be lowered again.',
+    nextReceiptHint: 'Set it to follow a paper receipt book.',
     countries: {
       PK: 'Pakistan',
       IN: 'India',
@@ -81,6 +82,7 @@ export default {
   },
   refused: {
     currencyMissing: 'Enter a label, such as Rs.',
-    receiptLowered: 'Receipt numbers only rise. Enter {{least}} or more.',
+    receiptLowered: 'That number has been used. Enter {{least}} or more.',
+    methodNameTaken: 'Another payment method has this name.',
   },
 };

@@ -55,6 +55,7 @@ export default {
       results: 'Results',
       history: 'History',
     },
+    call: 'Call',
   },
   admission: {
     fee: 'Admission fee (optional)',
@@ -86,12 +87,18 @@ export default {
     title: 'Mark as left?',
     effect: 'No more months will be billed. All records stay, and what is owed can still be paid.',
     waive: 'Also waive {{month}}’s unpaid {{amount}}',
-    advance: '{{amount}} was paid in advance. You can refund it next.',
     confirm: 'Yes, mark left',
     marked: 'Marked as left',
     restore: 'Restore student',
-    restoreEffect: 'Bills this month, and none of the months away.',
     restored: 'Student restored',
+    day: 'Stopped coming on',
+    lastPresent: 'Use the day last present: {{date}}',
+    leaves: 'Leaves {{classes}}',
+    alsoLeaves: 'Also leaves {{classes}}',
+    restoreTitle: 'Restore this student?',
+    confirmRestore: 'Yes, restore',
+    undoWaivers: 'Undo the waivers made on leaving',
+    billsNothing: 'Nothing is billed now',
   },
   deleteStudent: {
     title: 'Delete student',
@@ -112,5 +119,6 @@ export default {
     cameraDenied:
       'Qalamdan is not allowed to use the camera. Allow it in the phone’s settings, or choose from the gallery.',
     badPicture: 'That picture could not be read. Choose another.',
+    noDialer: 'This phone could not start a call.',
   },
 };

@@ -100,6 +100,7 @@ export default {
     reminders: 'سب کو یاد دہانی',
     templates: 'پیغامات کے نمونے',
     settings: 'سیٹنگز',
+    history: 'تبدیلیاں',
   },
   status: {
     all: 'سب',

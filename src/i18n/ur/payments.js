@@ -21,13 +21,19 @@ export default {
     noneHint: 'پہلی ادائیگی لکھنے کے لیے ”فیس وصول کریں“ دبائیں۔',
     correct: 'درست کریں',
     correctTitle: 'رسید {{number}} درست کریں',
-    correctHint: 'رقم بدلنی ہو تو یہ ادائیگی حذف کر کے دوبارہ درج کریں۔',
     deleteTitle: 'رسید {{number}} حذف کریں؟',
     deleteEffect:
       '{{amount}} وصولی سے نکل جائیں گے اور ان سے ادا ہوئی فیس دوبارہ بقایا ہو جائے گی۔ یہ نمبر دوبارہ استعمال نہیں ہوگا۔',
     deleteFamilyEffect:
       'یہ پورے گھر کی رسید ہے۔ پورے {{amount}} وصولی سے نکل جائیں گے اور ہر بچے کی فیس دوبارہ بقایا ہو جائے گی۔',
-    staysWaived: '{{months}} کی معافی برقرار رہے گی۔ اگر یہ رقم اب بھی لینی ہے تو معافی واپس لیں۔',
+    cancelled: 'منسوخ',
+    wasCancelled: 'رسید {{number}} منسوخ ہو گئی',
+    cancelledOn: '{{date}} کو منسوخ ہوئی۔ یہ کسی حساب میں شامل نہیں۔',
+    replacedBy: 'اس کی جگہ رسید {{number}} بنی۔',
+    studentDeleted: 'طالب علم کو حذف کیا جا چکا ہے۔',
+    changeStudent: 'طالب علم بدلیں',
+    willReissue: 'رسید {{number}} منسوخ ہو جائے گی اور اس کی جگہ رسید {{next}} بنے گی۔',
+    undoesWaiver: '{{months}} کے بقایا کی معافی بھی واپس ہو جائے گی۔',
   },
   refund: {
     one: 'رقم کی واپسی',
@@ -37,6 +43,7 @@ export default {
     deleteEffect: '{{amount}} دوبارہ طالب علم کے کھاتے اور اس دن کی وصولی میں شامل ہو جائیں گے۔',
     offerTitle: 'ایڈوانس واپس کرنا ہے؟',
     offerBody: '{{name}} کے {{amount}} ایڈوانس جمع ہیں۔',
+    correctTitle: 'واپسی درست کریں',
   },
   collection: {
     total: 'کل وصولی',
@@ -47,5 +54,8 @@ export default {
   refused: {
     fundedRefund: 'اس ادائیگی میں سے رقم واپس کی جا چکی ہے۔ پہلے وہ واپسی حذف کریں۔',
     refundAboveAdvance: 'صرف ایڈوانس واپس ہو سکتا ہے، زیادہ سے زیادہ {{amount}}۔',
+    refundBeforePayment: 'اس تاریخ تک اتنا ایڈوانس جمع نہیں ہوا تھا۔ بعد کی تاریخ چنیں۔',
+    datedAfterRefund:
+      'اس میں سے کچھ رقم {{date}} کو واپس کی گئی تھی، اس لیے تاریخ اس کے بعد کی نہیں ہو سکتی۔',
   },
 };

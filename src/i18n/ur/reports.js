@@ -8,10 +8,8 @@ export default {
     expenses: 'اخراجات',
     net: 'بچت',
     paidShare: 'مہینے کی فیس کا ادا شدہ حصہ',
-    forOtherMonths: 'وصولی میں {{amount}} دوسرے مہینوں کے ہیں۔',
-    paidInOtherMonths: 'کل فیس میں سے {{amount}} کسی اور مہینے میں ملے۔',
-    refunded: '{{amount}} واپس کیے گئے۔',
     nothingBilled: 'اس مہینے کوئی فیس نہیں لگی',
+    paid: 'ادا شدہ',
   },
   duesList: {
     total: 'کل بقایا',

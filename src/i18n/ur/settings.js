@@ -4,6 +4,7 @@ export default {
     promise: 'فیس، حاضری اور نتائج، سب اسی فون میں۔',
     begin: 'شروع کریں',
     wontOpen: 'آپ کا ریکارڈ کھل نہیں سکا',
+    today: 'آج {{date}} ہے۔ اگر نہیں تو پہلے فون کی تاریخ درست کریں۔',
   },
   academy: {
     title: 'اکیڈمی اور فیس',
@@ -19,7 +20,7 @@ export default {
     walletB: 'دوسرا والٹ',
     country: 'فون نمبروں کا ملک',
     nextReceipt: 'اگلی رسید کا نمبر',
-    nextReceiptHint: 'کاغذی رسید بک سے ملانے کے لیے بڑھا سکتے ہیں۔ یہ دوبارہ کم نہیں ہو سکتا۔',
+    nextReceiptHint: 'کاغذی رسید بک کے مطابق نمبر رکھ سکتے ہیں۔',
     countries: {
       PK: 'پاکستان',
       IN: 'بھارت',
@@ -81,6 +82,7 @@ export default {
   },
   refused: {
     currencyMissing: 'کرنسی لکھیں، جیسے روپے۔',
-    receiptLowered: 'رسید کا نمبر صرف بڑھ سکتا ہے۔ {{least}} یا اس سے زیادہ لکھیں۔',
+    receiptLowered: 'یہ نمبر استعمال ہو چکا ہے۔ {{least}} یا اس سے زیادہ لکھیں۔',
+    methodNameTaken: 'ادائیگی کے ایک اور طریقے کا یہی نام ہے۔',
   },
 };

@@ -9,10 +9,10 @@ import { moveToClass } from '../../../src/data/classes/classActions.js';
 import { deleteClassGroup } from '../../../src/data/classes/classes.js';
 import { createTest, readResults, saveTestMarks } from '../../../src/data/exams/tests.js';
 import { readHome } from '../../../src/data/home/home.js';
+import { deleteStudent } from '../../../src/data/students/deleteStudent.js';
 import { markLeft } from '../../../src/data/students/leaving.js';
 import {
   createStudentWithCharge,
-  deleteStudent,
   updateStudentDetails,
 } from '../../../src/data/students/students.js';
 import { TODAY, aClass, aStudent, databaseAfter, everyRow } from '../../support/academy.js';

@@ -13,7 +13,8 @@ import {
   replaceDatabase,
   stageBackup,
 } from '../../../src/data/backup/restore.js';
-import { createPayment, deletePayment } from '../../../src/data/payments/payments.js';
+import { deletePayment } from '../../../src/data/payments/corrections.js';
+import { createPayment } from '../../../src/data/payments/payments.js';
 import { createStudentWithCharge } from '../../../src/data/students/students.js';
 import { OUTBOX, PHOTOS, SAFETY, STAGING } from '../../../src/db/fileStore.js';
 import { upgradeSchema } from '../../../src/db/migrate.js';

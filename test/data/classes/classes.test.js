@@ -4,10 +4,10 @@ import {
   moveToClass,
   previewClassWaiver,
   previewMove,
-  waiveClassMonth,
 } from '../../../src/data/classes/classActions.js';
 import { deleteClassGroup, readClasses } from '../../../src/data/classes/classes.js';
-import { confirmDate } from '../../../src/data/fees/billing.js';
+import { confirmDate } from '../../../src/data/fees/clock.js';
+import { waiveClassMonth } from '../../../src/data/fees/waivers.js';
 import { aClass, aPayment, aStudent, databaseAfter } from '../../support/academy.js';
 
 const ALI = [aClass(), aStudent('Ali')];

@@ -1,24 +1,23 @@
 // What holds after any history at all.
 import * as fc from 'fast-check';
 import { replayHistory } from '../../../dev/replay/history.js';
-import { STEPS, dueOf } from '../../../dev/replay/steps.js';
-import {
-  moveToClass,
-  readClassPage,
-  waiveClassMonth,
-} from '../../../src/data/classes/classActions.js';
+import { dueOf } from '../../../dev/replay/lookups.js';
+import { STEPS } from '../../../dev/replay/steps.js';
+import { moveToClass, readClassPage } from '../../../src/data/classes/classActions.js';
 import { readEnrolledIds } from '../../../src/data/classes/classes.js';
-import { catchUpBilling, confirmDate, deleteFutureFees } from '../../../src/data/fees/billing.js';
+import { catchUpBilling, confirmDate, deleteFutureFees } from '../../../src/data/fees/clock.js';
 import { deleteDue } from '../../../src/data/fees/dues.js';
+import { waiveClassMonth } from '../../../src/data/fees/waivers.js';
 import { readHome } from '../../../src/data/home/home.js';
 import { readCollection } from '../../../src/data/payments/collection.js';
-import { createPayment, updatePaymentDetails } from '../../../src/data/payments/payments.js';
+import { correctPayment } from '../../../src/data/payments/corrections.js';
+import { createPayment } from '../../../src/data/payments/payments.js';
 import { readReceipt } from '../../../src/data/payments/receipts.js';
 import { deleteRefund } from '../../../src/data/payments/refunds.js';
 import { readStudentsInFigure } from '../../../src/data/reports/figures.js';
+import { deleteStudent } from '../../../src/data/students/deleteStudent.js';
 import { readFamilyDues } from '../../../src/data/students/families.js';
 import { searchStudents } from '../../../src/data/students/studentList.js';
-import { deleteStudent } from '../../../src/data/students/students.js';
 import { findLedgerErrors } from '../../../src/db/ledgerChecks.js';
 import { sumBy } from '../../../src/lib/lists.js';
 import { previewPayment } from '../../../src/rules/allocation.js';
@@ -40,7 +39,7 @@ const classA = async (gate, step) => ({
 
 const ACTS = {
   ...STEPS,
-  correct: (gate, step) => gate.write(updatePaymentDetails, step.receipt, step),
+  correct: (gate, step) => gate.write(correctPayment, step.receipt, step),
   deleteDue: async (gate, step) => gate.write(deleteDue, await dueOf(gate, step)),
   deleteRefund: (gate, step) => gate.write(deleteRefund, step.id),
   waiveClass: async (gate, step) => gate.write(waiveClassMonth, await classA(gate, step)),

@@ -2,12 +2,8 @@
 import { describeLedgers } from '../../../dev/replay/history.js';
 import { updateClassGroup } from '../../../src/data/classes/classes.js';
 import { saveExpense } from '../../../src/data/expenses/expenses.js';
-import {
-  catchUpBilling,
-  confirmDate,
-  countFutureFees,
-  deleteFutureFees,
-} from '../../../src/data/fees/billing.js';
+import { countFutureFees } from '../../../src/data/fees/billing.js';
+import { catchUpBilling, confirmDate, deleteFutureFees } from '../../../src/data/fees/clock.js';
 import { deleteDue } from '../../../src/data/fees/dues.js';
 import { createPayment } from '../../../src/data/payments/payments.js';
 import { readMonthFigures } from '../../../src/data/reports/figures.js';
@@ -105,7 +101,7 @@ test('marking left can forgive the rest of this month, and older debts stay', as
     aPayment('Ali', 500),
     { do: 'pastDue', student: 'Ali', month: '2027-01', amount: 700 },
   ]);
-  await gate.write(markLeft, [1], { forgiveThisMonth: true });
+  await gate.write(markLeft, [1], { waiveLastMonth: true });
   expect((await accountOf(gate)).lines).toEqual([
     '2027-01 0/700 overdue',
     '2027-03 500/2000 waived',

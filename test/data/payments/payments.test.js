@@ -1,17 +1,15 @@
 // Receipts, family payments and refunds.
-import { updateDueAmount, waiveDue } from '../../../src/data/fees/dues.js';
+import { updateDueAmount } from '../../../src/data/fees/dues.js';
+import { waiveDue } from '../../../src/data/fees/waivers.js';
 import { readStudentHistory } from '../../../src/data/history/history.js';
 import { readCollection } from '../../../src/data/payments/collection.js';
-import {
-  createPayment,
-  deletePayment,
-  updatePaymentDetails,
-} from '../../../src/data/payments/payments.js';
+import { correctPayment, deletePayment } from '../../../src/data/payments/corrections.js';
+import { createPayment } from '../../../src/data/payments/payments.js';
 import { readReceipt } from '../../../src/data/payments/receipts.js';
 import { deleteRefund } from '../../../src/data/payments/refunds.js';
 import { updateAcademy } from '../../../src/data/settings/academy.js';
+import { deleteStudent } from '../../../src/data/students/deleteStudent.js';
 import { readFamily, updateNotSibling } from '../../../src/data/students/families.js';
-import { deleteStudent } from '../../../src/data/students/students.js';
 import { TODAY, aClass, aPayment, aStudent, databaseAfter } from '../../support/academy.js';
 
 const ALI = [aClass(), aStudent('Ali')];
@@ -22,7 +20,7 @@ describe('receipts', () => {
   test('one read again has the lines and balance it was issued with, and its corrected method', async () => {
     const gate = await databaseAfter([...ALI, aPayment('Ali', 500), aPayment('Ali', 1500)]);
     await gate.write(updateDueAmount, 1, { amount: 100 });
-    await gate.write(updatePaymentDetails, 1, { method: 'bank', date: '2027-02-28' });
+    await gate.write(correctPayment, 1, { method: 'bank', date: '2027-02-28' });
     expect(await gate.read(readReceipt, 1)).toMatchObject({
       method: 'bank',
       date: '2027-02-28',

@@ -1,6 +1,6 @@
 // Finding students, and the free tier's limit.
 import { readRegister, saveRegister } from '../../../src/data/attendance/registers.js';
-import { catchUpBilling } from '../../../src/data/fees/billing.js';
+import { catchUpBilling } from '../../../src/data/fees/clock.js';
 import { createPayment } from '../../../src/data/payments/payments.js';
 import { readMonthFigures } from '../../../src/data/reports/figures.js';
 import { updateAcademy } from '../../../src/data/settings/academy.js';

@@ -1,11 +1,11 @@
 // Deletes something from the ledger, after saying what that will do and asking why.
-import { FormSheet } from '@/components/common/FormSheet.jsx';
-import { FormReason } from '@/components/common/formFields.jsx';
 import { useLocale } from '@/i18n/useLocale.js';
 import { reasonSchema } from '@/rules/inputs.js';
 import { AppText } from '@/ui/index.js';
+import { FormSheet } from './FormSheet.jsx';
+import { FormReason } from './formFields.jsx';
 
-export function DeletionSheet({ title, effect, remove, children }) {
+export function DeletionSheet({ title, effect, remove, disabled, children }) {
   const { t } = useLocale();
   return (
     <FormSheet
@@ -13,7 +13,7 @@ export function DeletionSheet({ title, effect, remove, children }) {
       schema={reasonSchema}
       initial={{ reason: '' }}
       save={remove}
-      button={{ kind: 'danger', title: t('common.yesDelete') }}
+      button={{ kind: 'danger', disabled, title: t('common.yesDelete') }}
       done={t('common.deleted')}
     >
       {(form) => (

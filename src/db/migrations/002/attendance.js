@@ -1,0 +1,3 @@
+// Schema 2: attendance.
+
+export const ATTENDANCE_SQL = '';

@@ -1,0 +1,3 @@
+// Schema 2: exams.
+
+export const EXAMS_SQL = '';

@@ -1,0 +1,3 @@
+// Schema 2: import.
+
+export const IMPORT_SQL = '';

@@ -1,0 +1,3 @@
+// Schema 2: messages.
+
+export const MESSAGES_SQL = '';

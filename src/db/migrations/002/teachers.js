@@ -1,0 +1,3 @@
+// Schema 2: teachers.
+
+export const TEACHERS_SQL = '';
