@@ -10,8 +10,16 @@ import { useTheme } from './theme.jsx';
 
 const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
-/** `latest` is the last day that can be picked. */
-export function DateTimeButton({ label, mode = 'date', value, latest, onChange, children }) {
+/** `earliest` and `latest` are the first and last days that can be picked. */
+export function DateTimeButton({
+  label,
+  mode = 'date',
+  value,
+  earliest,
+  latest,
+  onChange,
+  children,
+}) {
   const { t } = useLocale();
 
   async function pick() {
@@ -19,6 +27,7 @@ export function DateTimeButton({ label, mode = 'date', value, latest, onChange, 
     const picker = {
       mode,
       value: dayjs(mode === 'date' ? value : `2000-01-01 ${value}`).toDate(),
+      minimumDate: earliest ? dayjs(earliest).toDate() : undefined,
       maximumDate: latest ? dayjs(latest).endOf('day').toDate() : undefined,
     };
     if (Platform.OS === 'android') {

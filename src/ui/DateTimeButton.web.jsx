@@ -12,7 +12,15 @@ const INVISIBLE = {
   cursor: 'pointer',
 };
 
-export function DateTimeButton({ label, mode = 'date', value, latest, onChange, children }) {
+export function DateTimeButton({
+  label,
+  mode = 'date',
+  value,
+  earliest,
+  latest,
+  onChange,
+  children,
+}) {
   return (
     <View style={styles.target}>
       {children}
@@ -20,6 +28,7 @@ export function DateTimeButton({ label, mode = 'date', value, latest, onChange, 
         type={mode}
         aria-label={label}
         value={value}
+        min={earliest}
         max={latest}
         onClick={(event) => event.target.showPicker()}
         onChange={(event) => event.target.value && onChange(event.target.value)}
