@@ -2,67 +2,100 @@
 import { STORED_MARKS, packDay, unpackDay } from '../../db/attendanceFormat.js';
 import { insertRows, jsonList } from '../../db/bulk.js';
 import { defineWrite } from '../../db/jobs.js';
+import { registerMoveSchema } from '../../rules/attendance.js';
 import { EARLIEST_DAY, LATEST_DAY, monthSpan, parsePastDay, weekdayOf } from '../../rules/days.js';
-import { Refusal } from '../../rules/refusal.js';
+import { parseInput } from '../../rules/inputs.js';
+import { Refusal, requireRecord } from '../../rules/refusal.js';
 import { CLASS_STUDENT_COLUMNS, classStudentsSql } from '../classes/classStudents.js';
 import { readClass } from '../classes/classes.js';
 
+const MARKS_OF_REGISTER =
+  'SELECT studentId, mark FROM AttendanceRecord WHERE date = $day AND classId = $classId';
+
 /**
- * The active classes, and any other with a register for the day, those on its timetable first.
- * `present` is null until a class's register is saved.
+ * The active classes, and any other with a register for the day, those that meet on it first.
+ * `present` is null until a class's register is saved, and `holiday` is 1 if it has the day off.
  */
 export function readClassesOn(db, date, { timetabledOnly = false } = {}) {
   return db.all(
-    `SELECT id, name, startTime, endTime, headcount, present
-     FROM ClassGroup c LEFT JOIN Register r ON r.date = $date AND r.classId = c.id
+    `SELECT id, uuid, name, startTime, endTime, headcount, present,
+       EXISTS (SELECT 1 FROM Holiday h WHERE h.date = $date AND h.classId = c.id) AS holiday
+     FROM ClassGroup c LEFT JOIN Register r ON r.date = $day AND r.classId = c.id
      WHERE ${timetabledOnly ? 'active AND instr(days, $weekday)' : 'active OR (present >= 0 AND NOT deleted)'}
-     ORDER BY instr(days, $weekday) = 0, startTime, id`,
-    { date: packDay(date), weekday: String(weekdayOf(date)) },
+     ORDER BY instr(days, $weekday) = 0, holiday, startTime, id`,
+    { date, day: packDay(date), weekday: String(weekdayOf(date)) },
   );
 }
 
 /**
  * Each student's `mark` is the saved one. On a register not yet `saved` it is 'present' for those
- * enrolled by that day. Otherwise it is null.
+ * in the class that day. Otherwise it is null.
  */
 export async function readRegister(db, classId, date) {
   const day = packDay(parsePastDay(date, db.today));
   const classGroup = await readClass(db, classId);
-  const marked =
-    'SELECT studentId, mark FROM AttendanceRecord WHERE date = $day AND classId = $classId';
   const rows = await db.all(
-    `SELECT ${CLASS_STUDENT_COLUMNS}, r.mark, e.since ${classStudentsSql(marked)}`,
-    {
-      classId,
-      day,
-    },
+    `SELECT ${CLASS_STUDENT_COLUMNS}, r.mark ${classStudentsSql(MARKS_OF_REGISTER)}`,
+    { classId, day, date },
   );
   const saved = rows.some(({ mark }) => mark !== null);
-  const students = rows.map(({ since, mark, ...student }) => ({
+  const students = rows.map((student) => ({
     ...student,
-    mark: STORED_MARKS[mark] ?? (!saved && since <= date ? 'present' : null),
+    mark: STORED_MARKS[student.mark] ?? (saved || student.apart ? null : 'present'),
   }));
   return { classGroup, date, saved, students };
 }
 
-/** `marks` gives a mark, or null for none, by student id. Anyone without one is left as they are. */
+/** A register's saved marks, by student id. */
+async function readSavedMarks(db, classId, day) {
+  const rows = await db.all(MARKS_OF_REGISTER, { classId, day });
+  return Object.fromEntries(rows.map(({ studentId, mark }) => [studentId, STORED_MARKS[mark]]));
+}
+
+/**
+ * `marks` gives a mark by student id, or null to clear one. Anyone else is left as they are.
+ * Gives these students' marks as they were, which saved again undo this.
+ */
 export const saveRegister = defineWrite(async (db, classId, date, marks) => {
   const day = packDay(parsePastDay(date, db.today));
-  const rows = Object.entries(marks)
-    .filter(([, mark]) => mark)
-    .map(([id, mark]) => ({
-      date: day,
-      classId,
-      studentId: Number(id),
-      mark: STORED_MARKS.indexOf(mark),
-    }));
-  if (rows.length === 0) throw new Refusal('noOneMarked');
+  const before = await readSavedMarks(db, classId, day);
+  const ids = Object.keys(marks).map(Number);
+  const cleared = ids.filter((id) => before[id] && !marks[id]);
+  const rows = ids
+    .filter((id) => marks[id])
+    .map((id) => ({ date: day, classId, studentId: id, mark: STORED_MARKS.indexOf(marks[id]) }));
+  if (rows.length + cleared.length === 0) throw new Refusal('noOneMarked');
   await insertRows(
     db,
     'AttendanceRecord',
     rows,
     'ON CONFLICT DO UPDATE SET mark = excluded.mark WHERE mark != excluded.mark',
   );
+  if (cleared.length > 0)
+    await db.run(
+      `DELETE FROM AttendanceRecord WHERE date = ? AND classId = ? AND studentId IN ${jsonList('?')}`,
+      [day, classId, JSON.stringify(cleared)],
+    );
+  return Object.fromEntries(ids.map((id) => [id, before[id] ?? null]));
+});
+
+/** Gives the marks that it had, by student id. */
+export const deleteRegister = defineWrite(async (db, classId, date) => {
+  const day = packDay(date);
+  const marks = await readSavedMarks(db, classId, day);
+  requireRecord(
+    await db.run('DELETE FROM AttendanceRecord WHERE date = ? AND classId = ?', [day, classId]),
+  );
+  return marks;
+});
+
+/** Moves the register of the day `from` to the `date` typed, which must not have one. */
+export const moveRegister = defineWrite(async (db, classId, from, typed) => {
+  const { date } = parseInput(registerMoveSchema(db.today), typed);
+  if (date === from) throw new Refusal('sameDay', { field: 'date' });
+  if (await db.first(MARKS_OF_REGISTER, { classId, day: packDay(date) }))
+    throw new Refusal('dayHasRegister', { field: 'date', date });
+  await saveRegister(db, classId, date, await deleteRegister(db, classId, from));
 });
 
 /** A class's newest `limit` registers, in one `month` or in any, each with its date and counts. */
