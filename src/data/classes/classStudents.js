@@ -1,7 +1,7 @@
 // Who a register, a marks sheet or a grid lists, and in what order.
 
 /** By roll number, with 2 before 10, then by name. The students are `s`. */
-const ROLL_ORDER =
+export const ROLL_ORDER =
   's.rollNo IS NULL, CAST(s.rollNo AS INTEGER), length(s.rollNo), s.rollNo, s.nameKey, s.id';
 
 /** SQL for the ids of those in class `$classId` on any day from `first` to `last`. */

@@ -72,7 +72,7 @@ export async function readMarksSheet(db, testId) {
   const test = await readTest(db, testId);
   const students = await db.all(
     `SELECT ${CLASS_STUDENT_COLUMNS}, r.marks, r.absent, r.rank ${classStudentsSql(rankedMarks('($testId)'))}`,
-    { testId, classId: test.classId },
+    { testId, classId: test.classId, date: test.date },
   );
   return { test, students };
 }
