@@ -29,20 +29,20 @@ export function readClassesOn(db, date, { timetabledOnly = false } = {}) {
 
 /**
  * Each student's `mark` is the saved one. On a register not yet `saved` it is 'present' for those
- * in the class that day. Otherwise it is null.
+ * in the class that day, unless it is the day they left. Otherwise it is null.
  */
 export async function readRegister(db, classId, date) {
   const day = packDay(parsePastDay(date, db.today));
   const classGroup = await readClass(db, classId);
   const rows = await db.all(
-    `SELECT ${CLASS_STUDENT_COLUMNS}, r.mark ${classStudentsSql(MARKS_OF_REGISTER)}`,
+    `SELECT ${CLASS_STUDENT_COLUMNS}, s.leftDate, r.mark ${classStudentsSql(MARKS_OF_REGISTER)}`,
     { classId, day, date },
   );
   const saved = rows.some(({ mark }) => mark !== null);
-  const students = rows.map((student) => ({
-    ...student,
-    mark: STORED_MARKS[student.mark] ?? (saved || student.apart ? null : 'present'),
-  }));
+  const students = rows.map(({ mark, leftDate, ...student }) => {
+    const expected = !saved && !student.apart && leftDate !== date;
+    return { ...student, mark: STORED_MARKS[mark] ?? (expected ? 'present' : null) };
+  });
   return { classGroup, date, saved, students };
 }
 

@@ -91,6 +91,7 @@ describe('a register', () => {
 
   test('lists a student who left and came back for the days they were there', async () => {
     await gate.write(markLeft, [1]);
+    expect(await marksOn(TODAY)).toContain('Ali null');
     gate.today = '2027-03-20';
     expect(await marksOn('2027-03-15')).not.toContainEqual(expect.stringContaining('Ali'));
     await gate.write(restoreStudent, 1);
