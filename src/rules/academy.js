@@ -1,5 +1,6 @@
 // What the academy’s settings accept.
 import * as v from 'valibot';
+import { DEFAULT_COUNTRY } from './countries.js';
 import {
   LONGEST_NAME,
   crossFieldRule,
@@ -20,6 +21,8 @@ export const onboardingSchema = v.object({
   currency: requiredText(8, 'currencyMissing'),
   feeDay: wholeBetween(1, 28),
   graceDays: wholeBetween(0, 365),
+  country: oneOf(PHONE_COUNTRIES, DEFAULT_COUNTRY),
+  tutoring: parsedBy(Boolean),
 });
 
 // Both languages' names for the two other methods.
@@ -38,7 +41,7 @@ export function academySchema({ lastIssuedNo }) {
       ...onboardingSchema.entries,
       walletA: walletField,
       walletB: walletField,
-      country: oneOf(PHONE_COUNTRIES),
+      feeDayFromJoining: parsedBy(Boolean),
       nextReceiptNo: parsedBy((typed) => {
         const number = parseInput(wholeBetween(1, LAST_RECEIPT_NO), typed);
         if (number <= lastIssuedNo)

@@ -11,6 +11,12 @@ import {
 import { formatAmount } from './money.js';
 import { Refusal } from './refusal.js';
 
+/**
+ * Attendance and tests belong to a class, so those of students with no class go under this id. Its
+ * row has no name and no enrolments, is never active, and is never listed among the classes.
+ */
+export const NO_CLASS_ID = -1;
+
 export const DEFAULT_TIMETABLE = { days: [1, 2, 3, 4, 5, 6], startTime: '16:00', endTime: '17:00' };
 export const NEW_CLASS = { name: '', ...DEFAULT_TIMETABLE, monthlyFee: '', active: true };
 

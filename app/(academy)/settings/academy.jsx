@@ -16,7 +16,12 @@ export default function AcademySettingsScreen() {
   const form = useSchemaForm({
     schema,
     initial: Object.fromEntries(
-      Object.keys(schema.entries).map((name) => [name, String(academy[name])]),
+      Object.keys(schema.entries).map((name) => [
+        name,
+        ['tutoring', 'feeDayFromJoining'].includes(name)
+          ? Boolean(academy[name])
+          : String(academy[name]),
+      ]),
     ),
     save: (typed) => runWrite(updateAcademy, typed),
     after() {

@@ -8,7 +8,7 @@ export function ClassChips({ classes = [], value, onChange }) {
   const { t } = useLocale();
   const options = [{ id: EVERY_CLASS, name: t('classes.all') }, ...classes].map(({ id, name }) => ({
     value: id,
-    label: name,
+    label: name || t('classes.noClass'),
   }));
   return (
     <ChipRow

@@ -2,12 +2,16 @@
 import { v4 as uuid } from 'uuid';
 import { insertRows, updateRows } from '../../db/bulk.js';
 import { defineWrite } from '../../db/jobs.js';
-import { NEW_CLASS, classFormValues, classSchema } from '../../rules/classes.js';
+import { NEW_CLASS, NO_CLASS_ID, classFormValues, classSchema } from '../../rules/classes.js';
 import { parseInput } from '../../rules/inputs.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
 import { normalizeText } from '../../rules/text.js';
 import { trackChanges } from '../fees/changeTracking.js';
 import { updateFeePlans } from '../fees/feePlans.js';
+import { readAcademy } from '../settings/academy.js';
+
+/** SQL: this row of ClassGroup is one of the owner's classes. */
+export const IS_LISTED_CLASS = `(NOT deleted AND id != ${NO_CLASS_ID})`;
 
 function unpacked(classGroup) {
   return { ...classGroup, days: JSON.parse(classGroup.days), active: Boolean(classGroup.active) };
@@ -16,9 +20,18 @@ function unpacked(classGroup) {
 /** Active classes first, each with the `headcount` of its active students. */
 export async function readClasses(db) {
   const classes = await db.all(
-    'SELECT * FROM ClassGroup WHERE NOT deleted ORDER BY active DESC, startTime, id',
+    `SELECT * FROM ClassGroup WHERE ${IS_LISTED_CLASS} ORDER BY active DESC, startTime, id`,
   );
   return classes.map(unpacked);
+}
+
+/** What a test can be set for: the classes and, for a tutor, the students with no class. */
+export async function readClassesToTest(db) {
+  const { tutoring } = await readAcademy(db);
+  return [
+    ...(await readClasses(db)),
+    ...(tutoring ? [{ id: NO_CLASS_ID, name: '', active: true }] : []),
+  ];
 }
 
 export async function readClass(db, classId) {

@@ -3,6 +3,7 @@ export default {
   classes: {
     one: 'Class',
     all: 'All classes',
+    noClass: 'No class',
     add: 'Add class',
     addFirst: 'Add your first class',
     edit: 'Edit class',

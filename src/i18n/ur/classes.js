@@ -3,6 +3,7 @@ export default {
   classes: {
     one: 'کلاس',
     all: 'سب کلاسیں',
+    noClass: 'بغیر کلاس',
     add: 'نئی کلاس',
     addFirst: 'اپنی پہلی کلاس بنائیں',
     edit: 'کلاس میں تبدیلی',
