@@ -33,6 +33,7 @@ export default {
     phoneUnusable: 'Messages cannot reach this number.',
     rollNo: 'Roll number',
     roll: 'Roll {{rollNo}}',
+    ownFeeDay: 'Fee day {{day}}',
     joinDate: 'Join date',
     notes: 'Notes',
     discount: 'Discount',
@@ -71,6 +72,19 @@ export default {
       'They joined in an earlier month. If those months were paid before you used this app, start from this month or the next.',
     saveAndAdd: 'Save and add another',
     added: '{{name}} added',
+  },
+  lessons: {
+    today: 'Today’s lessons',
+    mark: 'Today’s lesson: {{name}}',
+    inMonth_one: '{{count}} lesson in {{month}}',
+    inMonth_other: '{{count}} lessons in {{month}}',
+    addFirst: 'Add a student you teach',
+    addFirstHint: 'A name and a monthly fee are enough.',
+    showMore: 'Show more',
+  },
+  dueToday: {
+    title: 'Fees due today',
+    line: 'Due today: {{who}}, {{amount}}',
   },
   family: {
     owes: 'Family owes {{amount}}',

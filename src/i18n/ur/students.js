@@ -33,6 +33,7 @@ export default {
     phoneUnusable: 'اس نمبر پر پیغام نہیں جا سکتا۔',
     rollNo: 'رول نمبر',
     roll: 'رول نمبر {{rollNo}}',
+    ownFeeDay: 'فیس کی تاریخ {{day}}',
     joinDate: 'تاریخ داخلہ',
     notes: 'نوٹ',
     discount: 'رعایت',
@@ -71,6 +72,19 @@ export default {
       'داخلہ کسی پچھلے مہینے کا ہے۔ اگر ان مہینوں کی فیس اس ایپ سے پہلے مل چکی ہے تو اس مہینے یا اگلے مہینے سے شروع کریں۔',
     saveAndAdd: 'محفوظ کر کے اگلا داخلہ',
     added: '{{name}} کا داخلہ ہو گیا',
+  },
+  lessons: {
+    today: 'آج کی پڑھائی',
+    mark: 'آج کی پڑھائی: {{name}}',
+    inMonth_one: '{{month}} میں {{count}} دن پڑھا',
+    inMonth_other: '{{month}} میں {{count}} دن پڑھا',
+    addFirst: 'اپنا طالب علم داخل کریں',
+    addFirstHint: 'نام اور ماہانہ فیس کافی ہے۔',
+    showMore: 'مزید دکھائیں',
+  },
+  dueToday: {
+    title: 'آج ان کی فیس کی تاریخ ہے',
+    line: 'آج فیس کی تاریخ: {{who}}، {{amount}}',
   },
   family: {
     owes: 'گھر کا کل بقایا {{amount}}',
