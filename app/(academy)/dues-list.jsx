@@ -7,6 +7,7 @@ import { StudentListItem, goToStudent } from '@/components/students/StudentListI
 import { readClasses } from '@/data/classes/classes.js';
 import { readDuesList } from '@/data/reports/duesList.js';
 import { useLocale } from '@/i18n/useLocale.js';
+import { duesListPdf } from '@/pdf/duesList.js';
 import { usePagedRead, useRead } from '@/state/useRead.js';
 import {
   AppButton,
@@ -23,7 +24,7 @@ export default function DuesListScreen() {
   const { t } = useLocale();
   const [classId, setClassId] = useState();
   const result = usePagedRead(readDuesList, { classId });
-  const share = usePdfButton('duesList', { classId });
+  const share = usePdfButton({ read: readDuesList, render: duesListPdf }, { classId });
   const count = result.data?.count ?? 0;
   const nextStep = classId
     ? { title: t('classes.all'), onPress: setClassId }

@@ -11,6 +11,7 @@ import { MonthFigures } from '@/components/reports/MonthFigures.jsx';
 import { TrendChart } from '@/components/reports/TrendChart.jsx';
 import { readMonthReport } from '@/data/reports/monthReport.js';
 import { useLocale } from '@/i18n/useLocale.js';
+import { monthReportPdf } from '@/pdf/monthReport.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,
@@ -21,6 +22,8 @@ import {
   Subheading,
   Surface,
 } from '@/ui/index.js';
+
+const REPORT_PDF = { read: readMonthReport, render: monthReportPdf, proFeature: 'reports' };
 
 export default function ReportsScreen() {
   return (
@@ -38,7 +41,7 @@ function MonthReport() {
     <PageFrame
       title={t('more.reports')}
       pinned={<MonthStepper value={month} onChange={setMonth} />}
-      footer={<AppButton {...usePdfButton('report', month)} title={t('pdf.share')} />}
+      footer={<AppButton {...usePdfButton(REPORT_PDF, month)} title={t('pdf.share')} />}
     >
       <ReadList
         result={result}

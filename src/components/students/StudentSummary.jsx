@@ -5,7 +5,9 @@ import { LastMessage } from '@/components/messages/LastMessage.jsx';
 import { PhoneHint } from '@/components/messages/PhoneHint.jsx';
 import { useReminderButton } from '@/components/messages/useMessageButton.js';
 import { startPayment } from '@/components/payments/PaymentSheet.jsx';
+import { readStatement } from '@/data/fees/statement.js';
 import { useLocale } from '@/i18n/useLocale.js';
+import { statementPdf } from '@/pdf/statement.js';
 import { balanceStatus } from '@/rules/fees.js';
 import {
   AppButton,
@@ -86,7 +88,10 @@ function ParentActions({ student }) {
     <VStack>
       <HStack even gap="none">
         <TextButton {...useReminderButton([student])} title={t('messages.remind')} />
-        <TextButton {...usePdfButton('statement', student.id)} title={t('pdf.shareStatement')} />
+        <TextButton
+          {...usePdfButton({ read: readStatement, render: statementPdf }, student.id)}
+          title={t('pdf.shareStatement')}
+        />
       </HStack>
       <PhoneHint student={student} />
       {student.owes === 0 && (
