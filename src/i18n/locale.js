@@ -27,7 +27,11 @@ export function createLocale(language, { currency = '', walletA, walletB, today 
   function money(amount) {
     const sign = amount < 0 ? '−' : '';
     const digits = formatAmount(Math.abs(amount));
-    if (URDU_LETTER.test(currency)) return isolate(`${ltr(sign + digits)}\u00A0${currency}`);
+    if (URDU_LETTER.test(currency)) {
+      // Left to itself in English text, an Urdu label would draw the minus sign to the far side.
+      const text = `${ltr(sign + digits)}\u00A0${currency}`;
+      return rtl ? isolate(text) : `\u2066${text}\u2069`;
+    }
     return ltr(`${sign}${currency}\u00A0${digits}`);
   }
 
