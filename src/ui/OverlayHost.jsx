@@ -6,6 +6,7 @@ import { useLocale } from '../i18n/useLocale.js';
 import { ActiveContext } from '../lib/activeContext.js';
 import { AppIcon, AppText, Subheading } from './AppText.jsx';
 import { Layer } from './Layer';
+import { TapShield } from './TapShield.jsx';
 import { AppButton, Touchable } from './buttons.jsx';
 import { VStack } from './layout.jsx';
 import { useOverlays } from './overlays.js';
@@ -34,6 +35,7 @@ export function OverlayHost({ children }) {
       )}
       {question && <ChoiceDialog key={question.key} question={question} />}
       {snackbar && <Snackbar key={snackbar.key} text={snackbar.text} action={snackbar.action} />}
+      <TapShield />
     </>
   );
 }

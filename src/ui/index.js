@@ -6,6 +6,7 @@ export * from './AppText.jsx';
 export * from './layout.jsx';
 export * from './lists.jsx';
 export * from './theme.jsx';
+export * from './DataGrid.jsx';
 export * from './DateTimeButton';
 export * from './OverlayHost.jsx';
 export * from './overlays.js';
