@@ -4,8 +4,8 @@ import { defineLongJob } from '../../db/jobs.js';
 import { ignoreProgress } from '../../lib/progress.js';
 import { monthOf, monthSpan } from '../../rules/days.js';
 import { withDueStatus } from '../../rules/fees.js';
+import { IS_OVERDUE } from '../fees/overdue.js';
 import { paymentsAndRefundsSql } from '../payments/paymentsAndRefunds.js';
-import { readOverdueCutoff } from '../settings/academy.js';
 import { STUDENT_SQL } from '../students/studentList.js';
 
 const STUDENTS = `
@@ -16,7 +16,8 @@ const STUDENTS = `
   FROM Student s ORDER BY id`;
 
 const DUES = `
-  SELECT studentId, month, name, carried, amount, paid, waived, graceFrom FROM FeeMonth
+  SELECT studentId, month, name, carried, amount, paid, waived, ${IS_OVERDUE} AS pastGrace
+  FROM FeeMonth
   ORDER BY studentId, month, place`;
 
 const PAYMENTS = `${paymentsAndRefundsSql('true')}
@@ -46,13 +47,12 @@ async function readAttendanceByMonth(db, report) {
 
 /** `fees` include charges. Among `payments`, a refund is negative and has no receipt number. */
 export const readAllRecords = defineLongJob(async (db, report = ignoreProgress) => {
-  const late = await readOverdueCutoff(db);
   const students = await db.all(STUDENTS);
   const records = {
     today: db.today,
     students: students.map((student) => ({ ...student, classes: JSON.parse(student.classes) })),
     attendance: await readAttendanceByMonth(db, report),
-    fees: (await db.all(DUES)).map((due) => withDueStatus(due, late)),
+    fees: (await db.all(DUES, { today: db.today })).map(withDueStatus),
     payments: await db.all(PAYMENTS),
     expenses: await db.all('SELECT date, category, amount, note FROM Expense ORDER BY date, id'),
     marks: await db.all(MARKS),

@@ -5,7 +5,8 @@ import { LONGEST_NOTES } from '../students.js';
 
 /** What a row says the student pays a month, taking `usualFee` where it gives no fee. */
 export function paidMonthly({ fee, netFee, discount }, usualFee = null) {
-  return netFee ?? applyDiscount(fee ?? usualFee, discount);
+  const gross = fee ?? usualFee;
+  return netFee ?? (gross && applyDiscount(gross, discount));
 }
 
 function amountQuestion(kind, allRows) {

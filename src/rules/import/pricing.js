@@ -1,6 +1,6 @@
 // The fees of a spreadsheet's new classes, and the discount that keeps each student at what they pay.
 import { groupBy, sumBy } from '../../lib/lists.js';
-import { applyDiscount, grossFee } from '../fees.js';
+import { applyDiscount, studentPrice } from '../fees.js';
 import { tryParse } from '../inputs.js';
 import { formatAmount, parseAmount } from '../money.js';
 import { FULL_PRICE } from './amounts.js';
@@ -48,7 +48,11 @@ export function newClassesFor(admitted, newStudents, classes, typedFees) {
  * spreadsheet says they pay. `classNamed` is a Map of all classes, old and new.
  */
 export function priceStudent({ classes, terms }, classNamed) {
-  const feeOf = (names) => grossFee(names.map((name) => classNamed.get(name)));
+  const feeOf = (names) =>
+    studentPrice(
+      FULL_PRICE,
+      names.map((name) => classNamed.get(name)),
+    ).amount;
   const gross = feeOf(classes);
   const unpriced = classes.filter((name) => !terms.some((says) => says.classes.includes(name)));
   const pays =
@@ -57,6 +61,6 @@ export function priceStudent({ classes, terms }, classNamed) {
   const difference =
     pays < gross ? { discountType: 'flat', discountValue: gross - pays } : FULL_PRICE;
   const discount = gross === null || applyDiscount(gross, stated) === pays ? stated : difference;
-  const monthlyFee = applyDiscount(gross, discount);
+  const monthlyFee = gross && applyDiscount(gross, discount);
   return { discount, monthlyFee, shortfall: pays - (monthlyFee ?? 0) };
 }

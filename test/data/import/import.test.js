@@ -1,7 +1,7 @@
 // Saving an imported spreadsheet, and taking the records out again.
 import readExcelFile from 'read-excel-file/universal';
 import { readAllRecords } from '../../../src/data/export/records.js';
-import { catchUpBilling } from '../../../src/data/fees/billing.js';
+import { catchUpBilling } from '../../../src/data/fees/clock.js';
 import { readLedger } from '../../../src/data/fees/ledger.js';
 import { readAcademyForImport, saveImport } from '../../../src/data/import/importStudents.js';
 import { readMonthFigures } from '../../../src/data/reports/figures.js';
