@@ -17,8 +17,12 @@ CREATE TABLE PastEnrollment (
 CREATE INDEX PastEnrollment_by_class ON PastEnrollment (classId);
 
 -- Who was in a class and when, both days included. "until" is null while it lasts.
+-- Students with no class come under -1, which holds a tutor's lessons and tests.
 CREATE VIEW EnrollmentSpan AS
 SELECT studentId, classId, since, (SELECT leftDate FROM Student WHERE id = studentId) AS until
 FROM Enrollment
 UNION ALL
-SELECT studentId, classId, since, until FROM PastEnrollment;`;
+SELECT studentId, classId, since, until FROM PastEnrollment
+UNION ALL
+SELECT id, -1, joinDate, leftDate FROM Student s
+WHERE NOT EXISTS (SELECT 1 FROM Enrollment WHERE studentId = s.id);`;
