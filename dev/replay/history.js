@@ -5,7 +5,7 @@ import { confirmDate } from '../../src/data/fees/clock.js';
 import { readLedger } from '../../src/data/fees/ledger.js';
 import { readCollection } from '../../src/data/payments/collection.js';
 import { createAcademy, raiseReceiptNumber } from '../../src/data/settings/academy.js';
-import { selectStudents } from '../../src/data/students/studentList.js';
+import { searchStudents, selectStudents } from '../../src/data/students/studentList.js';
 import { EARLIEST_DAY, LATEST_DAY, dayOf } from '../../src/rules/days.js';
 import { MINOR } from '../../src/rules/money.js';
 import { Refusal } from '../../src/rules/refusal.js';
@@ -79,8 +79,16 @@ const REPORTS = {
   classes: describeClasses,
 };
 
+async function describeSearches(db, queries) {
+  const found = {};
+  for (const query of queries)
+    found[query] = (await searchStudents(db, { query })).students.map(({ name }) => name);
+  return { found };
+}
+
 export async function replayHistory(history, connection = undefined) {
   const { gate, refused } = await playHistory(history, connection);
+  if (history.queries) return gate.read(describeSearches, history.queries).finally(gate.close);
   const ledgers = await gate.read(describeLedgers);
   for (const name of history.report ?? []) ledgers[name] = await gate.read(REPORTS[name]);
   await gate.close();

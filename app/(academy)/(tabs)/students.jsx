@@ -2,10 +2,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ReadResult } from '@/components/common/ReadResult.jsx';
+import { ReceiptsFound } from '@/components/payments/ReceiptsFound.jsx';
 import { goToNewStudent } from '@/components/pro/paywall.js';
 import { NoStudents } from '@/components/students/NoStudents.jsx';
 import { SwipeableStudents } from '@/components/students/SwipeableStudents.jsx';
-import { searchStudents } from '@/data/students/studentList.js';
+import { searchStudentsAndReceipts } from '@/data/students/studentsTab.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { usePagedRead } from '@/state/useRead.js';
 import {
@@ -27,7 +28,7 @@ export default function StudentListScreen() {
   const [search, setSearch] = useState({ query: '' });
   const query = search.visit === params.visit ? search.query : '';
   const setQuery = (typed) => setSearch({ query: typed, visit: params.visit });
-  const result = usePagedRead(searchStudents, { chip, query });
+  const result = usePagedRead(searchStudentsAndReceipts, { chip, query });
   const counts = result.data?.counts;
   const chooseChip = (chosen) => router.setParams({ chip: chosen });
 
@@ -70,8 +71,14 @@ export default function StudentListScreen() {
       }
     >
       <ReadResult result={result}>
-        {({ students }) => (
-          <SwipeableStudents floating items={students} more={result.more} empty={empty} />
+        {({ students, receipts }) => (
+          <SwipeableStudents
+            floating
+            items={students}
+            more={result.more}
+            header={receipts.length > 0 && <ReceiptsFound receipts={receipts} />}
+            empty={receipts.length > 0 ? null : empty}
+          />
         )}
       </ReadResult>
       <FloatingAddButton title={t('common.add')} onPress={goToNewStudent} />

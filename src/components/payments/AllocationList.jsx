@@ -27,7 +27,8 @@ export function AllocationList({ label, parts, students }) {
       status: line.left ? 'partial' : 'paid',
     }));
     const advance = { who, title: t('payments.forLater'), amount: part.advance, status: 'advance' };
-    return part.advance ? [...paid, advance] : paid;
+    const waived = { who, title: t('payments.theRest'), amount: part.waived, status: 'waived' };
+    return [...paid, advance, waived].filter((line) => line.amount > 0);
   });
   return (
     <FieldFrame label={label}>

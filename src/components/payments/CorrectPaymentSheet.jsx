@@ -3,18 +3,20 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { ReadResult } from '@/components/common/ReadResult.jsx';
-import { FormAmount, FormPaymentDetails, FormReason } from '@/components/common/formFields.jsx';
+import { FormAmount, FormReason } from '@/components/common/formFields.jsx';
+import { NOT_SAVED } from '@/components/common/useSchemaForm.js';
 import { StudentListItem } from '@/components/students/StudentListItem.jsx';
 import { correctPayment } from '@/data/payments/corrections.js';
 import { searchStudents } from '@/data/students/studentList.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { tryParse } from '@/rules/inputs.js';
 import { formatAmount, parseAmount } from '@/rules/money.js';
-import { paymentCorrectionSchema } from '@/rules/payments.js';
+import { paymentCorrectionSchema, withTransactionNo } from '@/rules/payments.js';
 import { runWrite, useToday } from '@/state/database.js';
 import { usePreview, useRead } from '@/state/useRead.js';
 import { AppText, ListGroup, ListItem, Notice, SearchInput } from '@/ui/index.js';
 import { AllocationList } from './AllocationList.jsx';
+import { PaymentDetailFields, confirmTransactionNo } from './PaymentDetailFields.jsx';
 
 const MATCHES_SHOWN = 4;
 
@@ -26,9 +28,20 @@ export function CorrectPaymentSheet({ receipt, onReissued }) {
   return (
     <FormSheet
       title={t('payments.correctTitle', { number: receiptNo })}
-      schema={paymentCorrectionSchema(useToday())}
-      initial={{ amount: formatAmount(amount), method, date, note: note ?? '', reason: '' }}
-      save={(typed) => runWrite(correctPayment, receiptNo, { ...typed, studentIds })}
+      schema={withTransactionNo(paymentCorrectionSchema(useToday()))}
+      initial={{
+        amount: formatAmount(amount),
+        method,
+        date,
+        note: note ?? '',
+        transactionNo: receipt.transactionNo ?? '',
+        reason: '',
+      }}
+      save={async (typed) =>
+        (await confirmTransactionNo(typed, receiptNo))
+          ? runWrite(correctPayment, receiptNo, { ...typed, studentIds })
+          : NOT_SAVED
+      }
       onSaved={(typed, saved) => saved.receiptNo !== receiptNo && onReissued(saved.receiptNo)}
     >
       {(form) => (
@@ -38,7 +51,7 @@ export function CorrectPaymentSheet({ receipt, onReissued }) {
             onChange={setStudent}
           />
           <FormAmount form={form} large />
-          <FormPaymentDetails form={form} />
+          <PaymentDetailFields form={form} />
           <FormReason form={form} />
           <Reissue form={form} receipt={receipt} studentIds={studentIds} />
         </>

@@ -2,8 +2,8 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ReadSheet } from '@/components/common/ReadResult.jsx';
-import { FormAmount, FormPaymentDetails, SubmitButton } from '@/components/common/formFields.jsx';
-import { useSchemaForm } from '@/components/common/useSchemaForm.js';
+import { FormAmount, SubmitButton } from '@/components/common/formFields.jsx';
+import { NOT_SAVED, useSchemaForm } from '@/components/common/useSchemaForm.js';
 import { StudentAvatar } from '@/components/students/StudentAvatar.jsx';
 import { createPayment } from '@/data/payments/payments.js';
 import { readFamilyDues } from '@/data/students/families.js';
@@ -12,11 +12,12 @@ import { sumBy } from '@/lib/lists.js';
 import { previewPayment } from '@/rules/allocation.js';
 import { tryParse } from '@/rules/inputs.js';
 import { formatAmount, parseAmount } from '@/rules/money.js';
-import { paymentSchema } from '@/rules/payments.js';
+import { paymentSchema, withRestWaived, withTransactionNo } from '@/rules/payments.js';
 import { runWrite, useToday } from '@/state/database.js';
 import { useRead } from '@/state/useRead.js';
 import { AppText, ListGroup, ListItem, SheetFrame, openSheet, toggleItem } from '@/ui/index.js';
 import { AllocationList } from './AllocationList.jsx';
+import { PaymentDetailFields, confirmTransactionNo } from './PaymentDetailFields.jsx';
 import { ReceiptSheet } from './ReceiptSheet.jsx';
 
 /** `options` are the `date` to open on, if not today, and `onSaved`. */
@@ -40,18 +41,29 @@ function suggestedAmount(students) {
   return owedBy(students) ? formatAmount(owedBy(students)) : '';
 }
 
-function PaymentFields({ family, dues, date = '', onSaved }) {
+function PaymentFields({ family, dues, usualMethod, date = '', onSaved }) {
   const locale = useLocale();
   const { t, money } = locale;
   const today = useToday();
   const [student] = family;
   const [payerIds, setPayerIds] = useState([student.id]);
+  // The tick holds only for the rest that it was put beside.
+  const [restWaived, setRestWaived] = useState(null);
   const among = (ids) => family.filter(({ id }) => ids.includes(id));
 
   const form = useSchemaForm({
-    schema: paymentSchema(today),
-    initial: { amount: suggestedAmount([student]), method: 'cash', date, note: '' },
-    save: (typed) => runWrite(createPayment, payerIds, typed),
+    schema: withTransactionNo(paymentSchema(today)),
+    initial: {
+      amount: suggestedAmount([student]),
+      method: 'cash',
+      date,
+      note: '',
+      transactionNo: '',
+    },
+    async save(typed) {
+      if (!(await confirmTransactionNo(typed))) return NOT_SAVED;
+      return runWrite(createPayment, payerIds, { ...typed, waiveRest });
+    },
     after(receiptNo) {
       openSheet(ReceiptSheet, { receiptNo, justSaved: true });
       onSaved?.();
@@ -59,6 +71,15 @@ function PaymentFields({ family, dues, date = '', onSaved }) {
   });
   const [typedAmount, method] = useWatch({ control: form.control, name: ['amount', 'method'] });
   const { value: amount } = tryParse(() => parseAmount(typedAmount));
+  const parts = amount
+    ? previewPayment(
+        amount,
+        among(payerIds),
+        dues.filter((due) => payerIds.includes(due.studentId)),
+      )
+    : [];
+  const rest = sumBy(parts, (part) => part.balance);
+  const waiveRest = rest === restWaived;
 
   function choosePayers(ids) {
     if (typedAmount === suggestedAmount(among(payerIds)))
@@ -85,18 +106,23 @@ function PaymentFields({ family, dues, date = '', onSaved }) {
         <FamilyChecklist family={family} payerIds={payerIds} onChange={choosePayers} />
       )}
       <FormAmount form={form} large />
-      <FormPaymentDetails form={form} />
-      {amount ? (
+      <PaymentDetailFields form={form} usualMethod={usualMethod} />
+      {parts.length > 0 && (
         <AllocationList
           label={t('payments.thisPays')}
           students={family}
-          parts={previewPayment(
-            amount,
-            among(payerIds),
-            dues.filter((due) => payerIds.includes(due.studentId)),
-          )}
+          parts={waiveRest ? withRestWaived(parts) : parts}
         />
-      ) : null}
+      )}
+      {rest > 0 && (
+        <ListGroup>
+          <ListItem
+            title={t('fees.waiveRest', { unpaid: money(rest) })}
+            ticked={waiveRest}
+            onPress={() => setRestWaived(waiveRest ? null : rest)}
+          />
+        </ListGroup>
+      )}
     </SheetFrame>
   );
 }

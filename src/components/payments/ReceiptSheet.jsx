@@ -36,7 +36,7 @@ export function ReceiptSheet({ receiptNo, justSaved }) {
 }
 
 function IssuedReceipt({ receipt, justSaved }) {
-  const { t, money, method, shortDay, joinDetails, list } = useLocale();
+  const { t, money, method, shortDay, joinDetails, list, ltr } = useLocale();
   const students = receipt.parts.map((part) => part.student);
   const number = t('payments.receipt', { number: receipt.receiptNo });
   const [undo, undoing] = useAction(async () => {
@@ -86,6 +86,9 @@ function IssuedReceipt({ receipt, justSaved }) {
           {joinDetails(justSaved && number, method(receipt.method), shortDay(receipt.date))}
         </AppText>
       </HStack>
+      {receipt.transactionNo ? (
+        <AppText>{t('payments.transaction', { number: ltr(receipt.transactionNo) })}</AppText>
+      ) : null}
       {receipt.note ? <AppText>{receipt.note}</AppText> : null}
       <AllocationList label={t('payments.itPaid')} parts={receipt.parts} students={students} />
     </SheetFrame>

@@ -3,7 +3,7 @@ import { jsonList, updateRows } from '../../db/bulk.js';
 import { defineWrite } from '../../db/jobs.js';
 import { parseInput, reasonSchema } from '../../rules/inputs.js';
 import { MINOR } from '../../rules/money.js';
-import { paymentCorrectionSchema } from '../../rules/payments.js';
+import { paymentCorrectionSchema, withTransactionNo } from '../../rules/payments.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
 import { applyCredit } from '../fees/credit.js';
 import { readDue, selectDues, updateDues } from '../fees/dueChanges.js';
@@ -18,7 +18,7 @@ async function readReceiptPayments(db, receiptNo) {
   const payments = await db.all(
     `SELECT *, (SELECT min(r.date) FROM RefundShare CROSS JOIN Refund r ON r.id = refundId
                 WHERE paymentId = p.id) AS refundedOn
-     FROM Payment p WHERE receiptNo = ?`,
+     FROM Payment p JOIN Receipt USING (receiptNo) WHERE receiptNo = ?`,
     [receiptNo],
   );
   requireRecord(payments[0]);
@@ -44,15 +44,17 @@ export async function cancelPayments(db, where, { reason = null, ...params }) {
   return cancelled;
 }
 
-/** Cancels a receipt. Gives its students' ids, and the waived dues that it paid, as they were. */
+/** Cancels a receipt. Gives its students' ids, and the waived dues that it paid or waived, as they were. */
 async function cancelReceipt(db, receiptNo, entry) {
   const payments = await readReceiptPayments(db, receiptNo);
   if (payments.some((payment) => payment.refundedOn)) throw new Refusal('fundedRefund');
   const waivedDues = await selectDues(
     db,
     `waived AND id IN (
-       SELECT feeMonthId FROM Payment p CROSS JOIN Allocation ON paymentId = p.id WHERE receiptNo = ?)`,
-    [receiptNo],
+       SELECT feeMonthId FROM Payment p CROSS JOIN Allocation ON paymentId = p.id
+       WHERE receiptNo = $receiptNo
+       UNION SELECT value FROM Receipt, json_each(waivedDueIds) WHERE receiptNo = $receiptNo)`,
+    { receiptNo },
   );
   await cancelPayments(db, 'receiptNo = $receiptNo', { receiptNo, reason: entry.reason });
   await addHistory(
@@ -85,8 +87,8 @@ export const deletePayment = defineWrite(async (db, receiptNo, typed = {}) => {
 });
 
 async function updateDetails(db, payments, after, reason) {
-  const [{ receiptNo, method, date, note }] = payments;
-  const before = { method, date, note };
+  const [{ receiptNo, method, date, note, transactionNo }] = payments;
+  const before = { method, date, note, transactionNo };
   if (Object.keys(before).every((key) => before[key] === after[key])) return;
   const refunded = payments.find(({ refundedOn }) => refundedOn && refundedOn < after.date);
   if (refunded && after.date !== date)
@@ -94,8 +96,12 @@ async function updateDetails(db, payments, after, reason) {
   await updateRows(
     db,
     'Payment',
-    payments.map(({ id }) => ({ id, ...after })),
+    payments.map(({ id }) => ({ id, method: after.method, date: after.date, note: after.note })),
   );
+  await db.run('UPDATE Receipt SET transactionNo = ? WHERE receiptNo = ?', [
+    after.transactionNo,
+    receiptNo,
+  ]);
   await addHistory(
     db,
     payments.map(({ studentId }) => ({
@@ -128,13 +134,16 @@ async function keepingWaivers(db, waivedDues, takePayment) {
 }
 
 /**
- * Corrects a receipt. A new method, date or note keeps its number. A new amount, or other
+ * Corrects a receipt. Most changes keep its number. A new amount, or other
  * `studentIds`, cancels it and issues another. Gives the receipt as it then is.
  */
 export const correctPayment = defineWrite(async (db, receiptNo, { studentIds, ...typed }) => {
   const old = await readReceipt(db, receiptNo);
   const given = { ...old, amount: old.amount / MINOR, ...typed };
-  const { amount, reason, ...details } = parseInput(paymentCorrectionSchema(db.today), given);
+  const { amount, reason, ...details } = parseInput(
+    withTransactionNo(paymentCorrectionSchema(db.today)),
+    given,
+  );
   const oldIds = old.parts.map((part) => part.studentId);
   const newIds = studentIds ?? oldIds;
   if (amount === old.amount && String(newIds) === String(oldIds)) {

@@ -1,24 +1,50 @@
 // Taking payments. A family's goes the same way as one student's.
 import { v4 as uuid } from 'uuid';
-import { insertRows } from '../../db/bulk.js';
+import { insertRows, jsonList } from '../../db/bulk.js';
 import { defineWrite } from '../../db/jobs.js';
 import { sumBy } from '../../lib/lists.js';
 import { previewPayment } from '../../rules/allocation.js';
 import { parseInput } from '../../rules/inputs.js';
-import { paymentSchema } from '../../rules/payments.js';
+import { paymentSchema, withRestWaived, withTransactionNo } from '../../rules/payments.js';
 import { applyCredit, readCreditPayments, readOpenDues } from '../fees/credit.js';
+import { selectDues, updateDues } from '../fees/dueChanges.js';
+import { waiverOf } from '../fees/waivers.js';
 
-/** One receipt for these students. The first one keeps any excess. Gives the receipt's number. */
+/**
+ * One receipt for these students. The first one keeps any excess. With `waiveRest`, all
+ * that they would still owe is waived. Gives the receipt's number.
+ */
 export const createPayment = defineWrite(async (db, studentIds, typed) => {
-  const { amount, ...details } = parseInput(paymentSchema(db.today), typed);
+  const { amount, ...details } = parseInput(withTransactionNo(paymentSchema(db.today)), typed);
   const spare = await readCreditPayments(db, studentIds);
   const students = [...new Set(studentIds)].map((id) => ({
     id,
     credit: sumBy(spare, (payment) => (payment.studentId === id ? payment.spare : 0)),
   }));
   const parts = previewPayment(amount, students, await readOpenDues(db, studentIds));
-  return createReceipts(db, [{ parts, ...details }]);
+  const receiptNo = await createReceipts(db, [
+    { parts: typed.waiveRest ? withRestWaived(parts) : parts, ...details },
+  ]);
+  if (typed.waiveRest) await waiveRest(db, studentIds, receiptNo);
+  return receiptNo;
 });
+
+/** The receipt remembers these waivers, so that deleting it undoes them. */
+async function waiveRest(db, studentIds, receiptNo) {
+  const open = await selectDues(
+    db,
+    `id IN (SELECT id FROM OpenDue WHERE studentId IN ${jsonList('?')})`,
+    [JSON.stringify(studentIds)],
+  );
+  await updateDues(
+    db,
+    open.map((due) => waiverOf(due)),
+  );
+  await db.run('UPDATE Receipt SET waivedDueIds = ? WHERE receiptNo = ?', [
+    JSON.stringify(open.map(({ id }) => id)),
+    receiptNo,
+  ]);
+}
 
 /**
  * Stores planned payments, each `{ parts, method, date, note }`, under the next receipt numbers.
@@ -31,7 +57,7 @@ export async function createReceipts(db, planned) {
     { count: planned.length },
   );
   const receipts = planned.map((receipt, index) => ({ ...receipt, receiptNo: first + index }));
-  const payments = receipts.flatMap(({ parts, ...details }) =>
+  const payments = receipts.flatMap(({ parts, transactionNo, ...details }) =>
     parts
       .filter((part) => part.amount > 0)
       .map(({ studentId, amount }) => ({
@@ -45,7 +71,11 @@ export async function createReceipts(db, planned) {
   await insertRows(
     db,
     'Receipt',
-    receipts.map(({ receiptNo, parts }) => ({ receiptNo, parts })),
+    receipts.map(({ receiptNo, parts, transactionNo = null }) => ({
+      receiptNo,
+      parts,
+      transactionNo,
+    })),
   );
   await insertRows(db, 'Payment', payments);
   await applyCredit(

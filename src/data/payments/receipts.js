@@ -1,5 +1,6 @@
 // Reading a receipt back as it was issued.
 import { sumBy } from '../../lib/lists.js';
+import { normalizeTransactionNo } from '../../rules/payments.js';
 import { requireRecord } from '../../rules/refusal.js';
 import { readStudents } from '../students/studentList.js';
 
@@ -10,7 +11,8 @@ import { readStudents } from '../students/studentList.js';
 export async function readReceipt(db, receiptNo) {
   const receipt = requireRecord(
     await db.first(
-      `SELECT receiptNo, parts, method, date, note FROM Receipt JOIN Payment USING (receiptNo)
+      `SELECT receiptNo, parts, method, date, note, transactionNo
+       FROM Receipt JOIN Payment USING (receiptNo)
        WHERE receiptNo = ?`,
       [receiptNo],
     ),
@@ -31,4 +33,22 @@ export async function readReceipt(db, receiptNo) {
     balance: total('balance'),
     credit: total('credit'),
   };
+}
+
+const SHORTEST_SEARCH = 4;
+const MOST_FOUND = 5;
+
+/** The newest receipts with this transaction number or, with `partly`, with it anywhere in theirs. */
+export async function readReceiptsByTransaction(db, typed, { partly = false } = {}) {
+  const number = normalizeTransactionNo(typed);
+  if (partly && (number.length < SHORTEST_SEARCH || !/\d/.test(number))) return [];
+  const receipts = await db.all(
+    `SELECT receiptNo, transactionNo, date, method, sum(amount) AS amount, json_group_array(s.name) AS names
+     FROM Receipt INDEXED BY Receipt_by_transaction
+     CROSS JOIN Payment USING (receiptNo) CROSS JOIN Student s ON s.id = studentId
+     WHERE transactionNo IS NOT NULL AND ${partly ? 'instr(transactionNo, ?)' : 'transactionNo = ?'}
+     GROUP BY receiptNo ORDER BY receiptNo DESC LIMIT ${MOST_FOUND}`,
+    [number],
+  );
+  return receipts.map((receipt) => ({ ...receipt, names: JSON.parse(receipt.names) }));
 }

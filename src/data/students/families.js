@@ -25,8 +25,12 @@ export async function readStudentWithFamily(db, studentId) {
 /** All that the payment sheet needs to preview a payment for any of the family. */
 export async function readFamilyDues(db, studentId) {
   const family = await readFamily(db, studentId);
+  const lastNotCash = await db.first(
+    `SELECT method FROM Payment WHERE method != 'cash' ORDER BY id DESC LIMIT 1`,
+  );
   return {
     family,
+    usualMethod: lastNotCash?.method,
     dues: await readOpenDues(
       db,
       family.map(({ id }) => id),

@@ -1,10 +1,8 @@
 // Students with their balances: one, several, or a searched and filtered list.
 import { jsonList } from '../../db/bulk.js';
-import { phoneFragment } from '../../rules/phones.js';
 import { requireRecord } from '../../rules/refusal.js';
-import { normalizeText } from '../../rules/text.js';
 import { IS_OVERDUE } from '../fees/overdue.js';
-import { readAcademy } from '../settings/academy.js';
+import { readMatchingIds } from './search.js';
 
 /** SQL for the classes and balance of Student `s`. `classNames` is a JSON list. */
 export const STUDENT_SQL = {
@@ -17,24 +15,9 @@ export const STUDENT_SQL = {
 const WITH_BALANCE = `
   SELECT s.id, s.name, s.fatherName, s.rollNo, s.phone, s.phoneKey, s.phone2, s.phoneKey2,
     s.photoUri, s.avatarIndex, s.status, s.feeDay,
-   
     ${STUDENT_SQL.classNames} AS classNames, ${STUDENT_SQL.owes} AS owes, ${STUDENT_SQL.credit} AS credit,
     (SELECT coalesce(sum(unpaid), 0) FROM OpenDue WHERE studentId = s.id AND ${IS_OVERDUE}) AS overdue
   FROM Student s`;
-
-const OWING = 'SELECT studentId FROM OpenDue';
-const OVERDUE = `${OWING} WHERE ${IS_OVERDUE}`;
-const ACTIVE = `s.status = 'active'`;
-
-const CHIPS = {
-  all: ACTIVE,
-  pending: `${ACTIVE} AND +s.id IN (${OWING}) AND +s.id NOT IN (${OVERDUE})`,
-  paid: `${ACTIVE} AND +s.id NOT IN (${OWING})`,
-  overdue: `${ACTIVE} AND +s.id IN (${OVERDUE})`,
-  left: `s.status = 'left'`,
-  // Not a chip: everyone a payment can be taken from, which includes leavers who still owe.
-  payers: `(+s.status = 'active' OR +s.id IN (${OWING}))`,
-};
 
 /**
  * Students, as `s`, narrowed and ordered by `clauses`. Each has `classNames`, and `owes`, `overdue`
@@ -64,50 +47,51 @@ export async function readStudent(db, studentId) {
   return { ...requireRecord(record), ...balance, classIds: JSON.parse(record.classIds) };
 }
 
-function searchFor(query, country) {
-  const text = normalizeText(query);
-  if (text === '') return { match: 'true', order: '', params: {} };
-  const phone = phoneFragment(query, country);
-  const ways = [
-    'instr(s.searchKey, $text)',
-    `+s.id IN (SELECT e.studentId FROM ClassGroup c CROSS JOIN Enrollment e ON e.classId = c.id
-       WHERE instr(c.nameKey, $text))`,
-    phone && 'instr(s.phoneKey, $dialled) OR instr(coalesce(s.phoneKey, s.phone), $digits)',
-  ];
-  return {
-    match: `(${ways.filter(Boolean).join(' OR ')})`,
-    // Typing a roll number puts its student first.
-    order: /\d/.test(text) ? 'lower(s.rollNo) IS NOT $text,' : '',
-    params: { text, ...phone },
-  };
-}
+const OWING = 'SELECT studentId FROM OpenDue';
+const OVERDUE = `${OWING} WHERE ${IS_OVERDUE}`;
+const ACTIVE = `s.status = 'active'`;
+
+const CHIPS = {
+  all: ACTIVE,
+  pending: `${ACTIVE} AND +s.id IN (${OWING}) AND +s.id NOT IN (${OVERDUE})`,
+  paid: `${ACTIVE} AND +s.id NOT IN (${OWING})`,
+  overdue: `${ACTIVE} AND +s.id IN (${OVERDUE})`,
+  left: `s.status = 'left'`,
+  // Not a chip: everyone a payment can be taken from, which includes leavers who still owe.
+  payers: `(+s.status = 'active' OR +s.id IN (${OWING}))`,
+};
 
 /** The first `limit` students under a chip who match `query`, and how many match under each chip. */
 export async function searchStudents(db, { chip = 'all', query = '', limit = -1 } = {}) {
-  const academy = await readAcademy(db);
-  const { match, order, params } = searchFor(query, academy.country);
+  const matches = await readMatchingIds(db, query);
+  const params = matches ? { ids: JSON.stringify(matches) } : {};
+  const among = matches
+    ? 'json_each($ids) AS found CROSS JOIN Student s ON s.id = found.value'
+    : 'Student s';
+  const owingFirst = chip === 'payers' ? `s.status, s.id NOT IN (${OWING}),` : '';
+  const order = matches ? 'found.key' : `${owingFirst} s.nameKey, s.id`;
 
-  const students = await selectStudents(
-    db,
-    `WHERE s.id IN (
-       SELECT s.id FROM Student s WHERE ${CHIPS[chip]} AND ${match}
-       ORDER BY ${order} s.status, s.nameKey, s.id LIMIT $limit
-     ) ORDER BY ${order} +s.status, s.nameKey, s.id`,
-    { ...params, limit },
-  );
-  const { everyone, active, owing, overdue } = await db.first(
+  const { ids, everyone, active, owing, overdue } = await db.first(
     `SELECT count(*) AS everyone, count(*) FILTER (WHERE ${ACTIVE}) AS active,
        count(*) FILTER (WHERE ${ACTIVE} AND s.id IN (${OWING})) AS owing,
-       count(*) FILTER (WHERE ${CHIPS.overdue}) AS overdue
-     FROM Student s WHERE ${match}`,
-    { ...params, today: db.today },
+       count(*) FILTER (WHERE ${CHIPS.overdue}) AS overdue,
+       (SELECT json_group_array(id)
+        FROM (SELECT s.id FROM ${among} WHERE ${CHIPS[chip]} ORDER BY ${order} LIMIT $limit)) AS ids
+     FROM ${among}`,
+    { ...params, limit, today: db.today },
   );
-  const counts = {
-    all: active,
-    pending: owing - overdue,
-    paid: active - owing,
-    overdue,
-    left: everyone - active,
+  return {
+    students: await selectStudents(
+      db,
+      'JOIN json_each($ids) AS shown ON s.id = shown.value ORDER BY shown.key',
+      { ids },
+    ),
+    counts: {
+      all: active,
+      pending: owing - overdue,
+      paid: active - owing,
+      overdue,
+      left: everyone - active,
+    },
   };
-  return { students, counts };
 }

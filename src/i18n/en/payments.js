@@ -34,6 +34,15 @@ export default {
     changeStudent: 'Change student',
     willReissue: 'Receipt {{number}} will be cancelled, and receipt {{next}} issued in its place.',
     undoesWaiver: 'The waiver of the rest of {{months}} is undone too.',
+    lastMethod: 'Last method used',
+    note: 'Note on the receipt',
+    transactionField: 'Transaction number (optional)',
+    transaction: 'Transaction {{number}}',
+    repeatedTitle: 'Receipt {{number}} has this transaction number',
+    repeatedBody:
+      'It was for {{amount}} from {{names}} on {{date}}. Check that this is not the same payment.',
+    saveAnyway: 'Save anyway',
+    theRest: 'The rest',
   },
   refund: {
     one: 'Refund',

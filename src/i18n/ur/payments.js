@@ -34,6 +34,15 @@ export default {
     changeStudent: 'طالب علم بدلیں',
     willReissue: 'رسید {{number}} منسوخ ہو جائے گی اور اس کی جگہ رسید {{next}} بنے گی۔',
     undoesWaiver: '{{months}} کے بقایا کی معافی بھی واپس ہو جائے گی۔',
+    lastMethod: 'پچھلا طریقہ',
+    note: 'رسید پر نوٹ',
+    transactionField: 'ٹرانزیکشن نمبر (اختیاری)',
+    transaction: 'ٹرانزیکشن {{number}}',
+    repeatedTitle: 'یہ ٹرانزیکشن نمبر رسید {{number}} پر موجود ہے',
+    repeatedBody:
+      'وہ {{date}} کو {{names}} کے {{amount}} کی رسید تھی۔ دیکھ لیں کہ یہ وہی ادائیگی تو نہیں۔',
+    saveAnyway: 'پھر بھی محفوظ کریں',
+    theRest: 'بقایا رقم',
   },
   refund: {
     one: 'رقم کی واپسی',

@@ -42,9 +42,12 @@ describe('search', () => {
     ['۷', ['Sana Khan', 'Ali Raza']],
     ['علي كريم شاه', ['علی کریم شاہ']],
     ['نهم', ['علی کریم شاہ']],
-    ['%', [ODD]],
+    ['50%', [ODD]],
     [`'); drop`, [ODD]],
-    ['_', []],
+    ['a_i', ['Ali Raza']],
+    ['z%z_w', []],
+    ['raza 0300', ['Ali Raza']],
+    ['physics, tariq.', ['Ali Raza']],
   ])('%s finds %j', async (query, names) => {
     const { students, counts } = await gate.read(searchStudents, { query });
     expect(students.map(({ name }) => name)).toEqual(names);

@@ -9,6 +9,7 @@ import { HISTORY_SQL } from './history.js';
 import { IMPORT_SQL } from './import.js';
 import { MESSAGES_SQL } from './messages.js';
 import { PAYMENTS_SQL } from './payments.js';
+import { addSearchKeys } from './search.js';
 import { STUDENTS_SQL } from './students.js';
 import { TEACHERS_SQL } from './teachers.js';
 
@@ -28,4 +29,5 @@ const PARTS = [
 
 export async function upgradeToSchema2(connection, report) {
   await eachWithProgress(PARTS, report, (sql) => connection.script(sql));
+  await addSearchKeys(connection);
 }

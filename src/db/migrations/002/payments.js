@@ -22,6 +22,9 @@ CREATE TRIGGER Allocation_removed AFTER DELETE ON Allocation BEGIN ${moveMoney('
 END;
 
 ALTER TABLE Receipt ADD COLUMN transactionNo TEXT;
+ALTER TABLE Receipt ADD COLUMN waivedDueIds TEXT; -- JSON: the dues waived with the payment
+CREATE INDEX Receipt_by_transaction ON Receipt (transactionNo) WHERE transactionNo IS NOT NULL;
+CREATE INDEX Payment_not_cash ON Payment (id, method) WHERE method != 'cash';
 
 -- A payment that was deleted, alone or with its student. It counts in no total.
 CREATE TABLE CancelledPayment (
