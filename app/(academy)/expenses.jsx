@@ -6,7 +6,7 @@ import { ReadList } from '@/components/common/ReadResult.jsx';
 import { confirmDeletion } from '@/components/common/actions.js';
 import { FormAmount, FormDay, FormNote, FormPicker } from '@/components/common/formFields.jsx';
 import { useRouteMonth } from '@/components/common/useRouteMonth.js';
-import { deleteExpenseRecord, readExpenses, saveExpense } from '@/data/expenses/expenses.js';
+import { deleteExpenses, readExpenses, saveExpense } from '@/data/expenses/expenses.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { monthOf, monthSpan } from '@/rules/days.js';
 import { EXPENSE_CATEGORY_KEYS, expenseSchema } from '@/rules/expenses.js';
@@ -124,7 +124,7 @@ function ExpenseSheet({ id, initial, onSaved }) {
   }));
   const remove = () =>
     confirmDeletion({ title: t('expenses.deleteTitle') }, () =>
-      runWrite(deleteExpenseRecord, id).then(closeSheet),
+      runWrite(deleteExpenses, [id]).then(closeSheet),
     );
   return (
     <FormSheet

@@ -1,28 +1,78 @@
-// What the academy spends.
+// What the academy spends. A teacher's payout is one of these, with a `teacherId`.
 import { v4 as uuid } from 'uuid';
-import { insertRows, updateRows } from '../../db/bulk.js';
+import { insertRows, jsonList, updateRows } from '../../db/bulk.js';
 import { defineWrite } from '../../db/jobs.js';
-import { monthSpan } from '../../rules/days.js';
-import { expenseSchema } from '../../rules/expenses.js';
+import { monthOf, monthSpan, shiftMonth } from '../../rules/days.js';
+import { expenseSchema, expensesToRepeat, repeatSchema } from '../../rules/expenses.js';
 import { parseInput } from '../../rules/inputs.js';
+import { requireRecord } from '../../rules/refusal.js';
 import { readMonthFigures } from '../reports/figures.js';
 
-/** A month's expenses, newest first, with its figures. */
-export async function readExpenses(db, month) {
-  const expenses = await db.all(
-    'SELECT * FROM Expense WHERE date BETWEEN ? AND ? ORDER BY date DESC, id DESC',
-    monthSpan(month),
+/** The expenses that match `where`, newest first. A payout has its `teacherName`. */
+export function selectExpenses(db, where, params) {
+  return db.all(
+    `SELECT e.*, t.name AS teacherName FROM Expense e LEFT JOIN Teacher t ON t.id = teacherId
+     WHERE ${where} ORDER BY date DESC, e.id DESC`,
+    params,
   );
-  return { expenses, figures: await readMonthFigures(db, month) };
 }
 
-/** Adds an expense, or with an `expenseId` changes that one. */
+/** Gives their ids. */
+export async function insertExpenses(db, expenses) {
+  const rows = expenses.map((expense) => ({ ...expense, uuid: uuid() }));
+  return (await insertRows(db, 'Expense', rows, 'RETURNING id')).map(({ id }) => id);
+}
+
+// Payouts are never offered, since what a teacher is owed is worked out on their page.
+async function readExpensesToRepeat(db, month) {
+  const readMonth = (back) =>
+    selectExpenses(
+      db,
+      'date BETWEEN ? AND ? AND teacherId IS NULL',
+      monthSpan(shiftMonth(month, -back)),
+    );
+  const thisMonth = await readMonth(0);
+  const isClosed = month < monthOf(db.today) && thisMonth.length > 0;
+  if (isClosed || month > monthOf(db.today)) return [];
+  const lastMonth = (await readMonth(1)).reverse();
+  return expensesToRepeat({ thisMonth, lastMonth, monthBefore: await readMonth(2) });
+}
+
+/** A month's `expenses`, newest first, its `figures`, and the last month's that are left `toRepeat`. */
+export async function readExpenses(db, month) {
+  return {
+    expenses: await selectExpenses(db, 'date BETWEEN ? AND ?', monthSpan(month)),
+    figures: await readMonthFigures(db, month),
+    toRepeat: await readExpensesToRepeat(db, month),
+  };
+}
+
+async function readExpense(db, expenseId) {
+  return requireRecord(await db.first('SELECT * FROM Expense WHERE id = ?', [expenseId]));
+}
+
+/** Adds an expense, or with an `expenseId` changes that one. A payout stays a salary. */
 export const saveExpense = defineWrite(async (db, typed, expenseId = null) => {
   const expense = parseInput(expenseSchema(db.today), typed);
-  if (expenseId) await updateRows(db, 'Expense', [{ ...expense, id: expenseId }]);
-  else await insertRows(db, 'Expense', [{ ...expense, uuid: uuid() }]);
+  if (!expenseId) {
+    await insertExpenses(db, [expense]);
+    return;
+  }
+  if ((await readExpense(db, expenseId)).teacherId) expense.category = 'salary';
+  await updateRows(db, 'Expense', [{ ...expense, id: expenseId }]);
 });
 
-export const deleteExpenseRecord = defineWrite(async (db, expenseId) => {
-  await db.run('DELETE FROM Expense WHERE id = ?', [expenseId]);
+/** Takes what `repeatSchema` does, and gives the new expenses' ids. */
+export const repeatExpenses = defineWrite(async (db, typed) => {
+  const { expenses, date } = parseInput(repeatSchema(db.today), typed);
+  const copies = [];
+  for (const { id, amount } of expenses.filter(({ ticked }) => ticked)) {
+    const { category, method, note } = await readExpense(db, id);
+    copies.push({ category, method, note, amount, date });
+  }
+  return insertExpenses(db, copies);
+});
+
+export const deleteExpenses = defineWrite(async (db, expenseIds) => {
+  await db.run(`DELETE FROM Expense WHERE id IN ${jsonList('?')}`, [JSON.stringify(expenseIds)]);
 });

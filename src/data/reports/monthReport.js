@@ -1,9 +1,11 @@
 // The monthly report, and the lists behind those of its figures that no other screen shows.
 import { packDay } from '../../db/attendanceFormat.js';
 import { IS_MONTHLY_FEE } from '../../db/dueKinds.js';
+import { NO_CLASS_ID } from '../../rules/classes.js';
 import { monthSpan, monthsFrom, shiftMonth } from '../../rules/days.js';
-import { readCollection } from '../payments/collection.js';
+import { readCollectionTotals } from '../payments/collection.js';
 import { collectedSql } from '../payments/paymentsAndRefunds.js';
+import { readFeesByClass } from './classFees.js';
 import { BILLED, readMonthFigures } from './figures.js';
 
 const MONTHS_CHARTED = 6;
@@ -34,7 +36,8 @@ export async function readMonthReport(db, month) {
   return {
     figures: await readMonthFigures(db, month),
     adjustments: await db.first(`SELECT ${adjustments.join(', ')}`, { month }),
-    byMethod: (await readCollection(db, { first, last, limit: 0 })).byMethod,
+    feesByClass: await readFeesByClass(db, month),
+    byMethod: (await readCollectionTotals(db, { first, last })).byMethod,
     spending: await db.all(
       'SELECT category, sum(amount) AS amount FROM Expense WHERE date BETWEEN ? AND ? GROUP BY category',
       [first, last],
@@ -46,7 +49,7 @@ export async function readMonthReport(db, month) {
          SELECT classId, count(*) AS registers, sum(present) AS present, sum(absent) AS absent, sum(leave) AS leave
          FROM Register WHERE date BETWEEN ? AND ? GROUP BY +classId
        ) ON classId = c.id
-       WHERE c.active OR registers > 0 ORDER BY c.startTime, c.id`,
+       WHERE (c.active OR registers > 0) AND c.id != ${NO_CLASS_ID} ORDER BY c.startTime, c.id`,
       [packDay(first), packDay(last)],
     ),
     trend: await readTrend(db, month),

@@ -1,4 +1,4 @@
-// English: a month’s figures, Reports and the dues list.
+// English: a month’s figures, Collection’s totals, Reports and the dues list.
 export default {
   figures: {
     due: 'Due',
@@ -10,6 +10,19 @@ export default {
     paidShare: 'Share of the month’s fees paid',
     nothingBilled: 'Nothing was billed for this month',
     paid: 'Paid',
+  },
+  collection: {
+    chooseRange: 'Show several days',
+    chooseDay: 'Show one day',
+    from: 'From',
+    to: 'To',
+    share: 'Share',
+    cash: {
+      received: 'Cash received',
+      refunded: 'Cash refunded',
+      spent: 'Cash spent',
+      inHand: 'Cash in hand',
+    },
   },
   duesList: {
     total: 'Total owed',
@@ -25,6 +38,11 @@ export default {
     refunds: 'Refunds',
     noneThisMonth: 'None in this month',
     trend: 'Last six months',
+    feesByClass: 'Fees by class',
+    noClass: 'No class',
+    total: 'Total',
+    paidOfDue: '{{paid}} paid of {{due}}',
+    noAttendance: 'No attendance was taken in this month',
     attendance: 'Attendance by class',
     days: 'Days',
   },

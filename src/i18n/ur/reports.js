@@ -1,4 +1,4 @@
-// Urdu: a month’s figures, Reports and the dues list.
+// Urdu: a month’s figures, Collection’s totals, Reports and the dues list.
 export default {
   figures: {
     due: 'کل فیس',
@@ -10,6 +10,19 @@ export default {
     paidShare: 'مہینے کی فیس کا ادا شدہ حصہ',
     nothingBilled: 'اس مہینے کوئی فیس نہیں لگی',
     paid: 'ادا شدہ',
+  },
+  collection: {
+    chooseRange: 'کئی دن دیکھیں',
+    chooseDay: 'ایک دن دیکھیں',
+    from: 'کب سے',
+    to: 'کب تک',
+    share: 'بھیجیں',
+    cash: {
+      received: 'نقد آیا',
+      refunded: 'نقد واپس کیا',
+      spent: 'نقد خرچ ہوا',
+      inHand: 'ہاتھ میں نقد',
+    },
   },
   duesList: {
     total: 'کل بقایا',
@@ -25,6 +38,11 @@ export default {
     refunds: 'رقم کی واپسی',
     noneThisMonth: 'اس مہینے کوئی اندراج نہیں',
     trend: 'پچھلے چھ مہینے',
+    feesByClass: 'کلاسوں کی فیس',
+    noClass: 'کلاس کے بغیر',
+    total: 'کل',
+    paidOfDue: '{{due}} میں سے {{paid}} ادا',
+    noAttendance: 'اس مہینے حاضری نہیں لگی',
     attendance: 'کلاسوں کی حاضری',
     days: 'دن',
   },
