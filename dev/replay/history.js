@@ -12,6 +12,7 @@ import { Refusal } from '../../src/rules/refusal.js';
 import { openNodeDatabase } from '../nodeDatabase.js';
 import { withStartFile } from './start.js';
 import { STEPS } from './steps.js';
+import { describeTeachers } from './teachers.js';
 
 /** Gives the gate after the last step, and the steps refused, counted from 1. */
 export async function playHistory({ academy, start, steps }, connection = undefined) {
@@ -77,6 +78,7 @@ async function describeClasses(db) {
 // The reads that a history can ask for under `report`.
 const REPORTS = {
   classes: describeClasses,
+  teachers: describeTeachers,
 };
 
 async function describeSearches(db, queries) {

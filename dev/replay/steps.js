@@ -17,6 +17,7 @@ import { markLeft, restoreStudent } from '../../src/data/students/leaving.js';
 import { createStudentWithCharge, updateStudentDetails } from '../../src/data/students/students.js';
 import { DEFAULT_TIMETABLE } from '../../src/rules/classes.js';
 import { dueOf, idNamed, studentOf } from './lookups.js';
+import { TEACHER_STEPS } from './teachers.js';
 
 function given(fields) {
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
@@ -90,5 +91,6 @@ export const STEPS = {
       classId: await idNamed(gate, 'ClassGroup', step.class),
     }),
   removeFuture: (gate) => gate.write(deleteFutureFees),
+  ...TEACHER_STEPS,
   refund: async (gate, step) => gate.write(createRefund, await studentOf(gate, step), step),
 };

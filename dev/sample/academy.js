@@ -19,6 +19,7 @@ import { WAS_ABSENT } from '../../src/rules/marks.js';
 import { MINOR } from '../../src/rules/money.js';
 import { ACADEMY, BOYS, CHAPTER, COURSES, FATHERS, GIRLS, NOTES, SURNAMES } from './names.js';
 import { seededRandom } from './random.js';
+import { createSampleTeachers, paySampleTeachers } from './teachers.js';
 
 const CLASS_SIZE = 28;
 const METHODS = ['cash', 'cash', 'cash', 'cash', 'wallet_a', 'wallet_b', 'bank'];
@@ -36,12 +37,14 @@ export const fillSampleAcademy = defineWrite(
       graceDays: 10,
     });
     term.classes = await createSampleClasses(term);
+    await createSampleTeachers(term);
     term.students = await createSampleStudents(term, students + Math.round(students / 25));
 
     for (; gate.today <= db.today; gate.today = shiftDay(gate.today, 1)) {
       const day = Number(gate.today.slice(8));
       await catchUpBilling(gate);
       if (day === 1) await startMonth(term);
+      if (day === 3) await paySampleTeachers(term);
       for (const student of term.payingOn.get(day) ?? []) await collectFrom(term, student);
       await takeRegisters(term);
       if (day === 24) await createSampleTests(term);
@@ -118,7 +121,7 @@ async function startMonth(term) {
   );
   for (const [category, each] of Object.entries({
     rent: 350,
-    salary: 800,
+    salary: 100,
     bills: 90 + random.upTo(90),
   })) {
     await saveExpense(gate, { category, amount: each * size });

@@ -19,6 +19,8 @@ export function createLocale(language, { currency = '', walletA, walletB, today 
   /** Keeps the owner's text, in either script, from reordering what stands around it. */
   const isolate = (text) => (rtl || URDU_LETTER.test(text) ? `\u2068${text}\u2069` : text);
 
+  const list = (parts) => parts.map(isolate).join(t('common.comma'));
+
   const monthName = (value) => t(`calendar.months.${Number(value.slice(5, 7)) - 1}`);
   const month = (value) => `${monthName(value)} ${value.slice(0, 4)}`;
   const dayAndMonth = (day) => `${Number(day.slice(8))} ${monthName(day)}`;
@@ -64,7 +66,7 @@ export function createLocale(language, { currency = '', walletA, walletB, today 
 
   function errorText(error) {
     if (!(error instanceof Refusal)) return t('refused.unexpected');
-    const formats = { amount: money, month, date, value: isolate };
+    const formats = { amount: money, month, date, value: isolate, names: list };
     const values = Object.entries(error.values).map(([key, value]) => [
       key,
       formats[key]?.(value) ?? value,
@@ -98,7 +100,7 @@ export function createLocale(language, { currency = '', walletA, walletB, today 
     /** One student's name, or how many there are. */
     who: (students) =>
       students.length === 1 ? students[0].name : t('students.count', { count: students.length }),
-    list: (parts) => parts.map(isolate).join(t('common.comma')),
+    list,
     /** A row's secondary line. Empty parts are left out. */
     joinDetails: (...parts) =>
       parts

@@ -17,6 +17,7 @@ import pro from './pro.js';
 import reports from './reports.js';
 import settings from './settings.js';
 import students from './students.js';
+import teachers from './teachers.js';
 
 export const URDU = [
   attendance,
@@ -37,4 +38,5 @@ export const URDU = [
   reports,
   settings,
   students,
+  teachers,
 ];
