@@ -6,6 +6,7 @@ import { PurchaseError } from '../src/rules/pro.js';
 const PURCHASE = 'dev/purchase';
 const BEHAVIOUR = 'dev/store';
 const SLOW_MS = 15_000;
+const LINGER_MS = 18_000;
 
 const PRODUCTS = [
   { id: 'monthly', price: 'Rs 499', lasts: 'month' },
@@ -13,7 +14,10 @@ const PRODUCTS = [
   { id: 'lifetime', price: 'Rs 9,999', lasts: null },
 ];
 
-/** 'normal', 'cancel', 'refuse', 'slow', 'unreachable' or 'offline'. */
+/**
+ * 'normal', 'cancel', 'refuse', 'slow', 'unreachable' or 'offline'; or 'linger', for an owner who
+ * takes a while over the payment sheet and then pays.
+ */
 export function setPurchaseBehaviour(behaviour) {
   return saveStored(BEHAVIOUR, behaviour);
 }
@@ -47,6 +51,7 @@ export const purchases = {
   async purchase(productId) {
     const behaviour = await connect();
     const product = PRODUCTS.find(({ id }) => id === productId);
+    if (behaviour === 'linger') await new Promise((resolve) => setTimeout(resolve, LINGER_MS));
     if (behaviour === 'cancel') throw new PurchaseError('cancelled');
     if (behaviour === 'refuse' || !product) throw new PurchaseError('refused');
     const expiresAt = product.lasts && dayjs().add(1, product.lasts).toISOString();

@@ -47,17 +47,21 @@ export function fetchProProducts() {
   return withPurchaseTimeout(purchases.getProducts());
 }
 
-let purchaseUnderWay = null;
+/** The `productId` that the app store is taking payment for, or null. */
+export const usePurchaseUnderWay = create(() => ({ productId: null }));
 
-/** Trying again while the app store still has a purchase waits for that one, and buys nothing more. */
-export function buyPro(productId) {
-  purchaseUnderWay ??= purchases
-    .purchase(productId)
-    .then(saveEntitlement)
-    .finally(() => {
-      purchaseUnderWay = null;
-    });
-  return withPurchaseTimeout(purchaseUnderWay);
+/**
+ * The owner may take any time over the payment sheet, so only reaching the app store is timed.
+ * The paywall starts no second purchase meanwhile.
+ */
+export async function buyPro(productId) {
+  usePurchaseUnderWay.setState({ productId });
+  try {
+    await fetchProProducts();
+    return await saveEntitlement(await purchases.purchase(productId));
+  } finally {
+    usePurchaseUnderWay.setState({ productId: null });
+  }
 }
 
 export function restorePro() {

@@ -83,6 +83,22 @@ for (const [behaviour, messages] of Object.entries(SETBACKS)) {
   });
 }
 
+test('the paywall waits while the owner takes 18 s to pay, and sells nothing else meanwhile', async ({
+  page,
+}) => {
+  await openApp(page, { database: await fullDatabase(), path: '/settings' });
+  await purchasesWill(page, 'linger');
+  await tap(page, /^Get Pro/);
+  await tap(page, 'Purchase');
+  await expect(control(page, 'Waiting for the store')).toBeVisible();
+  await page.clock.fastForward(11_000);
+  await expect(control(page, 'Waiting for the store')).toBeDisabled();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await expect(control(page, /^Monthly/, 'radio')).toBeDisabled();
+  await page.clock.fastForward(7000);
+  await expect(page.getByText('Pro until 10 March 2028')).toBeVisible();
+});
+
 test('offline, Pro stays even past its expiry, and ends only when the store says so', async ({
   page,
 }) => {

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { runAction, useAction } from '@/components/common/actions.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { FREE_STUDENTS } from '@/rules/pro.js';
-import { buyPro, fetchProProducts, restorePro } from '@/state/pro.js';
+import { buyPro, fetchProProducts, restorePro, usePurchaseUnderWay } from '@/state/pro.js';
 import {
   AppButton,
   AppIcon,
@@ -23,7 +23,8 @@ import { purchaseResult, tryForPro } from './purchaseResult.js';
 export function ProOffer({ feature }) {
   const { t, ltr } = useLocale();
   const [products, setProducts] = useState(null);
-  const [productId, setProductId] = useState('yearly');
+  const buyingId = usePurchaseUnderWay((purchase) => purchase.productId);
+  const [productId, setProductId] = useState(buyingId ?? 'yearly');
   const [purchaseError, setPurchaseError] = useState(null);
 
   const loadProducts = useCallback(
@@ -57,8 +58,8 @@ export function ProOffer({ feature }) {
       {products ? (
         <AppButton
           kind="gold"
-          title={t('pro.purchase')}
-          busy={busy}
+          title={t(buyingId ? 'pro.waiting' : 'pro.purchase')}
+          busy={busy || buyingId !== null}
           onPress={() => askStore(() => buyPro(productId))}
         />
       ) : null}
@@ -98,6 +99,7 @@ export function ProOffer({ feature }) {
               <RadioItem
                 key={id}
                 chosen={id === productId}
+                disabled={buyingId !== null && id !== buyingId}
                 title={t(`pro.products.${id}`)}
                 detail={t(`pro.terms.${id}`)}
                 trail={<AppText kind="strong">{ltr(price)}</AppText>}

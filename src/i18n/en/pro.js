@@ -11,6 +11,7 @@ export default {
     welcome: 'Pro is active. Thank you!',
     plans: 'Plans',
     purchase: 'Purchase',
+    waiting: 'Waiting for the store',
     restore: 'Restore purchases',
     why: {
       students: 'The free plan holds {{most}} active students. Get Pro to add more.',
@@ -22,7 +23,7 @@ export default {
     gives: {
       students: 'Unlimited students',
       ads: 'No ads',
-      bulkReminders: 'Reminders to many parents in one go',
+      bulkReminders: 'Bulk reminders, one parent after another',
       resultCards: 'Result card PDFs',
       reports: 'Monthly reports',
     },

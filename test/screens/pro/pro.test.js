@@ -1,6 +1,7 @@
 // The paywall and the entitlement, through the real routes on each phone.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { purchases, revokePurchase, setPurchaseBehaviour } from '../../../dev/localPurchases.js';
+import { PurchaseError } from '../../../src/rules/pro.js';
 import {
   expectFigure,
   expectGone,
@@ -33,6 +34,24 @@ test('a link to the form cannot pass the limit; a double tap buys once, and the 
   await tap('Save');
   await expectFigure('Owes Rs 2,000');
   expect(purchases.purchase.mock.calls).toEqual([['yearly']]);
+});
+
+test('a purchase under way outlasts the paywall, and once it is cancelled Monthly buys Monthly', async () => {
+  let cancel;
+  purchases.purchase = jest
+    .fn(LOCAL.purchase)
+    .mockReturnValueOnce(new Promise((resolve, reject) => (cancel = reject)));
+  await openApp({ database: await databaseAfter([]), path: '/settings' });
+  await tap(/^Get Pro/);
+  await tap('Purchase');
+  await tap('Back');
+  await tap(/^Get Pro/);
+  expect(await find('Waiting for the store')).toBeDisabled();
+  await act(async () => cancel(new PurchaseError('cancelled')));
+  await tap(/^Monthly/, 'radio');
+  await tap('Purchase');
+  await expectText('Pro until 10 April 2027');
+  expect(purchases.purchase.mock.calls).toEqual([['yearly'], ['monthly']]);
 });
 
 test('a store that never answers holds up no screen, and a return to the app asks again', async () => {
