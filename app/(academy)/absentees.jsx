@@ -1,9 +1,10 @@
-// Those absent from a saved register, each with a message for their parent.
+// Those absent from a saved register, each with a message for their parent, or all in a round.
 import { useLocalSearchParams } from 'expo-router';
 import { useRouteDay } from '@/components/common/DayStepper.jsx';
 import { ReadPage } from '@/components/common/ReadResult.jsx';
 import { MessageButton, useOpenedIds } from '@/components/messages/MessageButton.jsx';
 import { PhoneHint } from '@/components/messages/PhoneHint.jsx';
+import { RoundButton } from '@/components/messages/RoundButton.jsx';
 import { StudentListItem } from '@/components/students/StudentListItem.jsx';
 import { readRegister } from '@/data/attendance/registers.js';
 import { useLocale } from '@/i18n/useLocale.js';
@@ -26,6 +27,7 @@ function AbsenteeList({ classGroup, date, students }) {
   const absentees = students.filter(({ mark }) => mark === 'absent');
   const topic = { kind: 'absence', classId: classGroup.id, date };
   const openedIds = useOpenedIds(topic, absentees);
+  const untold = absentees.filter(({ id }) => !openedIds.includes(id));
   const progress = t('absentees.progress', {
     opened: openedIds.length,
     students: absentees.length,
@@ -34,7 +36,19 @@ function AbsenteeList({ classGroup, date, students }) {
     <PageFrame
       title={t('absentees.title')}
       detail={joinDetails(classGroup.name, longDay(date))}
-      footer={<AppButton title={t('common.done')} onPress={goBack} />}
+      footer={
+        <>
+          {untold.length > 1 && (
+            <RoundButton
+              kind="outline"
+              title={t('absentees.notifyAll')}
+              topic={topic}
+              students={absentees}
+            />
+          )}
+          <AppButton title={t('common.done')} onPress={goBack} />
+        </>
+      }
     >
       <VirtualList
         items={absentees}

@@ -1,26 +1,31 @@
-// Message templates: the four kinds in each language, and which language and app messages use.
+// Message templates, each as a parent will read it, and which language and app messages use.
 import { useState } from 'react';
 import { ReadResult } from '@/components/common/ReadResult.jsx';
 import { runAction } from '@/components/common/actions.js';
-import { InLanguage, useMessageLanguage } from '@/components/messages/InLanguage.jsx';
+import { AccountsRow } from '@/components/messages/AccountsRow.jsx';
+import { useMessageLanguage } from '@/components/messages/InLanguage.jsx';
+import { TemplatePreview } from '@/components/messages/TemplatePreview.jsx';
 import { TemplateSheet } from '@/components/messages/TemplateSheet.jsx';
-import { LANGUAGE_OPTIONS } from '@/components/settings/LanguagePicker.jsx';
 import {
   readCustomTemplates,
   updateMessageChannel,
   updateMessageLanguage,
 } from '@/data/messages/templates.js';
+import { createLocale } from '@/i18n/locale.js';
 import { defaultTemplate } from '@/i18n/messageText.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { MESSAGE_CHANNELS, MESSAGE_KINDS } from '@/rules/templates.js';
+import { MESSAGE_CHANNELS, MESSAGE_KINDS, MESSAGE_LANGUAGES } from '@/rules/templates.js';
 import { runWrite, useAcademy } from '@/state/database.js';
 import { getLocale } from '@/state/locale.js';
 import { useRead } from '@/state/useRead.js';
 import {
+  AppButton,
   AppIcon,
   AppText,
   FieldFrame,
   HStack,
+  ListGroup,
+  Notice,
   PageFrame,
   ScrollBody,
   SegmentedButtons,
@@ -32,64 +37,82 @@ import {
   showSnackbar,
 } from '@/ui/index.js';
 
+const LANGUAGE_TABS = MESSAGE_LANGUAGES.map((value) => ({
+  value,
+  label: createLocale(value).t('common.thisLanguage'),
+}));
+
 export default function TemplatesScreen() {
-  const { t } = useLocale();
-  const inUse = useMessageLanguage();
-  const [lookedAt, setLookedAt] = useState(null);
-  const language = lookedAt ?? inUse;
+  const { t, language: appLanguage } = useLocale();
+  const [language, setLanguage] = useState(appLanguage);
   return (
-    <PageFrame title={t('more.templates')}>
+    <PageFrame
+      title={t('more.templates')}
+      pinned={<UnderlinedTabs options={LANGUAGE_TABS} value={language} onChange={setLanguage} />}
+    >
       <ScrollBody>
-        <Surface>
-          <MessageChoice
-            label={t('templates.language')}
-            options={[{ value: null, label: t('templates.likeApp') }, ...LANGUAGE_OPTIONS]}
-            setting="messageLanguage"
-            write={updateMessageLanguage}
-          />
-          <MessageChoice
-            label={t('templates.channel')}
-            hint={t('templates.channelHint')}
-            options={MESSAGE_CHANNELS.map((value) => ({
-              value,
-              label: t(`messages.channels.${value}`),
-            }))}
-            setting="messageChannel"
-            write={updateMessageChannel}
-          />
-        </Surface>
-        <UnderlinedTabs options={LANGUAGE_OPTIONS} value={language} onChange={setLookedAt} />
+        <LanguageInUse language={language} />
         <TemplateCards key={language} language={language} />
+        <ListGroup>
+          <AccountsRow />
+        </ListGroup>
+        <ChannelChoice />
       </ScrollBody>
     </PageFrame>
   );
 }
 
-function MessageChoice({ label, hint, options, setting, write }) {
-  const { t } = useLocale();
-  const choose = (value) =>
-    runAction(async () => {
-      await runWrite(write, value);
-      showSnackbar(t('common.saved'));
-    });
+function saveChoice(write, value) {
+  return runAction(async () => {
+    await runWrite(write, value);
+    showSnackbar(getLocale().t('common.saved'));
+  });
+}
+
+/** Says that messages go in the `language` on show, or offers to send them in it. */
+function LanguageInUse({ language }) {
+  const { t, language: appLanguage } = useLocale();
+  const named = { language: t(`templates.languages.${language}`) };
+  if (useMessageLanguage() === language) return <Notice>{t('templates.inUse', named)}</Notice>;
   return (
-    <FieldFrame label={label} hint={hint}>
-      <SegmentedButtons
-        label={label}
-        options={options}
-        value={useAcademy()[setting]}
-        onChange={choose}
-      />
-    </FieldFrame>
+    <AppButton
+      title={t('templates.use', named)}
+      onPress={() => saveChoice(updateMessageLanguage, language === appLanguage ? null : language)}
+    />
+  );
+}
+
+function ChannelChoice() {
+  const { t } = useLocale();
+  const label = t('templates.channel');
+  return (
+    <Surface>
+      <FieldFrame label={label} hint={t('templates.channelHint')}>
+        <SegmentedButtons
+          label={label}
+          options={MESSAGE_CHANNELS.map((value) => ({
+            value,
+            label: t(`messages.channels.${value}`),
+          }))}
+          value={useAcademy().messageChannel}
+          onChange={(channel) => saveChoice(updateMessageChannel, channel)}
+        />
+      </FieldFrame>
+    </Surface>
   );
 }
 
 function TemplateCards({ language }) {
   return (
     <ReadResult result={useRead(readCustomTemplates, language)}>
-      {(isolate) =>
+      {(ownBodies) =>
         MESSAGE_KINDS.map((kind) => (
-          <MessageTemplateCard key={kind} kind={kind} language={language} ownBody={isolate[kind]} />
+          <MessageTemplateCard
+            key={kind}
+            kind={kind}
+            language={language}
+            ownBody={ownBodies[kind]}
+          />
         ))
       }
     </ReadResult>
@@ -109,9 +132,7 @@ function MessageTemplateCard({ kind, language, ownBody }) {
           {ownBody ? <StatusTag tone="info">{t('templates.changed')}</StatusTag> : null}
           <AppIcon name="create-outline" tone="brand" />
         </HStack>
-        <InLanguage language={language}>
-          <AppText kind="secondary">{body}</AppText>
-        </InLanguage>
+        <TemplatePreview kind={kind} language={language} body={body} />
       </Surface>
     </Touchable>
   );

@@ -1,6 +1,6 @@
 // Opens WhatsApp or the SMS composer with a message filled in. The owner does the sending.
 import { openURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { Refusal } from '../rules/refusal.js';
 
 function linkFor(channel, phone, text) {
@@ -24,4 +24,9 @@ export async function openComposer({ channel: preferred, phone, text }) {
     }
   }
   throw new Refusal('noMessenger', {}, { cause });
+}
+
+/** Hands a text to the share sheet, from which the owner picks a group. */
+export async function shareText(text) {
+  await Share.share({ message: text });
 }

@@ -1,4 +1,5 @@
 // Messages to parents, their templates and bulk reminders, in Chromium.
+import { saveRegister } from '../../src/data/attendance/registers.js';
 import { createTest, saveTestMarks } from '../../src/data/exams/tests.js';
 import { TODAY, aPayment, aStudent } from '../support/academy.js';
 import {
@@ -8,7 +9,7 @@ import {
   overdueDatabase,
   siblingDatabase,
 } from '../support/messages.js';
-import { control, expect, fill, mark, openApp, swipe, tap } from './support/app.js';
+import { control, countTaps, expect, fill, mark, openApp, swipe, tap } from './support/app.js';
 import { test } from './support/outbox.js';
 
 test('Acceptance 9: a reminder opens with the name and 1500 filled in, and nothing is sent', async ({
@@ -145,13 +146,86 @@ test('bulk reminders open one message a parent, skip, and carry on after a reloa
   await expect(control(page, /Reminded: Today/, 'checkbox')).toHaveText([/Ali/, /Hira/, /Sara/]);
 });
 
+async function doubleTap(page, name) {
+  await control(page, name).tap({ trial: true });
+  const { x, y, width, height } = await control(page, name).boundingBox();
+  const spot = [x + width * 0.75, y + height / 2];
+  await page.touchscreen.tap(...spot);
+  await page.touchscreen.tap(...spot);
+}
+
+test('a double tap on Start or on Skip is one step', async ({ page, outbox }) => {
+  const children = [aSibling('Ali', 1), aSibling('Bilal', 2), aSibling('Hira', 3)];
+  await openApp(page, { database: await overdueDatabase(children), path: '/reminders', pro: true });
+  await doubleTap(page, 'Start reminders');
+  await expect(page.getByText('Parent 1 of 3')).toBeVisible();
+  await doubleTap(page, 'Skip');
+  await expect(page.getByText('Parent 2 of 3')).toBeVisible();
+  await tap(page, 'Open in WhatsApp');
+  expect((await outbox.nextMessage()).text).toContain('is due for Bilal');
+});
+
+test('absentees are told one after another', async ({ page, outbox }) => {
+  const database = await siblingDatabase();
+  await database.write(saveRegister, 1, TODAY, { 1: 'absent', 2: 'absent' });
+  await openApp(page, { database, path: '/absentees?classId=1' });
+  await tap(page, 'Notify all, one by one');
+  for (const name of ['Ali', 'Sara']) {
+    await expect(page.getByText(`${name} was absent`)).toBeVisible();
+    await tap(page, 'Open in WhatsApp');
+    expect((await outbox.nextMessage()).text).toContain(`${name} was absent`);
+  }
+  await tap(page, 'Done');
+  await expect(page.getByText('2 of 2 opened')).toBeVisible();
+});
+
+test('a promise takes 3 taps from a reminder’s row', async ({ page }) => {
+  await openApp(page, { database: await overdueDatabase(), path: '/reminders', pro: true });
+  const taps = await countTaps(page);
+  await tap(page, /^Will pay on…: Ali/);
+  await tap(page, '1 March', 'radio');
+  await tap(page, 'Save');
+  await expect(control(page, /^Will pay on 1 March: Ali/)).toBeVisible();
+  await expect(control(page, /^Ali/, 'checkbox')).not.toBeChecked();
+  expect(await taps()).toBe(3);
+});
+
+test('a part payment leads to a promise, which the student’s page then shows', async ({ page }) => {
+  await openApp(page, { database: await overdueDatabase(), path: '/student/1' });
+  await tap(page, 'Add payment');
+  await fill(page, { Amount: '500' });
+  await tap(page, /^Save Rs/);
+  await tap(page.getByRole('dialog'), 'Will pay on…');
+  await fill(page, { 'Will pay on': '2027-03-15' });
+  await tap(page, 'Save');
+  await expect(page.getByRole('dialog', { name: 'Payment saved' })).toContainText(
+    'Will pay on 15 March',
+  );
+  await tap(page, 'Done');
+  await expect(control(page, 'Will pay on 15 March')).toBeVisible();
+});
+
+test('sharing tomorrow’s holiday with a group takes 3 taps', async ({ page, outbox }) => {
+  await openApp(page, { database: await siblingDatabase() });
+  const taps = await countTaps(page);
+  await tap(page, 'More', 'tab');
+  await tap(page, 'Notice to parents');
+  await tap(page, 'Share to a group');
+  expect(await outbox.nextMessage()).toEqual({
+    to: 'https://wa.me/',
+    text: expect.stringContaining('There will be no lessons on Thursday 11 March.'),
+  });
+  expect(await taps()).toBe(3);
+});
+
 test('the owner rewords a template, sets messages to Urdu by SMS, and resets it', async ({
   page,
   outbox,
 }) => {
   await openApp(page, { database: await overdueDatabase(), path: '/templates' });
   await tap(page, 'SMS', 'radio');
-  await tap(page, 'اردو', 'radio');
+  await tap(page, 'اردو', 'tab');
+  await tap(page, 'Send messages in Urdu');
   await expect(page.getByText(/^السلام علیکم/)).toHaveCount(4);
   await tap(page, /^Fee reminder/);
   await fill(page, { Message: 'فیس {fee}' });
@@ -160,7 +234,7 @@ test('the owner rewords a template, sets messages to Urdu by SMS, and resets it'
   for (let letters = '{fee}'.length; letters > 0; letters -= 1)
     await control(page, 'Message', 'textbox').press('Backspace');
   await tap(page, 'Insert Amount');
-  await expect(page.getByText('فیس Rs 1500')).toBeVisible();
+  await expect(page.getByRole('dialog').getByText('فیس Rs 1500')).toBeVisible();
   await tap(page, 'Save');
   await expect(page.getByText('Your wording')).toBeVisible();
 
@@ -170,6 +244,7 @@ test('the owner rewords a template, sets messages to Urdu by SMS, and resets it'
   await expect(page.getByText(/Reminder opened in SMS/)).toBeVisible();
 
   await page.goto('/templates');
+  await tap(page, 'اردو', 'tab');
   await tap(page, /^Fee reminder/);
   await tap(page, 'Reset to the standard wording');
   await tap(page, 'Save');

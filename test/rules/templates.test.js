@@ -21,6 +21,20 @@ test.each(['{name}', '{Student}', '{ amount }', '{constructor}', '{نام}', '{}
   },
 );
 
+test.each(['{{student}}', '{amount', 'amount}', '{student}}', '{{student}', '}', '{'])(
+  'a template with %s is refused, so that no parent is sent a brace',
+  (placeholder) => {
+    expect(refusalOf(`Dear {father}, ${placeholder} is due ({month})`)).toMatchObject({
+      code: 'brokenPlaceholder',
+      values: { placeholder },
+    });
+  },
+);
+
+test('placeholders may touch each other and any punctuation', () => {
+  expect(refusalOf('{student}{amount}, ({month}): [{accounts}]۔')).toBeUndefined();
+});
+
 test('a blank or endless template is refused', () => {
   expect(refusalOf(' \n ').code).toBe('templateEmpty');
   expect(refusalOf('a'.repeat(1001)).code).toBe('tooLong');

@@ -1,11 +1,15 @@
 // Databases and text that the tests of messages and documents share.
+import { readMessage } from '../../src/data/messages/messageData.js';
+import { createLocale } from '../../src/i18n/locale.js';
+import { defaultTemplate, messageText } from '../../src/i18n/messageText.js';
 import { TODAY, aClass, aPayment, aStudent, databaseAfter } from './academy.js';
 
 export const AWKWARD_NAME = '<b>{amount}</b> & 50% #1/2';
 
 export const REMINDER_FOR_ALI = [
   'Assalam-o-Alaikum,',
-  'This is a gentle reminder that Rs 1500 is due for Ali (February 2027). The total balance is Rs 1500. Kindly pay as soon as you can.',
+  'This is a gentle reminder that Rs 1500 is due for Ali (February 2027).',
+  'Kindly pay as soon as you can.',
   'Thank you,',
   'Roshni Academy',
 ].join('\n');
@@ -49,4 +53,12 @@ export function localeOn(html) {
     .replace(/<[^>]*>/g, ' ')
     .replace(/[\u2066-\u2069]/g, '')
     .replace(/\s+/g, ' ');
+}
+
+/** The text that would open for a subject, in the standard wording unless given a `body`. */
+export async function messageFor(gate, subject, { language = 'en', body } = {}) {
+  const message = await gate.read(readMessage, { studentIds: [1], ...subject }, language);
+  const locale = createLocale(message.language, message.academy);
+  const template = body ?? message.customTemplate ?? defaultTemplate(subject.kind, locale);
+  return messageText(template, message.data, { locale, academy: message.academy });
 }

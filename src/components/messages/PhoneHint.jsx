@@ -2,6 +2,7 @@
 import { router } from 'expo-router';
 import { TextButton } from '@/components/common/TextButton.jsx';
 import { useLocale } from '@/i18n/useLocale.js';
+import { messagePhone } from '@/rules/recipients.js';
 import { closeSheet } from '@/ui/index.js';
 
 export function goToPhoneField(student) {
@@ -12,12 +13,12 @@ export function goToPhoneField(student) {
 /** Draws nothing for a student whose number is usable. */
 export function PhoneHint({ student }) {
   const { t } = useLocale();
-  if (student.phoneKey) return null;
+  if (messagePhone(student)) return null;
   return (
     <TextButton
       icon="call-outline"
       tone="warn"
-      title={t('messages.needsPhone')}
+      title={t(student.phoneKey ? 'messages.needsMobile' : 'messages.needsPhone')}
       about={student.name}
       onPress={() => goToPhoneField(student)}
     />

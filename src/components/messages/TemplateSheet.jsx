@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { useFormField } from '@/components/common/formFields.jsx';
 import { deleteCustomTemplate, saveCustomTemplate } from '@/data/messages/templates.js';
-import { defaultTemplate, messageText } from '@/i18n/messageText.js';
+import { defaultTemplate } from '@/i18n/messageText.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { PLACEHOLDERS_BY_KIND, templateSchema, withPlaceholder } from '@/rules/templates.js';
-import { runWrite, useAcademy, useToday } from '@/state/database.js';
+import { runWrite } from '@/state/database.js';
 import { getLocale } from '@/state/locale.js';
 import {
   AppButton,
@@ -20,8 +20,8 @@ import {
   Touchable,
   makeStyles,
 } from '@/ui/index.js';
-import { InLanguage, SpeechBubble } from './InLanguage.jsx';
-import { exampleMessageData } from './exampleMessage.js';
+import { InLanguage } from './InLanguage.jsx';
+import { TemplatePreview } from './TemplatePreview.jsx';
 
 export function TemplateSheet({ kind, language, body }) {
   const { t } = useLocale();
@@ -41,18 +41,14 @@ export function TemplateSheet({ kind, language, body }) {
         )
       }
     >
-      {(form) => (
-        <TemplateFields form={form} kind={kind} locale={templateLocale} standard={standard} />
-      )}
+      {(form) => <TemplateFields form={form} kind={kind} language={language} standard={standard} />}
     </FormSheet>
   );
 }
 
-/** `locale` are in the template's language. */
-function TemplateFields({ form, kind, locale, standard }) {
+function TemplateFields({ form, kind, language, standard }) {
   const { t } = useLocale();
-  const academy = useAcademy();
-  const example = exampleMessageData(kind, useToday(), locale);
+
   const [{ error, ...box }, ref] = useFormField({ form, name: 'body', label: t('templates.body') });
   const [selection, setSelection] = useState();
 
@@ -65,7 +61,7 @@ function TemplateFields({ form, kind, locale, standard }) {
   return (
     <>
       <FieldFrame label={box.label} error={error}>
-        <InLanguage language={locale.language}>
+        <InLanguage language={language}>
           <InputBox
             {...box}
             ref={ref}
@@ -78,10 +74,7 @@ function TemplateFields({ form, kind, locale, standard }) {
       </FieldFrame>
       <PlaceholderChips names={PLACEHOLDERS_BY_KIND[kind]} onPick={insertPlaceholder} />
       <FieldFrame label={t('templates.preview')}>
-        <SpeechBubble
-          language={locale.language}
-          text={messageText(box.value, example, { locale, academy })}
-        />
+        <TemplatePreview kind={kind} language={language} body={box.value} />
       </FieldFrame>
       <AppButton
         kind="quiet"

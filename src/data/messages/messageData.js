@@ -1,24 +1,25 @@
-// What each kind of message has to say. A `subject` names one message, and is one of:
-//   { kind: 'reminder', studentIds, round? }      { kind: 'absence', studentIds, classId, date }
-//   { kind: 'receipt', studentIds, receiptNo }    { kind: 'result', studentIds, testId }
+// What each kind of message has to say. A `subject` names one message. It is a topic, one of
+//   { kind: 'reminder', round? }          { kind: 'absence', classId, date }
+//   { kind: 'receipt', receiptNo }        { kind: 'result', testId or examId }
+//   { kind: 'notice', notice, round }
+// with the `studentIds` that it is about. It goes to the first one's parent.
 import { sumBy } from '../../lib/lists.js';
+import { duesToRemindOf } from '../../rules/recipients.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
-import { readClass } from '../classes/classes.js';
-import { readTest } from '../exams/tests.js';
+import { readResults } from '../exams/tests.js';
 import { readOpenDues } from '../fees/credit.js';
 import { readReceipt } from '../payments/receipts.js';
-import { readAcademy, readOverdueCutoff } from '../settings/academy.js';
+import { readAcademy } from '../settings/academy.js';
 import { readStudents } from '../students/studentList.js';
+import { readFamilyLanguage } from './familyLanguage.js';
 import { readCustomTemplates } from './templates.js';
 
 async function readReminderData(db, { studentIds }, students) {
   const open = await readOpenDues(db, studentIds);
   if (open.length === 0) throw new Refusal('nothingToRemind');
-  const late = await readOverdueCutoff(db);
-  const overdue = open.filter((due) => due.graceFrom < late);
-  const dues = overdue.length > 0 ? overdue : open;
+  const dues = duesToRemindOf(open);
   return {
-    students: students.filter((student) => student.owes > 0),
+    students: students.filter(({ id }) => dues.some((due) => due.studentId === id)),
     amount: sumBy(dues, (due) => due.unpaid),
     dues,
     date: db.today,
@@ -28,8 +29,9 @@ async function readReminderData(db, { studentIds }, students) {
 async function readReceiptData(db, { receiptNo }) {
   const { parts, amount, balance, date } = await readReceipt(db, receiptNo);
   return {
-    students: parts.map((part) => part.student),
+    students: parts.filter((part) => part.amount > 0).map((part) => part.student),
     dues: parts.flatMap((part) => part.lines),
+    leavesAdvance: parts.some((part) => part.advance > 0),
     amount,
     balance,
     date,
@@ -37,18 +39,18 @@ async function readReceiptData(db, { receiptNo }) {
 }
 
 async function readAbsenceData(db, { classId, date }) {
-  return { date, className: (await readClass(db, classId)).name };
+  const { name } = requireRecord(
+    await db.first('SELECT name FROM ClassGroup WHERE id = ?', [classId]),
+  );
+  return { date, className: name };
 }
 
 async function readResultData(db, { testId }, [student]) {
-  const { title, maxMarks, date, className } = await readTest(db, testId);
-  const { marks } = requireRecord(
-    await db.first('SELECT marks FROM Mark WHERE testId = ? AND studentId = ?', [
-      testId,
-      student.id,
-    ]),
-  );
-  return { date, className, result: { title, marks, maxMarks } };
+  const result = {
+    ...requireRecord((await readResults(db, [student.id], { testId }))[0]),
+    subjects: [],
+  };
+  return { date: result.date, className: result.className, result };
 }
 
 const READERS = {
@@ -56,13 +58,18 @@ const READERS = {
   receipt: readReceiptData,
   absence: readAbsenceData,
   result: readResultData,
+  notice: (db, { notice }) => ({ notice }),
 };
 
-/** Gives `students`, `balance` and `date`; and by kind, `amount`, `dues`, `className`, `result`. */
+/**
+ * Gives the `kind`, the `recipient`, the `students` to name and their `balance`; and by kind, `date`,
+ * `amount`, `dues`, `leavesAdvance`, `className`, `result` or `notice`.
+ */
 export async function readMessageData(db, subject) {
   const students = await readStudents(db, subject.studentIds);
-  requireRecord(students[0]);
   return {
+    kind: subject.kind,
+    recipient: requireRecord(students.find(({ id }) => id === subject.studentIds[0])),
     students,
     balance: sumBy(students, (student) => student.owes),
     ...(await READERS[subject.kind](db, subject, students)),
@@ -72,12 +79,9 @@ export async function readMessageData(db, subject) {
 /** All that a message is written from. `customTemplate` is missing where the owner has none. */
 export async function readMessage(db, subject, appLanguage) {
   const academy = await readAcademy(db);
-  const language = academy.messageLanguage ?? appLanguage;
-  return {
-    academy,
-    language,
-    kind: subject.kind,
-    data: await readMessageData(db, subject),
-    customTemplate: (await readCustomTemplates(db, language))[subject.kind],
-  };
+  const data = await readMessageData(db, subject);
+  const language =
+    (await readFamilyLanguage(db, data.recipient.id)) ?? academy.messageLanguage ?? appLanguage;
+  const customTemplate = (await readCustomTemplates(db, language))[subject.kind];
+  return { academy, language, data, customTemplate };
 }

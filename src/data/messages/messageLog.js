@@ -2,10 +2,13 @@
 import { v4 as uuid } from 'uuid';
 import { insertRows, jsonList } from '../../db/bulk.js';
 import { defineWrite } from '../../db/jobs.js';
-import { searchStudents } from '../students/studentList.js';
 
-function aboutOf({ round, receiptNo, testId, classId, date }) {
-  return [round, receiptNo, testId, classId, date].filter(Boolean).join('/') || null;
+function aboutOf({ round, receiptNo, testId, examId, classId, date }) {
+  return (
+    [round, receiptNo, testId, examId && `exam/${examId}`, classId, date]
+      .filter(Boolean)
+      .join('/') || null
+  );
 }
 
 /** `subject` is as `readMessageData` takes it, and `time` is 'HH:mm'. */
@@ -23,13 +26,24 @@ export const logOpenedMessage = defineWrite(async (db, subject, channel, time) =
   );
 });
 
+const THIS_MESSAGE = `studentId IN ${jsonList('?')} AND kind = ? AND about = ?`;
+
+function thisMessage(subject) {
+  return [JSON.stringify(subject.studentIds), subject.kind, aboutOf(subject)];
+}
+
 /** Those of the subject's students for whom this very message has been opened. */
 export async function readOpenedIds(db, subject) {
   const rows = await db.all(
-    `SELECT DISTINCT studentId FROM MessageLog WHERE studentId IN ${jsonList('?')} AND kind = ? AND about = ?`,
-    [JSON.stringify(subject.studentIds), subject.kind, aboutOf(subject)],
+    `SELECT DISTINCT studentId FROM MessageLog WHERE ${THIS_MESSAGE}`,
+    thisMessage(subject),
   );
   return rows.map((row) => row.studentId);
+}
+
+/** For a message whose facts have changed: it stays in the log, and can be sent afresh. */
+export async function clearOpened(db, subject) {
+  await db.run(`UPDATE MessageLog SET about = NULL WHERE ${THIS_MESSAGE}`, thisMessage(subject));
 }
 
 /** Null if none was ever opened for this student. */
@@ -39,17 +53,4 @@ export function readLastMessage(db, studentId) {
      FROM MessageLog WHERE id = (SELECT max(+id) FROM MessageLog WHERE studentId = ?)`,
     [studentId],
   );
-}
-
-/** The students under the Overdue chip, each with `notSibling` and the day last `remindedOn`. */
-export async function readOverdueToRemind(db) {
-  const { students } = await searchStudents(db, { chip: 'overdue' });
-  const rows = await db.all(
-    `SELECT id, notSibling, (SELECT substr(max(openedAt), 1, 10) FROM MessageLog
-       WHERE studentId = s.id AND kind = 'reminder') AS remindedOn
-     FROM Student s WHERE id IN ${jsonList('?')}`,
-    [JSON.stringify(students.map(({ id }) => id))],
-  );
-  const extras = new Map(rows.map((row) => [row.id, row]));
-  return students.map((student) => ({ ...student, ...extras.get(student.id) }));
 }

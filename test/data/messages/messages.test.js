@@ -1,31 +1,42 @@
 // What each placeholder says in each kind of message, and the log of openings.
+import { STEPS } from '../../../dev/replay/steps.js';
 import { createTest, saveTestMarks } from '../../../src/data/exams/tests.js';
-import { readMessageData } from '../../../src/data/messages/messageData.js';
+import { updateAccounts } from '../../../src/data/messages/accounts.js';
+import { updateFamilyLanguage } from '../../../src/data/messages/familyLanguage.js';
 import {
   logOpenedMessage,
   readLastMessage,
   readOpenedIds,
-  readOverdueToRemind,
 } from '../../../src/data/messages/messageLog.js';
+import { readStudentsToRemind } from '../../../src/data/messages/recipients.js';
 import {
   deleteCustomTemplate,
   readCustomTemplates,
   saveCustomTemplate,
+  updateMessageLanguage,
 } from '../../../src/data/messages/templates.js';
-import { readAcademy, updateAcademy } from '../../../src/data/settings/academy.js';
+import { updateAcademy } from '../../../src/data/settings/academy.js';
 import { createLocale } from '../../../src/i18n/locale.js';
-import { defaultTemplate, messageText } from '../../../src/i18n/messageText.js';
+import { defaultTemplate } from '../../../src/i18n/messageText.js';
 import { WAS_ABSENT } from '../../../src/rules/marks.js';
-import { MESSAGE_KINDS, PLACEHOLDERS_BY_KIND } from '../../../src/rules/templates.js';
-import { TODAY, aPayment } from '../../support/academy.js';
-import { siblingDatabase } from '../../support/messages.js';
+import {
+  MESSAGE_KINDS,
+  MESSAGE_LANGUAGES,
+  PLACEHOLDERS_BY_KIND,
+} from '../../../src/rules/templates.js';
+import { TODAY, aClass, aPayment, databaseAfter } from '../../support/academy.js';
+import {
+  REMINDER_FOR_ALI,
+  aSibling,
+  messageFor,
+  overdueDatabase,
+  siblingDatabase,
+} from '../../support/messages.js';
 
 const EVERYTHING = '{student}|{amount}|{balance}|{month}|{date}|{class}|{marks}|{test}';
 
-async function said(ledgers, subject, { body = EVERYTHING, language = 'en' } = {}) {
-  const academy = await ledgers.read(readAcademy);
-  const facts = await ledgers.read(readMessageData, { studentIds: [1], ...subject });
-  return messageText(body, facts, { academy, locale: createLocale(language, academy) });
+function said(ledgers, subject, options) {
+  return messageFor(ledgers, subject, { body: EVERYTHING, ...options });
 }
 
 test('a reminder asks for what is overdue, and gives the whole balance', async () => {
@@ -68,6 +79,98 @@ test('a receipt’s message keeps the balance it was issued with, and says when 
   );
 });
 
+test('a payment of 9,000 on a fee of 3,000 is for the month and an advance', async () => {
+  const ledgers = await databaseAfter([
+    { ...aClass('A', 3000), on: '2027-01-07' },
+    aSibling('Ali', 1),
+    aPayment('Ali', 9000),
+  ]);
+  expect(await messageFor(ledgers, { kind: 'receipt', receiptNo: 1 })).toContain(
+    'We received Rs 9000 for Ali (January 2027, advance)',
+  );
+});
+
+test('a family’s reminder names only the child who is overdue', async () => {
+  const ledgers = await siblingDatabase([aPayment('Ali', 1500)]);
+  expect(await said(ledgers, { kind: 'reminder', studentIds: [1, 2] })).toMatch(
+    /^Sara\|Rs 1500\|Rs 4500\|February 2027\|/,
+  );
+});
+
+test('a short family receipt names only the child whom it paid for', async () => {
+  const ledgers = await siblingDatabase([aPayment('Sara', 1000, { family: true })]);
+  expect(await said(ledgers, { kind: 'receipt', receiptNo: 1, studentIds: [2, 1] })).toMatch(
+    /^Ali\|Rs 1000\|Rs 5000\|/,
+  );
+});
+
+test('the standard reminder gives the balance only where it differs from the amount', async () => {
+  expect(await messageFor(await overdueDatabase(), { kind: 'reminder' })).toBe(REMINDER_FOR_ALI);
+  for (const language of MESSAGE_LANGUAGES) {
+    const amountsIn = async (ledgers) =>
+      (await messageFor(ledgers, { kind: 'reminder' }, { language })).match(/Rs \d+/g);
+    expect(await amountsIn(await overdueDatabase())).toEqual(['Rs 1500']);
+    expect(await amountsIn(await siblingDatabase())).toEqual(['Rs 1500', 'Rs 3000']);
+  }
+});
+
+test('an edited template keeps every word of the owner’s, and its only amount', async () => {
+  const ledgers = await overdueDatabase();
+  const inOwnWords = (body) => messageFor(ledgers, { kind: 'reminder' }, { body });
+  expect(
+    await inOwnWords('Dear {father}\n[{amount}] is due. The total balance is {balance}.'),
+  ).toBe('Dear \n[Rs 1500] is due. The total balance is Rs 1500.');
+  expect(await inOwnWords('Salam.\nThe total balance is {balance}.')).toContain('Rs 1500');
+});
+
+test('once it is set, the reminder says where to pay, in numbers that can be copied', async () => {
+  const ledgers = await overdueDatabase();
+  await ledgers.write(updateAccounts, { accountName: 'Tariq Mehmood' });
+  expect(await messageFor(ledgers, { kind: 'reminder' })).toBe(REMINDER_FOR_ALI);
+  await ledgers.write(updateAccounts, {
+    walletBNumber: '۰۳۰۰-0000009',
+    bankNumber: 'PK00 TEST 0000 0001',
+  });
+  expect(await messageFor(ledgers, { kind: 'reminder' })).toContain(
+    'You can also send it to:\nEasypaisa: 03000000009\nBank: PK00TEST00000001\nAccount name: Tariq Mehmood\nThank you',
+  );
+  await expect(ledgers.write(updateAccounts, { walletANumber: '0300 (طارق)' })).rejects.toThrow(
+    'badAccountNumber',
+  );
+});
+
+test('a family’s own language holds for a sibling admitted later, and for no one else', async () => {
+  const ledgers = await siblingDatabase([aSibling('Omar', 2)]);
+  await ledgers.write(updateMessageLanguage, 'ur');
+  await ledgers.write(updateFamilyLanguage, 2, 'roman');
+  await STEPS.addStudent(ledgers, aSibling('Zoya', 1));
+  const reminderFor = (id) => messageFor(ledgers, { kind: 'reminder', studentIds: [id] });
+  for (const id of [1, 2, 4]) expect(await reminderFor(id)).toContain('abhi baqi hain');
+  expect(await reminderFor(3)).toContain('ابھی باقی ہیں');
+  await ledgers.write(updateFamilyLanguage, 4, null);
+  expect(await reminderFor(2)).toContain('ابھی باقی ہیں');
+});
+
+test.each([
+  ['en', 'Ali was absent on 10 March 2027.', 'Here is the result for Ali.\nTest'],
+  ['ur', '10 مارچ 2027 کو Ali کی غیر حاضری', 'پیش ہے۔\nٹیسٹ'],
+  ['roman', '10 March 2027 ko Ali ki ghair haziri', 'Ali ka result yeh hai.\nTest'],
+])('a home tutor’s messages in %s name no class', async (language, absence, result) => {
+  const ledgers = await siblingDatabase();
+  const testId = await ledgers.write(createTest, {
+    title: 'Algebra',
+    classId: 1,
+    date: TODAY,
+    maxMarks: 50,
+  });
+  await ledgers.write(saveTestMarks, testId, { 1: '40' });
+  await ledgers.connection.run(`UPDATE ClassGroup SET name = ''`);
+  expect(
+    await messageFor(ledgers, { kind: 'absence', classId: 1, date: TODAY }, { language }),
+  ).toContain(absence);
+  expect(await messageFor(ledgers, { kind: 'result', testId }, { language })).toContain(result);
+});
+
 test('an absence notice gives the register’s day and class', async () => {
   expect(
     await said(await siblingDatabase(), { kind: 'absence', classId: 1, date: '2027-02-26' }),
@@ -100,7 +203,7 @@ test('an Urdu message has Western digits, no separators and no invisible marks',
   expect(await inUrdu()).toBe('1500 روپے|فروری 2027');
 });
 
-test.each(['en', 'ur'])(
+test.each(MESSAGE_LANGUAGES)(
   'the standard wording in %s uses only placeholders that get filled',
   (language) => {
     for (const kind of MESSAGE_KINDS) {
@@ -142,7 +245,7 @@ test('the log tells one day’s notice from another’s, and when each was last 
     channel: 'sms',
     day: TODAY,
   });
-  expect(await ledgers.read(readOverdueToRemind)).toMatchObject([
+  expect(await ledgers.read(readStudentsToRemind)).toMatchObject([
     { remindedOn: TODAY },
     { remindedOn: null },
   ]);
