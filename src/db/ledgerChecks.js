@@ -22,9 +22,14 @@ const BROKEN_WHEN = {
   billedTwice: `SELECT 1 FROM FeeMonth WHERE ${IS_MONTHLY_FEE} GROUP BY month, studentId HAVING count(*) > 1`,
 };
 
+// The checks that need a later schema than the first. A database is checked before its upgrade too.
+const SINCE_VERSION = { classParts: 2 };
+
 /** The names of the checks that fail; empty for a sound ledger. */
-export async function findLedgerErrors(db) {
-  const checks = Object.entries(BROKEN_WHEN).map(([name, sql]) => `EXISTS (${sql}) AS ${name}`);
+export async function findLedgerErrors(db, version = Infinity) {
+  const checks = Object.entries(BROKEN_WHEN)
+    .filter(([name]) => version >= (SINCE_VERSION[name] ?? 1))
+    .map(([name, sql]) => `EXISTS (${sql}) AS ${name}`);
   const broken = await db.first(`SELECT ${checks.join(', ')}`);
   return Object.keys(broken).filter((name) => broken[name]);
 }
