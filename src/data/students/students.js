@@ -2,6 +2,7 @@
 import { v4 as uuid } from 'uuid';
 import { insertRows, updateRows } from '../../db/bulk.js';
 import { defineWrite } from '../../db/jobs.js';
+import { searchKeysOf } from '../../lib/searchKeys.js';
 import { laterOf, monthOf, parseMonth, shiftMonth } from '../../rules/days.js';
 import { parseInput } from '../../rules/inputs.js';
 import { internationalPhone } from '../../rules/phones.js';
@@ -31,7 +32,7 @@ function withKeys(student, country) {
   return {
     ...student,
     nameKey: normalizeText(student.name),
-    searchKey: [student.name, student.fatherName, student.rollNo].map(normalizeText).join('\n'),
+    ...searchKeysOf(...[student.name, student.fatherName, student.rollNo].map(normalizeText)),
     phoneKey: internationalPhone(student.phone, country),
     phoneKey2: internationalPhone(student.phone2, country),
   };
