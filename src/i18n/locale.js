@@ -1,4 +1,5 @@
 // How amounts, dates and errors are written in each language. Digits are always Western.
+import { keepNumbersInOrder } from '../lib/scripts.js';
 import { monthOf, weekdayOf } from '../rules/days.js';
 import { formatAmount } from '../rules/money.js';
 import { Refusal } from '../rules/refusal.js';
@@ -17,7 +18,8 @@ export function createLocale(language, { currency = '', walletA, walletB, today 
   /** Keeps a phone number, a score or a sum in its left-to-right order inside Urdu. */
   const ltr = (text) => (rtl ? `\u2066${text}\u2069` : String(text));
   /** Keeps the owner's text, in either script, from reordering what stands around it. */
-  const isolate = (text) => (rtl || URDU_LETTER.test(text) ? `\u2068${text}\u2069` : text);
+  const isolate = (text) =>
+    rtl || URDU_LETTER.test(text) ? `\u2068${keepNumbersInOrder(String(text))}\u2069` : text;
 
   const list = (parts) => parts.map(isolate).join(t('common.comma'));
 
@@ -106,6 +108,6 @@ export function createLocale(language, { currency = '', walletA, walletB, today 
       parts
         .filter(Boolean)
         .map(isolate)
-        .join(rtl ? '\u200F · ' : ' · '),
+        .join(rtl && URDU_LETTER.test(parts) ? '\u200F · ' : ' · '),
   };
 }

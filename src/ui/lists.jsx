@@ -7,7 +7,7 @@ import { makeStyles } from './theme.jsx';
 import { GAP, RADIUS, TOUCH_TARGET } from './tokens.js';
 
 /**
- * A title over a `detail`, between `lead` (or an `icon`) and `trail`. With `onPress` and no `trail`
+ * A title over a `detail` (text or an element), between `lead` (or an `icon`) and `trail`. With `onPress` and no `trail`
  * it ends in a chevron. With `ticked` true or false it is a checkbox.
  */
 export function ListItem({
@@ -38,11 +38,13 @@ export function ListItem({
         <AppText kind="strong" tone={tone} lines={2} struck={struck}>
           {title}
         </AppText>
-        {detail ? (
+        {isValidElement(detail) || !detail ? (
+          detail || null
+        ) : (
           <AppText kind="secondary" lines={lead ? 1 : undefined}>
             {detail}
           </AppText>
-        ) : null}
+        )}
       </VStack>
       {trail === undefined && onPress && !tickable ? (
         <AppIcon name="chevron-forward" size={18} />

@@ -5,22 +5,22 @@ import { useLocale } from '@/i18n/useLocale.js';
 import { usePro } from '@/state/pro.js';
 import { ListGroup, ListItem, PageFrame, ScrollBody, StatusTag } from '@/ui/index.js';
 
+// The jobs needed most often come first.
 const GROUPS = [
   [
-    { name: 'attendance', route: '/attendance', icon: 'checkmark-done' },
     { name: 'tests', route: '/tests', icon: 'school-outline' },
+    { name: 'reminders', route: '/reminders', icon: 'chatbubbles-outline', needsPro: true },
+    { name: 'duesList', route: '/dues-list', icon: 'list-outline' },
   ],
   [
     { name: 'expenses', route: '/expenses', icon: 'receipt-outline' },
-    { name: 'duesList', route: '/dues-list', icon: 'list-outline' },
     { name: 'reports', route: '/reports', icon: 'bar-chart-outline', needsPro: true },
     { name: 'history', route: '/history', icon: 'time-outline' },
   ],
   [
-    { name: 'reminders', route: '/reminders', icon: 'chatbubbles-outline', needsPro: true },
     { name: 'templates', route: '/templates', icon: 'chatbox-ellipses-outline' },
+    { name: 'settings', route: '/settings', icon: 'settings-outline' },
   ],
-  [{ name: 'settings', route: '/settings', icon: 'settings-outline' }],
 ];
 
 export default function MoreScreen() {

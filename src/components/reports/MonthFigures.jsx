@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { useLocale } from '@/i18n/useLocale.js';
 import { divideHalfUp } from '@/rules/money.js';
-import { FigureRow, FigureText, HStack, PercentBar, Separator, VStack } from '@/ui/index.js';
+import { FigureText, HStack, PercentBar, Separator, VStack } from '@/ui/index.js';
 
 export function MonthFigures({ figures }) {
   const { t, money } = useLocale();
@@ -25,11 +25,11 @@ export function MonthFigures({ figures }) {
         <FigureText {...figure('paid')} tone="good" />
         <FigureText {...figure('outstanding')} tone={outstanding ? 'bad' : 'text'} />
       </HStack>
-      <VStack>
-        <Separator />
-        {arrears > 0 && <FigureRow {...figure('arrears')} tone="bad" />}
-        <FigureRow {...figure('collected', '/collected?')} />
-      </VStack>
+      <Separator />
+      <HStack spread wrap>
+        <FigureText {...figure('collected', '/collected?')} />
+        {arrears > 0 && <FigureText {...figure('arrears')} tone="bad" />}
+      </HStack>
     </VStack>
   );
 }

@@ -1,8 +1,9 @@
 // A student's row: who they are, and where their account stands.
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '@/i18n/useLocale.js';
 import { balanceStatus } from '@/rules/fees.js';
-import { AppText, ListItem, StatusTag, VStack } from '@/ui/index.js';
+import { AppText, HStack, ListItem, StatusTag, VStack } from '@/ui/index.js';
 import { StudentAvatar } from './StudentAvatar.jsx';
 
 export const STATUS_TONES = {
@@ -20,20 +21,46 @@ export function goToStudent(studentId) {
 
 /** Takes ListItem's props too. It ends in the student's balance unless given another `trail`. */
 export function StudentListItem({ student, onPress, ticked, detail, trail }) {
-  const { t, joinDetails } = useLocale();
-  const { name, rollNo, fatherName, status, classNames = [] } = student;
   return (
     <ListItem
-      title={name}
-      detail={
-        detail ??
-        joinDetails(status === 'left' && t('status.left'), rollNo, fatherName, ...classNames)
-      }
+      title={student.name}
+      detail={detail ?? <StudentDetails student={student} />}
       lead={<StudentAvatar student={student} />}
       trail={trail === undefined ? <BalanceStatus student={student} /> : trail}
       ticked={ticked}
       onPress={onPress}
     />
+  );
+}
+
+/** What tells namesakes apart. Each part is its own text, so a long one is cut at its own end. */
+function StudentDetails({ student: { rollNo, fatherName, status, feeDay, classNames = [] } }) {
+  const { t, list } = useLocale();
+  return (
+    <>
+      <DetailLine text={list(classNames)} uncut={rollNo && t('student.roll', { rollNo })} />
+      <DetailLine
+        text={fatherName}
+        uncut={
+          status === 'left' ? t('status.left') : feeDay && t('student.ownFeeDay', { day: feeDay })
+        }
+      />
+    </>
+  );
+}
+
+function DetailLine({ text, uncut }) {
+  const line = (part, style) => (
+    <AppText kind="secondary" lines={1} style={style}>
+      {part}
+    </AppText>
+  );
+  if (!text || !uncut) return text || uncut ? line(text || uncut) : null;
+  return (
+    <HStack>
+      {line(text)}
+      {line(uncut, styles.uncut)}
+    </HStack>
   );
 }
 
@@ -56,3 +83,5 @@ export function AmountAndStatus({ amount, status, tone = STATUS_TONES[status] })
     </VStack>
   );
 }
+
+const styles = StyleSheet.create({ uncut: { flexShrink: 0, maxWidth: '70%' } });

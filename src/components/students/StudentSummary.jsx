@@ -1,4 +1,5 @@
-// The top of the student's page: who they are, what they owe or have in advance, and the main actions.
+// The top of the student's page: who they are, what they owe, and the main actions.
+import { StyleSheet } from 'react-native';
 import { TextButton } from '@/components/common/TextButton.jsx';
 import { usePdfButton } from '@/components/common/usePdfButton.js';
 import { LastMessage } from '@/components/messages/LastMessage.jsx';
@@ -12,94 +13,94 @@ import { balanceStatus } from '@/rules/fees.js';
 import {
   AppButton,
   AppText,
-  FigureGroup,
   FigureText,
+  GAP,
   HStack,
-  Separator,
   StatusTag,
   Surface,
   VStack,
 } from '@/ui/index.js';
+import { CallButton } from './CallButton.jsx';
 import { StudentAvatar } from './StudentAvatar.jsx';
 import { STATUS_TONES } from './StudentListItem.jsx';
 
+const STATEMENT_PDF = { read: readStatement, render: statementPdf };
+
 export function StudentSummary({ student }) {
   const { t, money, date, joinDetails, ltr } = useLocale();
-  const { owes, overdue, credit, monthlyFee, rollNo, phone } = student;
+  const { monthlyFee, rollNo, feeDay } = student;
+  const phones = [student.phone, student.phone2].filter(Boolean);
   const lines = [
-    student.fatherName,
-    phone && ltr(phone),
+    joinDetails(student.fatherName, rollNo && t('student.roll', { rollNo })),
+    joinDetails(...phones.map(ltr)),
     joinDetails(
-      rollNo && t('student.roll', { rollNo }),
       monthlyFee !== null && t('classes.feeAMonth', { amount: money(monthlyFee) }),
+      feeDay && t('student.ownFeeDay', { day: feeDay }),
     ),
     student.notes,
   ];
   return (
-    <Surface>
+    <Surface style={styles.card}>
       <HStack gap="md">
         <StudentAvatar student={student} size="large" />
         <VStack grow align="start">
-          <AppText kind="heading">{student.name}</AppText>
-          {lines.filter(Boolean).map((line) => (
-            <AppText key={line} kind="secondary">
-              {line}
-            </AppText>
-          ))}
+          {lines.map((line, index) =>
+            line ? (
+              <AppText key={index} kind="secondary">
+                {line}
+              </AppText>
+            ) : null,
+          )}
           {student.status === 'left' && (
             <StatusTag tone="secondary">
               {t('student.leftOn', { date: date(student.leftDate) })}
             </StatusTag>
           )}
         </VStack>
+        {phones.length > 0 && <CallButton student={student} />}
       </HStack>
-      <Separator />
-      <FigureGroup>
-        <FigureText
-          kind="figure"
-          label={t('fees.owed')}
-          value={money(owes)}
-          tone={owes ? STATUS_TONES[balanceStatus(student)] : 'text'}
+      <HStack wrap gap="md" style={styles.balance}>
+        <AmountOwed student={student} />
+        <AppButton
+          icon="cash-outline"
+          title={t('payments.add')}
+          style={styles.pay}
+          onPress={() => startPayment(student.id)}
         />
-        {overdue > 0 ? (
-          <FigureText kind="figure" label={t('status.overdue')} value={money(overdue)} tone="bad" />
-        ) : (
-          <FigureText
-            kind="figure"
-            label={t('status.advance')}
-            value={money(credit)}
-            tone={credit ? 'good' : 'secondary'}
-          />
-        )}
-      </FigureGroup>
-      <AppButton
-        icon="cash-outline"
-        title={t('payments.add')}
-        onPress={() => startPayment(student.id)}
-      />
-      <ParentActions student={student} />
+      </HStack>
+      <HStack even gap="none">
+        <TextButton {...useReminderButton([student])} title={t('messages.remind')} />
+        <TextButton {...usePdfButton(STATEMENT_PDF, student.id)} title={t('pdf.shareStatement')} />
+      </HStack>
+      <PhoneHint student={student} />
+      <LastMessage studentId={student.id} />
     </Surface>
   );
 }
 
-function ParentActions({ student }) {
-  const { t } = useLocale();
+function AmountOwed({ student }) {
+  const { t, money } = useLocale();
+  const { owes, overdue } = student;
+  if (owes === 0) return <StatusTag tone="good">{t('fees.nothingOwed')}</StatusTag>;
   return (
     <VStack>
-      <HStack even gap="none">
-        <TextButton {...useReminderButton([student])} title={t('messages.remind')} />
-        <TextButton
-          {...usePdfButton({ read: readStatement, render: statementPdf }, student.id)}
-          title={t('pdf.shareStatement')}
-        />
-      </HStack>
-      <PhoneHint student={student} />
-      {student.owes === 0 && (
-        <AppText kind="secondary" centered>
-          {t('refused.nothingToRemind')}
+      <FigureText
+        kind="figure"
+        label={t('fees.owed')}
+        value={money(owes)}
+        tone={STATUS_TONES[balanceStatus(student)]}
+      />
+      {overdue > 0 && overdue < owes && (
+        <AppText kind="secondary" tone="bad">
+          {t('fees.overduePart', { amount: money(overdue) })}
         </AppText>
       )}
-      <LastMessage studentId={student.id} />
     </VStack>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: GAP.xs },
+  balance: { marginTop: GAP.sm },
+  pay: { flexGrow: 1 },
+});
