@@ -10,6 +10,7 @@ import { EARLIEST_DAY, LATEST_DAY, dayOf } from '../../src/rules/days.js';
 import { MINOR } from '../../src/rules/money.js';
 import { Refusal } from '../../src/rules/refusal.js';
 import { openNodeDatabase } from '../nodeDatabase.js';
+import { describeReminders } from './messages.js';
 import { withStartFile } from './start.js';
 import { STEPS } from './steps.js';
 import { describeTeachers } from './teachers.js';
@@ -78,6 +79,7 @@ async function describeClasses(db) {
 // The reads that a history can ask for under `report`.
 const REPORTS = {
   classes: describeClasses,
+  reminders: describeReminders,
   teachers: describeTeachers,
 };
 

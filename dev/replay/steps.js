@@ -17,6 +17,7 @@ import { markLeft, restoreStudent } from '../../src/data/students/leaving.js';
 import { createStudentWithCharge, updateStudentDetails } from '../../src/data/students/students.js';
 import { DEFAULT_TIMETABLE } from '../../src/rules/classes.js';
 import { dueOf, idNamed, studentOf } from './lookups.js';
+import { MESSAGE_STEPS } from './messages.js';
 import { TEACHER_STEPS } from './teachers.js';
 
 function given(fields) {
@@ -46,6 +47,7 @@ async function studentFields(gate, step) {
 }
 
 export const STEPS = {
+  ...MESSAGE_STEPS,
   open: (gate) => gate.write(catchUpBilling),
   settings: (gate, { feeDay, graceDays }) =>
     gate.write(updateAcademy, given({ feeDay, graceDays })),

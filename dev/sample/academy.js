@@ -17,6 +17,7 @@ import { DEFAULT_TIMETABLE } from '../../src/rules/classes.js';
 import { dayInMonth, monthOf, shiftDay, shiftMonth, weekdayOf } from '../../src/rules/days.js';
 import { WAS_ABSENT } from '../../src/rules/marks.js';
 import { MINOR } from '../../src/rules/money.js';
+import { fillSampleMessages } from './messages.js';
 import { ACADEMY, BOYS, CHAPTER, COURSES, FATHERS, GIRLS, NOTES, SURNAMES } from './names.js';
 import { seededRandom } from './random.js';
 import { createSampleTeachers, paySampleTeachers } from './teachers.js';
@@ -55,6 +56,7 @@ export const fillSampleAcademy = defineWrite(
       term.students.slice(students).map(({ id }) => id),
       { waiveLastMonth: true },
     );
+    await fillSampleMessages(gate);
   },
 );
 

@@ -1,6 +1,6 @@
 // All text and icons.
 import { Ionicons } from '@react-native-vector-icons/ionicons';
-import { Children } from 'react';
+import { Children, isValidElement } from 'react';
 import { Platform, Text } from 'react-native';
 import { keepNumbersInOrder, scriptOf, splitAtUrdu } from '../lib/scripts.js';
 import { makeStyles, typeface, useTheme } from './theme.jsx';

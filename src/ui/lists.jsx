@@ -1,4 +1,5 @@
 // Rows, and the virtualised list that draws them as one card.
+import { isValidElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { AppIcon, AppText } from './AppText.jsx';
 import { Touchable } from './buttons.jsx';

@@ -75,8 +75,10 @@ const TOURS = {
   ],
   parents: [
     ['/absentees?classId=1'],
-    ['/reminders', 'bulkReminders.begin', 'bulkReminders.skip', 'bulkReminders.stop'],
-    ['/templates', 'templates.kinds.reminder'],
+    ['/reminders', 'bulkReminders.begin', 'round.skip', 'round.stop'],
+    ['/promises', /^(Will pay today|آج کا وعدہ)/],
+    ['/notice', 'notices.types.time', 'notices.types.other'],
+    ['/templates', 'templates.kinds.reminder', 'common.close', 'accounts.title'],
     ['/student/1', 'student.tabs.results', 'resultCards.share'],
     ['/dues-list'],
     ['/reports'],

@@ -6,6 +6,7 @@ import { FirstSteps } from '@/components/home/FirstSteps.jsx';
 import { CollectedToday, ThisMonth } from '@/components/home/HomeTotals.jsx';
 import { QuickTiles } from '@/components/home/QuickTiles.jsx';
 import { TodaysClasses } from '@/components/home/TodaysClasses.jsx';
+import { DuePromises } from '@/components/messages/DuePromises.jsx';
 import { FeesDueToday } from '@/components/students/FeesDueToday.jsx';
 import { TodaysLessons } from '@/components/students/TodaysLessons.jsx';
 import { readHome } from '@/data/home/home.js';
@@ -43,6 +44,7 @@ function HomeSections({ home }) {
       {home.hasStudents && <TodaysLessons />}
       {home.hasClasses && <TodaysClasses classes={home.classes} />}
       <FeesDueToday />
+      <DuePromises />
       <BackupNotice />
       {!home.hasStudents && <CollectedToday {...home} />}
       <ThisMonth {...home} />

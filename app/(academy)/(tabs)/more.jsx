@@ -10,6 +10,7 @@ const GROUPS = [
   [
     { name: 'tests', route: '/tests', icon: 'school-outline' },
     { name: 'reminders', route: '/reminders', icon: 'chatbubbles-outline', needsPro: true },
+    { name: 'notice', route: '/notice', icon: 'megaphone-outline' },
     { name: 'duesList', route: '/dues-list', icon: 'list-outline' },
   ],
   [

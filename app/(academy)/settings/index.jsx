@@ -2,6 +2,7 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useLastBackupText } from '@/components/backup/lastBackup.jsx';
+import { AccountsRow } from '@/components/messages/AccountsRow.jsx';
 import { ProStatus } from '@/components/pro/ProStatus.jsx';
 import { ErrorLogRow } from '@/components/settings/ErrorLogRow.jsx';
 import { LanguagePicker } from '@/components/settings/LanguagePicker.jsx';
@@ -35,6 +36,7 @@ export default function SettingsScreen() {
             )}
             onPress={() => router.push('/settings/academy')}
           />
+          <AccountsRow />
           <ListItem
             icon="cloud-upload-outline"
             title={t('backup.title')}

@@ -6,6 +6,7 @@ import { ReadPage } from '@/components/common/ReadResult.jsx';
 import { StudentResultsTab } from '@/components/exams/StudentResultsTab.jsx';
 import { StudentFeesTab } from '@/components/fees/StudentFeesTab.jsx';
 import { StudentHistoryTab } from '@/components/history/StudentHistoryTab.jsx';
+import { PromiseButton } from '@/components/messages/PromiseButton.jsx';
 import { StudentPaymentsTab } from '@/components/payments/StudentPaymentsTab.jsx';
 import { FamilyRow } from '@/components/students/FamilyRow.jsx';
 import { StudentMenu } from '@/components/students/StudentMenu.jsx';
@@ -13,7 +14,7 @@ import { StudentSummary } from '@/components/students/StudentSummary.jsx';
 import { readStudentWithFamily } from '@/data/students/families.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { PageFrame, UnderlinedTabs, openSheet } from '@/ui/index.js';
+import { FigureText, HStack, PageFrame, UnderlinedTabs, openSheet } from '@/ui/index.js';
 
 const TABS = {
   fees: StudentFeesTab,
@@ -52,17 +53,35 @@ function StudentPage({ student, family }) {
   const header = (
     <>
       <StudentSummary student={student} />
-      <FamilyRow family={family} />
+
       <UnderlinedTabs
         options={Object.keys(TABS).map((value) => ({ value, label: t(`student.tabs.${value}`) }))}
         value={tab}
         onChange={setTab}
       />
+      {tab === 'fees' && <AccountLines student={student} family={family} />}
     </>
   );
   return (
     <PageFrame title={student.name} detail={joinDetails(...student.classNames)} actions={actions}>
       <Tab student={student} header={header} />
     </PageFrame>
+  );
+}
+
+function AccountLines({ student, family }) {
+  const { t, money } = useLocale();
+  return (
+    <>
+      <HStack spread wrap>
+        <FigureText
+          label={t('status.advance')}
+          value={money(student.credit)}
+          tone={student.credit ? 'good' : 'secondary'}
+        />
+        <PromiseButton student={student} />
+      </HStack>
+      <FamilyRow family={family} />
+    </>
   );
 }

@@ -10,7 +10,7 @@ export function paymentKey({ receiptNo, refundId, cancelled }) {
 }
 
 /** An `entry` with `names` is titled by them; one without, by its receipt number. */
-export function PaymentListItem({ entry, undated }) {
+export function PaymentListItem({ entry, undated, studentId }) {
   const { t, money, method, shortDay, joinDetails, list } = useLocale();
   const { receiptNo, refundId, amount, names, cancelled } = entry;
   const what = refundId ? t('refund.one') : t('payments.receipt', { number: receiptNo });
@@ -29,7 +29,7 @@ export function PaymentListItem({ entry, undated }) {
 
   function openDetails() {
     if (refundId) openSheet(RefundDetailsSheet, { refundId });
-    else openSheet(cancelled ? CancelledReceiptSheet : ReceiptSheet, { receiptNo });
+    else openSheet(cancelled ? CancelledReceiptSheet : ReceiptSheet, { receiptNo, studentId });
   }
 
   return (

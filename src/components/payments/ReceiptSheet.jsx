@@ -3,6 +3,7 @@ import { DeletionSheet } from '@/components/common/DeletionSheet.jsx';
 import { ReadResult, ReadSheet } from '@/components/common/ReadResult.jsx';
 import { useAction } from '@/components/common/actions.js';
 import { BalanceAfter } from '@/components/fees/LedgerChanges.jsx';
+import { PromiseButton } from '@/components/messages/PromiseButton.jsx';
 import { deletePayment } from '@/data/payments/corrections.js';
 import { readReceipt } from '@/data/payments/receipts.js';
 import { useLocale } from '@/i18n/useLocale.js';
@@ -24,20 +25,23 @@ import { CorrectOrDelete } from './CorrectOrDelete.jsx';
 import { CorrectPaymentSheet } from './CorrectPaymentSheet.jsx';
 import { ReceiptSharing } from './ReceiptSharing.jsx';
 
-export function ReceiptSheet({ receiptNo, justSaved }) {
+/** `studentId` is the child from whose page it was opened, if it was. */
+export function ReceiptSheet({ receiptNo, justSaved, studentId }) {
   return (
     <ReadSheet
       result={useRead(readReceipt, receiptNo)}
       title={useLocale().t('payments.receipt', { number: receiptNo })}
     >
-      {(receipt) => <IssuedReceipt receipt={receipt} justSaved={justSaved} />}
+      {(receipt) => <IssuedReceipt receipt={receipt} justSaved={justSaved} studentId={studentId} />}
     </ReadSheet>
   );
 }
 
-function IssuedReceipt({ receipt, justSaved }) {
+function IssuedReceipt({ receipt, justSaved, studentId }) {
   const { t, money, method, shortDay, joinDetails, list, ltr } = useLocale();
   const students = receipt.parts.map((part) => part.student);
+  const paidFor = receipt.parts.filter((part) => part.amount > 0);
+  const stillOwing = justSaved && students.find(({ owes }) => owes > 0);
   const number = t('payments.receipt', { number: receipt.receiptNo });
   const [undo, undoing] = useAction(async () => {
     await runWrite(deletePayment, receipt.receiptNo);
@@ -65,7 +69,7 @@ function IssuedReceipt({ receipt, justSaved }) {
   return (
     <SheetFrame
       title={justSaved ? t('payments.saved') : number}
-      detail={list(students.map(({ name }) => name))}
+      detail={list(paidFor.map((part) => part.student.name))}
       lead={
         <AppIcon
           name={justSaved ? 'checkmark-circle' : 'receipt-outline'}
@@ -75,7 +79,7 @@ function IssuedReceipt({ receipt, justSaved }) {
       }
       footer={
         <>
-          <ReceiptSharing receiptNo={receipt.receiptNo} students={students} />
+          <ReceiptSharing receiptNo={receipt.receiptNo} students={students} studentId={studentId} />
           {actions}
         </>
       }
@@ -91,6 +95,12 @@ function IssuedReceipt({ receipt, justSaved }) {
       ) : null}
       {receipt.note ? <AppText>{receipt.note}</AppText> : null}
       <AllocationList label={t('payments.itPaid')} parts={receipt.parts} students={students} />
+      {stillOwing && (
+        <PromiseButton
+          student={stillOwing}
+          onSaved={() => openSheet(ReceiptSheet, { receiptNo: receipt.receiptNo, justSaved })}
+        />
+      )}
     </SheetFrame>
   );
 }

@@ -20,7 +20,7 @@ export function StudentPaymentsTab({ student, header }) {
           detail={t('payments.noneHint')}
         />
       }
-      renderRow={(entry) => <PaymentListItem entry={entry} />}
+      renderRow={(entry) => <PaymentListItem entry={entry} studentId={student.id} />}
     />
   );
 }

@@ -1,6 +1,7 @@
 // The less frequent things to do for a student.
 import { useAction } from '@/components/common/actions.js';
 import { startResultCard } from '@/components/exams/ResultCardSheet.jsx';
+import { FamilyLanguageSheet } from '@/components/messages/FamilyLanguageSheet.jsx';
 import { RefundSheet } from '@/components/payments/RefundSheet.jsx';
 import { updateNotSibling } from '@/data/students/families.js';
 import { useLocale } from '@/i18n/useLocale.js';
@@ -26,6 +27,11 @@ export function StudentMenu({ student }) {
             icon: 'ribbon-outline',
             title: t('resultCards.share'),
             onPress: () => startResultCard(student),
+          },
+          {
+            icon: 'language-outline',
+            title: t('templates.language'),
+            onPress: () => openSheet(FamilyLanguageSheet, { student }),
           },
           student.credit > 0 && {
             icon: 'return-down-back-outline',

@@ -6,6 +6,7 @@ import { goToPhoneField } from '@/components/messages/PhoneHint.jsx';
 import { useReminderButton } from '@/components/messages/useMessageButton.js';
 import { startPayment } from '@/components/payments/PaymentSheet.jsx';
 import { useLocale } from '@/i18n/useLocale.js';
+import { messagePhone } from '@/rules/recipients.js';
 import {
   AppIcon,
   AppText,
@@ -83,7 +84,7 @@ function SwipeActions({ student, onUsed }) {
 function SwipeReminder({ student, onUsed }) {
   const { t } = useLocale();
   const { icon, disabled, onPress } = useReminderButton([student]);
-  if (student.owes > 0 && !student.phoneKey)
+  if (student.owes > 0 && !messagePhone(student))
     return (
       <SwipeButton
         title={t('messages.addPhone')}

@@ -98,6 +98,7 @@ export default {
     duesList: 'Dues list',
     reports: 'Reports',
     reminders: 'Bulk reminders',
+    notice: 'Notice to parents',
     templates: 'Message templates',
     settings: 'Settings',
     history: 'History',

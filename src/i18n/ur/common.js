@@ -98,6 +98,7 @@ export default {
     duesList: 'بقایا جات کی فہرست',
     reports: 'رپورٹیں',
     reminders: 'سب کو یاد دہانی',
+    notice: 'والدین کے لیے اعلان',
     templates: 'پیغامات کے نمونے',
     settings: 'سیٹنگز',
     history: 'تبدیلیاں',
