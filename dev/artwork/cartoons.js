@@ -1,7 +1,8 @@
-// The 24 student cartoons. The girls and boys are Open Peeps by Pablo Stanley (CC0).
+// The student cartoons. The girls and boys are Open Peeps by Pablo Stanley (CC0).
 import { createAvatar } from '@dicebear/core';
 import * as openPeeps from '@dicebear/open-peeps';
 import { characters } from './characters.js';
+import { neutralFigures } from './figures.js';
 
 const GROUNDS = ['#FBEFCF', '#DCE8FA', '#D9F0E1', '#E8E1F7', '#FBE1DF'];
 const SKIN = { fair: 'f0c49c', wheat: 'e0ac7e', tan: 'd09a68', brown: 'bc8456' };
@@ -47,9 +48,9 @@ function child({ head, face, skin, clothes, glasses }) {
   return `<image href="${avatar.toDataUri()}" width="144" height="144"/>`;
 }
 
-/** Eight for any child, then eight girls, then eight boys. */
+/** Eight for young children, eight girls, eight boys, then the defaults. A student keeps an index into this. */
 export function cartoons() {
-  return [...characters(), ...GIRLS.map(child), ...BOYS.map(child)].map(
+  return [...characters(), ...GIRLS.map(child), ...BOYS.map(child), ...neutralFigures()].map(
     (figure, index) => `<svg viewBox="0 0 144 144">
       <rect width="144" height="144" fill="${GROUNDS[index % GROUNDS.length]}"/>${figure}
     </svg>`,

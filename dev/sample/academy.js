@@ -103,7 +103,6 @@ async function createSampleStudents({ gate, random, language, classes }, count) 
       discountType,
       discountValue,
       joinDate: gate.today,
-      avatarIndex: (girl ? 8 : 16) + random.upTo(8),
       ability: 22 + random.upTo(20),
     };
   });
