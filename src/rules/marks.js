@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { sumBy } from '../lib/lists.js';
 import { parseDay } from './days.js';
 import { parsedBy, requiredText, wholeBetween } from './inputs.js';
+import { someIds } from './listInputs.js';
 import { divideHalfUp, plainNumber } from './money.js';
 import { Refusal } from './refusal.js';
 
@@ -18,6 +19,17 @@ export const testSchema = v.object({
   date: parsedBy(parseDay),
   maxMarks: wholeBetween(1, 10_000),
 });
+
+/** A new test can be set for several classes at once. */
+export const newTestsSchema = v.object({
+  ...v.omit(testSchema, ['classId']).entries,
+  classIds: someIds('classesMissing'),
+});
+
+/** A test's own title, or "Round 1 (Maths)" for a subject of an exam. */
+export function fullTestTitle({ title, examName }) {
+  return examName ? `${examName} (${title})` : title;
+}
 
 /** Typed marks in hundredths, or null for a blank. */
 export function parseMarks(typed, maxMarks) {
@@ -43,11 +55,12 @@ export function marksOutOf(marks, maxMarks) {
   return `${formatMarks(marks)}/${maxMarks}`;
 }
 
+/** Null for an absence. */
 export function marksPercent(marks, maxMarks) {
-  return divideHalfUp(marks, maxMarks);
+  return marks === null ? null : divideHalfUp(marks, maxMarks);
 }
 
-/** The mean `marks` and `percent` of those who sat the test; null if no one has marks. */
+/** The mean `marks` and `percent` of those who sat the test, and the `highest`; null if no one did. */
 export function classAverage(students, maxMarks) {
   const sat = students.filter(({ marks }) => marks !== null);
   if (sat.length === 0) return null;
@@ -55,6 +68,7 @@ export function classAverage(students, maxMarks) {
   return {
     marks: divideHalfUp(total, sat.length),
     percent: marksPercent(total, maxMarks * sat.length),
+    highest: Math.max(...sat.map(({ marks }) => marks)),
   };
 }
 
@@ -63,4 +77,16 @@ export function inRankOrder(students) {
   const last = students.length + 1;
   const place = ({ rank, absent }) => rank ?? last + Number(Boolean(absent));
   return [...students].sort((one, other) => place(one) - place(other));
+}
+
+/** Tests, exams or results. Those of one day keep the order that they came in. */
+export function newestFirst(dated) {
+  return [...dated].sort(
+    (one, other) => Number(one.date < other.date) - Number(one.date > other.date),
+  );
+}
+
+/** The first three, which lists and documents pick out. */
+export function isTopPosition(position) {
+  return position !== null && position <= 3;
 }

@@ -9,16 +9,26 @@ import {
   classAverage,
   formatMarks,
   inRankOrder,
+  newTestsSchema,
   parseMarks,
   testSchema,
 } from '../../rules/marks.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
 import { CLASS_STUDENT_COLUMNS, classStudentsSql } from '../classes/classStudents.js';
-import { readClasses } from '../classes/classes.js';
+import { readClassesToTest } from '../classes/classes.js';
+import { clearOpened } from '../messages/messageLog.js';
 
-const TESTS = `
-  SELECT t.*, c.name AS className, (SELECT count(*) FROM Mark WHERE testId = t.id) AS entered
+export const TESTS = `
+  SELECT t.*, c.name AS className, (SELECT name FROM Exam WHERE id = t.examId) AS examName,
+    (SELECT count(*) FROM Mark WHERE testId = t.id) AS entered
   FROM Test t JOIN ClassGroup c ON c.id = t.classId`;
+
+/** SQL for how many students test `t` is for. One dated before anyone joined is for today's class. */
+export const STUDENTS_ON_TEST_DAY = `
+  SELECT coalesce(
+    nullif(count(DISTINCT iif(t.date BETWEEN since AND coalesce(until, t.date), studentId, NULL)), 0),
+    sum(until IS NULL), 0
+  ) FROM EnrollmentSpan WHERE classId = t.classId`;
 
 /** The marks of whole tests, each with its `rank`, which ties share. */
 function rankedMarks(testIds) {
@@ -31,13 +41,13 @@ export async function readTest(db, testId) {
   return requireRecord(await db.first(`${TESTS} WHERE t.id = ?`, [testId]));
 }
 
-/** The newest `limit` tests of one class, or of them all. */
+/** The newest `limit` single tests of one class, or of them all. */
 export function readTests(db, { classId = null, limit = -1 }) {
   const order = 'ORDER BY t.date DESC, t.id DESC';
   return db.all(
     `${TESTS} WHERE t.id IN (
        SELECT t.id FROM ClassGroup c CROSS JOIN Test t ON t.classId = c.id
-       WHERE NOT c.deleted AND c.id = coalesce(?, c.id) ${order} LIMIT ?
+       WHERE NOT c.deleted AND c.id = coalesce(?, c.id) AND t.examId IS NULL ${order} LIMIT ?
      ) ${order}`,
     [classId, limit],
   );
@@ -49,22 +59,74 @@ export const createTest = defineWrite(async (db, typed) => {
   return (await insertRows(db, 'Test', [test], 'RETURNING id'))[0].id;
 });
 
-export const updateTest = defineWrite(async (db, testId, typed) => {
-  const test = parseInput(testSchema, typed);
-  const { classId, entered } = await readTest(db, testId);
-  const { highest } = await db.first('SELECT max(marks) AS highest FROM Mark WHERE testId = ?', [
-    testId,
-  ]);
-  if (highest > test.maxMarks * 100) {
-    throw new Refusal('belowEnteredMark', { highest: formatMarks(highest), field: 'maxMarks' });
-  }
-  if (entered > 0 && test.classId !== classId)
-    throw new Refusal('testHasMarks', { field: 'classId' });
-  await updateRows(db, 'Test', [{ ...test, id: testId }]);
+/** The same test for each of several classes. Gives their ids. */
+export const createTests = defineWrite(async (db, typed) => {
+  const { classIds, ...test } = parseInput(newTestsSchema, typed);
+  const ids = [];
+  for (const classId of classIds) ids.push(await createTest(db, { ...test, classId }));
+  return ids;
 });
 
+/** A result that has changed is to be sent again, so its message no longer counts as opened. */
+async function clearResultTicks(db, { id, examId }, studentIds) {
+  await clearOpened(db, { kind: 'result', testId: id, studentIds });
+  if (examId) await clearOpened(db, { kind: 'result', examId, studentIds });
+}
+
+function readTestMarks(db, testId) {
+  return db.all('SELECT studentId, marks, absent FROM Mark WHERE testId = ?', [testId]);
+}
+
+/** Makes the same `changes` to each test. `field` is where the form has their maximum. */
+export async function changeTests(db, tests, changes, field) {
+  for (const test of tests.filter(({ maxMarks }) => maxMarks !== (changes.maxMarks ?? maxMarks))) {
+    const entered = await readTestMarks(db, test.id);
+    const highest = Math.max(...entered.map(({ marks }) => marks));
+    if (highest > changes.maxMarks * 100)
+      throw new Refusal('belowEnteredMark', { highest: formatMarks(highest), field });
+    await clearResultTicks(
+      db,
+      test,
+      entered.map(({ studentId }) => studentId),
+    );
+  }
+  await updateRows(
+    db,
+    'Test',
+    tests.map(({ id }) => ({ ...changes, id })),
+  );
+}
+
+/** The subject and the class of an exam's test are changed through the exam. */
+export const updateTest = defineWrite(async (db, testId, typed) => {
+  const { title, classId, ...changes } = parseInput(testSchema, typed);
+  const test = await readTest(db, testId);
+  if (test.entered > 0 && classId !== test.classId)
+    throw new Refusal('testHasMarks', { field: 'classId' });
+  await changeTests(db, [test], test.examId ? changes : { ...changes, title, classId }, 'maxMarks');
+});
+
+export async function deleteTests(db, tests) {
+  for (const test of tests) {
+    const entered = await readTestMarks(db, test.id);
+    await clearResultTicks(
+      db,
+      test,
+      entered.map(({ studentId }) => studentId),
+    );
+    await db.run('DELETE FROM Test WHERE id = ?', [test.id]);
+  }
+}
+
+/** An exam goes with its last test. Gives the `tests` and the `examId` that went. */
 export const deleteTest = defineWrite(async (db, testId) => {
-  await db.run('DELETE FROM Test WHERE id = ?', [testId]);
+  const test = await readTest(db, testId);
+  await deleteTests(db, [test]);
+  const emptied = await db.run(
+    'DELETE FROM Exam WHERE id = $id AND NOT EXISTS (SELECT 1 FROM Test WHERE examId = $id)',
+    { id: test.examId },
+  );
+  return { tests: [test], examId: emptied ? test.examId : null };
 });
 
 /** The test and its students in roll order, each with `marks`, `absent` and `rank`, or nulls. */
@@ -77,48 +139,63 @@ export async function readMarksSheet(db, testId) {
   return { test, students };
 }
 
+/** Later arrivals with no marks are left out. */
 export async function readRanking(db, testId) {
   const { test, students } = await readMarksSheet(db, testId);
-  return { test, students: inRankOrder(students), average: classAverage(students, test.maxMarks) };
+  return {
+    test,
+    students: inRankOrder(students.filter(({ apart }) => !apart)),
+    average: classAverage(students, test.maxMarks),
+  };
 }
 
 /** `typed` gives text or WAS_ABSENT by student id. A blank clears a mark; others are untouched. */
 export const saveTestMarks = defineWrite(async (db, testId, typed) => {
-  const { maxMarks } = await readTest(db, testId);
-  const rows = Object.entries(typed).map(([id, text]) => {
-    const absent = text === WAS_ABSENT;
-    return {
-      testId,
-      studentId: Number(id),
-      absent,
-      marks: absent ? null : parseMarks(text, maxMarks),
-    };
-  });
+  const test = await readTest(db, testId);
+  const stored = new Map((await readTestMarks(db, testId)).map((row) => [row.studentId, row]));
+  const changed = Object.entries(typed)
+    .map(([id, text]) => {
+      const absent = text === WAS_ABSENT;
+      return {
+        testId,
+        studentId: Number(id),
+        absent,
+        marks: absent ? null : parseMarks(text, test.maxMarks),
+      };
+    })
+    .filter(({ studentId, absent, marks }) => {
+      const before = stored.get(studentId) ?? { marks: null };
+      return absent !== Boolean(before.absent) || marks !== before.marks;
+    });
+  const studentIds = changed.map((row) => row.studentId);
   await db.run(`DELETE FROM Mark WHERE testId = ? AND studentId IN ${jsonList('?')}`, [
     testId,
-    JSON.stringify(rows.map((row) => row.studentId)),
+    JSON.stringify(studentIds),
   ]);
   await insertRows(
     db,
     'Mark',
-    rows.filter((row) => row.absent || row.marks !== null),
+    changed.filter((row) => row.absent || row.marks !== null),
   );
+  await clearResultTicks(db, test, studentIds);
 });
 
 /**
  * These students' results, newest test first, with how many `sat` each test. A `testId`, or a
- * `first` and `last` day, narrows them.
+ * `first` and `last` day, narrows them, and `singleOnly` leaves out the subjects of exams.
  */
 export function readResults(
   db,
   studentIds,
-  { testId = null, first = EARLIEST_DAY, last = LATEST_DAY } = {},
+  { testId = null, first = EARLIEST_DAY, last = LATEST_DAY, singleOnly = false } = {},
 ) {
   const theirs = `studentId IN ${jsonList('$ids')}`;
   const wanted = `(SELECT testId FROM Mark CROSS JOIN Test ON id = testId
-    WHERE ${theirs} AND testId = coalesce($testId, testId) AND date BETWEEN $first AND $last)`;
+    WHERE ${theirs} AND testId = coalesce($testId, testId) AND date BETWEEN $first AND $last
+      ${singleOnly ? 'AND examId IS NULL' : ''})`;
   return db.all(
-    `SELECT m.*, t.title, t.date, t.maxMarks, t.classId, c.name AS className,
+    `SELECT m.*, t.title, t.date, t.maxMarks, t.classId, t.examId, c.name AS className,
+       (SELECT name FROM Exam WHERE id = t.examId) AS examName,
        (SELECT count(marks) FROM Mark WHERE testId = t.id) AS sat
      FROM (${rankedMarks(wanted)}) AS m
      CROSS JOIN Test t ON t.id = m.testId CROSS JOIN ClassGroup c ON c.id = t.classId
@@ -127,6 +204,12 @@ export function readResults(
   );
 }
 
+/** The `test` to change, or for a new one the maximum of the last that was set. */
 export async function readTestForm(db, testId) {
-  return { classes: await readClasses(db), test: testId && (await readTest(db, testId)) };
+  const classes = await readClassesToTest(db);
+  if (testId) return { classes, test: await readTest(db, testId) };
+  const last = await db.first(
+    'SELECT maxMarks FROM Test WHERE examId IS NULL ORDER BY id DESC LIMIT 1',
+  );
+  return { classes, lastMaxMarks: last?.maxMarks };
 }
