@@ -18,7 +18,7 @@ export function studentDetails({ name, fatherName, rollNo, classNames }, { t, is
   return [
     [t('student.name'), isolate(name)],
     [t('student.father'), fatherName && isolate(fatherName)],
-    [t('classes.one'), list(classNames)],
+    [t('classes.one'), list(classNames.filter(Boolean))],
     [t('student.rollNo'), rollNo && isolate(rollNo)],
   ];
 }
@@ -34,22 +34,42 @@ export function figureBoxes(figures) {
   return markup`<dl class="boxes">${boxes}</dl>`;
 }
 
-/**
- * `columns` are `{ title, width, figure }`, with widths in per cent. `rows` are `{ cells, kind }`,
- * where a `kind` of 'lead' opens a group and 'total' closes the table.
- */
-export function pdfTable({ locale, repeatsHeadings }, columns, rows) {
-  const alignment = (index) => columns[index].figure && 'figure';
-  const heading = columns.map(
-    ({ title, width }, index) =>
-      markup`<th class="${alignment(index)}" style="width: ${width ? `${width}%` : 'auto'}">${title}</th>`,
+function withoutEmptyColumns(columns, rows) {
+  const used = columns.map(
+    ({ optional }, index) => !optional || rows.some(({ cells }) => cells[index]),
   );
+  const kept = (items) => items.filter((item, index) => used[index]);
+  return { columns: kept(columns), rows: rows.map((row) => ({ ...row, cells: kept(row.cells) })) };
+}
+
+function cellClasses(column) {
+  return ['figure', 'centered', 'shaded'].filter((name) => column[name]).join(' ');
+}
+
+/**
+ * `columns` are `{ title, width, figure, centered, shaded, optional }`, with widths in per cent. A
+ * figure or a centred cell is never broken, and an `optional` column is left out if it is empty.
+ * `rows` are `{ cells, kind }`: 'lead' opens a group, 'top' is picked out and 'total' closes the
+ * table. A `caption` heads every page that the table runs onto, and `grid` makes it ruled and compact.
+ */
+export function pdfTable({ locale, repeatsHeadings }, allColumns, allRows, { grid, caption } = {}) {
+  const { columns, rows } = withoutEmptyColumns(allColumns, allRows);
+  const titles = columns.map(
+    (column) =>
+      markup`<th class="${cellClasses(column)}" style="width: ${column.width ? `${column.width}%` : 'auto'}">${column.title}</th>`,
+  );
+  const heading = [
+    caption && markup`<tr><td class="caption" colspan="${columns.length}">${caption}</td></tr>`,
+    markup`<tr>${titles}</tr>`,
+  ];
   const lines = rows.map(({ cells, kind }) => {
-    const line = cells.map((cell, index) => markup`<td class="${alignment(index)}">${cell}</td>`);
+    const line = cells.map(
+      (cell, index) => markup`<td class="${cellClasses(columns[index])}">${cell}</td>`,
+    );
     return markup`<tr class="${kind}">${line}</tr>`;
   });
   const tableOf = (body) =>
-    markup`<table><thead><tr>${heading}</tr></thead><tbody>${body}</tbody></table>`;
+    markup`<table class="${grid && 'grid'}"><thead>${heading}</thead><tbody>${body}</tbody></table>`;
   if (repeatsHeadings) return tableOf(lines);
 
   // A run of short tables that never split also starts every page with a heading.

@@ -6,8 +6,9 @@ import { pdfStyles } from './styles.js';
 
 /**
  * @typedef {object} PdfContext What every document needs besides its own records.
- * @property {object} words from `createLocale`
- * @property {{ name: string, currency: string }} academy
+ * @property {object} locale from `createLocale`
+ * @property {object} academy its name, currency and letterhead
+ * @property {Object<string, string>} [photos] `data:` addresses by file name, the logo's among them
  * @property {string} today
  * @property {string} colour of the letterhead and the title band
  * @property {boolean} repeatsHeadings whether the printer repeats a table's heading on each page
@@ -37,34 +38,55 @@ function fileNameOf(parts) {
   return letters.slice(0, LONGEST_FILE_NAME).join('').trim();
 }
 
+function academyHeading({ name, address, phone }, logo, { isolate, ltr, joinDetails }) {
+  const contact = joinDetails(address, phone && ltr(phone));
+  return markup`
+    <header>
+      ${logo && markup`<i class="logo"></i>`}
+      <div><h1>${isolate(name)}</h1>${contact && markup`<p>${contact}</p>`}</div>
+    </header>`;
+}
+
 /**
  * Puts each of `bodies` on a new sheet under the letterhead. `reference` stands across from the
  * `title`, `named` follows the title in the file's name, and `signers` each get a line to sign on.
+ * With `fillsPage` those lines stand at the foot of the sheet.
  *
  * @param {PdfContext} pdfContext
  * @returns {{ html: string, name: string, page: object }} `name` has no extension
  */
 export function onLetterhead(
-  { locale, academy, today, colour },
-  { title, reference, named, bodies, page = A4, numbered = false, signers = ['office'] },
+  { locale, academy, today, colour, photos },
+  {
+    title,
+    reference,
+    named,
+    bodies,
+    page = A4,
+    numbered = false,
+    fillsPage = false,
+    signers = ['office'],
+  },
 ) {
   const { t, isolate, date, language, rtl } = locale;
   const name = fileNameOf([title, ...named]);
+  const logo = photos?.[academy.logoUri];
   const sheets = bodies.map(
     (body) => markup`
-      <article>
-        <h1>${isolate(academy.name)}</h1>
+      <article class="${fillsPage && 'full'}">
+        ${academyHeading(academy, logo, locale)}
         <div class="band"><h2>${title}</h2><p>${reference}</p></div>
         ${body}
         <footer>
           <span class="aside">${t('pdf.issuedOn', { date: date(today) })}</span>
           ${signers.map((signer) => markup`<span class="signature">${t(`pdf.signers.${signer}`)}</span>`)}
+          ${academy.footLine && markup`<p>${isolate(academy.footLine)}</p>`}
         </footer>
       </article>`,
   );
   const { source } = markup`<title>${name}</title></head><body>${sheets}</body>`;
   const html = `<!doctype html><html lang="${language}" dir="${rtl ? 'rtl' : 'ltr'}">
     <head><meta charset="utf-8">
-    <style>${pdfStyles({ page, colour, rtl, numbered })}</style>${source}</html>`;
+    <style>${pdfStyles({ page, colour, rtl, numbered, logo })}</style>${source}</html>`;
   return { html, name, page };
 }

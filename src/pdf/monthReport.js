@@ -8,23 +8,22 @@ import { markup } from './markup.js';
 
 function headline(figures, { t, money }) {
   const box = (name) => [t(`figures.${name}`), money(figures[name])];
-  const notes = ['forOtherMonths', 'paidInOtherMonths']
-    .filter((name) => figures[name] > 0)
-    .map((name) => t(`figures.${name}`, { amount: money(figures[name]) }));
   return markup`
-    ${figureBoxes(['due', 'outstanding', 'arrears'].map(box))}
-    ${figureBoxes([box('collected'), box('expenses'), [...box('net'), MAIN]])}
-    <p class="aside">${notes.join(' ')}</p>`;
+    ${figureBoxes(['due', 'paid', 'outstanding', figures.arrears > 0 && 'arrears'].filter(Boolean).map(box))}
+    ${figureBoxes([box('collected'), box('expenses'), [...box('net'), MAIN]])}`;
 }
 
 function breakdownTable({ byMethod, spending, adjustments }, pdfContext) {
   const { t, isolate, money, method } = pdfContext.locale;
-  const amounts = (title, pairs) =>
-    pdfTable(
-      pdfContext,
-      [{ title: t(title) }, { width: 46, figure: true }],
-      pairs.map(([label, amount]) => ({ cells: [label, money(amount)] })),
+  function amounts(title, pairs) {
+    const rows = pairs
+      .filter(([, amount]) => amount !== 0)
+      .map(([label, amount]) => ({ cells: [label, money(amount)] }));
+    return (
+      rows.length > 0 &&
+      pdfTable(pdfContext, [{ title: t(title) }, { width: 46, figure: true }], rows)
     );
+  }
   const spent = (kind) => spending.find(({ category }) => category === kind)?.amount ?? 0;
   const tables = [
     amounts(
@@ -40,9 +39,24 @@ function breakdownTable({ byMethod, spending, adjustments }, pdfContext) {
       Object.entries(adjustments).map(([kind, sum]) => [t(`reports.${kind}`), sum]),
     ),
   ];
-  return markup`
-    <div class="abreast">${tables.map((table) => markup`<div>${table}</div>`)}</div>
-    <p class="aside">${t('reports.adjustmentsHint')}</p>`;
+  return markup`<div class="abreast">${tables.map((table) => table && markup`<div>${table}</div>`)}</div>`;
+}
+
+function classFeesTable({ feesByClass, figures }, pdfContext) {
+  const { t, isolate, money } = pdfContext.locale;
+  const names = ['due', 'paid', 'outstanding'];
+  const columns = [
+    { title: t('classes.one') },
+    ...names.map((name) => ({ title: t(`figures.${name}`), width: 20, figure: true })),
+  ];
+  const cellsOf = (label, sums) => [label, ...names.map((name) => money(sums[name]))];
+  const rows = [
+    ...feesByClass.map((line) => ({
+      cells: cellsOf(isolate(line.name ?? t('reports.noClass')), line),
+    })),
+    { kind: 'total', cells: cellsOf(t('pdf.total'), figures) },
+  ];
+  return markup`<h3>${t('reports.feesByClass')}</h3>${pdfTable(pdfContext, columns, rows)}`;
 }
 
 function trendChart(trend, { t, money, month: monthTitle }) {
@@ -89,17 +103,20 @@ function classAttendance(classes, pdfContext) {
 export function monthReportPdf(report, pdfContext) {
   const { locale } = pdfContext;
   const month = locale.month(report.figures.month);
+  const attended = report.classes.filter(({ registers }) => registers > 0);
   const body = [
     headline(report.figures, locale),
     breakdownTable(report, pdfContext),
     trendChart(report.trend, locale),
-    report.classes.length > 0 && classAttendance(report.classes, pdfContext),
+    report.feesByClass.length > 0 && classFeesTable(report, pdfContext),
+    attended.length > 0 && classAttendance(attended, pdfContext),
   ];
   return onLetterhead(pdfContext, {
     title: locale.t('pdf.report'),
     reference: month,
     named: [month],
     bodies: [body],
+
     numbered: true,
   });
 }

@@ -44,14 +44,16 @@ function closingRows({ balance, credit }, { t, money }) {
 /** `receipt` comes from `readReceipt`. */
 export function receiptPdf(receipt, pdfContext) {
   const { locale, academy } = pdfContext;
-  const { t, isolate, money } = locale;
-  const { receiptNo, parts, amount, note } = receipt;
+  const { t, isolate, money, list, joinDetails } = locale;
+  const { receiptNo, transactionNo, amount, note } = receipt;
+  const parts = receipt.parts.filter((part) => part.amount > 0);
   const students = parts.map((part) => part.student);
   const family = parts.length > 1;
   const facts = [
     [t('common.date'), locale.date(receipt.date)],
     [t('payments.method'), isolate(locale.method(receipt.method))],
     ...(family ? familyDetails(students, locale) : studentDetails(students[0], locale)),
+    [t('pdf.transactionNo'), transactionNo && isolate(transactionNo)],
   ];
   const columns = [
     { title: t('pdf.paidFor') },
@@ -59,6 +61,11 @@ export function receiptPdf(receipt, pdfContext) {
     { title: t('common.amount'), width: 22, figure: true },
   ];
   const rows = parts.flatMap((part) => (family ? childRows : paidRows)(part, locale));
+  const caption = joinDetails(
+    t('payments.receipt', { number: receiptNo }),
+    list(students.map(({ name }) => name)),
+  );
+  // The table comes last, so that a second sheet always has its caption.
   const body = markup`
     ${detailsGrid(facts)}
     <div class="sum">
@@ -68,8 +75,8 @@ export function receiptPdf(receipt, pdfContext) {
       </div>
       <strong>${money(amount)}</strong>
     </div>
-    ${pdfTable(pdfContext, columns, [...rows, ...closingRows(receipt, locale)])}
-    ${note && markup`<p class="aside">${t('pdf.note', { note: isolate(note) })}</p>`}`;
+    ${note && markup`<p class="aside">${t('pdf.note', { note: isolate(note) })}</p>`}
+    ${pdfTable(pdfContext, columns, [...rows, ...closingRows(receipt, locale)], { caption })}`;
   return onLetterhead(pdfContext, {
     title: t('pdf.receipt'),
     reference: t('pdf.number', { number: receiptNo }),

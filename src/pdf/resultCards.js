@@ -1,101 +1,106 @@
-// Result cards, each student's on a sheet of its own.
+// Result cards for one test or for the tests of a period, each student's on a sheet of its own.
+import { gradeText, positionAmong, scoreText } from '../i18n/resultText.js';
 import { sumBy } from '../lib/lists.js';
-import { ATTENDANCE_MARKS, attendancePercent } from '../rules/attendance.js';
-import { marksOutOf, marksPercent } from '../rules/marks.js';
-import { MAIN, detailsGrid, figureBoxes, pdfTable, studentDetails } from './blocks.js';
+import { gradeOf } from '../rules/grades.js';
+import { fullTestTitle, marksPercent } from '../rules/marks.js';
+import { MAIN, figureBoxes, pdfTable } from './blocks.js';
+import { CARD_SHEET, cardHolder, cardRemark, recentAttendance } from './cardBlocks.js';
 import { A4, onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
 
 // One test leaves room for larger type.
-const ROOMY_A4 = { ...A4, fontSize: 13 };
-const SCORE_TITLES = ['tests.marks', 'pdf.percentage', 'pdf.rank'];
+const ROOMY_A4 = { ...A4, fontSize: 12 };
 
-/** The marks, the percentage and the rank. */
-function scoreCells({ marks, maxMarks, rank, sat }, { t, ltr, percent }) {
-  if (marks === null) return [t('attendance.absent'), percent(null), percent(null)];
-  return [
-    ltr(marksOutOf(marks, maxMarks)),
-    percent(marksPercent(marks, maxMarks)),
-    rank && t('pdf.rankAmong', { rank, sat }),
-  ];
-}
-
-function oneTest({ student, results: [result] }, { locale }) {
-  const { t, isolate, date } = locale;
-  const facts = [
-    ...studentDetails({ ...student, classNames: [result.className] }, locale),
-    [t('pdf.test'), isolate(result.title)],
+function oneTest({ student, results: [result] }, { average, bands }, pdfContext) {
+  const { locale } = pdfContext;
+  const { t, isolate, date, percent } = locale;
+  const { marks, maxMarks, rank, sat, className } = result;
+  const about = [
+    [t('pdf.test'), isolate(fullTestTitle(result))],
     [t('common.date'), date(result.date)],
   ];
-  const figures = scoreCells(result, locale).map((cell, index) => [
-    t(SCORE_TITLES[index]),
-    cell,
-    MAIN,
-  ]);
-  return markup`${detailsGrid(facts)}<h3>${t('templates.kinds.result')}</h3>${figureBoxes(figures)}`;
+  const own = [
+    [t('tests.marks'), scoreText(marks, maxMarks, locale), MAIN],
+    [t('pdf.percentage'), percent(marksPercent(marks, maxMarks)), MAIN],
+    [t('exams.grade'), gradeText(gradeOf(marksPercent(marks, maxMarks), bands), locale), MAIN],
+    [t('exams.position'), positionAmong(rank, sat, locale), MAIN],
+  ];
+  const ofClass = average && [
+    [t('tests.average'), scoreText(average.marks, maxMarks, locale)],
+    [t('tests.highest'), scoreText(average.highest, maxMarks, locale)],
+  ];
+  return markup`
+    ${cardHolder({ ...student, classNames: [className] }, pdfContext, about)}
+    ${figureBoxes(own)}${ofClass && figureBoxes(ofClass)}`;
 }
 
-function testsOfPeriod({ student, results }, pdfContext) {
+function testsOfPeriod({ student, results }, { bands }, pdfContext) {
   const { locale } = pdfContext;
-  const { t, isolate, date } = locale;
+  const { t, isolate, date, percent } = locale;
+  const scoreTitles = [t('tests.marks'), t('pdf.percentage'), t('exams.grade')];
+  const scoreCells = ({ marks, maxMarks }) => [
+    scoreText(marks, maxMarks, locale),
+    percent(marksPercent(marks, maxMarks)),
+    gradeText(gradeOf(marksPercent(marks, maxMarks), bands), locale),
+  ];
+
   const columns = [
     { title: t('pdf.test') },
-    { title: t('classes.one'), width: 18 },
+    { title: t('classes.one'), width: 15, optional: true },
     { title: t('common.date'), width: 20 },
-    ...SCORE_TITLES.map((title) => ({ title: t(title), width: 14, figure: true })),
+    ...[...scoreTitles, t('exams.position')].map((title) => ({ title, width: 9, centered: true })),
   ];
   const rows = results.map((result) => ({
     cells: [
-      isolate(result.title),
-      isolate(result.className),
+      isolate(fullTestTitle(result)),
+      result.className && isolate(result.className),
       date(result.date),
-      ...scoreCells(result, locale),
+      ...scoreCells(result),
+      positionAmong(result.rank, result.sat, locale),
     ],
   }));
   const taken = results.filter(({ absent }) => !absent);
-  if (taken.length > 1) {
-    const sum = (key) => sumBy(taken, (result) => result[key]);
-    const score = scoreCells({ marks: sum('marks'), maxMarks: sum('maxMarks') }, locale);
-    rows.push({ kind: 'total', cells: [t('pdf.total'), '', '', ...score] });
-  }
-  const someLeftOut = taken.length > 1 && taken.length < results.length;
+  const sum = (key) => sumBy(taken, (result) => result[key]);
+  const totals = () =>
+    scoreCells({ marks: sum('marks'), maxMarks: sum('maxMarks') }).map((cell, index) => [
+      index === 0 ? t('pdf.total') : scoreTitles[index],
+      cell,
+      MAIN,
+    ]);
   return markup`
-    ${detailsGrid(studentDetails(student, locale))}
+    ${cardHolder(student, pdfContext)}
     ${pdfTable(pdfContext, columns, rows)}
-    ${someLeftOut && markup`<p class="aside">${t('pdf.missedTests')}</p>`}`;
-}
-
-function recentAttendance(counts, { t, percent }) {
-  const figures = [
-    ...ATTENDANCE_MARKS.map((mark) => [t(`attendance.${mark}`), counts[mark]]),
-    [t('more.attendance'), percent(attendancePercent(counts)), MAIN],
-  ];
-  return markup`<div class="whole"><h3>${t('pdf.recentAttendance')}</h3>${figureBoxes(figures)}</div>`;
-}
-
-function roomForRemarks({ t }) {
-  const blank = markup`<div class="blank"></div>`;
-  return markup`<div class="whole"><h3>${t('pdf.remarks')}</h3>${[blank, blank]}</div>`;
+    ${
+      taken.length > 1 && [
+        figureBoxes(totals()),
+        taken.length < results.length && markup`<p class="aside">${t('pdf.missedTests')}</p>`,
+      ]
+    }`;
 }
 
 /** Takes what `readResultCards` gives. */
-export function resultCardsPdf({ cards, period }, pdfContext) {
+export function resultCardsPdf({ cards, period, ...shared }, pdfContext) {
   const { locale } = pdfContext;
   const { t, isolate, date } = locale;
-  const [{ student, results }] = cards;
+  const [
+    {
+      student,
+      results: [first],
+    },
+  ] = cards;
   const marksOf = period ? testsOfPeriod : oneTest;
   return onLetterhead(pdfContext, {
     title: t('pdf.resultCard'),
     reference: period
       ? t('calendar.span', { from: date(period.first), to: date(period.last) })
-      : isolate(results[0].title),
-    named: [cards.length > 1 ? results[0].className : student.name, !period && results[0].title],
+      : isolate(fullTestTitle(first)),
+    named: [cards.length > 1 ? first.className : student.name, !period && fullTestTitle(first)],
     bodies: cards.map((card) => [
-      marksOf(card, pdfContext),
+      marksOf(card, shared, pdfContext),
       recentAttendance(card.counts, locale),
-      roomForRemarks(locale),
+      cardRemark(null, locale),
     ]),
     page: period ? A4 : ROOMY_A4,
-    signers: ['parent', 'teacher'],
+    ...CARD_SHEET,
   });
 }

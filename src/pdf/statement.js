@@ -1,4 +1,5 @@
 // The fee statement: every due, waiver, payment and refund, with a running balance.
+import { accountLines } from '../i18n/accountLines.js';
 import { sumBy } from '../lib/lists.js';
 import { MAIN, detailsGrid, figureBoxes, pdfTable, studentDetails } from './blocks.js';
 import { onLetterhead } from './letterhead.js';
@@ -11,6 +12,18 @@ function particulars({ kind, due, move }, { t, joinDetails, dueName, method }) {
     return joinDetails(t('payments.receipt', { number: move.receiptNo }), method(move.method));
   return joinDetails(
     due.name || due.carried ? dueName(due) : t('pdf.feeFor', { month: dueName(due) }),
+  );
+}
+
+function whereToPay({ academy, locale }) {
+  const { t, isolate } = locale;
+  const accounts = accountLines(academy, locale).map(({ label, value }) => [
+    isolate(label),
+    isolate(value),
+  ]);
+  return (
+    accounts.length > 0 &&
+    markup`<div class="whole"><h3>${t('accounts.title')}</h3>${detailsGrid(accounts)}</div>`
   );
 }
 
@@ -52,7 +65,8 @@ export function statementPdf({ student, lines }, pdfContext) {
   const body = markup`
     ${detailsGrid(studentDetails(student, locale))}
     ${figureBoxes(figures)}
-    ${pdfTable(pdfContext, columns, [...rows, total])}`;
+    ${pdfTable(pdfContext, columns, [...rows, total], { caption: locale.isolate(student.name) })}
+    ${whereToPay(pdfContext)}`;
   return onLetterhead(pdfContext, {
     title: t('pdf.statement'),
     reference: t('pdf.upTo', { date: date(today) }),

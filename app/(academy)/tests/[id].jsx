@@ -1,23 +1,24 @@
-// A test's ranking: shared ranks, percentages and the class average, with absentees last.
-// Each row sends its result, or shares its result card.
-import { router, useLocalSearchParams } from 'expo-router';
+// A test's ranking: shared positions, percentages and the class average, with absentees last.
+import { useLocalSearchParams } from 'expo-router';
+import { NoClassStudents } from '@/components/classes/ClassStudentRow.jsx';
 import { ReadPage } from '@/components/common/ReadResult.jsx';
-import { TextButton } from '@/components/common/TextButton.jsx';
 import { usePdfButton } from '@/components/common/usePdfButton.js';
-import { RankBadge, ScoreTrail } from '@/components/exams/scores.jsx';
+import { RankingRow } from '@/components/exams/RankingRow.jsx';
+import { ResultsFooter } from '@/components/exams/ResultsFooter.jsx';
+import { RANKING_PDF, TEST_CARDS_PDF } from '@/components/exams/resultPdfs.js';
 import { testHeading } from '@/components/exams/testHeading.js';
-import { MessageButton, useOpenedIds } from '@/components/messages/MessageButton.jsx';
-import { PhoneHint } from '@/components/messages/PhoneHint.jsx';
-import { goToStudent } from '@/components/students/StudentListItem.jsx';
+import { goToMarks } from '@/components/exams/testRoutes.js';
+import { useOpenedIds } from '@/components/messages/MessageButton.jsx';
 import { readRanking } from '@/data/exams/tests.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { marksOutOf } from '@/rules/marks.js';
+import { fullTestTitle, marksOutOf } from '@/rules/marks.js';
+import { messagePhone } from '@/rules/recipients.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,
   FigureText,
   HStack,
-  ListItem,
+  Notice,
   PageFrame,
   PercentBar,
   Surface,
@@ -37,92 +38,60 @@ export default function RankingScreen() {
 }
 
 function RankingList({ test, students, average }) {
+  const locale = useLocale();
   const topic = { kind: 'result', testId: test.id };
   const openedIds = useOpenedIds(topic, students);
+  const marked = students.filter(({ absent }) => absent !== null);
+  const studentIds = marked.map(({ id }) => id);
+  const unreachable = marked.filter((student) => !messagePhone(student));
+  const cards = usePdfButton(TEST_CARDS_PDF, { testId: test.id, studentIds });
   return (
-    <PageFrame {...testHeading(test, useLocale())}>
+    <PageFrame
+      {...testHeading(test, locale)}
+      footer={
+        marked.length > 0 && (
+          <ResultsFooter
+            cards={cards}
+            about={[fullTestTitle(test), test.className]}
+            pdf={RANKING_PDF}
+            which={test.id}
+            topic={topic}
+            studentIds={studentIds}
+          />
+        )
+      }
+    >
       <VirtualList
         items={students}
-        header={<AverageCard test={test} students={students} average={average} />}
+        header={<AverageCard test={test} average={average} />}
+        empty={<NoClassStudents classId={test.classId} />}
+        footer={
+          unreachable.length > 0 && (
+            <Notice tone="warn">
+              {locale.t('tests.noPhone', { who: locale.isolate(locale.who(unreachable)) })}
+            </Notice>
+          )
+        }
         renderRow={(student) => (
-          <>
-            <RankingRow student={student} test={test} />
-            {student.absent !== null && (
-              <ResultSharing
-                student={student}
-                topic={topic}
-                opened={openedIds.includes(student.id)}
-              />
-            )}
-          </>
+          <RankingRow student={student} test={test} opened={openedIds.includes(student.id)} />
         )}
       />
     </PageFrame>
   );
 }
 
-function AverageCard({ test, students, average }) {
+function AverageCard({ test, average }) {
   const { t, ltr, percent, joinDetails } = useLocale();
-  const cards = usePdfButton('resultCards', {
-    testId: test.id,
-    studentIds: students.map(({ id }) => id),
-  });
   const shown = average
     ? joinDetails(ltr(marksOutOf(average.marks, test.maxMarks)), percent(average.percent))
     : percent(null);
   return (
     <Surface>
-      <FigureText kind="figure" label={t('tests.average')} value={shown} />
+      <HStack spread wrap>
+        <FigureText kind="heading" label={t('tests.average')} value={shown} />
+        <AppButton kind="outline" title={t('tests.editMarks')} onPress={() => goToMarks(test.id)} />
+      </HStack>
       <PercentBar label={t('tests.average')} percent={average?.percent ?? 0} />
-      <HStack even>
-        <AppButton
-          kind="outline"
-          title={t('tests.editMarks')}
-          onPress={() => router.push(`/tests/marks?id=${test.id}`)}
-        />
-        <AppButton
-          title={t('resultCards.wholeClass')}
-          busy={cards.busy}
-          disabled={test.entered === 0}
-          onPress={cards.onPress}
-        />
-      </HStack>
     </Surface>
-  );
-}
-
-function RankingRow({ student, test }) {
-  const { t, joinDetails } = useLocale();
-  return (
-    <ListItem
-      title={student.name}
-      detail={joinDetails(
-        student.status === 'left' && t('status.left'),
-        student.rollNo,
-        student.fatherName,
-      )}
-      lead={<RankBadge rank={student.rank} />}
-      trail={<ScoreTrail result={student} maxMarks={test.maxMarks} />}
-      onPress={() => goToStudent(student.id)}
-    />
-  );
-}
-
-function ResultSharing({ student, topic, opened }) {
-  const { t } = useLocale();
-  const card = usePdfButton('resultCards', { testId: topic.testId, studentIds: [student.id] });
-  return (
-    <>
-      <HStack even gap="none">
-        <MessageButton
-          title={t('messages.sendResult')}
-          topic={topic}
-          student={student}
-          opened={opened}
-        />
-        <TextButton {...card} title={t('resultCards.one')} about={student.name} />
-      </HStack>
-      <PhoneHint student={student} />
-    </>
   );
 }

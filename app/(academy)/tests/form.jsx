@@ -1,92 +1,118 @@
-// Sets a test, or with `id` changes or deletes one.
+// Sets a test for one class or several, or with `id` changes or deletes one.
 import { router, useLocalSearchParams } from 'expo-router';
 import { ReadPage } from '@/components/common/ReadResult.jsx';
 import { confirmDeletion } from '@/components/common/actions.js';
-import {
-  FormDay,
-  FormNumber,
-  FormPicker,
-  FormText,
-  SubmitButton,
-} from '@/components/common/formFields.jsx';
+import { FormPicker, FormText, SubmitButton } from '@/components/common/formFields.jsx';
 import { useSchemaForm } from '@/components/common/useSchemaForm.js';
-import { createTest, deleteTest, readTestForm, updateTest } from '@/data/exams/tests.js';
+import { DateAndMaximum } from '@/components/exams/SubjectFields.jsx';
+import {
+  TestClassesField,
+  offeredClasses,
+  startingClassIds,
+} from '@/components/exams/classChoice.jsx';
+import { useLeaveDeleted } from '@/components/exams/useLeaveDeleted.js';
+import { createTests, deleteTest, readTestForm, updateTest } from '@/data/exams/tests.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { testSchema } from '@/rules/marks.js';
+import { fullTestTitle, newTestsSchema, testSchema } from '@/rules/marks.js';
 import { runWrite, useToday } from '@/state/database.js';
 import { useRead } from '@/state/useRead.js';
-import { DeleteButton, HStack, PageFrame, ScrollBody, goBack, showSnackbar } from '@/ui/index.js';
+import { DeleteButton, PageFrame, ScrollBody, goBack, showSnackbar } from '@/ui/index.js';
 
 export default function TestFormScreen() {
   const { t } = useLocale();
   const { id, classId } = useLocalSearchParams();
-  const title = t(id ? 'tests.edit' : 'tests.add');
+  const leave = useLeaveDeleted();
   return (
-    <ReadPage result={useRead(readTestForm, Number(id) || null)} title={title}>
-      {(records) => <TestFields title={title} classId={Number(classId)} {...records} />}
+    <ReadPage
+      result={useRead(readTestForm, Number(id) || null)}
+      title={t(id ? 'tests.edit' : 'tests.add')}
+    >
+      {(records) =>
+        records.test ? (
+          <TestChanges {...records} leave={leave} />
+        ) : (
+          <NewTest {...records} classId={Number(classId)} />
+        )
+      }
     </ReadPage>
   );
 }
 
-function TestFields({ title, test, classes, classId }) {
-  const { t, isolate } = useLocale();
-  const today = useToday();
-  // A test can outlive its class, which is then no longer in the list.
-  const names = new Map(classes.map(({ id, name }) => [id, name]));
-  if (test) names.set(test.classId, test.className);
+function NewTest({ classes, classId, lastMaxMarks }) {
+  const { t } = useLocale();
+  const options = offeredClasses(classes);
+  const form = useSchemaForm({
+    schema: newTestsSchema,
+    initial: {
+      title: '',
+      classIds: startingClassIds(options, classId),
+      date: useToday(),
+      maxMarks: String(lastMaxMarks ?? ''),
+    },
+    save: (typed) => runWrite(createTests, typed),
+    after([id, ...others]) {
+      showSnackbar(t('common.saved'));
+      router.replace({ pathname: '/tests/marks', params: { id, others: others.join('-') } });
+    },
+  });
+  return (
+    <PageFrame title={t('tests.add')} unsaved={form.unsaved} footer={<SubmitButton form={form} />}>
+      <ScrollBody>
+        <FormText form={form} name="title" label={t('tests.title')} autoFocus />
+        <TestClassesField form={form} options={options} />
+        <DateAndMaximum form={form} />
+      </ScrollBody>
+    </PageFrame>
+  );
+}
 
+function TestChanges({ classes, test, leave }) {
+  const { t, isolate, joinDetails } = useLocale();
+  const { id, title, classId, date, maxMarks, examId, entered } = test;
   const form = useSchemaForm({
     schema: testSchema,
-    initial: test
-      ? {
-          title: test.title,
-          classId: test.classId,
-          date: test.date,
-          maxMarks: String(test.maxMarks),
-        }
-      : {
-          title: '',
-          classId: names.has(classId) ? classId : classes[0]?.id,
-          date: today,
-          maxMarks: '',
-        },
-    save: (typed) => (test ? runWrite(updateTest, test.id, typed) : runWrite(createTest, typed)),
-    after(newId) {
+    initial: { title, classId, date, maxMarks: String(maxMarks) },
+    save: (typed) => runWrite(updateTest, id, typed),
+    after() {
       showSnackbar(t('common.saved'));
-      if (test) goBack();
-      else router.replace(`/tests/marks?id=${newId}`);
+      goBack();
     },
   });
 
   const remove = () =>
     confirmDeletion(
       {
-        title: t('common.deleteNamed', { name: isolate(test.title) }),
-        body: t('tests.deleteEffect'),
+        title: t('common.deleteNamed', { name: isolate(fullTestTitle(test)) }),
+        body: entered > 0 ? t('tests.deleteEffect', { count: entered }) : undefined,
       },
       async () => {
-        await runWrite(deleteTest, test.id);
+        const deleted = await runWrite(deleteTest, id);
         form.reset();
-        router.dismissAll();
-        router.push('/tests');
+        await leave(deleted);
       },
     );
 
   return (
-    <PageFrame title={title} unsaved={form.unsaved} footer={<SubmitButton form={form} />}>
+    <PageFrame
+      title={t('tests.edit')}
+      detail={examId && joinDetails(fullTestTitle(test), test.className)}
+      unsaved={form.unsaved}
+      footer={<SubmitButton form={form} />}
+    >
       <ScrollBody>
-        <FormText form={form} name="title" label={t('tests.title')} />
-        <FormPicker
-          form={form}
-          name="classId"
-          label={t('classes.one')}
-          options={[...names].map(([value, label]) => ({ value, label }))}
-        />
-        <HStack even>
-          <FormDay anyDay form={form} />
-          <FormNumber form={form} name="maxMarks" label={t('tests.maxMarks')} />
-        </HStack>
-        {test ? <DeleteButton title={t('tests.delete')} onPress={remove} /> : null}
+        {!examId && (
+          <>
+            <FormText form={form} name="title" label={t('tests.title')} />
+            <FormPicker
+              form={form}
+              name="classId"
+              label={t('classes.one')}
+              options={offeredClasses(classes, [test])}
+            />
+          </>
+        )}
+        <DateAndMaximum form={form} />
+        <DeleteButton title={t('tests.delete')} onPress={remove} />
       </ScrollBody>
     </PageFrame>
   );

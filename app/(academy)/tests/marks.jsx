@@ -1,50 +1,44 @@
 // Marks entry. The keyboard's Next goes down the class, and a typed mark redraws only its own row.
 import { router, useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { ClassStudentRow, NoClassStudents } from '@/components/classes/ClassStudentRow.jsx';
+import { NoClassStudents } from '@/components/classes/ClassStudentRow.jsx';
 import { DraftPage } from '@/components/common/DraftPage.jsx';
 import { ReadPage } from '@/components/common/ReadResult.jsx';
-import { runAction } from '@/components/common/actions.js';
+import { MarksRow, faultInMarks, typedMarks } from '@/components/exams/MarksRow.jsx';
 import { testHeading } from '@/components/exams/testHeading.js';
-import { readMarksSheet, saveTestMarks } from '@/data/exams/tests.js';
+import { readMarksEntry } from '@/data/exams/marksEntry.js';
+import { saveTestMarks } from '@/data/exams/tests.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { tryParse } from '@/rules/inputs.js';
-import { WAS_ABSENT, formatMarks, parseMarks } from '@/rules/marks.js';
+import { WAS_ABSENT } from '@/rules/marks.js';
 import { Refusal } from '@/rules/refusal.js';
 import { runWrite } from '@/state/database.js';
-import { draftValue, useDraftChanges, useDraftRow, useSheetDraft } from '@/state/sheetDrafts.js';
+import { draftValue, marksDraftName, useDraftChanges, useSheetDraft } from '@/state/sheetDrafts.js';
 import { useRead } from '@/state/useRead.js';
-import { AppText, InputBox, ToggleButton, VirtualList } from '@/ui/index.js';
-
-function storedText({ absent, marks }) {
-  if (absent) return WAS_ABSENT;
-  return marks === null ? '' : formatMarks(marks);
-}
+import { AppText, GAP, VirtualList, goBack } from '@/ui/index.js';
 
 function textsOf(students, changes) {
-  return students.map((student) => draftValue(changes, student.id, storedText(student)));
-}
-
-function faultIn(text, test) {
-  return tryParse(() => parseMarks(text, test.maxMarks)).refusal;
+  return students.map((student) => draftValue(changes, student.id, typedMarks(student)));
 }
 
 export default function MarksScreen() {
   const { t } = useLocale();
+  // `others` are the same test in the other classes that it was just set for.
+  const { id, others = '' } = useLocalSearchParams();
+  const otherIds = others.split('-').map(Number);
   return (
-    <ReadPage
-      result={useRead(readMarksSheet, Number(useLocalSearchParams().id))}
-      title={t('tests.enterMarks')}
-    >
-      {(sheet) => <MarksForm {...sheet} />}
+    <ReadPage result={useRead(readMarksEntry, Number(id), otherIds)} title={t('tests.enterMarks')}>
+      {(sheet) => <MarksForm key={sheet.test.id} {...sheet} />}
     </ReadPage>
   );
 }
 
-function MarksForm({ test, students }) {
-  const draft = useSheetDraft(`marks/${test.uuid}`);
+function MarksForm({ test, students, nextTest }) {
+  const draft = useSheetDraft(marksDraftName(test));
   const locale = useLocale();
+  // A correction goes back to where it came from. Only new marks lead on to the next sheet.
+  const [correcting] = useState(test.entered > 0);
+  const next = correcting ? undefined : nextTest;
   const list = useRef(null);
   const fields = useRef([]);
   const textsNow = () => textsOf(students, draft.changes());
@@ -55,15 +49,15 @@ function MarksForm({ test, students }) {
     list.current.scrollToOffset({ offset: index * averageItemLength });
 
   function focusAfter(index) {
-    const next = textsNow().findIndex((text, at) => at > index && text !== WAS_ABSENT);
-    if (next === -1) return Keyboard.dismiss();
-    bringUp(next);
-    return fields.current[next]?.focus();
+    const below = textsNow().findIndex((text, at) => at > index && text !== WAS_ABSENT);
+    if (below === -1) return Keyboard.dismiss();
+    bringUp(below);
+    return fields.current[below]?.focus();
   }
 
   function saveSheet() {
     const texts = textsNow();
-    const faulty = texts.findIndex((text) => faultIn(text, test));
+    const faulty = texts.findIndex((text) => faultInMarks(text, test));
     if (faulty !== -1) {
       bringUp(faulty);
       throw new Refusal('markFlagged', { name: locale.isolate(students[faulty].name) });
@@ -75,73 +69,65 @@ function MarksForm({ test, students }) {
     );
   }
 
+  function moveOn() {
+    if (next) router.setParams({ id: next.id });
+    else if (!test.examId) router.dismissTo(`/tests/${test.id}`);
+    else if (correcting) goBack();
+    else router.dismissTo(`/exams/${test.examId}`);
+  }
+
   return (
     <DraftPage
       {...testHeading(test, locale)}
       draft={draft}
       savable={students.length > 0}
       save={saveSheet}
-      after={() => router.dismissTo(`/tests/${test.id}`)}
-      pinned={<EnteredCount students={students} draft={draft} />}
+      after={moveOn}
+      pinned={
+        <EnteredCount
+          students={students}
+          draft={draft}
+          next={next && (next.classId === test.classId ? next.title : next.className)}
+        />
+      }
     >
       <VirtualList
         items={students}
         empty={<NoClassStudents classId={test.classId} />}
         list={{ ref: list, onScrollToIndexFailed: scrollNear, removeClippedSubviews: false }}
         renderRow={(student, index) => (
-          <MarksRow
-            ref={(field) => void (fields.current[index] = field)}
-            student={student}
-            test={test}
-            draft={draft}
-            returnKeyType={index === students.length - 1 ? 'done' : 'next'}
-            onSubmitEditing={() => focusAfter(index)}
-          />
+          <>
+            {student.apart && !students[index - 1]?.apart ? (
+              <AppText kind="label" style={styles.apart}>
+                {locale.t('tests.others')}
+              </AppText>
+            ) : null}
+            <MarksRow
+              ref={(field) => void (fields.current[index] = field)}
+              student={student}
+              test={test}
+              draft={draft}
+              returnKeyType={index === students.length - 1 ? 'done' : 'next'}
+              onSubmitEditing={() => focusAfter(index)}
+            />
+          </>
         )}
       />
     </DraftPage>
   );
 }
 
-function EnteredCount({ students, draft }) {
+function EnteredCount({ students, draft, next }) {
+  const { t, isolate, joinDetails } = useLocale();
   const entered = textsOf(students, useDraftChanges(draft)).filter((text) => text !== '').length;
   return (
     <AppText kind="secondary">
-      {useLocale().t('tests.progress', { entered, students: students.length })}
+      {joinDetails(
+        t('tests.progress', { entered, students: students.length }),
+        next && t('tests.next', { name: isolate(next) }),
+      )}
     </AppText>
   );
 }
 
-function MarksRow({ student, test, draft, ...field }) {
-  const { t, errorText } = useLocale();
-  const text = useDraftRow(draft, student.id, storedText(student));
-  const change = (value) => runAction(() => draft.change({ [student.id]: value }));
-  const absent = text === WAS_ABSENT;
-  const fault = faultIn(text, test);
-  return (
-    <ClassStudentRow student={student} error={fault && errorText(fault)}>
-      <InputBox
-        digits
-        label={`${t('tests.marks')}: ${student.name}`}
-        inputMode="decimal"
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        selectTextOnFocus
-        maxLength={10}
-        value={text ?? ''}
-        invalid={Boolean(fault)}
-        onChange={change}
-        style={styles.field}
-        {...field}
-      />
-      <ToggleButton
-        title={t('attendance.absent')}
-        label={`${t('attendance.absent')}: ${student.name}`}
-        on={absent}
-        onPress={() => change(absent ? '' : WAS_ABSENT)}
-      />
-    </ClassStudentRow>
-  );
-}
-
-const styles = StyleSheet.create({ field: { width: 76 } });
+const styles = StyleSheet.create({ apart: { paddingHorizontal: GAP.md, paddingTop: GAP.md } });

@@ -1,18 +1,9 @@
-// The five documents: each is read from the records, set on the academy's letterhead, and shared.
+// Shares a document: it is read from the records, set on the academy's letterhead, and printed.
 import { withPro } from '@/components/pro/paywall.js';
-import { readResultCards } from '@/data/exams/resultCards.js';
-import { readStatement } from '@/data/fees/statement.js';
-import { readReceipt } from '@/data/payments/receipts.js';
-import { readDuesList } from '@/data/reports/duesList.js';
-import { readMonthReport } from '@/data/reports/monthReport.js';
 import { REPEATS_HEADINGS, sharePdf } from '@/device/pdf';
 import { loadPdfFonts } from '@/device/pdfFonts.js';
-import { duesListPdf } from '@/pdf/duesList.js';
-import { monthReportPdf } from '@/pdf/monthReport.js';
+import { loadPdfPhotos } from '@/device/pdfPhotos.js';
 import { withNastaliq } from '@/pdf/nastaliq.js';
-import { receiptPdf } from '@/pdf/receipt.js';
-import { resultCardsPdf } from '@/pdf/resultCards.js';
-import { statementPdf } from '@/pdf/statement.js';
 import { Refusal } from '@/rules/refusal.js';
 import { runRead, useDatabase } from '@/state/database.js';
 import { getLocale } from '@/state/locale.js';
@@ -20,15 +11,7 @@ import { usePreferences } from '@/state/preferences.js';
 import { paletteFor } from '@/ui/index.js';
 import { useAction } from './actions.js';
 
-const PDFS = {
-  receipt: { read: readReceipt, render: receiptPdf },
-  statement: { read: readStatement, render: statementPdf },
-  duesList: { read: readDuesList, render: duesListPdf },
-  resultCards: { read: readResultCards, render: resultCardsPdf, proFeature: 'resultCards' },
-  report: { read: readMonthReport, render: monthReportPdf, proFeature: 'reports' },
-};
-
-function getPdfContext() {
+async function loadPdfContext(photoNames = []) {
   const { academy, today } = useDatabase.getState();
   return {
     academy,
@@ -36,22 +19,30 @@ function getPdfContext() {
     locale: getLocale(),
     colour: paletteFor('light', usePreferences.getState().accent).header,
     repeatsHeadings: REPEATS_HEADINGS,
+    photos: await loadPdfPhotos([academy.logoUri, ...photoNames]),
   };
 }
 
-async function createAndSharePdf({ read, render }, which) {
-  const pdf = render(await runRead(read, which), getPdfContext());
+async function createAndSharePdf({ read, render, photosOf }, which) {
+  const records = await runRead(read, which);
   try {
+    const pdf = render(records, await loadPdfContext(photosOf?.(records)));
     await sharePdf(await withNastaliq(pdf, loadPdfFonts));
   } catch (cause) {
     throw new Refusal('pdfFailed', {}, { cause });
   }
 }
 
-/** The props of a button that shares a PDF, given as `{ read, render, proFeature }`. `read` takes `which`. */
-export function usePdfButton(document, which) {
-  const pdf = PDFS[document] ?? document;
-  const share = () => createAndSharePdf(pdf, which);
+/**
+ * The props of a button that shares a `pdf`, given as `{ read, render, proFeature?, photosOf? }`.
+ * `read` takes `which`. Nothing is shared unless `before` gives true, and `after` follows a share.
+ */
+export function usePdfButton(pdf, which, { before, after } = {}) {
+  async function share() {
+    if (before && !(await before())) return;
+    await createAndSharePdf(pdf, which);
+    await after?.();
+  }
   const [onPress, busy] = useAction(() =>
     pdf.proFeature ? withPro(pdf.proFeature, share) : share(),
   );

@@ -1,15 +1,17 @@
-// Chooses the period whose tests a student's result card will hold.
+// Chooses what a student's result card will hold: a recent exam, or the tests of a period.
 import { useState } from 'react';
 import { ReadResult } from '@/components/common/ReadResult.jsx';
 import { usePdfButton } from '@/components/common/usePdfButton.js';
 import { withPro } from '@/components/pro/paywall.js';
 import { readResults } from '@/data/exams/tests.js';
 import { useLocale } from '@/i18n/useLocale.js';
+import { groupBy } from '@/lib/lists.js';
 import { dayInMonth, laterOf, monthOf, shiftMonth } from '@/rules/days.js';
 import { useToday } from '@/state/database.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,
+  AppText,
   DateTimeField,
   HStack,
   Notice,
@@ -17,9 +19,11 @@ import {
   SheetFrame,
   openSheet,
 } from '@/ui/index.js';
+import { TEST_CARDS_PDF, useExamCardsButton } from './resultPdfs.js';
 
 const MONTHS_OFFERED = [1, 3, 6, 12];
 const USUAL_MONTHS = 3;
+const EXAMS_OFFERED = 2;
 
 export function startResultCard(student) {
   withPro('resultCards', () => openSheet(ResultCardSheet, { student }));
@@ -39,10 +43,16 @@ function PeriodChoice({ student, results }) {
   const startOfLast = (months) => dayInMonth(shiftMonth(monthOf(today), 1 - months), 1);
   const latest = laterOf(today, results[0]?.date ?? today);
   const [period, setPeriod] = useState({ first: startOfLast(USUAL_MONTHS), last: latest });
-  const share = usePdfButton('resultCards', { studentIds: [student.id], ...period });
+  const share = usePdfButton(TEST_CARDS_PDF, { studentIds: [student.id], ...period });
   const { length: count } = results.filter(
     ({ date }) => date >= period.first && date <= period.last,
   );
+  const exams = [
+    ...groupBy(
+      results.filter(({ examId }) => examId),
+      ({ examId }) => examId,
+    ).values(),
+  ].slice(0, EXAMS_OFFERED);
   const boundary = (end) => ({
     value: period[end],
     shown: shortDay(period[end]),
@@ -54,6 +64,10 @@ function PeriodChoice({ student, results }) {
       detail={student.name}
       footer={<AppButton {...share} title={t('pdf.share')} disabled={count === 0} />}
     >
+      {exams.map(([{ examId, examName }]) => (
+        <ExamCardButton key={examId} examId={examId} studentId={student.id} title={examName} />
+      ))}
+      {exams.length > 0 && <AppText kind="label">{t('resultCards.ofPeriod')}</AppText>}
       <SegmentedButtons
         label={t('resultCards.period')}
         options={MONTHS_OFFERED.map((months) => ({
@@ -73,4 +87,8 @@ function PeriodChoice({ student, results }) {
       </Notice>
     </SheetFrame>
   );
+}
+
+function ExamCardButton({ title, ...which }) {
+  return <AppButton {...useExamCardsButton(which)} kind="outline" title={title} />;
 }

@@ -1,23 +1,26 @@
-// The student's results: each test with marks and rank.
+// The student's results: their progress, then each exam and test with its marks and position.
 import { router } from 'expo-router';
 import { ReadList } from '@/components/common/ReadResult.jsx';
-import { readResults } from '@/data/exams/tests.js';
+import { readStudentResults } from '@/data/exams/studentResults.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { AppButton, EmptyMessage, ListItem } from '@/ui/index.js';
+import { AppButton, EmptyMessage, ListItem, openSheet } from '@/ui/index.js';
+import { ExamResultSheet } from './ExamResultSheet.jsx';
+import { ProgressChart } from './ProgressChart.jsx';
 import { startResultCard } from './ResultCardSheet.jsx';
 import { RankBadge, ScoreTrail } from './scores.jsx';
 
 export function StudentResultsTab({ student, header }) {
   const { t, joinDetails, shortDay } = useLocale();
-  const results = useRead(readResults, [student.id]);
+  const results = useRead(readStudentResults, student.id);
   return (
     <ReadList
       result={results}
-      keyOf={(result) => result.testId}
+      keyOf={({ examId, testId }) => `${examId}/${testId}`}
       header={
         <>
           {header}
+          {results.data && <ProgressChart results={results.data} />}
           {results.data?.length > 0 && (
             <AppButton
               kind="outline"
@@ -37,9 +40,13 @@ export function StudentResultsTab({ student, header }) {
         <ListItem
           title={result.title}
           detail={joinDetails(shortDay(result.date), result.className)}
-          lead={<RankBadge rank={result.rank} />}
+          lead={<RankBadge rank={result.position} />}
           trail={<ScoreTrail result={result} maxMarks={result.maxMarks} />}
-          onPress={() => router.push(`/tests/${result.testId}`)}
+          onPress={() =>
+            result.examId
+              ? openSheet(ExamResultSheet, { examId: result.examId, studentId: student.id })
+              : router.push(`/tests/${result.testId}`)
+          }
         />
       )}
     />

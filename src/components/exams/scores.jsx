@@ -1,14 +1,14 @@
 // A rank and a score, as a ranking and a student's results show them.
 import { View } from 'react-native';
 import { useLocale } from '@/i18n/useLocale.js';
-import { marksOutOf, marksPercent } from '@/rules/marks.js';
-import { AppText, RADIUS, StatusTag, VStack, makeStyles } from '@/ui/index.js';
+import { isTopPosition, marksOutOf, marksPercent } from '@/rules/marks.js';
+import { AppText, HStack, RADIUS, StatusTag, VStack, makeStyles } from '@/ui/index.js';
 
 /** Gold for the first three, and a dash for the unranked. */
 export function RankBadge({ rank }) {
   const { t } = useLocale();
   const styles = useStyles();
-  const leading = rank !== null && rank <= 3;
+  const leading = isTopPosition(rank);
   return (
     <View
       role="img"
@@ -22,22 +22,26 @@ export function RankBadge({ rank }) {
   );
 }
 
-export function ScoreTrail({ result: { marks, absent }, maxMarks }) {
-  const { t, ltr, percent } = useLocale();
+/** The marks over their percentage, or `inline` beside it. */
+export function ScoreTrail({ result: { marks, absent, grade }, maxMarks, inline }) {
+  const { t, ltr, percent, joinDetails } = useLocale();
   if (absent) return <StatusTag tone="bad">{t('attendance.absent')}</StatusTag>;
   if (marks === null) return <StatusTag tone="secondary">{t('tests.noMarks')}</StatusTag>;
+  const Stack = inline ? HStack : VStack;
   return (
-    <VStack align="end">
+    <Stack align="end">
       <AppText kind="strong">{ltr(marksOutOf(marks, maxMarks))}</AppText>
-      <AppText kind="secondary">{percent(marksPercent(marks, maxMarks))}</AppText>
-    </VStack>
+      <AppText kind="secondary">
+        {joinDetails(percent(marksPercent(marks, maxMarks)), grade)}
+      </AppText>
+    </Stack>
   );
 }
 
 const useStyles = makeStyles((palette) => ({
   badge: {
-    minWidth: 36,
-    minHeight: 36,
+    minWidth: 32,
+    minHeight: 32,
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
     backgroundColor: palette.wash.secondary,

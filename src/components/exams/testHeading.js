@@ -6,7 +6,8 @@ export function testHeading(test, { t, joinDetails, shortDay }) {
     title: test.title,
     detail: joinDetails(
       test.className,
-      shortDay(test.date),
+      test.examName,
+      !test.examName && shortDay(test.date),
       t('tests.outOf', { maxMarks: test.maxMarks }),
     ),
     actions: [

@@ -1,6 +1,7 @@
 // Tests, marks and rankings.
 import {
   createTest,
+  readMarksSheet,
   readRanking,
   readResults,
   saveTestMarks,
@@ -40,7 +41,11 @@ describe('a ranking', () => {
     await gate.write(saveTestMarks, 1, MARKS);
     await gate.write(saveTestMarks, 1, MARKS);
     expect(await ranks()).toEqual(['Sana 1', 'Hira 1', 'Zain 3', 'Omar null', 'Ali null']);
-    expect((await gate.read(readRanking, 1)).average).toEqual({ marks: 2667, percent: 53 });
+    expect((await gate.read(readRanking, 1)).average).toEqual({
+      marks: 2667,
+      percent: 53,
+      highest: 4000,
+    });
     expect(await gate.read(readResults, [5])).toMatchObject([
       { title: 'Algebra', marks: 0, rank: 3, sat: 3 },
     ]);
@@ -61,4 +66,27 @@ describe('a ranking', () => {
     });
     expect(await gate.read(readResults, [1])).toEqual([]);
   });
+});
+
+test('saving unchanged marks changes no row', async () => {
+  await gate.write(saveTestMarks, 1, { 1: WAS_ABSENT, 2: '40', 3: '0' });
+  const changed = jest.fn();
+  gate.onChange(changed);
+  await gate.write(saveTestMarks, 1, { 1: WAS_ABSENT, 2: '40.00', 3: '0', 4: '' });
+  expect(changed).not.toHaveBeenCalled();
+  await gate.write(saveTestMarks, 1, { 3: '' });
+  expect(changed).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet and a ranking list the students of the test’s day', async () => {
+  await gate.write(createTest, { ...TEST, classId: 2 });
+  gate.today = '2027-03-12';
+  await gate.write(updateStudentDetails, 1, { classIds: [2] });
+  await gate.write(markLeft, [2]);
+  expect(await ranks()).toEqual(['Ali null', 'Hira null', 'Omar null', 'Sana null', 'Zain null']);
+
+  expect((await gate.read(readMarksSheet, 2)).students).toMatchObject([{ name: 'Ali', apart: 1 }]);
+  expect((await gate.read(readRanking, 2)).students).toEqual([]);
+  await gate.write(saveTestMarks, 2, { 1: '10' });
+  expect((await gate.read(readRanking, 2)).students).toMatchObject([{ name: 'Ali', rank: 1 }]);
 });

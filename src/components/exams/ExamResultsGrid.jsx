@@ -1,0 +1,78 @@
+// An exam's result sheet on screen. A name opens that student's result.
+import { StyleSheet } from 'react-native';
+import { useOpenedIds } from '@/components/messages/MessageButton.jsx';
+import { scoreText, subjectScoreText } from '@/i18n/resultText.js';
+import { useLocale } from '@/i18n/useLocale.js';
+import { isTopPosition } from '@/rules/marks.js';
+import { DataGrid, EmptyMessage, GAP, VStack, openSheet } from '@/ui/index.js';
+import { ExamResultSheet } from './ExamResultSheet.jsx';
+
+export function ExamResultsGrid({ exam, classes, subjects, students }) {
+  const locale = useLocale();
+  const { t, joinDetails, percent } = locale;
+  const several = classes.length > 1;
+  const openedIds = useOpenedIds({ kind: 'result', examId: exam.id }, students);
+  if (students.length === 0)
+    return (
+      <EmptyMessage
+        icon="ribbon-outline"
+        title={t('tests.noResults')}
+        detail={t('exams.noResultsHint')}
+      />
+    );
+
+  const columns = [
+    { key: 'position', title: t('exams.position'), width: 66 },
+    { key: 'total', title: t('pdf.total'), width: 80 },
+    ...subjects.map(({ key, title, maxMarks }) => ({
+      key: `subject/${key}`,
+      title,
+      detail: String(maxMarks),
+      width: Math.min(140, Math.max(62, 12 + 7.5 * title.length)),
+    })),
+  ];
+  const rows = students.map(({ id, name, fatherName, result }) => {
+    const onPress = () =>
+      openSheet(ExamResultSheet, { examId: exam.id, classId: result.classId, studentId: id });
+    const position = several ? result.overall : result.position;
+    const opened = openedIds.includes(id) && { detail: t('messages.opened'), tone: 'good' };
+    return {
+      key: id,
+      title: name,
+      detail: several ? result.className : fatherName,
+      ...opened,
+      onPress,
+      cells: [
+        {
+          text: String(position ?? '—'),
+          detail: several && position && t('exams.placeInClass', { position: result.position }),
+          tone: isTopPosition(position) ? 'warn' : undefined,
+          onPress,
+        },
+        {
+          text: scoreText(result.marks, result.maxMarks, locale),
+          detail: result.grade && joinDetails(percent(result.percent), result.grade),
+          onPress,
+        },
+        ...subjects.map((subject) => ({
+          text: subjectScoreText(result, subject, locale),
+          tone: result.scores.some(({ key, marks }) => key === subject.key && marks === null)
+            ? 'bad'
+            : undefined,
+        })),
+      ],
+    };
+  });
+  return (
+    <VStack grow style={styles.grid}>
+      <DataGrid
+        label={t('pdf.resultSheet')}
+        corner={t('student.name')}
+        columns={columns}
+        rows={rows}
+      />
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { marginTop: GAP.sm } });

@@ -1,0 +1,52 @@
+// A single test's ranking.
+import { scoreText } from '../i18n/resultText.js';
+import { fullTestTitle, isTopPosition, marksPercent } from '../rules/marks.js';
+import { MAIN, figureBoxes, pdfTable } from './blocks.js';
+import { onLetterhead } from './letterhead.js';
+import { markup } from './markup.js';
+
+/** Takes what `readRanking` gives. */
+export function rankingPdf({ test, students, average }, pdfContext) {
+  const { locale } = pdfContext;
+  const { t, isolate, joinDetails, percent, date } = locale;
+  const score = (marks) => scoreText(marks, test.maxMarks, locale);
+  const columns = [
+    { title: t('exams.position'), width: 11, centered: true },
+    { title: t('pdf.roll'), width: 11, centered: true, optional: true },
+    { title: t('student.name') },
+    { title: t('student.father'), optional: true },
+    { title: t('tests.marks'), width: 13, centered: true },
+    { title: t('pdf.percentage'), width: 13, centered: true },
+  ];
+  const rows = students
+    .filter(({ absent }) => absent !== null)
+    .map(({ rank, rollNo, name, fatherName, marks }) => ({
+      kind: isTopPosition(rank) && 'top',
+      cells: [
+        markup`<b>${rank ?? '—'}</b>`,
+        joinDetails(rollNo),
+        isolate(name),
+        joinDetails(fatherName),
+        markup`<b>${score(marks)}</b>`,
+        percent(marksPercent(marks, test.maxMarks)),
+      ],
+    }));
+  const figures = average && [
+    [t('tabs.students'), rows.length],
+    [t('tests.average'), score(average.marks)],
+    [t('tests.highest'), score(average.highest), MAIN],
+  ];
+  const scope = [fullTestTitle(test), test.className];
+  return onLetterhead(pdfContext, {
+    title: t('tests.ranking'),
+    reference: date(test.date),
+    named: scope,
+    bodies: [
+      [
+        figures && figureBoxes(figures),
+        pdfTable(pdfContext, columns, rows, { caption: joinDetails(...scope) }),
+      ],
+    ],
+    numbered: true,
+  });
+}
