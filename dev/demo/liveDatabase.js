@@ -6,6 +6,7 @@ import { openLiveDatabase as openUnfilled } from '../../src/db/liveDatabase.js';
 import { dayOf } from '../../src/rules/days.js';
 import { purchases } from '../localPurchases.js';
 import { fillSampleAcademy } from '../sample/academy.js';
+import { addSampleLogo } from './logo.js';
 
 export async function openLiveDatabase(upgrade) {
   const connection = await openUnfilled(upgrade);
@@ -13,6 +14,7 @@ export async function openLiveDatabase(upgrade) {
   const language = getLocales()[0].languageCode === 'ur' ? 'ur' : 'en';
   const gate = openAcademyGate(connection, () => ({ today: dayOf(new Date()) }));
   await gate.write(fillSampleAcademy, { students: 78, months: 6, language });
+  await addSampleLogo(gate);
   // An academy of this size would have Pro.
   await purchases.purchase('lifetime');
   return connection;

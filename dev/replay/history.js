@@ -10,6 +10,7 @@ import { EARLIEST_DAY, LATEST_DAY, dayOf } from '../../src/rules/days.js';
 import { MINOR } from '../../src/rules/money.js';
 import { Refusal } from '../../src/rules/refusal.js';
 import { openNodeDatabase } from '../nodeDatabase.js';
+import { describeExams } from './exams.js';
 import { describeReminders } from './messages.js';
 import { withStartFile } from './start.js';
 import { STEPS } from './steps.js';
@@ -79,6 +80,7 @@ async function describeClasses(db) {
 // The reads that a history can ask for under `report`.
 const REPORTS = {
   classes: describeClasses,
+  exams: describeExams,
   reminders: describeReminders,
   teachers: describeTeachers,
 };

@@ -16,6 +16,7 @@ import { readFamily } from '../../src/data/students/families.js';
 import { markLeft, restoreStudent } from '../../src/data/students/leaving.js';
 import { createStudentWithCharge, updateStudentDetails } from '../../src/data/students/students.js';
 import { DEFAULT_TIMETABLE } from '../../src/rules/classes.js';
+import { playExamPaper } from './exams.js';
 import { dueOf, idNamed, studentOf } from './lookups.js';
 import { MESSAGE_STEPS } from './messages.js';
 import { TEACHER_STEPS } from './teachers.js';
@@ -81,6 +82,7 @@ export const STEPS = {
     const family = (await gate.read(readFamily, await studentOf(gate, step))).map(({ id }) => id);
     return gate.write(createPayment, step.family ? family : family.slice(0, 1), step);
   },
+  examPaper: playExamPaper,
   deleteReceipt: (gate, step) => gate.write(deletePayment, step.receipt),
   pastDue: async (gate, step) => gate.write(createPastDue, await studentOf(gate, step), step),
   editMonth: async (gate, step) => gate.write(updateDueAmount, await dueOf(gate, step), step),

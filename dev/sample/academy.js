@@ -17,6 +17,7 @@ import { DEFAULT_TIMETABLE } from '../../src/rules/classes.js';
 import { dayInMonth, monthOf, shiftDay, shiftMonth, weekdayOf } from '../../src/rules/days.js';
 import { WAS_ABSENT } from '../../src/rules/marks.js';
 import { MINOR } from '../../src/rules/money.js';
+import { createSampleExams, saveSampleLetterhead } from './exams.js';
 import { fillSampleMessages } from './messages.js';
 import { ACADEMY, BOYS, CHAPTER, COURSES, FATHERS, GIRLS, NOTES, SURNAMES } from './names.js';
 import { seededRandom } from './random.js';
@@ -51,6 +52,8 @@ export const fillSampleAcademy = defineWrite(
       if (day === 24) await createSampleTests(term);
     }
     gate.today = db.today;
+    await createSampleExams(term);
+    await saveSampleLetterhead(gate, language);
     await markLeft(
       gate,
       term.students.slice(students).map(({ id }) => id),

@@ -36,6 +36,12 @@ export default function SettingsScreen() {
             )}
             onPress={() => router.push('/settings/academy')}
           />
+          <ListItem
+            icon="document-text-outline"
+            title={t('letterhead.title')}
+            detail={t('letterhead.hint')}
+            onPress={() => router.push('/settings/letterhead')}
+          />
           <AccountsRow />
           <ListItem
             icon="cloud-upload-outline"
