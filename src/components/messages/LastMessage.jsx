@@ -1,24 +1,17 @@
-// The last message that was opened for a student.
+// The last message that was opened for a student, once there is one.
 import { readLastMessage } from '@/data/messages/messageLog.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { AppText } from '@/ui/index.js';
 
-function described({ data: opening, error }, { t, joinDetails, shortDay }) {
-  if (error) return t('common.readFailed');
-  // The line keeps its height while it is read, so that the page does not jump.
-  if (opening === undefined) return '\u00A0';
-  if (opening === null) return t('messages.noneOpened');
-  return joinDetails(
-    t(`messages.latest.${opening.kind}`, { channel: t(`messages.channels.${opening.channel}`) }),
-    shortDay(opening.day),
-  );
-}
-
 export function LastMessage({ studentId }) {
+  const { t, joinDetails, shortDay } = useLocale();
+  const { data: opening } = useRead(readLastMessage, studentId);
+  if (!opening) return null;
+  const channel = t(`messages.channels.${opening.channel}`);
   return (
     <AppText kind="secondary" centered>
-      {described(useRead(readLastMessage, studentId), useLocale())}
+      {joinDetails(t(`messages.latest.${opening.kind}`, { channel }), shortDay(opening.day))}
     </AppText>
   );
 }

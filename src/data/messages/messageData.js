@@ -6,7 +6,7 @@
 import { sumBy } from '../../lib/lists.js';
 import { duesToRemindOf } from '../../rules/recipients.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
-import { readResults } from '../exams/tests.js';
+import { readResultSummary } from '../exams/resultSummary.js';
 import { readOpenDues } from '../fees/credit.js';
 import { readReceipt } from '../payments/receipts.js';
 import { readAcademy } from '../settings/academy.js';
@@ -45,11 +45,8 @@ async function readAbsenceData(db, { classId, date }) {
   return { date, className: name };
 }
 
-async function readResultData(db, { testId }, [student]) {
-  const result = {
-    ...requireRecord((await readResults(db, [student.id], { testId }))[0]),
-    subjects: [],
-  };
+async function readResultData(db, topic, [student]) {
+  const result = await readResultSummary(db, topic, student.id);
   return { date: result.date, className: result.className, result };
 }
 

@@ -11,7 +11,6 @@ export default {
     addPhone: 'Add phone',
     needsMobile: 'Add a mobile number to send messages',
     needsPhone: 'Add a valid phone number to send messages',
-    noneOpened: 'No message opened yet',
     channels: {
       messaging_app: 'WhatsApp',
       sms: 'SMS',

@@ -11,7 +11,6 @@ export default {
     addPhone: 'فون نمبر لکھیں',
     needsMobile: 'پیغام کے لیے موبائل نمبر لکھیں',
     needsPhone: 'پیغام کے لیے درست فون نمبر لکھیں',
-    noneOpened: 'ابھی کوئی پیغام نہیں کھولا گیا',
     channels: {
       messaging_app: 'واٹس ایپ',
       sms: 'ایس ایم ایس',
