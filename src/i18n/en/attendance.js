@@ -38,7 +38,6 @@ export default {
     line_other: '{{count}} students missed the last three lessons',
     lastCame: 'Last came on {{day}}',
     neverCame: 'Has not come yet',
-    call: 'Call',
     message: 'Message',
   },
   holiday: {
@@ -69,8 +68,10 @@ export default {
     noFees: 'This class has no fees in these months',
     earlierYear: 'The twelve months before',
     laterYear: 'The twelve months after',
-    feesKey: 'Each box has what was paid for this class. Under it is what is still owed.',
-    owes: 'owes {{amount}}',
+    feesKey:
+      'This class’s fees, in {{currency}}. A plain amount is paid, and a boxed one is still owed.',
+    roll: 'Roll',
+    weekdays: ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'],
   },
   drafts: {
     notSaved: 'Not saved',
