@@ -23,6 +23,12 @@ export function deleteDraft(name) {
   return deleteStored(PREFIX + name);
 }
 
+/** Does nothing if there is no draft called `from`. */
+export async function renameDraft(from, to) {
+  const value = useDrafts.getState()[from];
+  if (value) await Promise.all([saveDraft(to, value), deleteDraft(from)]);
+}
+
 /** For when the records that the drafts belong to have been replaced. */
 export function deleteAllDrafts() {
   useDrafts.setState({}, true);

@@ -67,28 +67,33 @@ export function ChipGroup({ label, options, value, onChange }) {
   );
 }
 
-/** Equal segments. An option's `fill` is its colour when chosen: 'brand', 'good', 'bad' or 'gold'. */
-export function SegmentedButtons({ label, options, value, onChange, style }) {
+/**
+ * Equal segments. An option's `fill` is its colour when chosen: 'brand', 'good', 'bad' or 'gold'.
+ * Its `short` is shown in place of its label. `small` sets the words smaller, for a row of a list.
+ */
+export function SegmentedButtons({ label, options, value, onChange, small, style }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.segments, style]}>
       {options.map(({ fill = 'brand', ...option }) => {
         const chosen = option.value === value;
         const onFill = fill === 'gold' ? 'onGold' : 'onFill';
+        const kind = chosen ? 'small' : 'secondary';
         return (
           <Touchable
             key={option.value}
+            label={option.short ? option.label : undefined}
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles[fill]]}
           >
             <AppText
-              kind={chosen ? 'small' : 'secondary'}
+              kind={small && !option.short ? 'label' : kind}
               tone={chosen ? onFill : 'secondary'}
               centered
             >
-              {option.label}
+              {option.short || option.label}
             </AppText>
           </Touchable>
         );

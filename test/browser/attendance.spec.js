@@ -4,6 +4,7 @@ import { aClass, aStudent, databaseAfter } from '../support/academy.js';
 import {
   control,
   countTaps,
+  doubleTap,
   expect,
   expectFigure,
   fill,
@@ -89,4 +90,55 @@ test('a register cannot be taken for tomorrow', async ({ page }) => {
   await expect(control(page, 'Next day')).toBeDisabled();
   await fill(page, { Date: '2027-03-11' });
   await expect(page.getByRole('alertdialog')).toContainText('Choose today or an earlier day.');
+});
+
+for (const [language, name] of [
+  ['en', (end) => `Muhammad Abdul Rehman ${['Siddiqui', 'Qureshi'][end]}`],
+  ['ur', (end) => `محمد عبدالرحمن ${['صدیقی', 'قریشی'][end]}`],
+])
+  test(`a register shows eight long names whole, and labels clear of their edges (${language})`, async ({
+    page,
+  }) => {
+    const students = Array.from({ length: 12 }, (_, at) =>
+      aStudent(name(at % 2), { roll: String(at + 1) }),
+    );
+    await openApp(page, {
+      database: await databaseAfter([aClass(), ...students]),
+      path: '/register?classId=1',
+      language,
+    });
+    const eighth = page.getByRole('radiogroup').nth(7);
+    await expect(eighth).toBeInViewport({ ratio: 1 });
+    await expect(page.getByText(name(1), { exact: true }).nth(3)).toBeInViewport({ ratio: 1 });
+    for (const segment of await eighth.getByRole('radio').all()) {
+      const { width, height, label } = await segment.evaluate((element) => {
+        const words = new Range();
+        words.selectNodeContents(element.firstElementChild);
+        return {
+          ...element.getBoundingClientRect().toJSON(),
+          label: words.getBoundingClientRect().width,
+        };
+      });
+      expect(Math.min(width, height)).toBeGreaterThanOrEqual(48);
+      expect(width - label).toBeGreaterThanOrEqual(8);
+    }
+  });
+
+test('a double tap on Save does not close the screen that it opens', async ({ page }) => {
+  await openApp(page, { database: await databaseAfter(CLASS) });
+  await tap(page, /Not marked$/);
+  await mark(page, 'Hira', 'Absent');
+  await doubleTap(page, control(page, 'Save'));
+  await tap(page, 'Done');
+  await expect(control(page, /3 present$/)).toBeVisible();
+});
+
+test('a double tap on Back goes back once, and on an arrow steps twice', async ({ page }) => {
+  await openApp(page, { database: await databaseAfter(CLASS) });
+  await tap(page, 'Take attendance');
+  await tap(page, /Not marked$/);
+  await expect(control(page, 'All present')).toBeVisible();
+  await doubleTap(page, control(page, 'Back'));
+  await doubleTap(page, control(page, 'Previous day'));
+  await expect(page.getByText('Monday, 8 March')).toBeVisible();
 });

@@ -1,37 +1,79 @@
 // A student's row in a register or a marks sheet, with its control at the end or underneath.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { goToNewStudent } from '@/components/pro/paywall.js';
 import { StudentAvatar } from '@/components/students/StudentAvatar.jsx';
 import { useLocale } from '@/i18n/useLocale.js';
-import { AppButton, AppText, EmptyMessage, GAP, HStack, VStack, useIsNarrow } from '@/ui/index.js';
+import { URDU_LETTER } from '@/rules/text.js';
+import {
+  AppButton,
+  AppText,
+  EmptyMessage,
+  GAP,
+  HStack,
+  TOUCH_TARGET,
+  Touchable,
+  VStack,
+  useIsNarrow,
+} from '@/ui/index.js';
 
-export function ClassStudentRow({ student, error, children }) {
-  const { t, joinDetails } = useLocale();
-  const detail = joinDetails(
-    student.status === 'left' && t('status.left'),
-    student.rollNo ?? student.fatherName,
-  );
+// A name with more letters than this fills the row's height, so its roll number shares its last line.
+const LONG_NAME = { latin: 22, urdu: 16 };
+
+/**
+ * On a narrow screen the control goes under the name, unless it is `inline`, when the picture makes
+ * way for it. With `onPress` the name is a button.
+ */
+export function ClassStudentRow({ student, error, inline, onPress, children }) {
   const narrow = useIsNarrow();
+  const under = narrow && !inline;
+  const Who = onPress ? Touchable : View;
   return (
-    <VStack gap="xs" style={styles.line}>
+    <VStack gap="xs" style={[styles.line, under && styles.tall]}>
       <HStack>
-        <StudentAvatar student={student} size="small" />
-        <VStack grow>
-          <AppText kind="strong" lines={2}>
-            {student.name}
-          </AppText>
-          {detail ? (
-            <AppText kind="secondary" lines={1}>
-              {detail}
-            </AppText>
-          ) : null}
-        </VStack>
-        {!narrow && children}
+        <Who style={styles.who} {...(onPress && { onPress })}>
+          {!(narrow && inline) && <StudentAvatar student={student} size="small" />}
+          <StudentName student={student} />
+        </Who>
+        {!under && children}
       </HStack>
-      {narrow && <HStack style={styles.under}>{children}</HStack>}
+      {under && <HStack style={styles.under}>{children}</HStack>}
       {error ? (
         <AppText kind="secondary" tone="bad" role="alert">
           {error}
+        </AppText>
+      ) : null}
+    </VStack>
+  );
+}
+
+/** The name is never cut, since names in one class often differ only at their ends. */
+function StudentName({ student: { name, status, rollNo, fatherName } }) {
+  const { t, isolate, joinDetails } = useLocale();
+  const detail = joinDetails(
+    status === 'left' && t('status.left'),
+    rollNo ? t('student.roll', { rollNo: isolate(rollNo) }) : fatherName,
+  );
+  const script = URDU_LETTER.test(name) ? 'urdu' : 'latin';
+  const nameText = (
+    <AppText kind="strong" style={styles[script]}>
+      {name}
+    </AppText>
+  );
+  if (rollNo && status !== 'left' && name.length > LONG_NAME[script])
+    return (
+      <AppText grow style={styles[script]}>
+        {nameText}{' '}
+        <AppText kind="secondary" style={styles.detail}>
+          {isolate(detail.replace(/ /g, '\u00A0'))}
+        </AppText>
+      </AppText>
+    );
+  return (
+    <VStack grow>
+      {nameText}
+      {detail ? (
+        <AppText kind="secondary" lines={1} style={styles.detail}>
+          {detail}
         </AppText>
       ) : null}
     </VStack>
@@ -52,6 +94,17 @@ export function NoClassStudents({ classId }) {
 }
 
 const styles = StyleSheet.create({
+  line: { paddingHorizontal: 10, paddingVertical: 3 },
+  tall: { paddingBottom: GAP.sm },
+  who: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+    minHeight: TOUCH_TARGET,
+  },
   under: { justifyContent: 'flex-end' },
-  line: { paddingHorizontal: 10, paddingVertical: GAP.sm },
+  latin: { fontSize: 14, lineHeight: 16 },
+  urdu: { fontSize: 15, lineHeight: 23 },
+  detail: { fontSize: 12, lineHeight: 18 },
 });

@@ -1,5 +1,5 @@
 // Picks a day, today or earlier: a step at a time, or from the calendar.
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '@/i18n/useLocale.js';
 import { parsePastDay, shiftDay } from '@/rules/days.js';
@@ -10,13 +10,16 @@ import { runAction } from './actions.js';
 
 /**
  * The day in the screen's link, or else today, and a way to change it that refuses the future.
- * Today is never put in the link, so a screen that is on it follows midnight.
+ * A screen on Today follows midnight, unless it `keepsDay` because work is being done on that day.
  */
-export function useRouteDay() {
+export function useRouteDay({ keepsDay = false } = {}) {
   const { date } = useLocalSearchParams();
+  const navigation = useNavigation();
   const today = useToday();
   const choose = (day) =>
-    runAction(() => router.setParams({ date: parsePastDay(day, today) === today ? '' : day }));
+    runAction(() =>
+      navigation.setParams({ date: parsePastDay(day, today) === today && !keepsDay ? '' : day }),
+    );
   return [tryParse(() => parsePastDay(date, today)).value ?? today, choose];
 }
 

@@ -7,7 +7,7 @@ import { EARLIEST_DAY, LATEST_DAY, monthSpan, parsePastDay, weekdayOf } from '..
 import { parseInput } from '../../rules/inputs.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
 import { CLASS_STUDENT_COLUMNS, classStudentsSql } from '../classes/classStudents.js';
-import { readClass } from '../classes/classes.js';
+import { IS_LISTED_CLASS, readClass } from '../classes/classes.js';
 
 const MARKS_OF_REGISTER =
   'SELECT studentId, mark FROM AttendanceRecord WHERE date = $day AND classId = $classId';
@@ -21,7 +21,7 @@ export function readClassesOn(db, date, { timetabledOnly = false } = {}) {
     `SELECT id, uuid, name, startTime, endTime, headcount, present,
        EXISTS (SELECT 1 FROM Holiday h WHERE h.date = $date AND h.classId = c.id) AS holiday
      FROM ClassGroup c LEFT JOIN Register r ON r.date = $day AND r.classId = c.id
-     WHERE ${timetabledOnly ? 'active AND instr(days, $weekday)' : 'active OR (present >= 0 AND NOT deleted)'}
+     WHERE ${timetabledOnly ? 'active AND instr(days, $weekday)' : `active OR (present >= 0 AND ${IS_LISTED_CLASS})`}
      ORDER BY instr(days, $weekday) = 0, holiday, startTime, id`,
     { date, day: packDay(date), weekday: String(weekdayOf(date)) },
   );

@@ -49,6 +49,19 @@ export function tap(page, name, role) {
   return control(page, name, role).tap();
 }
 
+/** Two quick touches at the middle of `target`, whatever comes to be there between them. */
+export async function doubleTap(page, target) {
+  await target.tap({ trial: true });
+  const { x, y, width, height } = await target.boundingBox();
+  // However busy the machine is, the page sees a fifth of a second between them.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.waitForTimeout(500);
+  await page.clock.runFor(200);
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.clock.resume();
+}
+
 /** Types into, or picks a value for, the fields with these labels. */
 export async function fill(page, fields) {
   for (const [label, value] of Object.entries(fields)) {
