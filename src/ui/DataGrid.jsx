@@ -4,7 +4,7 @@ import { memo, useMemo, useRef, useState } from 'react';
 import { Animated, Platform, ScrollView, View, useWindowDimensions } from 'react-native';
 import { GridCell, GridHeading, GridName } from './gridCells.jsx';
 import { makeStyles, useTheme } from './theme.jsx';
-import { TOUCH_TARGET } from './tokens.js';
+import { GAP, TOUCH_TARGET } from './tokens.js';
 
 const ROW_HEIGHT = 56;
 const NAME_WIDTH = 132;
@@ -24,7 +24,7 @@ export function DataGrid({ label, corner, columns, rows, fromEnd }) {
   const { rtl } = useTheme();
   const scale = Math.max(1, useWindowDimensions().fontScale);
   const sizes = useMemo(() => sizesOf(columns, scale), [columns, scale]);
-  const { drawn, space, pinned, onScroll } = useRowsInView(rows, sizes.row.height);
+  const { drawn, space, pinned, onScroll, onLayout } = useRowsInView(rows, sizes.row.height);
   const across = useRef(null);
   const showEnd = (width) => across.current.scrollTo({ x: rtl ? -width : width, animated: false });
 
@@ -33,6 +33,7 @@ export function DataGrid({ label, corner, columns, rows, fromEnd }) {
       role="group"
       aria-label={label}
       onScroll={onScroll}
+      onLayout={onLayout}
       scrollEventThrottle={16}
       style={styles.grid}
       contentContainerStyle={styles.row}
@@ -70,6 +71,11 @@ export function DataGrid({ label, corner, columns, rows, fromEnd }) {
   );
 }
 
+/** What stands above a grid, within the page's margins. */
+export function GridControls({ children }) {
+  return <View style={useStyles().controls}>{children}</View>;
+}
+
 function sizesOf(columns, scale) {
   return {
     heading: { height: Math.round(TOUCH_TARGET * scale) },
@@ -81,7 +87,7 @@ function sizesOf(columns, scale) {
 
 /** The rows to be `drawn`, the `space` that the others would take, and a style to stay `pinned`. */
 function useRowsInView(rows, rowHeight) {
-  const { height } = useWindowDimensions();
+  const [height, setHeight] = useState(BATCH * ROW_HEIGHT);
   const [batch, setBatch] = useState(0);
   const scrolling = useMemo(() => {
     const y = new Animated.Value(0);
@@ -97,6 +103,7 @@ function useRowsInView(rows, rowHeight) {
   const first = Math.max(0, Math.min((batch - 1) * BATCH, rows.length - BATCH));
   return {
     ...scrolling,
+    onLayout: ({ nativeEvent }) => setHeight(nativeEvent.layout.height || height),
     drawn: rows.slice(first, (batch + 1) * BATCH + Math.ceil(height / rowHeight)),
     space: { height: rows.length * rowHeight, paddingTop: first * rowHeight },
   };
@@ -113,6 +120,7 @@ const GridCells = memo(function GridCells({ cells, sizes }) {
 });
 
 const useStyles = makeStyles((palette) => ({
+  controls: { gap: GAP.sm, paddingHorizontal: GAP.lg, paddingVertical: GAP.md },
   grid: { borderTopWidth: 1, borderTopColor: palette.border },
   row: { flexDirection: 'row' },
   names: { backgroundColor: palette.card, borderEndWidth: 1, borderEndColor: palette.outline },

@@ -1,5 +1,6 @@
 // The three kinds of box in a DataGrid: a heading, a name and a cell.
 import { View } from 'react-native';
+import { scriptOf } from '../lib/scripts.js';
 import { AppText } from './AppText.jsx';
 import { Touchable } from './buttons.jsx';
 import { makeStyles } from './theme.jsx';
@@ -34,15 +35,16 @@ function nameLines(name) {
 
 export function GridName({ row: { title, detail, tone, onPress }, size }) {
   const styles = useStyles();
+  const tight = (text) => (scriptOf(text) === 'latin' ? styles.tight : styles.tightUrdu);
   return (
     <GridBox onPress={onPress} style={[styles.box, styles.inset, size]}>
       {nameLines(title).map((line, index) => (
-        <AppText key={index} kind="small" lines={1} style={styles.tight}>
+        <AppText key={index} kind="small" lines={1} style={tight(line)}>
           {line}
         </AppText>
       ))}
       {detail ? (
-        <AppText kind="label" tone={tone} lines={1} style={[styles.tight, styles.fine]}>
+        <AppText kind="label" tone={tone} lines={1} style={[tight(detail), styles.fine]}>
           {detail}
         </AppText>
       ) : null}
@@ -54,7 +56,7 @@ export function GridCell({ text, detail, tone, size, ...box }) {
   const styles = useStyles();
   return (
     <GridBox style={[styles.box, styles.cell, styles[tone], size]} {...box}>
-      <AppText kind="small" tone={tone} centered lines={1}>
+      <AppText kind={text?.length === 1 ? 'strong' : 'small'} tone={tone} centered lines={1}>
         {text}
       </AppText>
       {detail ? (
@@ -82,6 +84,7 @@ const useStyles = makeStyles((palette, rtl) => ({
   cell: { borderEndWidth: 1 },
   inset: { paddingStart: GAP.md, paddingEnd: GAP.xs },
   // Three lines share a row by overlapping the room above and below their letters.
-  tight: { flexShrink: 0, marginVertical: rtl ? -2.5 : -1 },
+  tight: { flexShrink: 0, marginVertical: -1 },
+  tightUrdu: { flexShrink: 0, marginVertical: -2 },
   fine: { fontSize: rtl ? 12 : 11 },
 }));

@@ -1,10 +1,12 @@
 // A class's saved registers, newest first.
+import { router } from 'expo-router';
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { readClassRegisters } from '@/data/attendance/registers.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useToday } from '@/state/database.js';
 import { usePagedRead } from '@/state/useRead.js';
-import { AppButton, EmptyMessage } from '@/ui/index.js';
+import { AppButton, EmptyMessage, HStack } from '@/ui/index.js';
+import { MissedLessonsLine } from './MissedLessons.jsx';
 import { goToRegister } from './RegisterLink.jsx';
 import { RegisterRow } from './RegisterRow.jsx';
 
@@ -18,12 +20,19 @@ export function RegistersTab({ classGroup, header }) {
       header={
         <>
           {header}
-          <AppButton
-            kind="outline"
-            icon="checkmark-done"
-            title={t('attendance.take')}
-            onPress={() => goToRegister(classGroup.id, today)}
-          />
+          <HStack even>
+            <AppButton
+              kind="outline"
+              title={t('attendance.take')}
+              onPress={() => goToRegister(classGroup.id, today)}
+            />
+            <AppButton
+              kind="outline"
+              title={t('grids.attendance')}
+              onPress={() => router.push(`/attendance-grid?classId=${classGroup.id}`)}
+            />
+          </HStack>
+          <MissedLessonsLine classId={classGroup.id} />
         </>
       }
       empty={<EmptyMessage icon="checkmark-done" title={t('attendance.none')} />}
