@@ -2,11 +2,10 @@
 import { groupBy } from '../lib/lists.js';
 import { pdfTable } from './blocks.js';
 import { A4_LANDSCAPE, onLetterhead } from './letterhead.js';
-import { markup } from './markup.js';
 
 /**
  * `columns` follow the roll number and name, and `cellsOf(student)` fills them. `totals` are the
- * closing rows, each `[title, cells]`. `note` stands above the table.
+ * closing rows, each `[title, cells]`. `note` stands above the table on every page.
  */
 export function classGridPdf(
   pdfContext,
@@ -37,13 +36,13 @@ export function classGridPdf(
       ...students.map(rowOf),
       ...totals.map(([name, cells]) => ({ kind: 'total', cells: ['', name, ...cells] })),
     ],
-    { grid: true },
+    { grid: true, caption: joinDetails(...scope, note) },
   );
   return onLetterhead(pdfContext, {
     title,
     reference: joinDetails(...scope),
     named: scope,
-    bodies: [markup`<p class="aside">${note}</p>${table}`],
+    bodies: [table],
     page: { ...A4_LANDSCAPE, fontSize: 8.5 },
     numbered: true,
   });

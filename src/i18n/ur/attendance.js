@@ -42,7 +42,7 @@ export default {
   },
   holiday: {
     title: 'چھٹی',
-    letter: 'چ',
+    letter: '×',
     mark: 'چھٹی درج کریں',
     effect: 'چھٹی کے دن حاضری نہیں مانگی جائے گی۔',
     first: 'کب سے',
