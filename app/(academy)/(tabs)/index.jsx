@@ -1,4 +1,5 @@
 // Home: today's collection, the quick jobs, today's classes, what needs attention, and the month.
+import { UnsavedSheetsLine } from '@/components/attendance/UnsavedSheetsLine.jsx';
 import { BackupNotice } from '@/components/backup/lastBackup.jsx';
 import { ReadResult } from '@/components/common/ReadResult.jsx';
 import { ClockNotice } from '@/components/fees/ClockNotice.jsx';
@@ -43,6 +44,7 @@ function HomeSections({ home }) {
       <QuickTiles />
       {home.hasStudents && <TodaysLessons />}
       {home.hasClasses && <TodaysClasses classes={home.classes} />}
+      <UnsavedSheetsLine />
       <FeesDueToday />
       <DuePromises />
       <BackupNotice />
