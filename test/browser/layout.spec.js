@@ -66,8 +66,7 @@ const TOURS = {
       'common.close',
       'charge.add',
     ],
-    ['/attendance'],
-    ['/register?classId=1'],
+
     ['/tests'],
     ['/tests/1'],
     ['/tests/form?id=1'],
@@ -105,6 +104,12 @@ const TOURS = {
       'import.confirmFees',
       'import.included',
     ],
+  ],
+  attendance: [
+    ['/attendance', 'holiday.mark'],
+    ['/register?classId=1', 'common.moreActions', 'attendance.move'],
+    ['/attendance-grid?classId=1', 'grids.blank'],
+    ['/fee-grid?classId=1'],
   ],
   free: [['/paywall?feature=students'], ['/']],
   'first run': [['/onboarding']],
