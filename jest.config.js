@@ -3,6 +3,9 @@ const fs = require('node:fs');
 const path = require('node:path');
 const wiring = require('./dev/wiring.json');
 
+// The screens' tests run at an hour when this zone's date is not UTC's.
+process.env.TZ = 'Asia/Karachi';
+
 // Packages that ship only as ES modules or as untranspiled source.
 const TRANSPILED = [
   '(jest-)?react-native',
@@ -12,7 +15,7 @@ const TRANSPILED = [
   'standard-navigation',
   'uuid',
   '@exodus/bytes',
-  '(read|write)-excel-file',
+  'hucre',
 ];
 
 // Each file in test/phone/modules stands in for the phone module that it is named after.
@@ -28,6 +31,8 @@ const LOCAL_VERSIONS = Object.entries(wiring.local).map(([own, local]) => [
 const SRC_ALIAS = ['^@/(.*)$', '<rootDir>/src/$1'];
 
 const common = {
+// hucre's files end in .mjs, which neither Jest nor its Expo preset transforms unasked.
+transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSPILED.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
@@ -51,7 +56,7 @@ module.exports = {
   projects: [
     {
       ...common,
-      displayName: 'node',
+      displayName: 'node', transform: { '\\.m?jsx?$': 'babel-jest' },
       testMatch: ['<rootDir>/test/{rules,db,data,pdf,spreadsheet,project}/**/*.test.js'],
     },
     phone('android'),

@@ -2,9 +2,8 @@
 import { useAction } from '@/components/common/actions.js';
 import { FileReadySheet } from '@/components/export/FileReadySheet.jsx';
 import { BlankSpreadsheetRow } from '@/components/import/BlankSpreadsheetRow.jsx';
-import { readAllRecords } from '@/data/export/records.js';
+import { exportRecords } from '@/data/export/records.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { progressRange } from '@/lib/progress.js';
 import { recordsWorkbook } from '@/spreadsheet/export/workbook.js';
 import { runLongJob } from '@/state/database.js';
 import { withProgress } from '@/state/progress.js';
@@ -32,10 +31,9 @@ export default function ExportScreen() {
   const locale = useLocale();
   const { t } = locale;
   const [make] = useAction(async () => {
-    const file = await withProgress('exporting', async (report) => {
-      const records = await runLongJob(readAllRecords, progressRange(report, 0, 0.2));
-      return recordsWorkbook(records, locale, progressRange(report, 0.4, 1));
-    });
+    const file = await withProgress('exporting', (report) =>
+      recordsWorkbook((add) => runLongJob(exportRecords, add, report), locale),
+    );
     openSheet(FileReadySheet, { file });
   });
   const footer = <AppButton icon="grid-outline" title={t('export.make')} onPress={make} />;

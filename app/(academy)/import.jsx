@@ -1,50 +1,88 @@
-// Imports students: first the choice of a file, then its preview.
+// Imports students: first the choice of a file, beside what earlier imports left, then its preview.
+import { router } from 'expo-router';
 import { useState } from 'react';
-import { ReadPage } from '@/components/common/ReadResult.jsx';
+import { ReadList, ReadPage } from '@/components/common/ReadResult.jsx';
 import { useAction } from '@/components/common/actions.js';
 import { BlankSpreadsheetRow } from '@/components/import/BlankSpreadsheetRow.jsx';
 import { ImportPreview } from '@/components/import/ImportPreview.jsx';
+import { LastImport } from '@/components/import/LastImport.jsx';
 import { readAcademyForImport } from '@/data/import/importStudents.js';
+import { readImportFollowUp } from '@/data/import/imports.js';
 import { chooseFile } from '@/device/files';
 import { useLocale } from '@/i18n/useLocale.js';
+import { progressRange } from '@/lib/progress.js';
 import { openSpreadsheet } from '@/spreadsheet/import/file.js';
+import { readLayouts } from '@/spreadsheet/import/layouts.js';
+import { parseImportRows } from '@/spreadsheet/import/rows.js';
+import { runRead } from '@/state/database.js';
 import { withProgress } from '@/state/progress.js';
 import { useRead } from '@/state/useRead.js';
-import { AppButton, EmptyMessage, PageFrame, ScrollBody } from '@/ui/index.js';
+import { AppButton, EmptyMessage, ListItem, PageFrame, Subheading } from '@/ui/index.js';
+
+/** Gives the file's `sheets`, their `reading`, and the `rows` too if nothing has to be asked first. */
+async function readFile(file, report) {
+  const academy = await runRead(readAcademyForImport);
+  const sheets = await openSpreadsheet(file, report);
+  const reading = readLayouts(sheets, academy);
+  const rows =
+    reading.ready && (await parseImportRows(reading, academy, progressRange(report, 0.5, 1)));
+  return { sheets, reading, rows };
+}
 
 export default function ImportScreen() {
-  const { t } = useLocale();
-  const result = useRead(readAcademyForImport);
+  const { t, isolate } = useLocale();
+  const academy = useRead(readAcademyForImport);
+  const followUp = useRead(readImportFollowUp);
   const [opened, setOpened] = useState(null);
   const [pick, picking] = useAction(async () => {
     const file = await chooseFile();
-    if (file)
-      setOpened(await withProgress('readingFile', (report) => openSpreadsheet(file, report)));
+    if (!file) return;
+
+    setOpened(await withProgress('readingFile', (report) => readFile(file, report)));
   });
   const title = t('settings.importStudents');
 
   if (opened) {
     return (
-      <ReadPage result={result} title={title}>
-        {(academy) => (
-          <ImportPreview opened={opened} academy={academy} onAnother={() => setOpened(null)} />
+      <ReadPage result={academy} title={title}>
+        {(data) => (
+          <ImportPreview opened={opened} academy={data} onAnother={() => setOpened(null)} />
         )}
       </ReadPage>
     );
   }
+  const { undoable, toMend = [] } = followUp.data ?? {};
+  const header = (
+    <>
+      {undoable && <LastImport undoable={undoable} />}
+      <EmptyMessage icon="grid-outline" title={t('import.intro')} detail={t('import.introHint')}>
+        <AppButton
+          icon="folder-open-outline"
+          title={t('import.choose')}
+          busy={picking}
+          onPress={pick}
+        />
+      </EmptyMessage>
+      <BlankSpreadsheetRow />
+      {toMend.length > 0 && <Subheading>{t('import.toMend')}</Subheading>}
+    </>
+  );
   return (
     <PageFrame title={title}>
-      <ScrollBody>
-        <EmptyMessage icon="grid-outline" title={t('import.intro')} detail={t('import.introHint')}>
-          <AppButton
-            icon="folder-open-outline"
-            title={t('import.choose')}
-            busy={picking}
-            onPress={pick}
+      <ReadList
+        result={followUp}
+        itemsOf={(data) => data.toMend}
+        keyOf={({ studentId, field }) => `${studentId} ${field}`}
+        header={header}
+        empty={null}
+        renderRow={({ studentId, name, field, text }) => (
+          <ListItem
+            title={name}
+            detail={`${t(`import.meanings.${field}`)}: ${isolate(text)}`}
+            onPress={() => router.push(`/student/form?id=${studentId}`)}
           />
-        </EmptyMessage>
-        <BlankSpreadsheetRow />
-      </ScrollBody>
+        )}
+      />
     </PageFrame>
   );
 }

@@ -2,69 +2,81 @@
 import { importText } from '../../src/i18n/importText.js';
 import { createLocale } from '../../src/i18n/locale.js';
 import { sumBy } from '../../src/lib/lists.js';
+import { dayOf } from '../../src/rules/days.js';
 import { paidMonthly } from '../../src/rules/import/merging.js';
 import { NO_CHOICES, findNewStudents } from '../../src/rules/import/newStudents.js';
 import { MINOR } from '../../src/rules/money.js';
 import { openSpreadsheet } from '../../src/spreadsheet/import/file.js';
+import { readLayouts } from '../../src/spreadsheet/import/layouts.js';
 import { parseImportRows } from '../../src/spreadsheet/import/rows.js';
 
 const NEW_ACADEMY = { country: 'PK', currency: 'Rs', classes: [], students: [] };
 
 export const english = createLocale('en', NEW_ACADEMY);
-const { place, faults, note } = importText(english);
+const text = importText(english);
 
-function shown({ name, father, phoneKey, roll, classes, joined, owes, advance, terms, left }) {
-  const fees = terms.map((says) => paidMonthly(says));
+function printedStudent({
+  name,
+  father,
+  phones,
+  roll,
+  classes,
+  joined,
+  owes,
+  advance,
+  feeRows,
+  left,
+}) {
+  const fees = feeRows.map(({ values }) => paidMonthly(values));
   return {
     name,
     father,
-    phone: phoneKey,
+    phone: phones[0]?.key ?? null,
     roll,
     classes,
     joined,
     owes: owes / MINOR,
-    ...(!fees.includes(null) && { fee: sumBy(fees, (fee) => fee) / MINOR }),
+    ...(!fees.includes(null) && { fee: sumBy(fees, Number) / MINOR }),
     ...(left && { left }),
     ...(advance > 0 && { advance: advance / MINOR }),
   };
 }
 
-function asked({ kind, rows }) {
-  return `${rows[0].says.name} (${rows.map(place).join('; ')}): ${english.t(`import.questions.${kind}`)}`;
+function printedQuestion(question) {
+  const { rows, column, columns = column ? [column] : [], choices } = question;
+  const samples = columns.map((each) => [text.columnName(each), text.samples(each)]);
+  return {
+    ...(rows && { row: rows[0].row, name: rows[0].typed.name }),
+    message: text.question(question),
+    ...(samples.length > 0 && { samples: Object.fromEntries(samples) }),
+    choices: choices.map((choice) => text.choice(question, choice)),
+  };
 }
 
 /**
- * Gives `students`, `problems`, and the `remarks` that the preview makes beside them. Namesakes who
- * may be one child are listed apart. A child whose amounts hang on an answer is among the problems.
+ * Gives `students`, `problems`, any `questions`, and the `remarks` that the preview makes beside them.
+ * Each question is taken to have its first choice for an answer.
  */
-export async function previewImportFile(file) {
-  const spreadsheet = await openSpreadsheet(file);
-  const { rows, notes } = await parseImportRows(spreadsheet, NEW_ACADEMY);
-  const { newStudents, problems, questions } = findNewStudents(rows, NEW_ACADEMY, NO_CHOICES);
-  const unsettled = newStudents.flatMap((child) => {
-    const message = child.questions.map(asked).join('\n');
-    return message ? child.rows.map((row) => ({ ...row, message })) : [];
-  });
-  const nameless = spreadsheet.sheets
-    .filter(({ namelessRow }) => namelessRow)
-    .map(({ name, namelessRow }) => ({
-      key: -1,
-      sheet: name,
-      row: namelessRow,
-      message: english.t('refused.noNameColumn'),
-    }));
+export async function previewImportFile(file, today = dayOf(new Date())) {
+  const academy = { ...NEW_ACADEMY, today };
+  const reading = readLayouts(await openSpreadsheet(file), academy);
+  const rows = await parseImportRows(reading, academy);
+  const found = findNewStudents(rows, academy, NO_CHOICES);
+  const questions = [...reading.questions, ...found.questions];
+  const toMend = found.newStudents
+    .flatMap((student) => student.rows)
+    .filter((row) => row.unread.length > 0);
   return {
-    students: newStudents.filter((child) => child.questions.length === 0).map(shown),
-    problems: [
-      ...problems.map((row) => ({ ...row, message: faults(row) })),
-      ...unsettled,
-      ...nameless,
-    ]
-      .sort((one, other) => one.key - other.key)
-      .map(({ sheet, row, message }) => ({
-        row,
-        message: sheet ? english.t('import.noteOnSheet', { sheet, text: message }) : message,
-      })),
-    remarks: [...notes.map(note), ...questions.filter(({ kind }) => kind === 'child').map(asked)],
+    students: found.newStudents.map(printedStudent),
+    problems: found.problems.map((row) => ({
+      row: row.row,
+      message: (row.sheet && `${text.place(row)}: `) + text.faults(row.faults),
+    })),
+    ...(questions.length > 0 && { questions: questions.map(printedQuestion) }),
+    remarks: [
+      ...text.notes(reading),
+      ...found.skipped.map((row) => `Skipped: ${text.place(row)}`),
+      ...toMend.map((row) => `To mend: ${text.place(row)}: ${text.faults(row.unread)}`),
+    ],
   };
 }

@@ -1,8 +1,7 @@
 // Moving in from a spreadsheet, and out again, in Chromium.
 import { AxeBuilder } from '@axe-core/playwright';
-import { readSheet } from 'read-excel-file/node';
 import { databaseAfter } from '../support/academy.js';
-import { importCase, longCsvFile } from '../support/spreadsheets.js';
+import { importCase, longCsvFile, workbookRows } from '../support/spreadsheets.js';
 import {
   control,
   downloadFile,
@@ -19,7 +18,6 @@ async function openRowsOf(page, file, profile) {
   await openApp(page, { database: await databaseAfter([]), path: '/students', ...profile });
   await tap(page, 'Import students');
   await pickFile(page, 'Choose a file', file);
-  await tap(page, 'Next');
   await expect(page.getByText('Step 2 of 4')).toBeVisible();
 }
 
@@ -27,7 +25,7 @@ async function openRowsOf(page, file, profile) {
 async function moveInAndOut(page, file) {
   await openRowsOf(page, file, { pro: true });
   await tap(page, 'Next');
-  await tap(page, 'Confirm fees');
+  await tap(page, 'Next');
   await expect(control(page, 'Import 150 students')).toBeDisabled();
   await tap(page, /^Yes, included/, 'radio');
   const figures = ['Outstanding Rs 97,500', 'Arrears from earlier months Rs 52,500'];
@@ -49,9 +47,38 @@ test('150 students move in, Home agrees with the preview, and their export moves
   const otherPhone = await browser.newPage();
   const second = await moveInAndOut(otherPhone, first);
   await otherPhone.close();
-  const students = await readSheet(first.bytes);
+  const { Students: students } = await workbookRows(first);
   expect(students).toHaveLength(151);
-  expect(await readSheet(second.bytes)).toEqual(students);
+  expect((await workbookRows(second)).Students).toEqual(students);
+});
+
+test('a register with a column for each month is imported, and then undone', async ({ page }) => {
+  await openApp(page, { database: await databaseAfter([]), path: '/import' });
+  await pickFile(page, 'Choose a file', importCase('registers/column-a-month.xlsx'));
+  await expect(control(page, 'Next')).toBeDisabled();
+  await tap(page, /^Fee less payment, for Oct to Dec/, 'radio');
+  for (const step of ['Oct: 1500 Rs 0', 'Nov: blank Rs 1,500', 'Balance Rs 3,000'])
+    await expectFigure(page, step);
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  for (const step of [2, 3, 4]) {
+    await tap(page, 'Next');
+    await expect(page.getByText(`Step ${step} of 4`)).toBeVisible();
+  }
+  await tap(page, /^No, add it/, 'radio');
+  await expectFigure(page, 'Owed in all Rs 7,000');
+  await tap(page, 'Import 2 students');
+  await expectFigure(page, 'Arrears from earlier months Rs 4,000');
+  await page.goto('/students');
+  await expect(control(page, /Ali.*4,500/)).toBeVisible();
+  await expect(control(page, /Sana.*2,500/)).toBeVisible();
+
+  await page.goto('/import');
+  await tap(page, 'Undo import');
+  await tap(page, 'Remove them');
+  await expect(page.getByText('Import undone')).toBeVisible();
+  await page.goto('/students');
+  await expect(control(page, 'Import students')).toBeVisible();
+  await expect(page.getByText('Sana')).toHaveCount(0);
 });
 
 test('buying Pro from the preview makes room for everyone', async ({ page }) => {
@@ -65,12 +92,12 @@ test('buying Pro from the preview makes room for everyone', async ({ page }) => 
 test('a row is corrected or left out, and leaving the preview asks first', async ({ page }) => {
   await openRowsOf(page, importCase('bad-rows.csv'));
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
-  await tap(page, /^Row 3 · Sana Raza/);
-  await fill(page, { Phone: '0300 0000009' });
+  await tap(page, /^Row 5 · Omar Javed/);
+  await fill(page, { Balance: '3000' });
   await tap(page, 'Use this row');
   await tap(page, /^Row 4/);
   await tap(page, 'Leave this row out');
-  for (const chip of ['To check 2', 'To add 3', 'Left out 1'])
+  for (const chip of ['To add 5', 'To mend later 2', 'Skipped 1'])
     await expect(control(page, chip, 'radio')).toBeVisible();
   await tap(page, 'Back');
   await expect(control(page, 'Leave without saving?', 'alertdialog')).toBeVisible();

@@ -1,6 +1,6 @@
 // Spreadsheet files for tests, shaped as `chooseFile` gives them.
 import fs from 'node:fs';
-import writeExcelFile from 'write-excel-file/universal-single-thread';
+import { readXlsx, writeXlsx } from 'hucre/xlsx';
 
 export const IMPORT_CASES = 'test/cases/roster';
 
@@ -16,11 +16,19 @@ export function csvFile(...lines) {
   return pickedFile('students.csv', Buffer.from(lines.join('\n')));
 }
 
-/** Takes each sheet's rows under its name. */
-export async function xlsxFile(sheets) {
-  const workbook = Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }));
-  const bytes = await writeExcelFile(workbook, { dateFormat: 'dd/mm/yyyy' }).toArrayBuffer();
-  return pickedFile('students.xlsx', new Uint8Array(bytes));
+/** Takes each sheet under its name: its rows, or `{ rows }` with hucre's other options. */
+export async function xlsxFile(byName, write = writeXlsx) {
+  const sheets = Object.entries(byName).map(([name, sheet]) => ({
+    name,
+    ...(sheet.rows ? sheet : { rows: sheet }),
+  }));
+  return pickedFile('students.xlsx', await write({ sheets }));
+}
+
+/** A workbook's rows, by the name of their sheet. */
+export async function workbookRows({ bytes }) {
+  const { sheets } = await readXlsx(new Uint8Array(bytes));
+  return Object.fromEntries(sheets.map(({ name, rows }) => [name, rows]));
 }
 
 /** Three classes at Rs 2,000. Every tenth student pays Rs 1,500, and every third owes Rs 3,000. */

@@ -1,9 +1,9 @@
 // The import's last step: how the balances are billed, what that comes to, and the save.
-import { useAction } from '@/components/common/actions.js';
+import { confirmWithUndo, useAction } from '@/components/common/actions.js';
 import { saveImport } from '@/data/import/importStudents.js';
+import { undoImport } from '@/data/import/imports.js';
 import { importText } from '@/i18n/importText.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { sumBy } from '@/lib/lists.js';
 import { runWrite } from '@/state/database.js';
 import { withProgress } from '@/state/progress.js';
 import {
@@ -11,10 +11,10 @@ import {
   FigureRow,
   ListItem,
   Notice,
+  Separator,
   Surface,
   TitledSection,
   VirtualList,
-  showSnackbar,
 } from '@/ui/index.js';
 import { AdvanceDetails } from './AdvanceDetails.jsx';
 import { FreeLimitNotice } from './FreeLimitNotice.jsx';
@@ -24,10 +24,10 @@ import { StepFrame } from './StepFrame.jsx';
 export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDone }) {
   const { t } = useLocale();
   const [save] = useAction(async () => {
-    const count = await withProgress('importing', (report) =>
-      runWrite(saveImport, rows, choices, report),
-    );
-    showSnackbar(t('import.imported', { count }));
+    const { id, count } = await withProgress('importing', async (report) => {
+      return runWrite(saveImport, rows, choices, report);
+    });
+    confirmWithUndo(t('import.imported', { count }), () => runWrite(undoImport, id));
     onDone();
   });
   const { includesThisMonth, advanceMethod, advanceDate } = choices;
@@ -39,6 +39,7 @@ export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDo
     <>
       <MonthQuestion
         month={plan.month}
+        hasBalances={plan.students.some(({ owes }) => owes > 0)}
         answer={includesThisMonth}
         onAnswer={(answer) => choose(() => ({ includesThisMonth: answer }))}
       />
@@ -68,11 +69,11 @@ export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDo
   );
 }
 
-function BillTotals({ plan: { month, figures, underbilled, joiningLater } }) {
+function BillTotals({ plan: { month, figures, unbilled, joiningLater } }) {
   const locale = useLocale();
   const { t, money, monthName } = locale;
   const { names } = importText(locale);
-  const shortfall = money(sumBy(underbilled, (student) => student.shortfall));
+
   return (
     <TitledSection title={t('import.willAdd')}>
       <Surface>
@@ -88,12 +89,12 @@ function BillTotals({ plan: { month, figures, underbilled, joiningLater } }) {
             tone={figures[name] > 0 ? 'bad' : 'text'}
           />
         ))}
+        <Separator />
+        <FigureRow label={t('import.owedInAll')} value={money(figures.owed)} kind="figure" />
         <FigureRow label={t('import.everyMonth')} value={money(figures.monthly)} />
       </Surface>
-      {underbilled.length > 0 && (
-        <Notice tone="warn">
-          {t('import.underbilled', { amount: shortfall, names: names(underbilled) })}
-        </Notice>
+      {unbilled.length > 0 && (
+        <Notice tone="warn">{t('import.unbilled', { names: names(unbilled) })}</Notice>
       )}
       {joiningLater.length > 0 && (
         <Notice tone="warn">{t('import.joiningLater', { names: names(joiningLater) })}</Notice>
@@ -104,12 +105,13 @@ function BillTotals({ plan: { month, figures, underbilled, joiningLater } }) {
 
 function OpeningBalanceRow({ student, month }) {
   const { t, money, percent, monthName, joinDetails } = useLocale();
-  const { name, monthlyFee, discount, thisMonth, previous, advance, left } = student;
+  const { name, monthlyFee, terms, thisMonth, previous, advance, left } = student;
   const part = (label, amount) => amount > 0 && `${label} ${money(amount)}`;
-  const off = (discount.discountType === 'percent' ? percent : money)(discount.discountValue);
-  const terms = joinDetails(
+  const off = (terms.discountType === 'percent' ? percent : money)(terms.discountValue);
+  const price = joinDetails(
     t('classes.feeAMonth', { amount: money(monthlyFee ?? 0) }),
-    discount.discountValue > 0 && t('import.off', { discount: off }),
+    terms.discountValue > 0 && t('import.off', { discount: off }),
+    terms.agreedFee && t('import.meanings.agreedFee'),
   );
   const opening = [
     part(monthName(month), thisMonth),
@@ -120,7 +122,9 @@ function OpeningBalanceRow({ student, month }) {
   return (
     <ListItem
       title={name}
-      detail={[left ? t('status.left') : terms, ...opening].filter(Boolean).join('\n')}
+      detail={[left ? t('status.left') : monthlyFee !== null && price, ...opening]
+        .filter(Boolean)
+        .join('\n')}
       trail={
         owes > 0 && (
           <AppText kind="strong" tone="bad">

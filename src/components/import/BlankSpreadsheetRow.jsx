@@ -7,9 +7,7 @@ import { ListGroup, ListItem, openSheet } from '@/ui/index.js';
 
 export function BlankSpreadsheetRow() {
   const locale = useLocale();
-  const [offer] = useAction(async () =>
-    openSheet(FileReadySheet, { file: await blankSpreadsheet(locale) }),
-  );
+  const [offer] = useAction(() => openSheet(FileReadySheet, { file: blankSpreadsheet(locale) }));
   return (
     <ListGroup>
       <ListItem

@@ -1,81 +1,95 @@
-// The import's first step: which sheets are read, and what each column means.
-import { useAction } from '@/components/common/actions.js';
+// The import's first step: the questions about the file, which sheets are read, and what each column means.
+import { useState } from 'react';
+import { importText } from '@/i18n/importText.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { MEANINGS } from '@/spreadsheet/import/headings.js';
-import { parseImportRows } from '@/spreadsheet/import/rows.js';
-import { usedLayouts, withMeaning, withSheetUsed } from '@/spreadsheet/import/tables.js';
-import { withProgress } from '@/state/progress.js';
-import { AppText, ListItem, Notice, PickerField, VirtualList } from '@/ui/index.js';
+import { MEANINGS } from '@/spreadsheet/import/columns.js';
+import { AppButton, AppText, ListItem, Notice, PickerField, VirtualList } from '@/ui/index.js';
+import { FileQuestion } from './FileQuestion.jsx';
 import { Inset } from './Inset.jsx';
 import { StepFrame } from './StepFrame.jsx';
 
-function filledColumns(layout) {
-  return [...layout.headings.keys()]
-    .filter((column) => layout.headings[column] || layout.samples[column])
-    .map((column, turn) => ({ id: column + layout.key, layout, column, opens: turn === 0 }));
-}
+export function ColumnsStep({ step, draft: { reading }, onAnswer, onDone }) {
+  const locale = useLocale();
+  const { t, isolate, list } = locale;
+  const text = importText(locale);
+  const { sheets, layouts, questions } = reading;
+  const lacking = layouts.length === 0 ? 'pickSheet' : !reading.named && 'pickName';
+  const [showsAll, setShowsAll] = useState(questions.length === 0 || Boolean(lacking));
+  const unanswered = questions.filter(({ answer }) => !answer).length;
 
-export function ColumnsStep({
-  step,
-  draft: { spreadsheet, rows, academy },
-  onSpreadsheet,
-  onRead,
-  onDone,
-}) {
-  const { t, isolate, list } = useLocale();
-  const [readOn] = useAction(async () => {
-    const read = (report) => parseImportRows(spreadsheet, academy, report);
-    if (!rows) onRead(await withProgress('readingFile', read));
-    onDone();
-  });
-  const layouts = usedLayouts(spreadsheet);
-  const sheets =
-    spreadsheet.sheets.length > 1
-      ? spreadsheet.sheets.map((sheet) => ({ id: sheet.name, sheet }))
-      : [];
-  const nameless = layouts.some(({ meanings }) => !meanings.includes('name'));
-  const lacking = layouts.length === 0 ? 'pickSheet' : nameless && 'pickName';
+  const items = [
+    ...(sheets.length > 1 ? sheets.map((sheet) => ({ key: sheet.key, sheet })) : []),
+    ...layouts.flatMap((layout) =>
+      layout.columns.map((column) => ({ key: column.key, layout, column })),
+    ),
+  ];
 
-  function sheetLine({ name, headed, named, used }) {
+  function sheetRow({ key, name, tables, hidden, used }) {
     return (
       <ListItem
         title={t('import.sheet', { sheet: isolate(name) })}
-        detail={named || used ? null : t('import.noHeadings')}
+        detail={tables.length === 0 ? t('import.noHeadings') : hidden && t('import.hiddenSheet')}
         ticked={used}
-        disabled={!headed}
-        onPress={() => onSpreadsheet(withSheetUsed(spreadsheet, name, !used))}
+        disabled={tables.length === 0}
+        onPress={() => onAnswer(key, !used)}
       />
     );
   }
 
-  function columnLine({ layout, column, opens }) {
-    const [heading, sample] = [layout.headings[column], layout.samples[column]];
+  function columnRow({ layout, column }) {
     return (
       <Inset>
-        {opens && layouts.length > 1 && (
+        {column === layout.columns[0] && layouts.length > 1 && (
           <AppText kind="heading">{t('import.sheet', { sheet: list(layout.sheets) })}</AppText>
         )}
         <PickerField
-          label={heading ? isolate(heading) : t('import.column', { number: column + 1 })}
-          hint={sample && t('import.sample', { sample: isolate(sample) })}
+          label={text.columnName(column)}
+          hint={text.samples(column)}
           options={MEANINGS.map((value) => ({ value, label: t(`import.meanings.${value}`) }))}
-          value={layout.meanings[column]}
-          onChange={(meaning) =>
-            onSpreadsheet(withMeaning(spreadsheet, layout.key, column, meaning))
-          }
+          value={column.meaning}
+          onChange={(meaning) => onAnswer(column.key, meaning)}
         />
       </Inset>
     );
   }
 
+  const header = (lacking || questions.length > 0) && (
+    <>
+      {lacking && <Notice tone="bad">{t(`import.${lacking}`)}</Notice>}
+      {questions.map((question) => (
+        <FileQuestion
+          key={question.key}
+          question={question}
+          sheets={
+            sheets.length > 1 &&
+            layouts.length > 1 &&
+            layouts.find(({ key }) => question.key.endsWith(` ${key}`))?.sheets
+          }
+          onAnswer={onAnswer}
+        />
+      ))}
+    </>
+  );
   return (
-    <StepFrame step={step} onward={{ onPress: readOn, disabled: Boolean(lacking) }}>
+    <StepFrame
+      step={step}
+      onward={{ onPress: onDone, disabled: !reading.ready }}
+      hint={unanswered > 0 && t('import.toAnswer', { count: unanswered })}
+    >
       <VirtualList
-        items={[...sheets, ...layouts.flatMap(filledColumns)]}
-        header={
-          <Notice tone={lacking ? 'bad' : 'info'}>{t(`import.${lacking || 'columnsHint'}`)}</Notice>
+        items={showsAll ? items : []}
+        keyOf={({ key }) => key}
+        header={header}
+        footer={
+          !showsAll && (
+            <AppButton
+              kind="outline"
+              title={t('import.allColumns')}
+              onPress={() => setShowsAll(true)}
+            />
+          )
         }
-        renderRow={(item) => (item.sheet ? sheetLine(item.sheet) : columnLine(item))}
+        renderRow={(item) => (item.sheet ? sheetRow(item.sheet) : columnRow(item))}
       />
     </StepFrame>
   );

@@ -1,33 +1,47 @@
-// The four steps between an opened spreadsheet and its students being saved, and what is chosen in them.
+// The steps between an opened spreadsheet and its students being saved, and what is chosen in them.
 import { router } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
+import { runAction, useAction } from '@/components/common/actions.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { NO_CHOICES, findNewStudents } from '@/rules/import/newStudents.js';
 import { planImport } from '@/rules/import/plan.js';
+import { readLayouts } from '@/spreadsheet/import/layouts.js';
+import { parseImportRows } from '@/spreadsheet/import/rows.js';
+import { withProgress } from '@/state/progress.js';
 import { confirmDiscard } from '@/ui/index.js';
 import { BillingStep } from './BillingStep.jsx';
-import { ClassFeesStep } from './ClassFeesStep.jsx';
+import { ClassesStep } from './ClassesStep.jsx';
 import { ColumnsStep } from './ColumnsStep.jsx';
-import { RowsStep } from './RowsStep.jsx';
+import { StudentsStep } from './StudentsStep.jsx';
 
 const STEPS = Object.entries({
   columns: ColumnsStep,
-  students: RowsStep,
-  classes: ClassFeesStep,
+  students: StudentsStep,
+  classes: ClassesStep,
   billing: BillingStep,
 });
 
+/** `opened` has the `sheets` and their `reading`. A clear file has its `rows` too, and starts at the students. */
 export function ImportPreview({ opened, academy, onAnother }) {
   const { t, joinDetails } = useLocale();
-  const [at, setAt] = useState(0);
-  const [{ spreadsheet, rows, notes }, setReading] = useState({ spreadsheet: opened });
+  const [at, setAt] = useState(opened.rows ? 1 : 0);
+  const [{ reading, rows, fileAnswers }, setFile] = useState(opened);
   const [choices, setChoices] = useState(NO_CHOICES);
   const [saved, setSaved] = useState(false);
 
-  const { corrected, leftOut, answers, renamed } = choices;
+  const { corrected, skipped, answers, renamed, keptWhole, bySection } = choices;
   const found = useMemo(
-    () => rows && findNewStudents(rows, academy, { corrected, leftOut, answers, renamed }),
-    [rows, academy, corrected, leftOut, answers, renamed],
+    () =>
+      rows &&
+      findNewStudents(rows, academy, {
+        corrected,
+        skipped,
+        answers,
+        renamed,
+        keptWhole,
+        bySection,
+      }),
+    [rows, academy, corrected, skipped, answers, renamed, keptWhole, bySection],
   );
   const plan = useMemo(
     () => found && planImport(found.newStudents, academy, choices),
@@ -45,6 +59,22 @@ export function ImportPreview({ opened, academy, onAnother }) {
     change();
   }
 
+  function answerAboutFile(key, value) {
+    const now = { ...fileAnswers, [key]: value };
+    setFile({ fileAnswers: now, reading: readLayouts(opened.sheets, academy, now) });
+  }
+
+  const [goOn] = useAction(async () => {
+    if (!rows) {
+      const read = await withProgress('readingFile', (report) =>
+        parseImportRows(reading, academy, report),
+      );
+      setFile({ fileAnswers, reading, rows: read });
+    }
+    if (at + 1 < STEPS.length) setAt(at + 1);
+    else setSaved(true);
+  });
+
   const [name, Step] = STEPS[at];
   return (
     <Step
@@ -54,15 +84,14 @@ export function ImportPreview({ opened, academy, onAnother }) {
           t('import.step', { step: at + 1, steps: STEPS.length }),
           t(`import.steps.${name}`),
         ),
-        unsaved: Boolean(rows) && !saved,
+        unsaved: Boolean(rows || fileAnswers) && !saved,
         onBack: () => (at > 0 ? setAt(at - 1) : startOver(onAnother)),
       }}
-      draft={{ spreadsheet, rows, notes, academy, choices, found, plan }}
+      draft={{ reading, rows, academy, choices, found, plan }}
       choose={(change) => setChoices((now) => ({ ...now, ...change(now) }))}
-      onSpreadsheet={(changed) => startOver(() => setReading({ spreadsheet: changed }))}
-      onRead={(reading) => setReading({ spreadsheet, ...reading })}
+      onAnswer={(key, value) => runAction(() => startOver(() => answerAboutFile(key, value)))}
       onAnother={onAnother}
-      onDone={() => (at + 1 < STEPS.length ? setAt(at + 1) : setSaved(true))}
+      onDone={goOn}
     />
   );
 }

@@ -1,25 +1,24 @@
-// Asks whether a spreadsheet's balances already include this month's fee, and says what each answer does.
+// Asks whether this month's fee is still to be billed, and says what each answer does.
 import { useLocale } from '@/i18n/useLocale.js';
 import { shiftMonth } from '@/rules/days.js';
 import { ListGroup, RadioItem, TitledSection } from '@/ui/index.js';
 
-/** `answer` is true, false, or null before the owner has given one. */
-export function MonthQuestion({ month, answer, onAnswer }) {
+/** `answer` is true if the month is already dealt with, false if not, or null before the owner says. */
+export function MonthQuestion({ month, hasBalances, answer, onAnswer }) {
   const { t, monthName } = useLocale();
-  const question = t('import.includesMonth', { month: monthName(month) });
-  const options = [
-    { value: true, name: 'included', firstBilled: shiftMonth(month, 1) },
-    { value: false, name: 'notIncluded', firstBilled: month },
-  ];
+  const texts = hasBalances ? 'import.withBalances' : 'import.noBalances';
+  const question = t(`${texts}.question`, { month: monthName(month) });
+  const later = { value: true, name: 'later', firstBilled: shiftMonth(month, 1) };
+  const now = { value: false, name: 'now', firstBilled: month };
   return (
     <TitledSection title={question}>
       <ListGroup role="radiogroup" aria-label={question}>
-        {options.map(({ value, name, firstBilled }) => (
+        {(hasBalances ? [later, now] : [now, later]).map(({ value, name, firstBilled }) => (
           <RadioItem
             key={name}
             chosen={answer === value}
-            title={t(`import.${name}`)}
-            detail={t(`import.${name}Hint`, { month: monthName(firstBilled) })}
+            title={t(`${texts}.${name}`)}
+            detail={t(`${texts}.${name}Hint`, { month: monthName(firstBilled) })}
             onPress={() => onAnswer(value)}
           />
         ))}

@@ -1,16 +1,16 @@
-// Asks what a spreadsheet leaves open: whether two rows are one child, or which of their amounts holds.
+// Asks what a spreadsheet leaves open  about a row, such as whether it is a namesake or has left.
 import { useState } from 'react';
 import { importText } from '@/i18n/importText.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { paidMonthly } from '@/rules/import/merging.js';
-import { answersLike } from '@/rules/import/newStudents.js';
+import { answersLike } from '@/rules/import/questions.js';
 import { AppText, ListGroup, ListItem, SheetFrame, SwitchRow, closeSheet } from '@/ui/index.js';
 
 /** `others` are the open questions of the same kind. `onAnswers` gets answers by question key. */
 export function QuestionSheet({ question, others, onAnswers }) {
   const locale = useLocale();
   const { t, joinDetails, list, ltr, money } = locale;
-  const { place, choice } = importText(locale);
+  const text = importText(locale);
   const [forAll, setForAll] = useState(false);
   const { kind, rows, choices } = question;
 
@@ -23,22 +23,18 @@ export function QuestionSheet({ question, others, onAnswers }) {
     );
   }
 
-  function knownFrom({ says }) {
-    return known({ ...says, phone: says.phone.phone });
+  function knownFrom({ typed, classes = [] }) {
+    return known({ ...typed, classes });
   }
 
-  function detailOf({ child, row }) {
-    if (child) return child.student ? known(child.student) : knownFrom(child.rows[0]);
+  function detailOf({ match, row }) {
+    if (match) return match.student ? known(match.student) : knownFrom(match.rows[0]);
     if (!row) return null;
-    if (kind !== 'terms') return joinDetails(place(row), list(row.says.classes));
-    const fee = paidMonthly(row.says);
+    if (kind !== 'fee') return joinDetails(text.place(row), list(row.classes));
+    const fee = paidMonthly(row.values);
     const price =
       fee === null ? row.typed.discount : t('classes.feeAMonth', { amount: money(fee) });
-    return joinDetails(
-      list(row.says.classes),
-      price,
-      t(row.says.status ? 'export.left' : 'export.active'),
-    );
+    return joinDetails(list(row.classes), price, t(row.left ? 'export.left' : 'export.active'));
   }
 
   function answer(chosen) {
@@ -48,10 +44,10 @@ export function QuestionSheet({ question, others, onAnswers }) {
 
   return (
     <SheetFrame
-      title={rows[0].says.name}
-      detail={kind === 'child' && joinDetails(place(rows[0]), knownFrom(rows[0]))}
+      title={rows[0].typed.name}
+      detail={rows.length === 1 && joinDetails(text.place(rows[0]), knownFrom(rows[0]))}
     >
-      <AppText>{t(`import.questions.${kind}`)}</AppText>
+      <AppText>{text.question(question)}</AppText>
       {others.length > 0 && (
         <SwitchRow
           label={t('import.forAll', { others: others.length })}
@@ -63,7 +59,7 @@ export function QuestionSheet({ question, others, onAnswers }) {
         {choices.map((offered) => (
           <ListItem
             key={offered.value}
-            title={choice(offered)}
+            title={text.choice(question, offered)}
             detail={detailOf(offered)}
             onPress={() => answer(offered)}
           />

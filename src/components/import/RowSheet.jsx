@@ -3,8 +3,9 @@ import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { FormText } from '@/components/common/formFields.jsx';
 import { importText } from '@/i18n/importText.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { checkedRow, importRowSchema } from '@/spreadsheet/import/rowSchema.js';
+import { importRowSchema, parseRow } from '@/spreadsheet/import/cells.js';
 import { AppButton, ListGroup, Notice, SheetFrame, closeSheet, showSnackbar } from '@/ui/index.js';
+import { BalanceWorking } from './BalanceWorking.jsx';
 import { SourceRow } from './previewRows.jsx';
 
 const WORDS = { autoCapitalize: 'words' };
@@ -13,25 +14,31 @@ const KEYPADS = {
   name: WORDS,
   father: WORDS,
   phone: { digits: true, inputMode: 'tel' },
+  phone2: { digits: true, inputMode: 'tel' },
   roll: {},
   classes: WORDS,
+  section: {},
+  subjects: WORDS,
   joined: { digits: true },
   fee: AMOUNT,
-  netFee: AMOUNT,
+  agreedFee: AMOUNT,
   discount: { digits: true },
+  feeDay: AMOUNT,
   status: {},
   balance: AMOUNT,
   advance: AMOUNT,
   notes: { multiline: true },
 };
-const ONLY_IF_GIVEN = ['netFee', 'notes'];
+const ONLY_IF_GIVEN = ['phone2', 'section', 'subjects', 'agreedFee', 'feeDay', 'notes'];
 
 /** The fields at fault come first. */
-function fieldsOf({ typed, faults }) {
+function fieldsOf({ typed, faults, unread }) {
   const usual = Object.keys(KEYPADS).filter(
     (field) => typed[field] || !ONLY_IF_GIVEN.includes(field),
   );
-  return [...new Set([...faults.map(({ field }) => field).filter(Boolean), ...usual])];
+  return [
+    ...new Set([...[...faults, ...unread].map(({ field }) => field).filter(Boolean), ...usual]),
+  ];
 }
 
 export function RowSheet({ row, academy, onCorrect, onLeaveOut }) {
@@ -39,7 +46,10 @@ export function RowSheet({ row, academy, onCorrect, onLeaveOut }) {
   const { t } = locale;
   const { place, faults } = importText(locale);
   const schema = importRowSchema(academy, row);
-  const hints = { joined: t(row.monthFirst ? 'import.monthFirst' : 'import.dayFirst') };
+  const hints = {
+    joined: t(row.monthFirst ? 'import.monthFirst' : 'import.dayFirst'),
+    balance: row.steps.length > 0 && t('import.ownBalance'),
+  };
 
   function leaveOut() {
     onLeaveOut();
@@ -53,13 +63,15 @@ export function RowSheet({ row, academy, onCorrect, onLeaveOut }) {
       detail={row.typed.name}
       schema={schema}
       initial={row.typed}
-      save={(typed) => onCorrect(checkedRow({ ...row, typed }, schema))}
+      save={(typed) => onCorrect(parseRow({ ...row, typed }, academy))}
       button={{ title: t('import.correct') }}
       done={t('import.corrected')}
     >
       {(form) => (
         <>
-          {!row.says && <Notice tone="bad">{faults(row)}</Notice>}
+          {!row.values && <Notice tone="bad">{faults(row.faults)}</Notice>}
+          {row.unread.length > 0 && <Notice tone="warn">{faults(row.unread)}</Notice>}
+          {row.working && <BalanceWorking row={row} />}
           <AppButton
             kind="warning"
             icon="remove-circle-outline"
@@ -85,7 +97,7 @@ export function RowSheet({ row, academy, onCorrect, onLeaveOut }) {
 /** For a child who is on several rows. */
 export function WhichRowSheet({ rows, onPick }) {
   return (
-    <SheetFrame title={rows[0].says.name} detail={useLocale().t('import.whichRow')}>
+    <SheetFrame title={rows[0].typed.name} detail={useLocale().t('import.whichRow')}>
       <ListGroup>
         {rows.map((row) => (
           <SourceRow key={row.key} row={row} onPress={() => onPick(row)} />

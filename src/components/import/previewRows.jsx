@@ -3,23 +3,30 @@ import { importText } from '@/i18n/importText.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { AppText, ListItem, StatusTag, VStack } from '@/ui/index.js';
 
-export function SourceRow({ row, onPress }) {
+/** A `plain` one shows its cells, whatever is wrong with them. */
+export function SourceRow({ row, plain, onPress }) {
   const locale = useLocale();
   const { place, faults } = importText(locale);
-  const { name, father, classes } = row.typed;
+  const { name } = row.typed;
+  const otherCells = row.cells.filter((cell) => cell && cell !== name).slice(0, 4);
   return (
     <ListItem
       title={locale.joinDetails(place(row), name)}
-      detail={row.says ? locale.joinDetails(father, classes) : faults(row)}
-      trail={row.says ? undefined : <StatusTag tone="bad">{locale.t('import.fix')}</StatusTag>}
+      detail={
+        (!plain && faults(row.values ? row.unread : row.faults)) ||
+        locale.joinDetails(...otherCells)
+      }
+      trail={
+        plain || row.values ? undefined : <StatusTag tone="bad">{locale.t('import.fix')}</StatusTag>
+      }
       onPress={onPress}
     />
   );
 }
 
-export function NewStudentRow({ child, onPress }) {
+export function NewStudentRow({ student, onPress }) {
   const { t, money, joinDetails, list } = useLocale();
-  const { name, roll, father, classes, owes, advance, left } = child;
+  const { name, roll, father, classes, owes, advance, left } = student;
   const trail = (
     <VStack align="end">
       {owes > 0 && (
@@ -45,18 +52,18 @@ export function NewStudentRow({ child, onPress }) {
   );
 }
 
-export function QuestionRow({ question: { kind, rows, choices, answer }, onPress }) {
+export function QuestionRow({ question, onPress }) {
   const locale = useLocale();
   const { t, joinDetails } = locale;
-  const { place, choice } = importText(locale);
-  const chosen = choices.find(({ value }) => value === answer);
+  const text = importText(locale);
+  const { rows, answer } = question;
   return (
     <ListItem
-      title={joinDetails(place(rows.at(-1)), rows[0].says.name)}
-      detail={chosen ? choice(chosen) : t(`import.questions.${kind}`)}
+      title={joinDetails(text.place(rows.at(-1)), rows[0].typed.name)}
+      detail={answer ? text.choice(question, answer) : text.question(question)}
       trail={
-        <StatusTag tone={chosen ? 'good' : 'warn'}>
-          {t(chosen ? 'import.answered' : 'import.answer')}
+        <StatusTag tone={answer ? 'good' : 'warn'}>
+          {t(answer ? 'import.answered' : 'import.answer')}
         </StatusTag>
       }
       onPress={onPress}

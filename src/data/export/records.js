@@ -1,62 +1,98 @@
-// Every record that goes into the exported workbook.
-import { STORED_MARKS, packDay, unpackDay } from '../../db/attendanceFormat.js';
+// The records that go into the exported workbook, read a piece at a time.
+import { STORED_MARKS } from '../../db/attendanceFormat.js';
 import { defineLongJob } from '../../db/jobs.js';
-import { ignoreProgress } from '../../lib/progress.js';
-import { monthOf, monthSpan } from '../../rules/days.js';
-import { withDueStatus } from '../../rules/fees.js';
+import { eachWithProgress, ignoreProgress } from '../../lib/progress.js';
+import { studentPrice, withDueStatus } from '../../rules/fees.js';
+import { FULL_PRICE } from '../../rules/import/merging.js';
 import { IS_OVERDUE } from '../fees/overdue.js';
 import { paymentsAndRefundsSql } from '../payments/paymentsAndRefunds.js';
 import { STUDENT_SQL } from '../students/studentList.js';
 
-const STUDENTS = `
-  SELECT id, name, fatherName, phone, rollNo, joinDate, status, discountType, discountValue, notes,
-    ${STUDENT_SQL.classNames} AS classes, ${STUDENT_SQL.owes} AS owes, ${STUDENT_SQL.credit} AS credit,
-    (SELECT sum(c.monthlyFee * c.active) FROM Enrollment e CROSS JOIN ClassGroup c ON c.id = e.classId
-     WHERE e.studentId = s.id) AS gross
-  FROM Student s ORDER BY id`;
+const STUDENT_NAME = '(SELECT name FROM Student WHERE id = studentId) AS studentName';
+const CLASS_NAME = '(SELECT name FROM ClassGroup WHERE id = classId) AS className';
+const IN_PIECE = 'BETWEEN $first AND $last';
 
-const DUES = `
-  SELECT studentId, month, name, carried, amount, paid, waived, ${IS_OVERDUE} AS pastGrace
-  FROM FeeMonth
-  ORDER BY studentId, month, place`;
-
-const PAYMENTS = `${paymentsAndRefundsSql('true')}
-  ORDER BY date, receiptNo NULLS LAST, studentId`;
-
-const MARKS = `
-  SELECT t.date, t.title, c.name AS className, m.studentId, m.marks, t.maxMarks
-  FROM Test t CROSS JOIN ClassGroup c ON c.id = t.classId CROSS JOIN Mark m ON m.testId = t.id
-  ORDER BY t.date, t.id, m.studentId`;
-
-const MONTH_OF_ATTENDANCE = `
-  SELECT $month AS month, studentId, (SELECT name FROM ClassGroup WHERE id = classId) AS className,
-    ${STORED_MARKS.map((mark, stored) => `sum(mark = ${stored}) AS ${mark}`).join(', ')}
-  FROM AttendanceRecord WHERE date BETWEEN $first AND $last GROUP BY classId, studentId`;
-
-async function readAttendanceByMonth(db, report) {
-  const days = await db.all('SELECT min(date) AS day FROM Register GROUP BY date / 100');
-  const months = [];
-  for (const { day } of days) {
-    const month = monthOf(unpackDay(day));
-    const [first, last] = monthSpan(month).map(packDay);
-    months.push(await db.all(MONTH_OF_ATTENDANCE, { month, first, last }));
-    await report(months.length / (days.length + 1));
-  }
-  return months.flat();
+/** SQL that cuts the values of `column` in `source` into pieces, one for each value of `group`. */
+function piecesSql(source, column, group) {
+  return `SELECT min(${column}) AS first, max(${column}) AS last FROM ${source} GROUP BY ${group} ORDER BY 1`;
 }
 
-/** `fees` include charges. Among `payments`, a refund is negative and has no receipt number. */
-export const readAllRecords = defineLongJob(async (db, report = ignoreProgress) => {
-  const students = await db.all(STUDENTS);
-  const records = {
-    today: db.today,
-    students: students.map((student) => ({ ...student, classes: JSON.parse(student.classes) })),
-    attendance: await readAttendanceByMonth(db, report),
-    fees: (await db.all(DUES, { today: db.today })).map(withDueStatus),
-    payments: await db.all(PAYMENTS),
-    expenses: await db.all('SELECT date, category, amount, note FROM Expense ORDER BY date, id'),
-    marks: await db.all(MARKS),
-  };
-  await report(1);
-  return records;
+const byStudents = (count) => piecesSql('Student', 'id', `id / ${count}`);
+const byMonth = (source) => piecesSql(source, 'date', 'substr(date, 1, 7)');
+
+async function readStudentRecords(db, piece) {
+  const students = await db.all(
+    `SELECT *, ${STUDENT_SQL.owes} AS owes, ${STUDENT_SQL.credit} AS credit,
+       (SELECT json_group_array(json_object('name', c.name, 'monthlyFee', c.monthlyFee, 'active', c.active))
+        FROM Enrollment e CROSS JOIN ClassGroup c ON c.id = e.classId WHERE e.studentId = s.id) AS classes
+     FROM Student s WHERE id ${IN_PIECE} ORDER BY id`,
+    piece,
+  );
+  return students.map((student) => {
+    const classes = JSON.parse(student.classes);
+    const classFees = studentPrice(FULL_PRICE, classes).amount;
+    return { ...student, classFees, classNames: classes.map(({ name }) => name) };
+  });
+}
+
+async function readFeeRecords(db, piece) {
+  const dues = await db.all(
+    `SELECT studentId, ${STUDENT_NAME}, month, name, carried, amount, paid, waived,
+       paid < amount AND ${IS_OVERDUE} AS pastGrace
+     FROM FeeMonth WHERE month IN BilledMonth AND studentId ${IN_PIECE} ORDER BY studentId, month, place`,
+    { ...piece, today: db.today },
+  );
+  return dues.map(withDueStatus);
+}
+
+// A refund is negative and has no receipt. A cancelled payment has no amount, so that no sum counts it.
+const PAYMENTS = `
+  SELECT date, receiptNo, studentId, ${STUDENT_NAME}, amount, NULL AS cancelled, method, note,
+    (SELECT transactionNo FROM Receipt WHERE receiptNo = p.receiptNo) AS transactionNo,
+    (SELECT count(*) > 1 FROM Payment WHERE receiptNo = p.receiptNo) AS shared
+  FROM (${paymentsAndRefundsSql(`date ${IN_PIECE}`)}) AS p
+  UNION ALL
+  SELECT date, receiptNo, studentId, studentName, NULL, amount, method, reason, NULL, 0
+  FROM CancelledPayment WHERE date ${IN_PIECE}
+  ORDER BY date, receiptNo NULLS LAST, studentId`;
+
+const PAYMENT_DATES = ['Payment', 'Refund', 'CancelledPayment'].map(
+  (table) => `SELECT date FROM ${table}`,
+);
+
+const ATTENDANCE = `
+  SELECT printf('%d-%02d', date / 10000, date / 100 % 100) AS month, studentId, ${STUDENT_NAME}, ${CLASS_NAME},
+    ${STORED_MARKS.map((mark, stored) => `sum(mark = ${stored}) AS ${mark}`).join(', ')}
+  FROM AttendanceRecord WHERE date ${IN_PIECE} GROUP BY classId, studentId`;
+
+const MARKS = `
+  SELECT date, title, ${CLASS_NAME}, studentId, ${STUDENT_NAME}, marks, maxMarks
+  FROM Test t CROSS JOIN Mark ON testId = t.id WHERE date ${IN_PIECE} ORDER BY date, t.id, studentId`;
+
+const select = (sql) => (db, piece) => db.all(sql, piece);
+
+// In the workbook's order. `pieces` is SQL, and each row that it gives is passed to `read`.
+const SHEETS = {
+  students: {
+    pieces: `SELECT 0 AS first, 0 AS last UNION ${byStudents(500)}`,
+    read: readStudentRecords,
+  },
+  fees: { pieces: byStudents(50), read: readFeeRecords },
+  payments: { pieces: byMonth(`(${PAYMENT_DATES.join(' UNION ')})`), read: select(PAYMENTS) },
+  expenses: {
+    pieces: piecesSql('Expense', 'date', 'substr(date, 1, 4)'),
+    read: select(`SELECT * FROM Expense WHERE date ${IN_PIECE} ORDER BY date, id`),
+  },
+  attendance: { pieces: piecesSql('Register', 'date', 'date / 100'), read: select(ATTENDANCE) },
+  marks: { pieces: byMonth('Test'), read: select(MARKS) },
+};
+
+/** Calls `add(sheet, records)` for each piece. Only Students is there even if empty. Gives the day. */
+export const exportRecords = defineLongJob(async (db, add, report = ignoreProgress) => {
+  const steps = [];
+  for (const [sheet, { pieces, read }] of Object.entries(SHEETS))
+    for (const piece of await db.all(pieces))
+      steps.push(async () => add(sheet, await read(db, piece)));
+  await eachWithProgress(steps, report, (step) => step());
+  return db.today;
 });

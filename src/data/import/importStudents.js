@@ -1,66 +1,75 @@
 // Saving an imported spreadsheet, by the same operations that admit, bill and take payment by hand.
 import { defineLongWrite } from '../../db/jobs.js';
 import { groupBy } from '../../lib/lists.js';
-import { ignoreProgress, inBatches } from '../../lib/progress.js';
+import { ignoreProgress, inBatches, progressRange } from '../../lib/progress.js';
 import { previewPayment } from '../../rules/allocation.js';
 import { DEFAULT_TIMETABLE } from '../../rules/classes.js';
-import { dayInMonth, parsePastDay, shiftMonth } from '../../rules/days.js';
+import { laterOf, monthOf, parsePastDay, shiftMonth } from '../../rules/days.js';
 import { graceStart } from '../../rules/fees.js';
 import { findNewStudents } from '../../rules/import/newStudents.js';
 import { planImport } from '../../rules/import/plan.js';
 import { oneOf, parseInput } from '../../rules/inputs.js';
 import { PAYMENT_METHODS } from '../../rules/payments.js';
 import { Refusal } from '../../rules/refusal.js';
-import { studentFormValues } from '../../rules/students.js';
+import { LONGEST_NOTES, studentFormValues } from '../../rules/students.js';
 import { createClassGroup, readClasses } from '../classes/classes.js';
 import { createDues } from '../fees/billing.js';
 import { readOpenDues } from '../fees/credit.js';
+import { addHistory } from '../history/history.js';
 import { createReceipts } from '../payments/payments.js';
 import { readAcademy } from '../settings/academy.js';
 import { STUDENT_SQL } from '../students/studentList.js';
 import { createStudents, readPlacesLeft } from '../students/students.js';
+import { createImportRecord } from './imports.js';
 
 /** All that reading, matching and planning a spreadsheet need to know of the academy. */
 export async function readAcademyForImport(db) {
   const { country, currency } = await readAcademy(db);
   const students = await db.all(
     `SELECT id, name, fatherName AS father, phone, phoneKey, rollNo AS roll,
-       ${STUDENT_SQL.classNames} AS classes
-     FROM Student s`,
+       ${STUDENT_SQL.classNames} AS classes, coalesce(sources, '[]') AS sources
+     FROM Student s LEFT JOIN ImportedStudent ON studentId = id`,
   );
   return {
     today: db.today,
     country,
     currency,
     classes: await readClasses(db),
-    students: students.map((student) => ({ ...student, classes: JSON.parse(student.classes) })),
+    students: students.map(({ classes, sources, ...student }) => ({
+      ...student,
+      classes: JSON.parse(classes),
+      sources: JSON.parse(sources),
+    })),
     placesLeft: await readPlacesLeft(db),
   };
 }
 
 /**
  * Plans again from the `rows` and the owner's `choices`, so that saving twice adds no one. Gives
- * the number of students added.
+ * the import's `id` and the `count` of students added.
  */
 export const saveImport = defineLongWrite(async (db, rows, choices, report = ignoreProgress) => {
   const academy = await readAcademyForImport(db);
   const { newStudents, questions } = findNewStudents(rows, academy, choices);
-  if (choices.includesThisMonth === null || questions.some(({ answer }) => !answer)) {
+  if (choices.includesThisMonth === null || questions.some(({ answer }) => !answer))
     throw new Refusal('importUnanswered');
-  }
+  await report(0.1);
   const plan = planImport(newStudents, academy, choices);
+  if (plan.students.length === 0) return { id: null, count: 0 };
   const classIds = new Map(academy.classes.map(({ name, id }) => [name, id]));
-  for (const { name, typedFee } of plan.newClasses) {
+  for (const { name, typedFee } of plan.newClasses)
     classIds.set(
       name,
       await createClassGroup(db, { ...DEFAULT_TIMETABLE, name, monthlyFee: typedFee }),
     );
-  }
 
-  async function saveBatch(batch) {
+  const saved = await inBatches(plan.students, progressRange(report, 0.1, 1), async (batch) => {
     const ids = await createStudents(
       db,
-      batch.map((student) => asAdmission(student, classIds, plan)),
+      batch.map((student) => ({
+        ...admissionOf(student, classIds, choices),
+        billFrom: plan.billFrom,
+      })),
     );
     const students = batch.map((student, at) => ({ ...student, id: ids[at] }));
     await createDues(
@@ -72,46 +81,66 @@ export const saveImport = defineLongWrite(async (db, rows, choices, report = ign
       students.filter(({ advance }) => advance > 0),
       choices,
     );
-    return ids;
-  }
-  return (await inBatches(plan.students, report, saveBatch)).length;
+    return students;
+  });
+  await addHistory(db, [
+    { kind: 'imported', count: saved.length, before: 0, after: plan.figures.owed },
+  ]);
+  const id = await createImportRecord(
+    db,
+    saved,
+    plan.newClasses.map(({ name }) => classIds.get(name)),
+  );
+  return { id, count: saved.length };
 });
 
-function asAdmission(student, classIds, { billFrom }) {
-  const { name, father, phone, roll, classes, discount, joinDate, notes, left } = student;
-  const typed = studentFormValues({
-    ...discount,
-    name,
-    fatherName: father,
-    phone,
-    rollNo: roll,
-    classIds: classes.map((className) => classIds.get(className)),
-    joinDate,
-    notes,
-  });
-  return { ...typed, billFrom, left };
+/** The rows' own notes, any cell that was not read in full, and the unused columns if they are kept. */
+function notesOf({ rows, phones }, { keepsExtras }) {
+  const lines = rows.flatMap(({ typed, unread, extras }) => [
+    typed.notes,
+    ...unread.map(({ field }) => typed[field]),
+    ...[typed.phone, typed.phone2].filter(
+      (cell) => phones.length > 2 || /\d.*[a-zء-ے]{2}/i.test(cell),
+    ),
+    ...(keepsExtras ? extras.map((extra) => extra.filter(Boolean).join(': ')) : []),
+  ]);
+  return [...new Set(lines.filter(Boolean))].join('\n').slice(0, LONGEST_NOTES);
 }
 
-/** This month's row is among them only where billing, which starts next month, won't raise it. */
+function admissionOf(student, classIds, choices) {
+  const { name, father, phones, roll, classes, terms, feeDay, joinDate, left } = student;
+  const typed = studentFormValues({
+    ...terms,
+    name,
+    fatherName: father,
+    phone: phones[0]?.phone,
+    phone2: phones[1]?.phone,
+    rollNo: roll,
+    classIds: classes.map((className) => classIds.get(className)),
+    feeDay,
+    joinDate,
+    notes: notesOf(student, choices),
+  });
+  return { ...typed, left };
+}
+
+/**
+ * The previous balance is last month's, or stands beside this month's fee for a student who has only
+ * just joined. This month's fee is among them only where billing, which starts next month, won't raise it.
+ */
 function openingDues({ id: studentId, previous, thisMonth, joinDate }, { month, billFrom }) {
-  const lastMonth = shiftMonth(month, -1);
+  const due = (dueMonth, amount, carried) => ({
+    studentId,
+    month: dueMonth,
+    amount,
+    carried,
+    place: dueMonth === month ? carried : 0,
+    source: dueMonth === month ? 'manual' : 'past_due',
+    graceFrom: graceStart(dueMonth, joinDate),
+  });
   return [
-    {
-      studentId,
-      month: lastMonth,
-      amount: previous,
-      source: 'past_due',
-      carried: 1,
-      graceFrom: dayInMonth(lastMonth, 1),
-    },
-    {
-      studentId,
-      month,
-      amount: billFrom > month ? thisMonth : 0,
-      source: 'manual',
-      carried: 0,
-      graceFrom: graceStart(month, joinDate),
-    },
+    due(laterOf(shiftMonth(month, -1), monthOf(joinDate)), previous, 1),
+    due(month, billFrom > month ? thisMonth : 0, 0),
   ].filter(({ amount }) => amount > 0);
 }
 
@@ -119,13 +148,11 @@ async function createAdvances(db, students, { advanceMethod, advanceDate }) {
   if (students.length === 0) return;
   const method = parseInput(oneOf(PAYMENT_METHODS), advanceMethod);
   const date = parsePastDay(advanceDate, db.today);
-  const dues = groupBy(
-    await readOpenDues(
-      db,
-      students.map(({ id }) => id),
-    ),
-    (due) => due.studentId,
+  const open = await readOpenDues(
+    db,
+    students.map(({ id }) => id),
   );
+  const dues = groupBy(open, (due) => due.studentId);
   await createReceipts(
     db,
     students.map(({ id, advance }) => ({

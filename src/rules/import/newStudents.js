@@ -1,82 +1,50 @@
 // Who a spreadsheet would add, once the owner's corrections and answers are taken in.
+import { groupBy } from '../../lib/lists.js';
+import { resolveClasses } from './classNames.js';
 import { matchRowsToStudents } from './matching.js';
 import { mergeStudent } from './merging.js';
-import { squashed } from './spelling.js';
+import { choicesOf, collectQuestions } from './questions.js';
 
 /** What the owner has said in the preview, before they have said anything. */
 export const NO_CHOICES = {
-  /** By row key: the row as corrected, and whether it is left out. */
+  /** By row key: the row as corrected, and whether it is skipped. */
   corrected: {},
-  leftOut: {},
+  skipped: {},
   /** By question key. */
   answers: {},
   /** `[from, to]` pairs of class names, in the order given. From '' is for those with no class. */
   renamed: [],
+  keptWhole: {},
+  bySection: false,
   /** `[class name, typed fee]` pairs. */
   fees: [],
+  keepsExtras: false,
   includesThisMonth: null,
   advanceMethod: '',
   advanceDate: '',
 };
 
-/** The same answer for other questions of a kind. "Same child" fits only where there is one namesake. */
-export function answersLike(chosen, questions) {
-  const fitting = questions.filter(({ choices }) => !chosen.child || choices.length === 2);
-  return Object.fromEntries(
-    fitting.map(({ key, choices }) => [key, (chosen.child ? choices[0] : chosen).value]),
-  );
-}
-
-/** Gives each class one spelling: that of the class already here, or else the first one met. */
-function classSpeller(classes, inFile, renamed) {
-  const exact = new Set(classes.map(({ name }) => name));
-  const spellings = new Map(classes.map(({ name }) => [squashed(name), name]));
-  function spelled(name) {
-    if (exact.has(name)) return name;
-    const key = squashed(name);
-    if (!spellings.has(key)) spellings.set(key, name);
-    exact.add(spellings.get(key));
-    return spellings.get(key);
-  }
-  function afterRenaming(name, [from, to]) {
-    if (name !== from) return name;
-    return squashed(from) === squashed(to) ? to : spelled(to);
-  }
-  inFile.forEach(spelled);
-  return (name) => renamed.reduce(afterRenaming, spelled(name));
-}
-
-/**
- * Sorts the rows into `newStudents`, children `alreadyHere`, `problems` and rows `leftOut`, and lists
- * the `questions`, each with its `choices` and any `answer`.
- */
+/** Sorts the rows into `newStudents`, those `alreadyHere`, `problems` and `skipped`, with `questions`. */
 export function findNewStudents(rowsAsRead, { students, classes }, choices) {
-  const rows = rowsAsRead.map((row) => choices.corrected[row.key] ?? row);
-  const kept = rows.filter(({ key }) => !choices.leftOut[key]);
-  const inFile = kept.flatMap(({ says }) => says?.classes ?? []);
-  const spell = classSpeller(classes, inFile, choices.renamed);
-  const inClasses = (row, names) => ({
-    ...row,
-    says: { ...row.says, classes: [...new Set(names)] },
-  });
-  const sound = kept
-    .filter(({ says }) => says)
-    .map((row) => inClasses(row, row.says.classes.map(spell)));
-  const { children, questions } = matchRowsToStudents(sound, students, choices.answers);
+  const { ask, questions } = collectQuestions(choices.answers);
+  const askAbout = (row, kind, values) =>
+    ask({ key: `${kind} ${row.key}`, kind, rows: [row], choices: choicesOf(values) }).value;
+  const isNoStudent = (row) => row.doubtful && askAbout(row, 'student', 'skip read') === 'skip';
+  const saysLeft = (row) => askAbout(row, 'left', row.remark.left ? 'left active' : 'active left');
+  const hasLeft = (row) => Boolean(row.values.status || (row.remark && saysLeft(row) === 'left'));
 
-  const spare = spell('');
-  function placed(child) {
-    if (!spare || child.rows.some(({ says }) => says.classes.length > 0)) return child;
-    return { ...child, rows: child.rows.map((row) => inClasses(row, [spare])) };
-  }
-  const newStudents = children
+  const rows = rowsAsRead.map((row) => choices.corrected[row.key] ?? row);
+  const isSkipped = (row) => choices.skipped[row.key] ?? Boolean(row.skipped || isNoStudent(row));
+  const { true: skipped = [], false: kept = [] } = Object.fromEntries(groupBy(rows, isSkipped));
+  const sound = kept.filter(({ values }) => values);
+  const { classesOf, classForRest, pairs } = resolveClasses(sound, classes, choices);
+  const placed = kept.map((row) => (row.values ? { ...row, classes: classesOf(row) } : row));
+  const matches = matchRowsToStudents(placed, students, ask);
+  const alreadyHere = new Set(matches.flatMap((match) => (match.student ? match.rows : [])));
+  const newStudents = matches
     .filter(({ student }) => !student)
-    .map((child) => mergeStudent(placed(child), choices.answers));
-  return {
-    newStudents,
-    alreadyHere: children.filter(({ student }) => student),
-    problems: kept.filter(({ says }) => !says),
-    leftOut: rows.filter(({ key }) => choices.leftOut[key]),
-    questions: [...questions, ...newStudents.flatMap((child) => child.questions)],
-  };
+    .map((match) => ({ ...match, rows: match.rows.map((row) => ({ ...row, left: hasLeft(row) })) }))
+    .map((match) => mergeStudent(match, classForRest, ask));
+  const problems = kept.filter((row) => !row.values && !alreadyHere.has(row));
+  return { newStudents, alreadyHere: [...alreadyHere], problems, skipped, pairs, questions };
 }

@@ -1,48 +1,37 @@
 // The Excel files that the app gives out: all the records, and a blank spreadsheet to fill in.
-import { packWorkbook } from './packWorkbook.js';
-import { textCell, workbookColumns } from './workbookColumns.js';
+import { TEMPLATE_COLUMNS, sheetColumns } from './sheets.js';
+import { createXlsxWriter } from './xlsxWriter.js';
 
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-const HEADING = { fontWeight: 'bold', textColor: '#FFFFFF', backgroundColor: '#1B3A6B' };
-// As text, so that Excel neither rounds a phone number nor swaps a date's day and month.
-const TEMPLATE_TEXT = ['name', 'father', 'phone', 'roll', 'classes', 'joined'];
-const TEMPLATE_REST = ['fee', 'discount', 'status', 'balance', 'advance'];
-const TEMPLATE_ROWS = 500;
-const TEMPLATE_WIDTH = 18;
 
-function sheetOf(name, columns, rows, { t, rtl }) {
+function startWorkbook(columnsBySheet, { t, rtl }) {
+  const writer = createXlsxWriter({ rtl });
+  let current = null;
   return {
-    sheet: t(`export.sheets.${name}`),
-    data: [columns.map(([heading]) => ({ value: t(heading), ...HEADING })), ...rows],
-    columns: columns.map(([, width]) => ({ width })),
-    stickyRowsCount: 1,
-    rightToLeft: rtl,
+    add(sheet, records) {
+      if (sheet !== current) {
+        const columns = columnsBySheet[sheet].map((column) => ({
+          ...column,
+          heading: t(column.heading),
+        }));
+        writer.startSheet(t(`export.sheets.${sheet}`), columns);
+        current = sheet;
+      }
+      writer.addRows(records);
+    },
+    finish: (name) => ({ name: `Qalamdan-${name}.xlsx`, bytes: writer.finish(), mimeType: XLSX }),
   };
 }
 
-async function fileOf(name, sheets, report) {
-  return {
-    name: `Qalamdan-${name}.xlsx`,
-    bytes: await packWorkbook(sheets, report),
-    mimeType: XLSX,
-  };
-}
-
-/** Takes what `readAllRecords` gives. Gives `{ name, bytes, mimeType }`. */
-export function recordsWorkbook(records, locale, report) {
-  const sheets = Object.entries(workbookColumns(records, locale)).map(([name, columns]) => {
-    const cells = columns.map(([, , cellOf]) => cellOf);
-    const rows = records[name].map((record) => cells.map((cellOf) => cellOf(record)));
-    return sheetOf(name, columns, rows, locale);
-  });
-  return fileOf(`records-${records.today}`, sheets, report);
+/** `readInto(add)` runs `exportRecords` with `add`. Gives `{ name, bytes, mimeType }`. */
+export async function recordsWorkbook(readInto, locale) {
+  const { add, finish } = startWorkbook(sheetColumns(locale), locale);
+  const today = await readInto(add);
+  return finish(`records-${today}`);
 }
 
 export function blankSpreadsheet(locale) {
-  const columns = [...TEMPLATE_TEXT, ...TEMPLATE_REST].map((meaning) => [
-    `import.meanings.${meaning}`,
-    TEMPLATE_WIDTH,
-  ]);
-  const rows = Array.from({ length: TEMPLATE_ROWS }, () => TEMPLATE_TEXT.map(() => textCell(null)));
-  return fileOf('students-template', [sheetOf('students', columns, rows, locale)]);
+  const { add, finish } = startWorkbook({ students: TEMPLATE_COLUMNS }, locale);
+  add('students', []);
+  return finish('students-template');
 }

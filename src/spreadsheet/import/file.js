@@ -3,31 +3,32 @@ import { ignoreProgress } from '../../lib/progress.js';
 import { hasLostLetters } from '../../rules/import/spelling.js';
 import { Refusal } from '../../rules/refusal.js';
 import { parseCsvSheet } from './csv.js';
-import { checkFileSize } from './limits.js';
+import { MAX_MB, checkSize } from './limits.js';
 import { findTables } from './tables.js';
-import { parseWorkbookSheets } from './xlsx.js';
+import { parseWorkbookSheets } from './workbook.js';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
-// An old .xls and a workbook with a password come in the same container.
-const OLD_CONTAINER = [0xd0, 0xcf, 0x11, 0xe0];
+const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
 
-async function sheetsOf(name, bytes) {
-  const opensWith = (signature) => signature.every((byte, at) => bytes[at] === byte);
-  if (opensWith(OLD_CONTAINER))
-    throw new Refusal(/\.xlsx$/i.test(name) ? 'lockedWorkbook' : 'oldWorkbook');
-  return opensWith(ZIP) ? parseWorkbookSheets(bytes) : [parseCsvSheet(bytes)];
+function parseSheets(bytes) {
+  const startsWith = (signature) => signature.every((byte, at) => bytes[at] === byte);
+  if (startsWith(ZIP)) return parseWorkbookSheets(bytes, true);
+  checkSize(bytes.length, MAX_MB.text);
+  return startsWith(OLD_EXCEL) ? parseWorkbookSheets(bytes, false) : [parseCsvSheet(bytes)];
 }
 
-/** Takes `{ name, size, read }`, as `chooseFile` gives it. Gives what `findTables` does. */
-export async function openSpreadsheet({ name, size, read }, report = ignoreProgress) {
-  checkFileSize(size);
+/** Takes a file as `chooseFile` gives it. Gives the sheets that hold anything, with their `tables`. */
+export async function openSpreadsheet({ size, read }, report = ignoreProgress) {
+  checkSize(size, MAX_MB.file);
   const bytes = await read();
-  await report(0.2);
-  const sheets = await sheetsOf(name, bytes);
-  await report(0.8);
-  const spreadsheet = findTables(sheets);
-  if (spreadsheet.tables.length > 0) return spreadsheet;
-  const text = sheets.flatMap(({ rows }) => rows.slice(0, 100).flat()).join(' ');
-  if (!text.trim()) throw new Refusal('importEmpty');
-  throw new Refusal(hasLostLetters(text) ? 'importLettersLost' : 'noNameColumn');
+  await report(0.1);
+  const texts = await parseSheets(bytes);
+  await report(0.5);
+  const sheets = texts
+    .filter(({ lines }) => lines.some(({ cells }) => cells.some(Boolean)))
+    .map((sheet) => ({ ...sheet, key: `sheet ${sheet.name}`, tables: findTables(sheet) }));
+  if (sheets.length === 0) throw new Refusal('importEmpty');
+  if (sheets.some(({ tables }) => tables.length > 0)) return sheets;
+  const lost = texts[0].lines.slice(0, 100).some(({ cells }) => hasLostLetters(cells.join()));
+  throw new Refusal(lost ? 'importLettersLost' : 'noNameColumn');
 }

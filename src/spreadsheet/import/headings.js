@@ -1,213 +1,96 @@
-// What a column means, from the English or Urdu heading over it.
-import { exactly, holding, madeOf, squashed } from '../../rules/import/spelling.js';
+// What the English or Urdu heading over a column suggests that it holds.
+import { containing, exactly, madeOf, squash } from '../../rules/import/spelling.js';
+import { monthOfHeading } from './dates.js';
 
-export const UNUSED = 'unused';
-
-/** What the owner can say that a column holds. */
-export const MEANINGS = [
-  UNUSED,
-  'name',
-  'surname',
-  'father',
-  'phone',
-  'roll',
-  'classes',
-  'subject',
-  'joined',
-  'fee',
-  'netFee',
-  'discount',
-  'flatOff',
-  'percentOff',
-  'status',
-  'leftMark',
-  'balance',
-  'advance',
-  'notes',
-  'ref',
-];
-
-const STUDENT = `students? pupils? child(ren|s)? candidates? stu std talib[ei]?ilm
+export const STUDENT_WORDS = `students? pupils? child(ren|s)? candidates? stu std talib[ei]?ilm
   طالب(علم|ہ|ات)? طلب(ہ|اء?) ا?سٹوڈنٹ بچ[ےہی]`;
 const NAME = 'names? naam نام';
-const FATHER = 'fathers? guardians? parents? wal[ai]d والد(ین)? سرپرست';
+const PARENT = 'fathers? guardians? parents? wal[ai]d والد(ین)? سرپرست';
+const FATHER = `${PARENT} fname [sd]o sdo sonof daughterof parentage waldiy?at ولدیت ولد بنت`;
 const CLASS = 'class(es)? grade batch standard std jama+t کلاس(یں|ز)? جماعت درجہ';
+const SECTION = 'sec(tion)? سیکشن فریق';
 const SUBJECT = 'subjects? subj courses? program(me)? مضمون مضامین کورس سبجیکٹ';
-const FEE = 'fees? tuition monthly فیس ماہانہ ماہوار';
-const DISCOUNT = 'disc(ount)?(?!ipl|ont) concession scholarship rebate رعایت ڈسکاؤنٹ';
-const NUMBER = 'number num no نمبر';
-const OF = 'of the in or and ka کا کی';
-const MONEY = 'rs pkr rupees amount amt رقم روپے';
-
-function whenAll(...tests) {
-  return { test: (key) => tests.every((each) => each.test(key)) };
-}
-
-function without(patterns) {
-  const barred = holding(patterns);
-  return { test: (key) => !barred.test(key) };
-}
+const NUMBER = '(number num no نمبر)';
+const MONEY = '(rs pkr rupees amount amt رقم روپے)';
+const FILLER = `${STUDENT_WORDS} ${NAME} of the in or and details? info(rmation)? ka کا کی`;
+const PHONE = `phone mob cell(?!ed) contact whatsapp ^(ph|tel)${NUMBER}?\\d?$ (${PARENT})(کا)?${NUMBER}$
+  فون موبائل رابطہ واٹس`;
+const ROLL = `(student|class)?roll${NUMBER}? rno رول${NUMBER}? (student)?id
+  (gr|reg|regd|registration|adm|رجسٹر(یشن)?)${NUMBER}? (admission|enroll?ment|داخلہ)${NUMBER}`;
+const JOINED = `join admi(ss|tt) ^admn?d(ate|t) dateofadm ^do[aj]$ enrol ^start(ing|ed)?(date|on)?$
+  ^reg(istration)?date داخل شمولیت`;
+const NOT_MONEY = `cnic bform birth ^dob$ ^age$ address mother ^marks ^year$ ^session$ code$
+  ^receipt${NUMBER} reason شناختی پیدائش ^عمر$ پتہ والدہ رسیدنمبر`;
+const AGREED = `^(net|final|discounted|agreed)(monthly)?fee feeafter رعایتکےبعد رعایتیفیس طےشدہفیس`;
+const DISCOUNT = '(disc(ount)?(?!ipl|ont) concession scholarship rebate رعایت ڈسکاؤنٹ)';
+const PAID = 'paid rec(ei|ie)ved ^re?cv?d recover deposited payment collect وصول ادا جمع';
+const OWED = `balance bal$ arr?ears? due outstanding pending remaining unpaid ow(e[sd]|ing)$ receivable
+  (fees?|amount)left months$ baqa+ya ba+qi بقای باقی واجب بیلنس مہینے$`;
 
 /** A heading that has one of `words`, and otherwise only what may stand `beside` it. */
-function phrase(words, beside) {
-  return whenAll(holding(words), madeOf(`${words} ${beside} ${OF}`));
+function phrase(words, beside = NAME) {
+  const [has, only] = [containing(words), madeOf(`${words} ${beside} ${FILLER}`)];
+  return { test: (text) => has.test(text) && only.test(text) };
 }
 
-const NOT_AN_AMOUNT = without('(?<!to)date day status since ^duemonths?$ ^(noof)?months تاریخ');
-
-// The first that fits wins. Of two columns with one meaning, the one that fits earlier is used.
+// As `[meaning, pattern, exceptions]`. The first that fits wins.
 const HEADINGS = [
   ['ref', exactly('qalamdanno قلمداننمبر')],
+  ['serial', exactly('(s|sr|serial)?(no|number) sr serial (نمبر)?شمار')],
   ['name', exactly('(student)?name((and|with)?fathers?name|(and|with)parentage) نامب?معہ?ولدیت')],
-  [
-    'father',
-    phrase(
-      `${FATHER} fname [sd]o sdo sonof daughterof parentage waldiy?at ولدیت ولد بنت`,
-      `${NAME} ${STUDENT} husbands? full wo`,
-    ),
-  ],
-  ['surname', exactly('surname lastname familyname')],
-  ['name', phrase(NAME, `${STUDENT} full first complete english urdu پورا مکمل`)],
-  [
-    'classes',
-    phrase(CLASS, `${STUDENT} ${NAME} ${SUBJECT} sec(tion)? group current level enrolled سیکشن`),
-  ],
-  ['name', exactly(`${STUDENT} sname`)],
-  ['subject', phrase(SUBJECT, `${STUDENT} ${NAME} enrolled taken`)],
-  [
-    'phone',
-    whenAll(
-      holding(
-        `phone mob cell(?!ed) contact whatsapp ^(ph|tel)(${NUMBER})?\\d?$ (${FATHER})(کا)?(${NUMBER})$ فون موبائل رابطہ واٹس`,
-      ),
-      without('name$ person address mail'),
-    ),
-  ],
-  ['roll', whenAll(holding('^(student|class)?roll ^rno$ ^رول'), NOT_AN_AMOUNT)],
-  [
-    'roll',
-    exactly(
-      `(gr|reg|regd|registration|adm|رجسٹر(یشن)?)(${NUMBER})? (student)?id (admission|enroll?ment|داخلہ)(${NUMBER})`,
-    ),
-  ],
-  [
-    'leftMark',
-    whenAll(
-      holding('^(has|is|date)?left(on|date)?$ leaving ^dol$ اخراج ^خارج$'),
-      without('reason'),
-    ),
-  ],
-  [
-    'joined',
-    whenAll(
-      holding(
-        'join admi(ss|tt) ^admn?d(ate|t) dateofadm ^do[aj]$ enrol ^start(ing|ed)?(date|on)?$ ^reg(istration)?date داخل شمولیت',
-      ),
-      without(`fee charge status class test form فیس ${MONEY}`),
-    ),
-  ],
-  ['netFee', holding('^(net|final|discounted|agreed)(monthly)?fee feeafter رعایتکےبعد رعایتیفیس')],
-  ['percentOff', whenAll(holding(DISCOUNT), holding('% percent فیصد'))],
-  ['flatOff', whenAll(holding(DISCOUNT), holding(`(${MONEY})$`))],
-  ['discount', whenAll(holding(DISCOUNT), without('reason type وجہ'))],
-  [
-    'advance',
-    whenAll(
-      holding('advance ^adv$ ^credit$ ایڈوانس پیشگی'),
-      NOT_AN_AMOUNT,
-      without('^bal ^due ^بقایا'),
-    ),
-  ],
-  [
-    'balance',
-    whenAll(
-      holding('(total|net|closing|current)(bal|due|outstanding|pending) کل(بقایا|واجب)'),
-      NOT_AN_AMOUNT,
-    ),
-  ],
-  [
-    'balance',
-    whenAll(
-      holding('balance ^bal$ outstanding remaining بیلنس'),
-      NOT_AN_AMOUNT,
-      without('prev old opening last'),
-    ),
-  ],
-  [
-    'balance',
-    whenAll(
-      holding(
-        'balance bal$ arr?ears? due outstanding pending unpaid ^(amount)?ow(e[sd]|ing) receivable baqa+ya ba+qi بقای باقی واجب',
-      ),
-      NOT_AN_AMOUNT,
-    ),
-  ],
-  ['fee', phrase(FEE, `${MONEY} per month p?m actual class charges ٹیوشن`)],
-  ['fee', phrase(FEE, `${MONEY} total payable کل`)],
-  [
-    'status',
-    phrase(
-      'status active حیثیت حالت ا?سٹیٹس صورتحال',
-      `${STUDENT} current is left inactive yn yesno`,
-    ),
-  ],
-  ['notes', exactly('notes? remarks? comments? نوٹ کیفیت ریمارکس')],
+  ['father', phrase(FATHER, 'husbands? full wo')],
+  ['middleName', exactly('(student)?(middle|second)name درمیانینام')],
+  ['lastName', exactly('(student)?(sur|last|family)name آخرینام خاندانینام')],
+  ['name', phrase(NAME, 'full first given complete english urdu پورا مکمل پہلا')],
+  ['classes', phrase(CLASS, `${SUBJECT} ${SECTION} group current level enrolled`)],
+  ['name', exactly(`(${STUDENT_WORDS})(details?|info(rmation)?)? sname`)],
+  ['section', exactly(SECTION)],
+  ['subjects', phrase(SUBJECT, 'enrolled taken')],
+  ['phone', containing(PHONE), containing('name$ person address mail')],
+  ['unused', containing(NOT_MONEY)],
+  ['roll', exactly(ROLL)],
+  ['feeDay', exactly('(fee|due|feedue)(day|date) فیسکادن')],
+  ['paidUntil', containing('(paid|clear(ed)?)(up)?(till|until|to)(month)?$ تکادا')],
+  ['left', containing('^(has|is|date)?left(on|date)?$ leaving ^dol$ اخراج ^خارج$')],
+  ['joined', containing(JOINED), containing(`fee charge status class test form فیس ${MONEY}`)],
+  ['percentOff', containing(`${DISCOUNT}.*(%|percent|فیصد) %${DISCOUNT}`)],
+  ['advance', containing('advance ^adv$ ^credit$ ایڈوانس پیشگی'), containing('^bal ^due ^بقایا')],
+  ['paid', containing(PAID), containing('(un|not|tobe)paid (due|pending)pay mentdue واجب قابل')],
+  ['balance', containing(OWED)],
+  ['agreedFee', containing(AGREED)],
+  ['flatOff', containing(`${DISCOUNT}.*${MONEY}$`)],
+  ['discount', containing(DISCOUNT), containing('type وجہ')],
+  ['fee', phrase('fees? tuition monthly فیس ماہانہ ماہوار', `${MONEY} per month p?m class ٹیوشن`)],
+  ['total', containing('total payable ^net$ ^کل ٹوٹل میزان قابل')],
+  ['status', phrase('status active حیثیت حالت ا?سٹیٹس صورتحال', 'current is left inactive yn')],
+  ['notes', exactly('notes? remarks? comments? نوٹ کیفیت ریمارکس تبصرہ')],
   ['classes', exactly('group level گروپ')],
+  ['unused', containing(`${NUMBER}$`)],
 ];
 
-const LONGEST_HEADING = 60;
-
-function rankOf(heading) {
-  if (!heading || heading.length > LONGEST_HEADING) return -1;
-  const fitting = (key) => HEADINGS.findIndex(([, fits]) => fits.test(key));
-  const rank = fitting(squashed(heading.replace('#', 'no')));
-  return rank < 0 && heading.includes('(') ? fitting(squashed(heading.split('(')[0])) : rank;
+/** The place of the first pattern that fits, or -1. Of two columns alike, the lower rank is used. */
+export function rankOf(heading) {
+  if (!heading || heading.length > 60) return -1;
+  const text = squash(heading.replace('#', 'no'));
+  const rank = HEADINGS.findIndex(([, fits, unless]) => fits.test(text) && !unless?.test(text));
+  const hasAside = /\((?!.*(year|annual|term|quarter))/i.test(heading);
+  return rank < 0 && hasAside ? rankOf(heading.split('(')[0]) : rank;
 }
 
+/** Undefined for a heading that is not known. */
 export function meaningOf(heading) {
-  return HEADINGS[rankOf(heading)]?.[0] ?? UNUSED;
+  const [meaning] = HEADINGS[rankOf(heading)] ?? [];
+  const isMonth = !meaning && heading?.length < 30 && monthOfHeading(heading, '2000-01');
+  return isMonth ? 'month' : meaning;
 }
 
-/** How many different things a row's cells would mean as headings. */
-export function headingCount(cells) {
-  return new Set(cells.map(meaningOf).filter((meaning) => meaning !== UNUSED)).size;
+/** How many different things a line's cells would mean as headings. */
+export function countMeanings(cells) {
+  return new Set(cells.map(meaningOf).filter(Boolean)).size;
 }
-
-// Spares the rows of students from being tried against every heading.
-const HINT_OF_NAME = /na+m|stu|pupil|child|candid|talib|نام|طا?لب|سٹوڈ|بچ/i;
 
 export function isNameHeading(cell) {
-  return HINT_OF_NAME.test(cell) && meaningOf(cell) === 'name';
-}
-
-/** Phones and notes may take several columns. Every other meaning has at most one. */
-export function mayRepeat(meaning) {
-  return [UNUSED, 'phone', 'notes'].includes(meaning);
-}
-
-export function meaningsOf(headings) {
-  const ranks = headings.map(rankOf);
-  const meanings = headings.map(meaningOf);
-  // In "Total due, Paid, Balance", only what comes after Paid is still owed.
-  const paidAt = headings.findIndex((heading) => /\b(paid|received)\b|وصول|ادا شدہ/i.test(heading));
-  const afterPaid = paidAt < 0 ? -1 : meanings.indexOf('balance', paidAt);
-  if (afterPaid >= 0) ranks[afterPaid] = 0;
-  return meanings.map((meaning, column) => {
-    const outranked = (other, at) =>
-      other === meaning && (ranks[at] - ranks[column] || at - column) < 0;
-    return !mayRepeat(meaning) && meanings.some(outranked) ? UNUSED : meaning;
-  });
-}
-
-const SERIAL = exactly('(s|sr|serial)?(no|number)? (نمبر)?شمار');
-
-export function isSerialHeading(heading) {
-  return SERIAL.test(squashed(heading));
-}
-
-const STUDENT_SQL = holding(STUDENT);
-
-/** Whether a phone column is the child's own, and so second to a parent's. */
-export function isStudentsOwn(heading) {
-  return STUDENT_SQL.test(squashed(heading));
+  // The first test spares the rows of students from being tried against every heading.
+  const mayBe = /na+m|stu|pupil|child|candid|talib|نام|طا?لب|سٹوڈ|بچ/i.test(cell);
+  return mayBe && meaningOf(cell) === 'name';
 }

@@ -1,20 +1,12 @@
-// How much a spreadsheet may hold.
+// How much a spreadsheet may hold. The app's own export is held only to the limits for a file.
 import { Refusal } from '../../rules/refusal.js';
 
-const MEGABYTE = 1024 * 1024;
-const MAX_BACKUP_MB = 10;
-export const MOST_UNPACKED = 100 * MEGABYTE;
-const MOST_ROWS = 10_000;
+export const MAX_STUDENTS = 10_000;
+// Room for a total, a heading or an empty line beside every student.
+export const MAX_LINES = 3 * MAX_STUDENTS;
+export const MAX_COLUMNS = 150;
+export const MAX_MB = { file: 100, text: 10, unpacked: 16 };
 
-export function checkFileSize(size) {
-  if (size > MAX_BACKUP_MB * MEGABYTE) throw new Refusal('importTooLarge', { most: MAX_BACKUP_MB });
-}
-
-/** Stops early at a file that is too long even if every other line is a total or a header. */
-export function checkLineCount(count) {
-  checkRowCount(count / 2);
-}
-
-export function checkRowCount(count) {
-  if (count > MOST_ROWS) throw new Refusal('importTooLong');
+export function checkSize(bytes, most) {
+  if (bytes > most * 1024 * 1024) throw new Refusal('importTooLarge', { most });
 }

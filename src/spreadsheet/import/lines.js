@@ -1,109 +1,76 @@
-// Telling a table's students from its totals, footnotes, class headings and unused lines.
-import { sumBy } from '../../lib/lists.js';
-import { parseBalanceCell } from '../../rules/import/amounts.js';
-import { squashed } from '../../rules/import/spelling.js';
-import { tryParse } from '../../rules/inputs.js';
-import { normalizeText } from '../../rules/text.js';
-import { fieldParser, withoutDittos } from './cells.js';
-import { announcedClass, isLeaversLabel, isStreamLabel } from './classNames.js';
-import { UNUSED } from './headings.js';
-import { isBlank } from './rowSchema.js';
+// Telling a table's students from its totals, expenses, footnotes and class headings.
+import { exactly, squash, wordsOf } from '../../rules/import/spelling.js';
+import { isBlank } from './cells.js';
+import { announcedClass, isLeaversLabel, isStreamLabel } from './labels.js';
 
-const TOTAL =
-  /(^|[ .-])((sub|grand)?totals?|ٹوٹل)($|[ :=(.-])|^(sum|average|(کل )?میزان( کل)?|مجموعہ) ?:?$|^کل($|[ :])/;
+const TOTAL = exactly('(sub|grand|g)?totals? sum average receivable ٹوٹل میزان مجموعہ کل');
+const ACCOUNTS = exactly(`expenses? expenditure rent salary salaries staff bills? electricity cash
+  net profit income summary اخراجات خرچہ? کرایہ تنخواہ(یں)? بجلی نقد آمدنی? بچت`);
 const FOOTNOTE =
-  /^(notes?|prepared|checked|printed|generated|exported|signature|principal|page|end of|نوٹ|دستخط|پرنسپل|صفحہ)([ :]|$)/;
-const NOT_A_NAME = /^[#*]|:|_{3}|( \S+){7}/;
-const SUMMED = ['fee', 'netFee', 'balance', 'advance'];
+  exactly(`notes? prepared checked printed generated exported signature principal page
+  end نوٹ دستخط پرنسپل صفحہ`);
+const SENTENCE = /^[#*]|:|_{3}|( \S+){7}/;
 
-function amountIn(cell) {
-  return tryParse(() => parseBalanceCell(cell || '0', '')).value;
+const isNumber = (cell) => /^(rs)?\d+$/.test(squash(cell));
+
+/** `meanings` are those of the columns, in their order. */
+function shapeOf({ cells }, meanings) {
+  const filled = cells.filter((text) => !isBlank(text));
+  const cell = (meaning) => filled.find((text) => text === cells[meanings.indexOf(meaning)]) ?? '';
+  // An expense's amount may lie in any column.
+  const texts = ['father', 'classes', 'subjects'].map(cell).join('');
+  const detailed = Boolean(texts.replace(/^[\d,]{3,}$/, '') || cell('joined'));
+  const name = cell('name');
+  const numbered = name && (isNumber(cell('serial')) || cell('roll'));
+  const hasPhone = cell('phone').length > 8;
+  return { filled, name, numbered, detailed, hasPhone, className: cell('classes') };
 }
 
-function isLabelledTotal({ name, father, phone }, filled) {
-  const isTotal = (cell) => TOTAL.test(normalizeText(cell));
-  if (/[^\d\s,]/.test(name)) return isTotal(name) || (!father && !phone && isTotal(filled[0]));
-  return filled.some(isTotal);
+/** What a line's own words say that it is, if they do. */
+function labelOf({ filled, name, detailed }) {
+  const words = wordsOf(`${filled.find((cell) => !isNumber(cell))} ${name}`);
+  if (words.some((word) => TOTAL.test(word))) return 'total';
+  if (words.some((word) => ACCOUNTS.test(word)) && !(detailed && name)) return 'accounts';
+  if (filled.length <= 3 && FOOTNOTE.test(words[0])) return 'footnote';
+  return filled.length === 1 && (SENTENCE.test(name) || isStreamLabel(name)) ? 'footnote' : null;
 }
 
-function isFootnote(filled) {
-  const first = normalizeText(filled[0]);
-  if (filled.length === 1 && (NOT_A_NAME.test(first) || isStreamLabel(first))) return true;
-  return filled.length <= 3 && FOOTNOTE.test(first);
+/** `above` is 'student', 'gap', 'total' or 'accounts'. `ending` is set once the table has ended. */
+function kindOfLine(shape, above, ending) {
+  const { filled, name, numbered, detailed, hasPhone, className } = shape;
+  const label = hasPhone ? 'student' : labelOf(shape);
+  if (label) return label;
+  if (above === 'accounts' && !announcedClass(`Class ${className}`))
+    return detailed ? 'doubtful' : 'accounts';
+  if (detailed || numbered) return 'student';
+  if (/^\d{0,3}(,0)*$/.test(filled.join())) return 'empty';
+  return (name ? ending?.[above] : ending && 'total') ?? 'student';
 }
 
-/** An unquoted 1,500 pushes the rest of a CSV row past the last heading, and would be read as 1. */
-function spills(cells, headings, { meanings }) {
-  const isStray = (cell, at) =>
-    at >= headings.length && cell && (meanings[at] ?? UNUSED) === UNUSED;
-  const isSplit = (cell, at) =>
-    SUMMED.includes(meanings[at]) && /\b\d{1,3},\d{3}\b/.test(`${cell},${cells[at + 1]}`);
-  return cells.length > headings.length && (cells.some(isStray) || cells.some(isSplit));
-}
+/** The lines, each with its `className`, and whether it is a `leaver`, `skipped` or `doubtful`. */
+export function classifyLines(table, meanings) {
+  if (table.exported) return table.lines;
+  const shapes = table.lines.map((line) => shapeOf(line, meanings));
+  const isStudent = (shape) => (shape.detailed || shape.numbered) && !labelOf(shape);
+  const lastStudent = shapes.findLastIndex((shape) => shape.hasPhone || isStudent(shape));
+  const end = lastStudent < 0 ? shapes.map(labelOf).lastIndexOf('total') : lastStudent;
+  // Where students have only names and amounts, an expense has the same shape as they do.
+  const ending = lastStudent < 0 ? { total: 'doubtful' } : { total: 'total', gap: 'doubtful' };
+  let [className, leaver, above] = [table.className, isLeaversLabel(table.sheet), 'student'];
 
-/** A nameless line whose amounts are the sums of the rows above it. */
-function isBareTotal(typed, above) {
-  const adds = (field) =>
-    amountIn(typed[field]) === sumBy(above, (row) => amountIn(row.typed[field]) ?? 0);
-  return above.length > 1 && !typed.roll && SUMMED.every((field) => !typed[field] || adds(field));
-}
-
-/** 'student', 'unused' for a line that is only numbered, or 'remark' for a total or a footnote. */
-function kindOf(typed, filled, above) {
-  if (typed.ref) return 'student';
-  if (!filled.some((cell) => squashed(cell) || /[?\uFFFD]/.test(cell))) return 'unused';
-  if (isLabelledTotal(typed, filled) || isFootnote(filled)) return 'remark';
-  if (typed.name || typed.father || typed.phone || typed.joined) return 'student';
-  if (typed.classes && filled.length > 1) return 'student';
-  if (SUMMED.some((field) => amountIn(typed[field]) !== 0)) {
-    return above.at(-1)?.typed.name && isBareTotal(typed, above) ? 'remark' : 'student';
-  }
-  return filled.every((cell) => /^\d*$/.test(squashed(cell))) ? 'unused' : 'remark';
-}
-
-/** Whether each class is written once, at the top of its group, as merged cells leave it. */
-function namesClassOnce(rows) {
-  const named = rows.map(({ typed }) => typed.classes).filter(Boolean);
-  const eachOnce = named.length > 1 && new Set(named).size === named.length;
-  return (
-    eachOnce &&
-    named.length * 2 < rows.length &&
-    Boolean(rows[0].typed.classes) &&
-    !rows[0].typed.ref
-  );
-}
-
-/**
- * Gives the table's `rows` as `{ sheet, row, typed, spills }`, the numbers of the `remarks` passed
- * over, and the `className` in force at its end.
- */
-export function siftTable({ sheet, headings, lines }, layout, startingClass) {
-  const fieldsOf = fieldParser(layout, lines);
-  const leaversSheet = isLeaversLabel(sheet);
-  const [rows, remarks] = [[], []];
-  let className = hasClassColumn(layout) ? '' : startingClass;
-  let leavers = false;
-  for (const { row, cells } of withoutDittos(lines)) {
-    const filled = cells.filter((cell) => !isBlank(cell));
-    const alone = filled.length === 1 ? filled[0] : '';
-    const typed = fieldsOf(cells);
+  return table.lines.flatMap((line, at) => {
+    const [alone = ''] = shapes[at].filled.length === 1 ? shapes[at].filled : [];
     if (alone && (announcedClass(alone) || isLeaversLabel(alone))) {
-      className = announcedClass(alone) || className;
-      leavers = isLeaversLabel(alone);
-      continue;
+      [className, above] = [announcedClass(alone) || className, 'student'];
+      leaver = [alone, table.sheet].some(isLeaversLabel);
+      return [];
     }
-    const kind = kindOf(typed, filled, rows);
-    if (kind === 'remark') remarks.push(row);
-    if (kind !== 'student') continue;
-    if (leavers || leaversSheet) typed.status ||= 'Left';
-    typed.classes ||= className;
-    rows.push({ sheet, row, typed, spills: spills(cells, headings, layout) });
-  }
-  const filledDown = namesClassOnce(rows);
-  if (filledDown) rows.forEach(({ typed }, at) => (typed.classes ||= rows[at - 1].typed.classes));
-  return { rows, remarks, className, filledDown };
-}
-
-function hasClassColumn({ meanings }) {
-  return meanings.includes('classes') || meanings.includes('subject');
+    if (above === 'student' && line.row > table.lines[at - 1]?.row + 1) above = 'gap';
+    const hasEnded = (end >= 0 && at > end) || at === shapes.length - 1;
+    const kind = kindOfLine(shapes[at], above, hasEnded ? ending : null);
+    if (['student', 'accounts'].includes(kind) || (kind === 'total' && above !== 'accounts'))
+      above = kind;
+    const [doubtful, skipped] = [kind === 'doubtful', !['student', 'doubtful'].includes(kind)];
+    return kind === 'empty' ? [] : { ...line, className, leaver, doubtful, skipped };
+  });
 }

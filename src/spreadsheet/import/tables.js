@@ -1,186 +1,113 @@
-// Finding the lists on a spreadsheet's sheets: under title rows, one below another, or side by side.
-import { groupBy, sumBy } from '../../lib/lists.js';
-import { exactly, squashed } from '../../rules/import/spelling.js';
+// Finding the tables on a sheet: under title rows, one below another, or side by side.
+import { squash } from '../../rules/import/spelling.js';
 import { cleanText } from '../../rules/text.js';
-import { announcedClass, classOfTab, isOtherRecordsTab } from './classNames.js';
-import { UNUSED, headingCount, isNameHeading, mayRepeat, meaningsOf } from './headings.js';
-import { checkLineCount } from './limits.js';
+import { countMeanings, isNameHeading, meaningOf } from './headings.js';
+import { announcedClass, classOfTab } from './labels.js';
 
 const TITLE_ROWS = 30;
-const OF_LEDGER = exactly('month مہینہ');
+const LONGEST_CELL = 2500;
+const DITTO = /^(["“”〃]{1,2}|''|,,|\/\/|-+ ?do ?-+|do|ditto|same( as above)?|ایضاً?)$/i;
+// What keeps a spreadsheet from reading '0300… or ="012" as a number.
+const WRAPPING = /^'(?=[\d+=-])|^=?"(.+)"$/;
 
-/** Without the wrapping that keeps a spreadsheet from reading '0300… or ="012" as a number. */
-function unwrapped(cell) {
-  return (
-    cell &&
-    cell
-      .trim()
-      .replace(/^'(?=[\d+=-])|^=?"(.+)"$/, '$1')
-      .normalize('NFKC')
-  );
-}
-
-function filledLines(rows) {
-  const lines = [];
-  rows.forEach((cells, index) => {
-    if (cleanText(cells.join(''))) lines.push({ row: index + 1, cells });
-  });
-  return lines;
-}
-
-/** A name heading and one more make a header. Failing that, the nearest thing to one near the top. */
-function headerPlaces(lines) {
-  const places = lines.flatMap(({ cells }, at) =>
-    cells.some(isNameHeading) && headingCount(cells) > 1 ? [at] : [],
-  );
-  if (places.length > 0) return places;
-  const top = lines.slice(0, TITLE_ROWS);
-  const nameless = top.findIndex(({ cells }) => headingCount(cells) > 1);
-  const nearest =
-    nameless >= 0 ? nameless : top.findLastIndex(({ cells }) => cells.some(isNameHeading));
-  return nearest < 0 ? [] : [nearest];
-}
-
-/** Headings may take two rows, as with "Fee" over "Monthly" and "Balance". */
-function underHeader([header, ...lines]) {
-  const below = lines[0]?.row === header.row + 1 ? lines[0].cells : [];
-  const both = header.cells.map((cell, column) => cleanText(`${cell} ${below[column] ?? ''}`));
-  const twoRows =
-    !/\d/.test(below.join('')) &&
-    headingCount(below) > 0 &&
-    both.some(isNameHeading) &&
-    headingCount(both) >= headingCount(header.cells);
-  return twoRows
-    ? { headings: both, lines: lines.slice(1) }
-    : { headings: header.cells.map(cleanText), lines };
-}
-
-/** A page-wide register repeats its headings for a second list to the side. */
-function sideBySide({ headings, lines }) {
-  const keys = headings.map(squashed);
-  const start = keys.findIndex(Boolean);
-  const next = keys.indexOf(keys[start], start + 2);
-  const repeats =
-    next > 0 && keys[next + 1] === keys[start + 1] && headings.slice(next).some(isNameHeading);
-  if (!repeats) return [{ headings, lines }];
-  const part = (from, to) => ({
-    headings: headings.slice(from, to),
-    lines: lines.map(({ row, cells }) => ({ row, cells: cells.slice(from, to) })),
-  });
-  return [part(start, next), ...sideBySide(part(next))];
-}
-
-function tablesOn({ name, lines }) {
-  const places = headerPlaces(lines);
-  return places.flatMap((place, turn) => {
-    const from = turn === 0 ? 0 : Math.max(places[turn - 1] + 1, place - 3);
-    const titles = lines
-      .slice(from, place)
-      .map(({ cells }) => cells.filter(Boolean))
-      .filter((cells) => turn === 0 || cells.length === 1);
-    const announced = titles
-      .map((cells) => cleanText(cells.map(announcedClass).join(' ')))
-      .findLast(Boolean);
-    const className = (places.length > 1 && announced) || classOfTab(name) || announced || '';
-    return sideBySide(underHeader(lines.slice(place, places[turn + 1]))).map((table) => ({
-      ...table,
-      sheet: name,
-      row: lines[place].row,
-      className,
-      continues: turn > 0 && !announced,
-    }));
+function tidyLines(lines) {
+  let above = [];
+  return lines.map((line) => {
+    above = Array.from(line.cells, (typed = '', column) => {
+      const cell = typed.slice(0, LONGEST_CELL).normalize('NFKC').trim();
+      return DITTO.test(cell) ? (above[column] ?? '') : cell.replace(WRAPPING, '$1');
+    });
+    return { ...line, cells: above };
   });
 }
 
-function layoutOf({ headings, lines }) {
-  const width = lines.reduce(
-    (most, { cells }) => Math.max(most, cells.findLastIndex(Boolean) + 1),
-    headings.length,
-  );
-  const columns = Array.from({ length: width }, (_, column) => column);
-  const padded = columns.map((column) => headings[column] ?? '');
-  return {
-    headings: padded,
-    meanings: meaningsOf(padded),
-    samples: columns.map((column) =>
-      cleanText(lines.find(({ cells }) => cells[column])?.cells[column]),
-    ),
-  };
+function holdsNumber(cells) {
+  return cells.some((cell) => /^(rs)?\d{3,}$/.test(squash(cell)) && !meaningOf(cell));
 }
 
 /**
- * Gives `{ sheets, layouts, tables }`. Tables with the same headings share a layout, so that the
- * owner corrects its `meanings` once. The owner can also change whether a sheet is `used`.
+ * A name heading and one more make a header. Under a header, a line with an amount, a phone or a
+ * name in the name column is a student, whatever its other cells say.
  */
-export function findTables(sheetsOfText) {
-  const filled = sheetsOfText
-    .map(({ name, rows }) => ({ name, lines: filledLines(rows) }))
-    .filter(({ lines }) => lines.length > 0);
-  checkLineCount(sumBy(filled, ({ name, lines }) => (isOtherRecordsTab(name) ? 0 : lines.length)));
-
-  const layouts = {};
-  const tables = filled
-    .flatMap(({ name, lines }) =>
-      tablesOn({
-        name,
-        lines: lines.map(({ row, cells }) => ({ row, cells: cells.map(unwrapped) })),
-      }),
-    )
-    .map((table) => {
-      const layout = `:${table.headings.map(squashed).join()}`;
-      layouts[layout] ??= layoutOf(table);
-      return { ...table, layout };
-    });
-  return { sheets: describeSheets(filled, tables, layouts), layouts, tables };
-}
-
-/** `namelessRow` is the header of what look like students, on a sheet with no name column. */
-function describeSheets(filled, tables, layouts) {
-  const sheets = filled.map(({ name }) => {
-    const own = tables.filter(({ sheet }) => sheet === name);
-    const having = (...wanted) =>
-      own.find(({ layout }) =>
-        layouts[layout].meanings.some((meaning) => wanted.includes(meaning)),
-      );
-    const named = Boolean(having('name'));
-    const isLedger = own.some(({ headings }) =>
-      headings.some((heading) => OF_LEDGER.test(squashed(heading))),
-    );
-    const ofStudents = !isOtherRecordsTab(name) && !isLedger;
-    const namelessRow = ofStudents && !named ? having('father', 'phone', 'roll')?.row : undefined;
-    return { name, headed: own.length > 0, named, likely: named && ofStudents, namelessRow };
+function findHeaders(lines) {
+  const places = [];
+  let nameColumn = -1;
+  lines.forEach(({ cells }, at) => {
+    if (!cells.some(isNameHeading) || countMeanings(cells) < 2) return;
+    const isNamed = cells[nameColumn] && !meaningOf(cells[nameColumn]);
+    if (places.length > 0 && (isNamed || holdsNumber(cells) || places.at(-1) === at - 1)) return;
+    places.push(at);
+    nameColumn = cells.findIndex(isNameHeading);
   });
-  const best = ['likely', 'named'].find((mark) => sheets.some((sheet) => sheet[mark])) ?? 'headed';
-  return sheets.map((sheet) => ({ ...sheet, used: sheet[best] }));
+  if (places.length > 0) return places;
+  const top = lines.slice(0, TITLE_ROWS).map(({ cells }) => cells);
+  const nameless = top.findIndex((cells) => countMeanings(cells) > 1 && !holdsNumber(cells));
+  const nearest = nameless >= 0 ? nameless : top.findIndex((cells) => cells.some(isNameHeading));
+  return nearest < 0 ? [] : [nearest];
 }
 
-/** The tables on the sheets that are in use. */
-export function usedTables({ sheets, tables }) {
-  return tables.filter((table) => sheets.some(({ name, used }) => used && name === table.sheet));
+/** Whether a line next to a header is its other half, as "Oct" is over "Paid" and "Balance". */
+function isHalfOf(header, line) {
+  if (!line || Math.abs(line.row - header.row) > 1 || holdsNumber(line.cells)) return false;
+  const name = line.cells[header.cells.findIndex(isNameHeading)];
+  const filled = line.cells.filter(Boolean);
+  if ((filled.length === 1 && line.cells[0]) || (name && !meaningOf(name))) return false;
+  return filled.filter(meaningOf).length > filled.length / 2;
 }
 
-/** Their layouts, each with its `key` and the names of the `sheets` that have it. */
-export function usedLayouts(spreadsheet) {
-  return [...groupBy(usedTables(spreadsheet), (table) => table.layout)].map(([key, tables]) => ({
-    ...spreadsheet.layouts[key],
-    key,
-    sheets: [...new Set(tables.map(({ sheet }) => sheet))],
-  }));
+/** A heading on the upper line also stands over the columns after it, up to the next one. */
+function joinHeadings(upper, lower) {
+  let group = '';
+  return Array.from({ length: Math.max(upper.length, lower.length) }, (_, column) => {
+    const own = lower[column] ?? '';
+    const over = upper[column] || (own && group);
+    group = over === own || !own ? '' : over;
+    const both = cleanText(over === own ? own : `${over} ${own}`);
+    return meaningOf(both) || !meaningOf(own) ? both : own;
+  });
 }
 
-/** The spreadsheet with a column's meaning changed. A column that had that meaning loses it. */
-export function withMeaning(spreadsheet, key, column, meaning) {
-  const layout = spreadsheet.layouts[key];
-  const meanings = layout.meanings.map((other) =>
-    other === meaning && !mayRepeat(other) ? UNUSED : other,
-  );
-  meanings[column] = meaning;
-  return { ...spreadsheet, layouts: { ...spreadsheet.layouts, [key]: { ...layout, meanings } } };
+function splitHeader(above, [header, ...lines]) {
+  if (isHalfOf(header, lines[0]))
+    return { headings: joinHeadings(header.cells, lines[0].cells), lines: lines.slice(1) };
+  const upper = isHalfOf(header, above) ? above.cells : [];
+  return { headings: joinHeadings(upper, header.cells), lines };
 }
 
-export function withSheetUsed(spreadsheet, name, used) {
-  const sheets = spreadsheet.sheets.map((sheet) =>
-    sheet.name === name ? { ...sheet, used } : sheet,
-  );
-  return { ...spreadsheet, sheets };
+/** A page-wide register repeats its headings for a second list to the side. */
+function splitSideBySide({ headings, lines }) {
+  const keys = headings.map(squash);
+  const start = keys.findIndex(Boolean);
+  const next = keys.indexOf(keys[start], start + 2);
+  const repeats = next > 0 && keys.slice(next).every((key, at) => !key || key === keys[start + at]);
+  if (!repeats || !headings.slice(next).some(isNameHeading)) return [{ headings, lines }];
+  function part(from, to) {
+    const cut = (cells) => cells?.slice(from, to);
+    const cutLine = (line) => ({ ...line, cells: cut(line.cells), merged: cut(line.merged) });
+    return { headings: cut(headings), lines: lines.map(cutLine) };
+  }
+  return [part(start, next), ...splitSideBySide(part(next))];
+}
+
+/** Each table's `headings` and `lines`, its header's `row`, and any `className` that it stands under. */
+export function findTables({ name: sheet, lines: allLines, filtered }) {
+  const filled = allLines.filter(({ cells }) => cells.some(cleanText));
+  // The app's own export is taken exactly as it is.
+  if (filled[0]?.cells.some((cell) => meaningOf(cell) === 'ref'))
+    return [{ sheet, row: 1, headings: filled[0].cells, lines: filled.slice(1), exported: true }];
+  const lines = tidyLines(filled);
+  const places = findHeaders(lines);
+  let className = '';
+  return places.flatMap((place, turn) => {
+    const announced = lines
+      .slice(turn === 0 ? 0 : places[turn - 1] + 1, place)
+      .map(({ cells }) => cells.filter(Boolean))
+      .filter((cells) => turn === 0 || cells.length === 1)
+      .map((cells) => cleanText(cells.map(announcedClass).join(' ')))
+      .findLast(Boolean);
+    className = (places.length > 1 && announced) || className || classOfTab(sheet) || announced;
+    const whole = splitHeader(lines[place - 1], lines.slice(place, places[turn + 1]));
+    const { row } = lines[place];
+    return splitSideBySide(whole).map((table) => ({ ...table, sheet, row, className, filtered }));
+  });
 }

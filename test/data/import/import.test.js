@@ -1,19 +1,25 @@
 // Saving an imported spreadsheet, and taking the records out again.
-import readExcelFile from 'read-excel-file/universal';
-import { readAllRecords } from '../../../src/data/export/records.js';
+import { exportRecords } from '../../../src/data/export/records.js';
 import { catchUpBilling } from '../../../src/data/fees/clock.js';
+import { createCharge } from '../../../src/data/fees/dues.js';
 import { readLedger } from '../../../src/data/fees/ledger.js';
+import { readAcademyHistory } from '../../../src/data/history/history.js';
 import { readAcademyForImport, saveImport } from '../../../src/data/import/importStudents.js';
+import { readImportFollowUp, undoImport } from '../../../src/data/import/imports.js';
+import { deletePayment } from '../../../src/data/payments/corrections.js';
+import { createPayment } from '../../../src/data/payments/payments.js';
 import { readMonthFigures } from '../../../src/data/reports/figures.js';
+import { updateStudentDetails } from '../../../src/data/students/students.js';
 import { findLedgerErrors } from '../../../src/db/ledgerChecks.js';
 import { createLocale } from '../../../src/i18n/locale.js';
-import { applyDiscount } from '../../../src/rules/fees.js';
+import { sumBy } from '../../../src/lib/lists.js';
 import { NO_CHOICES, findNewStudents } from '../../../src/rules/import/newStudents.js';
 import { planImport } from '../../../src/rules/import/plan.js';
 import { blankSpreadsheet, recordsWorkbook } from '../../../src/spreadsheet/export/workbook.js';
+import { parseRow } from '../../../src/spreadsheet/import/cells.js';
 import { openSpreadsheet } from '../../../src/spreadsheet/import/file.js';
+import { readLayouts } from '../../../src/spreadsheet/import/layouts.js';
 import { parseImportRows } from '../../../src/spreadsheet/import/rows.js';
-import { usedLayouts } from '../../../src/spreadsheet/import/tables.js';
 import {
   TODAY,
   aClass,
@@ -23,12 +29,18 @@ import {
   everyRow,
   sampleDatabase,
 } from '../../support/academy.js';
-import { csvFile, importCase, longCsvFile, pickedFile } from '../../support/spreadsheets.js';
+import {
+  csvFile,
+  importCase,
+  longCsvFile,
+  pickedFile,
+  workbookRows,
+} from '../../support/spreadsheets.js';
 
 const INCLUDED = { includesThisMonth: true };
 const NOT_INCLUDED = { includesThisMonth: false };
 const PAID_TODAY = { advanceMethod: 'bank', advanceDate: TODAY };
-const wordsIn = (language) =>
+const localeIn = (language) =>
   createLocale(language, {
     currency: 'Rs',
     walletA: 'JazzCash',
@@ -36,30 +48,30 @@ const wordsIn = (language) =>
     today: TODAY,
   });
 
-async function previewIn(ledgers, file, given) {
+async function previewIn(gate, file, given) {
   const choices = { ...NO_CHOICES, ...given };
-  const academy = await ledgers.read(readAcademyForImport);
-  const { rows } = await parseImportRows(await openSpreadsheet(file), academy);
+  const academy = await gate.read(readAcademyForImport);
+  const rows = await parseImportRows(readLayouts(await openSpreadsheet(file), academy), academy);
   const found = findNewStudents(rows, academy, choices);
-  const save = (report) => ledgers.write(saveImport, rows, choices, report);
-  return { ...found, ...planImport(found.newStudents, academy, choices), save };
+  const save = (report) => gate.write(saveImport, rows, choices, report);
+  return { ...found, ...planImport(found.newStudents, academy, choices), rows, academy, save };
 }
 
-async function importedInto(ledgers, file, choices) {
-  await (await previewIn(ledgers, file, choices)).save();
-  expect(await ledgers.read(findLedgerErrors)).toEqual([]);
-  return ledgers;
+async function importedInto(gate, file, choices) {
+  await (await previewIn(gate, file, choices)).save();
+  expect(await gate.read(findLedgerErrors)).toEqual([]);
+  return gate;
 }
 
-async function ledgerOf(ledgers, studentId) {
-  const dues = await ledgers.read(readLedger, studentId);
-  return dues.map((due) => `${wordsIn('en').dueName(due)} ${due.paid / 100}/${due.amount / 100}`);
+async function ledgerOf(gate, studentId) {
+  const dues = await gate.read(readLedger, studentId);
+  return dues.map((due) => `${localeIn('en').dueName(due)} ${due.paid / 100}/${due.amount / 100}`);
 }
 
-async function exportOf(ledgers, language = 'en') {
+async function exportOf(gate, language = 'en') {
   const { name, bytes } = await recordsWorkbook(
-    await ledgers.longJob(readAllRecords),
-    wordsIn(language),
+    (add) => gate.longJob(exportRecords, add),
+    localeIn(language),
   );
   return pickedFile(name, bytes);
 }
@@ -74,10 +86,10 @@ describe('importing', () => {
   );
 
   async function ledgersInApril(choices) {
-    const ledgers = await importedInto(await databaseAfter([]), owing, choices);
-    ledgers.today = '2027-04-01';
-    await ledgers.write(catchUpBilling);
-    return Promise.all([1, 2, 3, 4].map((id) => ledgerOf(ledgers, id)));
+    const gate = await importedInto(await databaseAfter([]), owing, choices);
+    gate.today = '2027-04-01';
+    await gate.write(catchUpBilling);
+    return Promise.all([1, 2, 3, 4].map((id) => ledgerOf(gate, id)));
   }
 
   test('balances that include this month are split, and billing starts next month', async () => {
@@ -104,14 +116,15 @@ describe('importing', () => {
     'Sana,IX,1050,55%,900,1000,',
     'Omar,,,,400,,',
     'Hira,IX,2000,,,,1/6/2027',
+    'Zara,IX,2000,,5000,,2/3/2027',
   );
 
   test.each([INCLUDED, NOT_INCLUDED])('Home agrees with the preview: %j', async (answer) => {
-    const ledgers = await databaseAfter([]);
-    const { figures, save } = await previewIn(ledgers, withAdvances, { ...answer, ...PAID_TODAY });
+    const gate = await databaseAfter([]);
+    const { figures, save } = await previewIn(gate, withAdvances, { ...answer, ...PAID_TODAY });
     await save();
     const { due, outstanding, arrears, advances: collected } = figures;
-    expect(await ledgers.read(readMonthFigures, '2027-03')).toMatchObject({
+    expect(await gate.read(readMonthFigures, '2027-03')).toMatchObject({
       due,
       outstanding,
       arrears,
@@ -129,13 +142,18 @@ describe('importing', () => {
       'choiceMissing',
     ],
     ['an advance has no date', withAdvances, { ...INCLUDED, advanceMethod: 'cash' }, 'badDate'],
-    ['a class has no fee', importCase('clean.csv'), INCLUDED, 'numberMissing'],
+    [
+      'a class’s fee is no number',
+      importCase('clean.csv'),
+      { ...INCLUDED, fees: [['IX', 'two']] },
+      'notNumber',
+    ],
     ['two rows may be one child', csvFile('Name', 'Ali', 'Ali'), INCLUDED, 'importUnanswered'],
   ])('nothing is saved while %s', async (_, file, choices, code) => {
-    const ledgers = await databaseAfter([]);
-    const before = await ledgers.read(everyRow);
-    await expect(importedInto(ledgers, file, choices)).rejects.toMatchObject({ code });
-    expect(await ledgers.read(everyRow)).toEqual(before);
+    const gate = await databaseAfter([]);
+    const before = await gate.read(everyRow);
+    await expect(importedInto(gate, file, choices)).rejects.toMatchObject({ code });
+    expect(await gate.read(everyRow)).toEqual(before);
   });
 
   test('importing a file twice adds no one and asks nothing', async () => {
@@ -146,29 +164,29 @@ describe('importing', () => {
         ['X', '2500'],
       ],
     };
-    const ledgers = await importedInto(await databaseAfter([]), importCase('clean.csv'), choices);
-    const before = await ledgers.read(everyRow);
+    const gate = await importedInto(await databaseAfter([]), importCase('clean.csv'), choices);
+    const before = await gate.read(everyRow);
     for (const name of ['clean.csv', 'as-typed.csv', 'sheet-per-class.xlsx'])
-      await importedInto(ledgers, importCase(name), choices);
-    expect(await ledgers.read(everyRow)).toEqual(before);
+      await importedInto(gate, importCase(name), choices);
+    expect(await gate.read(everyRow)).toEqual(before);
   });
 
   test('a student already here keeps their ledger, and their class keeps its fee', async () => {
-    const ledgers = await databaseAfter([aClass(), aStudent('Ali', { phone: '0300-0000001' })]);
+    const gate = await databaseAfter([aClass(), aStudent('Ali', { phone: '0300-0000001' })]);
     const file = csvFile(
       'Name,Phone,Class,Fee,Balance',
       'ALI,3000000001,B,900,9000',
       'Sana,,a,2500,0',
     );
-    const preview = await previewIn(ledgers, file, NOT_INCLUDED);
+    const preview = await previewIn(gate, file, NOT_INCLUDED);
     expect(preview).toMatchObject({
       newClasses: [],
-      underbilled: [{ name: 'Sana', shortfall: 500_00 }],
+      alreadyHere: [{ row: 2 }],
     });
     await preview.save();
-    expect([await ledgerOf(ledgers, 1), await ledgerOf(ledgers, 2)]).toEqual([
+    expect([await ledgerOf(gate, 1), await ledgerOf(gate, 2)]).toEqual([
       ['March 2027 0/2000'],
-      ['March 2027 0/2000'],
+      ['March 2027 0/2500'],
     ]);
   });
 
@@ -177,38 +195,194 @@ describe('importing', () => {
     ['first', 500],
     ['last', 300],
   ])('two balances answered “%s” come to %d', async (answer, owes) => {
-    const ledgers = await databaseAfter([]);
+    const gate = await databaseAfter([]);
     const file = csvFile(
       'Name,Father,Subject,Balance',
       'Ali,Tariq,Maths,500',
       'Ali,Tariq,Physics,300',
     );
-    const [{ key }] = (await previewIn(ledgers, file)).questions;
-    expect((await previewIn(ledgers, file, { answers: { [key]: answer } })).students).toMatchObject(
-      [{ owes: owes * 100 }],
-    );
+    const [{ key }] = (await previewIn(gate, file)).questions;
+    expect((await previewIn(gate, file, { answers: { [key]: answer } })).students).toMatchObject([
+      { owes: owes * 100 },
+    ]);
   });
 
-  test('renaming joins two spellings of a class, and gives one to those with none', async () => {
-    const file = csvFile('Name,Class,Fee', 'Ali,IX,2000', 'Sana,9th,2000', 'Omar,,1500');
+  test('renaming merges two classes, and gives one to those with none', async () => {
+    const file = csvFile('Name,Class,Fee', 'Ali,Matric,2000', 'Sana,9th,2000', 'Omar,,1500');
     const preview = await previewIn(await databaseAfter([]), file, {
       renamed: [
-        ['IX', '9TH'],
+        ['Matric', '9TH'],
         ['', '9th'],
       ],
     });
     expect(preview.newClasses).toMatchObject([{ name: '9th', headcount: 3, typedFee: '2,000' }]);
-    expect(preview.students[2].discount).toEqual({ discountType: 'flat', discountValue: 500_00 });
+    expect(preview.students[2].terms.agreedFee).toBe(1500_00);
   });
 
   test('the free tier takes the first 30, and Pro the rest, with progress', async () => {
-    const ledgers = Object.assign(await databaseAfter([]), { pro: false });
-    const free = await previewIn(ledgers, longCsvFile(150), INCLUDED);
-    expect([await free.save(), free.noRoom.length]).toEqual([30, 120]);
-    ledgers.pro = true;
+    const gate = Object.assign(await databaseAfter([]), { pro: false });
+    const free = await previewIn(gate, longCsvFile(150), INCLUDED);
+    expect([(await free.save()).count, free.noRoom.length]).toEqual([30, 120]);
+    gate.pro = true;
     const report = jest.fn();
-    expect(await (await previewIn(ledgers, longCsvFile(150), INCLUDED)).save(report)).toBe(120);
-    expect(report.mock.calls.flat()).toEqual([50 / 120, 100 / 120, 1]);
+    expect(await (await previewIn(gate, longCsvFile(150), INCLUDED)).save(report)).toMatchObject({
+      count: 120,
+    });
+    expect(report.mock.calls.flat()).toEqual([0.1, 0.475, 0.85, 1]);
+  });
+
+  test('a class is offered at its commonest fee, and the others keep their own', async () => {
+    const file = csvFile(
+      'Name,Class,Fee',
+      'A,9,1500',
+      'B,9,2500',
+      'C,9,1500',
+      'D,9,1000',
+      'E,9,Free',
+      'F,,700',
+      'G,Hifz,',
+    );
+    const gate = await databaseAfter([]);
+    const { newClasses, students, save } = await previewIn(gate, file, NOT_INCLUDED);
+    expect(newClasses).toMatchObject([{ monthlyFee: 1500_00 }, { name: 'Hifz', monthlyFee: null }]);
+    expect(students.map(({ terms }) => terms.agreedFee / 100)).toEqual([
+      0, 2500, 0, 1000, 0, 700, 0,
+    ]);
+    await save();
+    const { FeeMonth } = await gate.read(everyRow);
+    expect(Object.fromEntries(FeeMonth.map((fee) => [fee.studentId, fee.amount / 100]))).toEqual({
+      1: 1500,
+      2: 2500,
+      3: 1500,
+      4: 1000,
+      5: 0,
+      6: 700,
+    });
+  });
+
+  test.each([INCLUDED, NOT_INCLUDED])(
+    'no balance is dated before its student joined: %j',
+    async (answer) => {
+      const file = csvFile(
+        'Name,Fee,Joined,Status,Balance',
+        'Ali,1000,5/3/2027,,2500',
+        'Sana,1000,20/2/2027,,2500',
+        'Omar,1000,,,2500',
+        'Hira,1000,5/3/2027,Left,2500',
+        'Zara,1000,20/9/2027,,2500',
+      );
+      const gate = await importedInto(await databaseAfter([]), file, answer);
+      const { FeeMonth, Student } = await gate.read(everyRow);
+      expect(FeeMonth.filter((due) => due.graceFrom < Student[due.studentId - 1].joinDate)).toEqual(
+        [],
+      );
+      expect(sumBy(FeeMonth, ({ amount }) => amount / 100)).toBe(
+        answer === INCLUDED ? 12_500 : 16_500,
+      );
+    },
+  );
+
+  test('sections can split a class, and “Nazra & Tajweed” is one class or two', async () => {
+    const file = csvFile('Name,Class,Section', 'Ali,9th,A', 'Sana,IX,B', 'Omar,Nazra & Tajweed,');
+    const gate = await databaseAfter([]);
+    const classesWith = async (choices) =>
+      (await previewIn(gate, file, choices)).newClasses.map(({ name }) => name);
+    expect(await classesWith({})).toEqual(['9th', 'Nazra & Tajweed']);
+    const [{ key }] = (await previewIn(gate, file)).pairs;
+    expect(await classesWith({ bySection: true, keptWhole: { [key]: false } })).toEqual([
+      '9th A',
+      '9th B',
+      'Nazra',
+      'Tajweed',
+    ]);
+  });
+
+  test('a corrected name is not added again by a second import', async () => {
+    const lines = ['Name,Father,Class,Balance', 'Aly Rza,Tariq,IX,500', ',Noor,IX,700'];
+    const gate = await databaseAfter([]);
+    const { rows, academy } = await previewIn(gate, csvFile(...lines));
+    const named = (row, name) => [
+      row.key,
+      parseRow({ ...row, typed: { ...row.typed, name } }, academy),
+    ];
+    const corrected = Object.fromEntries([named(rows[0], 'Ali Raza'), named(rows[1], 'Sana')]);
+    await importedInto(gate, csvFile(...lines), { ...INCLUDED, corrected });
+    const promoted = lines.join('\n').replace('Tariq,IX', 'Tariq,9th');
+    expect(await previewIn(gate, csvFile(promoted))).toMatchObject({
+      newStudents: [],
+      problems: [],
+      questions: [],
+    });
+  });
+
+  test('what could not be read is kept in the notes, and listed until it is mended', async () => {
+    const file = csvFile(
+      'Name,Phone,Joined,Address',
+      'Ali,0300123,Aug 2026,House 4',
+      'Sana,0300-0000001 / 0321-0000002,,',
+    );
+    const gate = await importedInto(await databaseAfter([]), file, {
+      ...INCLUDED,
+      keepsExtras: true,
+    });
+    expect((await gate.read(everyRow)).Student).toMatchObject([
+      { notes: '0300123\nAug 2026\nAddress: House 4' },
+      { phone: '0300-0000001', phone2: '0321-0000002', notes: null },
+    ]);
+    const toMend = async () => (await gate.read(readImportFollowUp)).toMend.map(({ text }) => text);
+    expect(await toMend()).toEqual(['0300123', 'Aug 2026']);
+    await gate.write(updateStudentDetails, 1, { phone: '0300-1234567' });
+    expect(await toMend()).toEqual(['Aug 2026']);
+  });
+});
+
+describe('undoing an import', () => {
+  const file = csvFile('Name,Class,Fee,Balance,Advance', 'Sana,IX,1500,3000,', 'Omar,A,2000,,2500');
+
+  async function afterImport() {
+    const gate = await databaseAfter([aClass(), aStudent('Ali'), aPayment('Ali', 500)]);
+    const before = await gate.read(readMonthFigures, '2027-03');
+    const { id } = await (await previewIn(gate, file, { ...NOT_INCLUDED, ...PAID_TODAY })).save();
+    return { gate, id, before };
+  }
+
+  test('takes out its students, money and classes, so that the file can come in again', async () => {
+    const { gate, id, before } = await afterImport();
+    await gate.write(undoImport, id);
+    expect(await gate.read(readMonthFigures, '2027-03')).toEqual(before);
+    expect(await gate.read(readAcademyForImport)).toMatchObject({
+      students: [{ name: 'Ali' }],
+      classes: [{ name: 'A', headcount: 1 }],
+    });
+    const history = (await gate.read(readAcademyHistory)).flat();
+    expect(history).toMatchObject([
+      { kind: 'importUndone', count: 2, receipts: [2] },
+      { kind: 'imported', count: 2 },
+    ]);
+    await importedInto(gate, file, { ...INCLUDED, ...PAID_TODAY });
+    expect((await gate.read(everyRow)).Receipt.map(({ receiptNo }) => receiptNo)).toEqual([1, 3]);
+  });
+
+  test('is still offered after a new month and another student’s payment', async () => {
+    const { gate, id } = await afterImport();
+    gate.today = '2027-04-02';
+    await gate.write(createPayment, [1], { amount: '100' });
+    expect((await gate.read(readImportFollowUp)).undoable).toEqual({ id, date: TODAY, count: 2 });
+  });
+
+  test.each([
+    ['a payment', (gate) => gate.write(createPayment, [2], { amount: '100' })],
+    ['a charge', (gate) => gate.write(createCharge, [2], { name: 'Notes', amount: '100' })],
+    ['a cancelled advance', (gate) => gate.write(deletePayment, 2)],
+    [
+      'attendance',
+      (gate) => gate.connection.run('INSERT INTO AttendanceRecord VALUES (20270310, 1, 3, 1)'),
+    ],
+  ])('is refused once one of them has %s', async (_, record) => {
+    const { gate, id } = await afterImport();
+    await record(gate);
+    expect((await gate.read(readImportFollowUp)).undoable).toBeNull();
+    await expect(gate.write(undoImport, id)).rejects.toMatchObject({ code: 'importInUse' });
   });
 });
 
@@ -216,21 +390,29 @@ describe('exporting', () => {
   test.each(['en', 'ur'])(
     'an export in %s gives an empty app the same students and balances',
     async (language) => {
-      const ledgers = await sampleDatabase({ students: 150, months: 2, language });
-      const copy = await importedInto(await databaseAfter([]), await exportOf(ledgers, language), {
+      const gate = await sampleDatabase({ students: 150, months: 2, language });
+      await gate.write(updateStudentDetails, 1, {
+        name: 'Student',
+        agreedFee: '777',
+        discountType: 'none',
+        feeDay: '12',
+        phone2: '0321-0000002',
+      });
+      await gate.write(updateStudentDetails, 2, {
+        name: 'Total',
+        fatherName: 'N/A',
+        notes: 'left <b> & _x0041_ \u0007\n"',
+      });
+      const copy = await importedInto(await databaseAfter([]), await exportOf(gate, language), {
         ...INCLUDED,
         ...PAID_TODAY,
       });
-      async function studentsIn(gate) {
-        const { students } = await gate.longJob(readAllRecords);
-        return students.map((student) => ({
-          ...student,
-          classes: student.classes.sort(),
-          pays: applyDiscount(student.gross, student),
-        }));
+      async function studentsIn(source) {
+        const [students] = Object.values(await workbookRows(await exportOf(source)));
+        return students.map((row) => row.map((cell) => String(cell).split('\n').sort()));
       }
-      expect(await studentsIn(copy)).toEqual(await studentsIn(ledgers));
-      expect(await previewIn(ledgers, await exportOf(ledgers, language))).toMatchObject({
+      expect(await studentsIn(copy)).toEqual(await studentsIn(gate));
+      expect(await previewIn(gate, await exportOf(gate, language))).toMatchObject({
         newStudents: [],
         questions: [],
       });
@@ -239,7 +421,7 @@ describe('exporting', () => {
 
   test('charges, waivers, refunds and a family’s receipt are there, as numbers and dates', async () => {
     const family = { phone: '0300-0000001' };
-    const ledgers = await databaseAfter([
+    const gate = await databaseAfter([
       aClass(),
       aStudent('=1+1', family),
       aStudent('Sana', family),
@@ -248,43 +430,59 @@ describe('exporting', () => {
       { do: 'waive', student: 'Omar', month: '2027-03' },
       aPayment('Sana', 5000, { family: true, method: 'wallet_a' }),
       { do: 'refund', student: 'Sana', amount: 100 },
+      aPayment('Omar', 300),
+      { do: 'deleteReceipt', receipt: 2 },
     ]);
-    const sheets = await readExcelFile((await exportOf(ledgers)).bytes);
-    const rowsOf = (name) => sheets.find(({ sheet }) => sheet === name).data.slice(1);
+    await gate.write(createPayment, [3], { amount: '50', method: 'bank', transactionNo: '0012' });
+    const sheets = await workbookRows(await exportOf(gate));
+    const rowsOf = (name) => sheets[name].slice(1);
     const [march, today] = [new Date('2027-03-01'), new Date(TODAY)];
-    expect(rowsOf('Students')[1]).toEqual([
+    expect(rowsOf('Students')[1].filter((cell) => cell !== null)).toEqual([
       2,
       'Sana',
-      null,
       '0300-0000001',
-      null,
       'A',
       today,
       2000,
-      null,
-      null,
       'Active',
       0,
       500,
-      null,
     ]);
     expect(rowsOf('Fees').slice(2)).toEqual([
       [2, 'Sana', march, 'Notes', 400, 400, null, 0, 'Paid'],
       [3, 'Omar', march, 'Monthly fee', 2000, 0, 2000, 0, 'Waived'],
     ]);
     expect(rowsOf('Payments')).toEqual([
-      [today, 1, 1, '=1+1', 'Family payment', 2000, 'JazzCash', null],
-      [today, 1, 2, 'Sana', 'Family payment', 3000, 'JazzCash', null],
-      [today, null, 2, 'Sana', 'Refund', -100, 'Cash', null],
+      [today, 1, 1, '=1+1', 'Family payment', 2000, 'JazzCash', null, null, null],
+      [today, 1, 2, 'Sana', 'Family payment', 3000, 'JazzCash', null, null, null],
+      [today, 2, 3, 'Omar', 'Cancelled', null, 'Cash', null, 300, null],
+      [today, 3, 3, 'Omar', 'Payment', 50, localeIn('en').method('bank'), '0012', null, null],
+      [today, null, 2, 'Sana', 'Refund', -100, 'Cash', null, null, null],
     ]);
   });
 
+  test('an export imports with more students than any other file may have', async () => {
+    const students = Array.from({ length: 10_001 }, (_, at) => ({
+      id: at + 1,
+      name: 'Ali',
+      status: 'active',
+      classNames: [],
+    }));
+    const { name, bytes } = await recordsWorkbook(
+      (add) => add('students', students),
+      localeIn('en'),
+    );
+    const preview = await previewIn(await databaseAfter([]), pickedFile(name, bytes));
+    expect([preview.students.length, preview.questions]).toEqual([10_001, []]);
+  });
+
   test('every attendance mark, test mark and expense is counted', async () => {
-    const ledgers = await sampleDatabase({ students: 10, months: 3 });
-    const { AttendanceRecord, Mark, Expense } = await ledgers.read(everyRow);
-    const [expenses, attendance, marks] = (await readExcelFile((await exportOf(ledgers)).bytes))
-      .slice(3)
-      .map(({ data }) => data.slice(1));
+    const gate = await sampleDatabase({ students: 10, months: 3 });
+    const { AttendanceRecord, Mark, Expense } = await gate.read(everyRow);
+    const sheets = await workbookRows(await exportOf(gate));
+    const [expenses, attendance, marks] = ['Expenses', 'Attendance', 'Marks'].map((name) =>
+      sheets[name].slice(1),
+    );
     const counted = attendance
       .flatMap((row) => row.slice(4, 7))
       .reduce((sum, count) => sum + count);
@@ -296,8 +494,11 @@ describe('exporting', () => {
   });
 
   test.each(['en', 'ur'])('every heading of the %s template is understood', async (language) => {
-    const { name, bytes } = await blankSpreadsheet(wordsIn(language));
-    const [{ meanings }] = usedLayouts(await openSpreadsheet(pickedFile(name, bytes)));
+    const { name, bytes } = blankSpreadsheet(localeIn(language));
+    const { layouts } = readLayouts(await openSpreadsheet(pickedFile(name, bytes)), {
+      today: TODAY,
+    });
+    const meanings = layouts[0].columns.map(({ meaning }) => meaning);
     expect(meanings.join(' ')).toBe(
       'name father phone roll classes joined fee discount status balance advance',
     );

@@ -5,6 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import {
   closeApp,
   expectFigure,
+  expectGone,
   expectText,
   fill,
   find,
@@ -63,11 +64,12 @@ test('the owner mends a column and a row, answers a question, and Home agrees', 
   await tap('Next');
   await tap('Leave out and go on');
 
-  await tap('Confirm fees');
-  await expectText('Enter a fee for each class');
+  await fill({ 'Monthly fee of Physics': 'lots' });
+  await tap('Next');
+  await expectText('Check the fee of these classes');
   await tap('OK');
   await fill({ 'Monthly fee of Physics': '1000' });
-  await tap('Confirm fees');
+  await tap('Next');
 
   expect(await find('Import 2 students')).toBeDisabled();
   await tap(/^No, add it/, 'radio');
@@ -77,17 +79,42 @@ test('the owner mends a column and a row, answers a question, and Home agrees', 
   await expectFigure('Arrears from earlier months Rs 3,800');
 });
 
+test('the owner says what a column holds, sees the working, and undoes the import', async () => {
+  await startImport(
+    csvFile(
+      'Name,Phone,Fee,Udhaar,Paid,Remarks',
+      'Ali,0300,1500,3000,500,',
+      'Sana,,1500,,1500,Left in Nov',
+    ),
+  );
+  expect(await find('Next')).toBeDisabled();
+  await tap('Balance', 'radio');
+  await tap(/^Udhaar \+ Fee less payment/, 'radio');
+  await expectFigure('Balance Rs 4,000');
+  await tap('Next');
+  await find('To mend later 1', 'radio');
+  await tap('Next');
+  await tap('Has left');
+  await tap('Next');
+  await tap('Next');
+  await tap(/^Yes, included/, 'radio');
+  await expectFigure('Owed in all Rs 4,000');
+  await tap('Import 2 students');
+  await expectFigure('Arrears from earlier months Rs 2,500');
+  await tap('Undo');
+  await expectGone(/Arrears/);
+});
+
 test('the free tier says how many fit before anything is saved', async () => {
   const unicodeText = Buffer.from(`\uFEFF${longCsvFile(32).bytes}`, 'utf16le');
   await startImport(pickedFile('list.txt', unicodeText));
-  await tap('Next');
   await expectText(/room for 30 of these 32 students/);
 });
 
-test('an old .xls is refused with what to do, and a large workbook opens with no Worker', async () => {
+test('a damaged .xls is refused with what to do, and a large workbook opens with no Worker', async () => {
   expect(globalThis.Worker).toBeUndefined();
   await startImport(pickedFile('list.xls', Buffer.from([0xd0, 0xcf, 0x11, 0xe0])));
-  await expectText(/old Excel file/);
+  await expectText(/This file is damaged/);
   await tap('OK');
   // The unzipper hands anything over half a megabyte to a Worker.
   const rows = Array.from({ length: 400 }, (_, at) => [
@@ -97,7 +124,6 @@ test('an old .xls is refused with what to do, and a large workbook opens with no
   const { name, bytes } = await xlsxFile({ IX: [['Name', 'Notes'], ...rows] });
   willPickFile(name, bytes);
   await tap('Choose a file');
-  await tap('Next');
   expect(await find('No room 370', 'radio')).toBeOnTheScreen();
 });
 
@@ -117,11 +143,10 @@ test('an export moves a student and their advance to another phone', async () =>
   freshDisk();
 
   await startImport({ name, bytes });
-  await tap('Next');
   await find('To add 1', 'radio');
   await tap('Next');
-  await tap('Confirm fees');
-  await tap(/^Yes, included/, 'radio');
+  await tap('Next');
+  await tap(/^No, start next month/, 'radio');
   await pick('Method', 'Cash');
   expect(await find('Import 1 student')).toBeDisabled();
   await pickDateTime('Date', '2027-03-02');

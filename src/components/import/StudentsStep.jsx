@@ -7,6 +7,7 @@ import {
   ChipRow,
   EmptyMessage,
   Notice,
+  SwitchRow,
   VirtualList,
   openSheet,
   showDialog,
@@ -17,9 +18,11 @@ import { RowSheet, WhichRowSheet } from './RowSheet.jsx';
 import { StepFrame } from './StepFrame.jsx';
 import { NewStudentRow, QuestionRow, SourceRow } from './previewRows.jsx';
 
-export function RowsStep({
+const EXPLAINED = ['toMend', 'alreadyHere', 'skipped'];
+
+export function StudentsStep({
   step,
-  draft: { notes, academy, found, plan },
+  draft: { reading, academy, choices, found, plan },
   choose,
   onAnother,
   onDone,
@@ -29,9 +32,10 @@ export function RowsStep({
   const groups = {
     toCheck: [...found.problems, ...found.questions],
     toAdd: plan.students,
+    toMend: plan.students.flatMap(({ rows }) => rows.filter(({ unread }) => unread.length > 0)),
     noRoom: plan.noRoom,
-    alreadyHere: found.alreadyHere.flatMap((child) => child.rows),
-    leftOut: found.leftOut,
+    alreadyHere: found.alreadyHere,
+    skipped: found.skipped,
   };
   const offered = Object.keys(groups).filter((name) => name === 'toAdd' || groups[name].length > 0);
   const [wanted, setWanted] = useState(null);
@@ -41,7 +45,7 @@ export function RowsStep({
   function openRow(row) {
     const decide = (out, corrected) =>
       choose((now) => ({
-        leftOut: { ...now.leftOut, [row.key]: out },
+        skipped: { ...now.skipped, [row.key]: out },
         corrected: corrected ? { ...now.corrected, [row.key]: corrected } : now.corrected,
       }));
     openSheet(RowSheet, {
@@ -52,7 +56,7 @@ export function RowsStep({
     });
   }
 
-  function openChild({ rows }) {
+  function openStudent({ rows }) {
     if (rows.length === 1) openRow(rows[0]);
     else openSheet(WhichRowSheet, { rows, onPick: openRow });
   }
@@ -78,10 +82,16 @@ export function RowsStep({
     else if (found.problems.length === 0 || (await agreesToSkip())) onDone();
   }
 
-  function lineOf(item) {
+  function renderRow(item) {
     if (item.choices) return <QuestionRow question={item} onPress={() => ask(item)} />;
-    if (item.terms) return <NewStudentRow child={item} onPress={() => openChild(item)} />;
-    return <SourceRow row={item} onPress={() => openRow(item)} />;
+    if (item.feeRows) return <NewStudentRow student={item} onPress={() => openStudent(item)} />;
+    return (
+      <SourceRow
+        row={item}
+        plain={['alreadyHere', 'skipped'].includes(group)}
+        onPress={() => openRow(item)}
+      />
+    );
   }
 
   const open = found.problems.length + unanswered.length;
@@ -89,8 +99,16 @@ export function RowsStep({
     value,
     label: `${t(`import.groups.${value}`)} ${value === 'toCheck' ? open : groups[value].length}`,
   }));
-  const remarks =
-    group === 'alreadyHere' ? [t('import.untouched')] : notes.map(importText(locale).note);
+  const text = importText(locale);
+  const remarks = EXPLAINED.includes(group)
+    ? [t(`import.groupHints.${group}`)]
+    : text.notes(reading);
+  const extras =
+    group === 'toAdd'
+      ? reading.layouts.flatMap(({ columns }) =>
+          columns.filter(({ meaning, values }) => meaning === 'unused' && values.length > 0),
+        )
+      : [];
   return (
     <StepFrame
       step={step}
@@ -103,12 +121,20 @@ export function RowsStep({
         key={group}
         items={groups[group]}
         keyOf={(item) => item.key}
-        renderRow={lineOf}
+        renderRow={renderRow}
         header={
-          plan.noRoom.length + remarks.length > 0 && (
+          plan.noRoom.length + remarks.length + extras.length > 0 && (
             <>
               <FreeLimitNotice plan={plan} />
               {remarks.length > 0 && <Notice>{remarks.join('\n')}</Notice>}
+              {extras.length > 0 && (
+                <SwitchRow
+                  label={t('import.keepExtras')}
+                  detail={text.some([...new Set(extras.map(text.columnName))])}
+                  value={choices.keepsExtras}
+                  onChange={(keepsExtras) => choose(() => ({ keepsExtras }))}
+                />
+              )}
             </>
           )
         }

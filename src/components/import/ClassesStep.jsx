@@ -1,5 +1,4 @@
-// The import's third step: the new classes, each with a fee to confirm.
-import { useState } from 'react';
+// The import's third step: the new classes, with their names and fees.
 import * as v from 'valibot';
 import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { FormText } from '@/components/common/formFields.jsx';
@@ -15,6 +14,7 @@ import {
   IconOnlyButton,
   InputBox,
   Notice,
+  SwitchRow,
   VStack,
   VirtualList,
   openSheet,
@@ -23,15 +23,21 @@ import {
 import { Inset } from './Inset.jsx';
 import { StepFrame } from './StepFrame.jsx';
 
+const MOST_PAIRS = 30;
 const nameSchema = v.object({ name: classSchema.entries.name });
 
-export function ClassFeesStep({ step, draft: { academy, plan }, choose, onDone }) {
+export function ClassesStep({
+  step,
+  draft: { academy, rows, choices, found, plan },
+  choose,
+  onDone,
+}) {
   const locale = useLocale();
   const { t, errorText, isolate } = locale;
   const { names } = importText(locale);
-  const [pressed, setPressed] = useState(false);
+
   const { newClasses, classless } = plan;
-  const unpriced = newClasses.filter(({ refusal }) => refusal);
+  const mistyped = newClasses.filter(({ refusal }) => refusal);
 
   function rename(from) {
     const onName = (to) => choose((now) => ({ renamed: [...now.renamed, [from, to]] }));
@@ -39,13 +45,12 @@ export function ClassFeesStep({ step, draft: { academy, plan }, choose, onDone }
   }
 
   function confirm() {
-    setPressed(true);
-    if (unpriced.length === 0) onDone();
-    else showDialog({ title: t('import.feesMissing'), body: names(unpriced) });
+    if (mistyped.length === 0) onDone();
+    else showDialog({ title: t('import.feesWrong'), body: names(mistyped) });
   }
 
   function feeLine({ name, headcount, typedFee, refusal }) {
-    const error = refusal && (pressed || typedFee) && errorText(refusal);
+    const error = refusal && errorText(refusal);
     return (
       <Inset>
         <HStack>
@@ -80,6 +85,21 @@ export function ClassFeesStep({ step, draft: { academy, plan }, choose, onDone }
   const header = (
     <>
       {newClasses.length > 0 && <Notice>{t('import.classesHint')}</Notice>}
+      {rows.some(({ values }) => values?.section) && (
+        <SwitchRow
+          label={t('import.bySection')}
+          value={choices.bySection}
+          onChange={(bySection) => choose(() => ({ bySection }))}
+        />
+      )}
+      {found.pairs.slice(0, MOST_PAIRS).map(({ key, name, whole }) => (
+        <SwitchRow
+          key={key}
+          label={t('import.keepWhole', { name: isolate(name) })}
+          value={whole}
+          onChange={(value) => choose((now) => ({ keptWhole: { ...now.keptWhole, [key]: value } }))}
+        />
+      ))}
       {classless.length > 0 && (
         <Notice tone="warn" action={{ title: t('import.giveClass'), onPress: () => rename('') }}>
           {t('import.classless', { names: names(classless) })}
@@ -91,7 +111,6 @@ export function ClassFeesStep({ step, draft: { academy, plan }, choose, onDone }
     <StepFrame
       step={step}
       onward={{
-        title: t(newClasses.length > 0 ? 'import.confirmFees' : 'import.next'),
         onPress: confirm,
       }}
     >

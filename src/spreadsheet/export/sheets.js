@@ -1,0 +1,124 @@
+// The columns of each exported sheet. Its rows come from the entry of the same name in data/export.
+import { ATTENDANCE_MARKS, attendancePercent } from '../../rules/attendance.js';
+import { formatMarks } from '../../rules/marks.js';
+import { MINOR } from '../../rules/money.js';
+
+/** Gives a function that makes a column from its heading's key and a field's name or a function. */
+function columnKind(format, width, convert = (value) => value) {
+  return (heading, field) => {
+    const read = typeof field === 'function' ? field : (record) => record[field];
+    return { heading, format, width, pick: (record) => convert(read(record)) };
+  };
+}
+
+const number = columnKind('plain', 14);
+const word = columnKind('plain', 18);
+const words = columnKind('plain', 26);
+const code = columnKind('text', 16);
+const text = columnKind('text', 26);
+const lines = columnKind('lines', 26, (list) => list.join('\n') || null);
+const day = columnKind('day', 13);
+const month = columnKind('month', 12);
+const money = columnKind('plain', 15, (amount) => amount && amount / MINOR);
+const percent = columnKind('percent', 14, (share) => share && share / 100);
+
+const field = (meaning) => `import.meanings.${meaning}`;
+
+// Dates are text there, so that Excel does not swap their day and month.
+export const TEMPLATE_COLUMNS = [
+  ...['name', 'father'].map((meaning) => text(field(meaning))),
+  ...['phone', 'roll', 'classes', 'joined'].map((meaning) => code(field(meaning))),
+  ...['fee', 'discount', 'status', 'balance', 'advance'].map((meaning) => number(field(meaning))),
+];
+
+/** The same few words fill thousands of cells, so each is translated once. */
+function cached(translate) {
+  const known = {};
+  return (key) => (known[key] ??= translate(key));
+}
+
+/** By sheet. */
+export function sheetColumns(locale) {
+  const [t, method] = [cached(locale.t), cached(locale.method)];
+  const student = [number(field('ref'), 'studentId'), words('student.one', 'studentName')];
+  const [date, amount] = [day('common.date', 'date'), money('common.amount', 'amount')];
+  const [note, className] = [words('student.notes', 'note'), words('classes.one', 'className')];
+  const off = (type) => (terms) => (terms.discountType === type ? terms.discountValue : null);
+  const marks = number('tests.marks', (mark) =>
+    mark.marks === null ? t('attendance.absent') : Number(formatMarks(mark.marks)),
+  );
+
+  function paymentKind({ receiptNo, cancelled, shared }) {
+    if (cancelled) return t('export.cancelled');
+    if (receiptNo === null) return t('refund.one');
+    return t(shared ? 'export.familyPayment' : 'export.payment');
+  }
+
+  return {
+    // Headed as the import expects, so that this sheet can be read back.
+    students: [
+      number(field('ref'), 'id'),
+      text(field('name'), 'name'),
+      text(field('father'), 'fatherName'),
+      code(field('phone'), 'phone'),
+      code(field('phone2'), 'phone2'),
+      code(field('roll'), 'rollNo'),
+      lines(field('classes'), 'classNames'),
+      day(field('joined'), 'joinDate'),
+      money(field('fee'), 'classFees'),
+      money(field('flatOff'), off('flat')),
+      percent(field('percentOff'), off('percent')),
+      money(field('agreedFee'), 'agreedFee'),
+      number(field('feeDay'), 'feeDay'),
+      number(field('status'), ({ status }) => t(`export.${status}`)),
+      money(field('balance'), 'owes'),
+      money(field('advance'), 'credit'),
+      text(field('notes'), 'notes'),
+    ],
+    fees: [
+      ...student,
+      month('common.month', 'month'),
+      words(
+        'export.item',
+        (due) => due.name ?? t(due.carried ? 'fees.previousBalance' : 'classes.fee'),
+      ),
+      amount,
+      money('status.paid', 'paid'),
+      money('status.waived', (due) => (due.waived ? due.amount - due.paid : null)),
+      money('figures.outstanding', 'unpaid'),
+      number(field('status'), ({ status }) => t(`status.${status}`)),
+    ],
+    payments: [
+      date,
+      number('export.receipt', 'receiptNo'),
+      ...student,
+      word('export.kind', paymentKind),
+      amount,
+      word('payments.method', (payment) => method(payment.method)),
+      code('export.transactionNo', 'transactionNo'),
+      money('export.cancelledAmount', 'cancelled'),
+      note,
+    ],
+    expenses: [
+      date,
+      word('expenses.category', ({ category }) => t(`expenses.kinds.${category}`)),
+      amount,
+      note,
+    ],
+    attendance: [
+      month('common.month', 'month'),
+      className,
+      ...student,
+      ...ATTENDANCE_MARKS.map((mark) => number(`attendance.${mark}`, mark)),
+      number('export.rate', attendancePercent),
+    ],
+    marks: [
+      date,
+      words('export.test', 'title'),
+      className,
+      ...student,
+      marks,
+      number('tests.maxMarks', 'maxMarks'),
+    ],
+  };
+}
