@@ -13,7 +13,6 @@ import {
   GAP,
   HStack,
   ListGroup,
-  ListItem,
   PercentBar,
   SheetFrame,
   Touchable,
@@ -24,11 +23,7 @@ import {
 export function ClassAttendanceRow({ classGroup, month }) {
   const locale = useLocale();
   const rate = attendancePercent(classGroup);
-  const shown = <AppText kind="strong">{locale.percent(rate)}</AppText>;
-  if (classGroup.registers === 0)
-    return (
-      <ListItem title={classGroup.name} detail={locale.t('attendance.notTaken')} trail={shown} />
-    );
+
   return (
     <Touchable
       label={`${classGroup.name} ${locale.percent(rate)}`}
@@ -39,7 +34,7 @@ export function ClassAttendanceRow({ classGroup, month }) {
         <AppText kind="strong" grow>
           {classGroup.name}
         </AppText>
-        {shown}
+        <AppText kind="strong">{locale.percent(rate)}</AppText>
       </HStack>
       <PercentBar label={classGroup.name} percent={rate ?? 0} />
       <AppText kind="secondary">{formatAttendanceCounts(classGroup, locale)}</AppText>

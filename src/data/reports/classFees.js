@@ -36,7 +36,8 @@ export async function readClassFees(db, { classId, month }) {
     ? ['SELECT * FROM ClassFee WHERE month = $month AND classId = $classId', { month, classId }]
     : [FEES_OF_NO_CLASS, { month }];
   const students = await db.all(
-    `SELECT s.id, s.name, s.photoUri, s.avatarIndex, sum(due) AS due, sum(paid) AS paid
+    `SELECT s.id, s.name, s.fatherName, s.rollNo, s.photoUri, s.avatarIndex, s.status,
+       sum(due) AS due, sum(paid) AS paid
      FROM (${fees}) CROSS JOIN Student s ON s.id = studentId WHERE due > 0
      GROUP BY s.id ORDER BY sum(due - paid) DESC, s.nameKey, s.id`,
     params,

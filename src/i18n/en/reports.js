@@ -42,7 +42,6 @@ export default {
     noClass: 'No class',
     total: 'Total',
     paidOfDue: '{{paid}} paid of {{due}}',
-    noAttendance: 'No attendance was taken in this month',
     attendance: 'Attendance by class',
     days: 'Days',
   },

@@ -42,7 +42,6 @@ export default {
     noClass: 'کلاس کے بغیر',
     total: 'کل',
     paidOfDue: '{{due}} میں سے {{paid}} ادا',
-    noAttendance: 'اس مہینے حاضری نہیں لگی',
     attendance: 'کلاسوں کی حاضری',
     days: 'دن',
   },
