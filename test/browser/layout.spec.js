@@ -99,10 +99,9 @@ const TOURS = {
       '/import',
       'import.choose',
       'import.next',
-      'import.next',
       'import.skip',
-      'import.confirmFees',
-      'import.included',
+      'import.next',
+      'import.withBalances.later',
     ],
   ],
   attendance: [

@@ -50,10 +50,11 @@ for (const language of ['en', 'ur']) {
         `${hira},0300-0000003,${maths},2000,0`,
       );
       await pickFile(page, t('import.choose'), spreadsheet);
-      await press('import.next');
       await expect(page.getByText(omar)).toBeVisible();
-      await press('import.next', 'import.confirmFees');
-      await open(t('import.notIncluded'), 'radio');
+      await press('import.next');
+      await expect(page.getByText(t('import.timetableHint'))).toBeVisible();
+      await press('import.next');
+      await open(t('import.withBalances.now'), 'radio');
       await open(t('import.import', { count: 4 }));
       await sees({ due: 7000, arrears: 4000 });
     });
