@@ -15,6 +15,7 @@ const GROUPS = [
   ],
   [
     { name: 'expenses', route: '/expenses', icon: 'receipt-outline' },
+    { name: 'teachers', route: '/teachers', icon: 'easel-outline' },
     { name: 'reports', route: '/reports', icon: 'bar-chart-outline', needsPro: true },
     { name: 'history', route: '/history', icon: 'time-outline' },
   ],

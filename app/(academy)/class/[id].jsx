@@ -7,6 +7,7 @@ import { ClassStudentsTab, TickedActions } from '@/components/classes/ClassStude
 import { formatTimetable } from '@/components/classes/timetable.js';
 import { ReadPage } from '@/components/common/ReadResult.jsx';
 import { ClassTestsTab } from '@/components/exams/TestList.jsx';
+import { ClassTeachers } from '@/components/teachers/ClassTeachers.jsx';
 import { readClassPage } from '@/data/classes/classActions.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useToday } from '@/state/database.js';
@@ -45,6 +46,7 @@ function ClassPage({ classGroup, students, former, totals }) {
   const header = (
     <>
       <ClassTotals totals={totals} />
+      <ClassTeachers classId={classGroup.id} />
       <UnderlinedTabs
         options={Object.keys(TABS).map((value) => ({ value, label: t(`classes.tabs.${value}`) }))}
         value={tab}
