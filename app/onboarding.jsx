@@ -1,68 +1,72 @@
-// The first run: the language, and the academy's name and fee settings, or a backup to restore.
-import { Image, KeyboardAvoidingView, ScrollView } from 'react-native';
+// The first run: the language, and an academy's or a tutor's settings, or a backup to restore.
+import { useState } from 'react';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { RestoreButton } from '@/components/backup/restoreActions.jsx';
 import { SubmitButton } from '@/components/common/formFields.jsx';
 import { useSchemaForm } from '@/components/common/useSchemaForm.js';
-import { AcademyFields } from '@/components/settings/AcademyFields.jsx';
+import { AcademyFields, OwnerKindField } from '@/components/settings/AcademyFields.jsx';
 import { LanguagePicker } from '@/components/settings/LanguagePicker.jsx';
+import { WelcomeBanner } from '@/components/settings/WelcomeBanner.jsx';
 import { createAcademy } from '@/data/settings/academy.js';
+import { readPhoneRegion } from '@/device/region.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { onboardingSchema } from '@/rules/academy.js';
+import { guessCountry, usualCurrency } from '@/rules/countries.js';
 import { runWrite, useToday } from '@/state/database.js';
 import { savePreferences } from '@/state/preferences.js';
-import { AppText, GAP, VStack, makeStyles } from '@/ui/index.js';
+import { AppText, GAP, HStack, VStack, makeStyles } from '@/ui/index.js';
 
 export default function OnboardingScreen() {
-  const { t, language, rtl, date } = useLocale();
+  const { t, language, date } = useLocale();
   const styles = useStyles();
+  const [country] = useState(() => guessCountry(readPhoneRegion()));
   const form = useSchemaForm({
     schema: onboardingSchema,
-    initial: { name: '', currency: 'Rs', feeDay: '1', graceDays: '10' },
+    initial: {
+      tutoring: false,
+      name: '',
+      country,
+      currency: usualCurrency(country),
+      feeDay: '1',
+      graceDays: '10',
+    },
     save: (typed) => runWrite(createAcademy, typed),
     // From here on, the language no longer follows the phone's.
     after: () => savePreferences({ language }),
   });
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SafeAreaView edges={['top']} style={styles.navy} />
+      <SafeAreaView edges={['top']} style={styles.statusBar} />
       <ScrollView keyboardShouldPersistTaps="handled">
-        <VStack align="centre" style={[styles.navy, styles.welcome]}>
-          <Image aria-hidden source={require('../assets/mark.png')} style={styles.mark} />
-          {rtl ? (
-            <Image
-              alt={t('common.appName')}
-              aria-label={t('common.appName')}
-              source={require('../assets/wordmark.png')}
-              style={styles.wordmark}
-            />
-          ) : (
-            <AppText kind="hero" tone="onFill" role="heading">
-              {t('common.appName')}
-            </AppText>
-          )}
-          <AppText tone="onFillSoft" centered>
-            {t('onboarding.promise')}
-          </AppText>
-        </VStack>
+        <WelcomeBanner />
         <VStack gap="md" style={styles.form}>
           <LanguagePicker />
-          <AcademyFields form={form} />
-          <AppText kind="secondary">{t('onboarding.today', { date: date(useToday()) })}</AppText>
-          <SubmitButton form={form} title={t('onboarding.begin')} />
-          <RestoreButton />
+          <OwnerKindField form={form} />
+          <AcademyFields form={form} firstRun />
         </VStack>
       </ScrollView>
-      <SafeAreaView edges={['bottom']} />
+      <SafeAreaView edges={['bottom']} style={styles.footer}>
+        <AppText kind="secondary">{t('onboarding.today', { date: date(useToday()) })}</AppText>
+        <HStack even>
+          <RestoreButton />
+          <SubmitButton form={form} title={t('onboarding.begin')} />
+        </HStack>
+      </SafeAreaView>
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = makeStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  navy: { backgroundColor: palette.header },
-  welcome: { padding: GAP.xl, gap: GAP.xs },
-  mark: { width: 80, height: 80 },
-  wordmark: { width: 120, height: 60 },
+  statusBar: { backgroundColor: palette.header },
   form: { padding: GAP.lg },
+  footer: {
+    gap: GAP.sm,
+    paddingHorizontal: GAP.lg,
+    paddingVertical: GAP.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+    backgroundColor: palette.card,
+  },
 }));

@@ -56,3 +56,16 @@ export function academySchema({ lastIssuedNo }) {
     ),
   );
 }
+
+/** The stored academy, as the form holds it. */
+export function academyFormValues(academy) {
+  const texts = Object.keys(academySchema(academy).entries).map((name) => [
+    name,
+    String(academy[name] ?? ''),
+  ]);
+  return {
+    ...Object.fromEntries(texts),
+    tutoring: Boolean(academy.tutoring),
+    feeDayFromJoining: Boolean(academy.feeDayFromJoining),
+  };
+}

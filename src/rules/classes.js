@@ -52,3 +52,8 @@ export function classFormValues({ name, days, startTime, endTime, monthlyFee, ac
     active,
   };
 }
+
+/** Whether an active class's fee goes up, so that its students could be kept on the old one. */
+export function feeRises(before, after) {
+  return after.active && before.monthlyFee !== null && after.monthlyFee > before.monthlyFee;
+}

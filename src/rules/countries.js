@@ -4,7 +4,8 @@ export const DEFAULT_COUNTRY = 'PK';
 
 const CANADIAN_CITIES =
   'Toronto|Vancouver|Edmonton|Winnipeg|Regina|Halifax|Moncton|St_Johns|Whitehorse';
-const US_CITIES = 'New_York|Chicago|Denver|Phoenix|Los_Angeles|Detroit|Anchorage|Indiana|Kentucky';
+const US_CITIES =
+  'New_York|Chicago|Denver|Phoenix|Los_Angeles|Detroit|Boise|Anchorage|Indiana|Kentucky';
 
 const COUNTRIES = {
   PK: { currency: 'Rs', zones: /^Asia\/Karachi/ },
@@ -23,10 +24,10 @@ const COUNTRIES = {
   AU: { currency: '$', zones: /^Australia\// },
 };
 
-/** The time zone counts first: many phones in Pakistan are set to English (United States). */
+/** The time zone counts first. English (United States) says nothing: phones anywhere come set to it. */
 export function guessCountry({ timeZone, region }) {
   const byZone = Object.keys(COUNTRIES).find((code) => COUNTRIES[code].zones.test(timeZone ?? ''));
-  return byZone ?? (region in COUNTRIES ? region : DEFAULT_COUNTRY);
+  return byZone ?? (region in COUNTRIES && region !== 'US' ? region : DEFAULT_COUNTRY);
 }
 
 export function usualCurrency(country) {

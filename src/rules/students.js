@@ -87,6 +87,7 @@ export const studentSchema = studentWith({});
 
 export const admissionSchema = studentWith({
   admissionFee: optionalAmountField,
+  firstFee: optionalAmountField,
 });
 
 /** A stored student, as the form holds one. */

@@ -1,6 +1,16 @@
 // The students list and photos in Chromium.
 import { aClass, aStudent, databaseAfter, manyStudents } from '../support/academy.js';
-import { control, expect, expectFigure, openApp, swipe, tap, test } from './support/app.js';
+import {
+  control,
+  countTaps,
+  expect,
+  expectFigure,
+  openApp,
+  swipe,
+  tap,
+  test,
+} from './support/app.js';
+import { typeInto } from './support/typing.js';
 
 const ALI = [aClass(), aStudent('Ali Raza')];
 
@@ -39,4 +49,18 @@ test('a photo from the gallery is kept through a reload', async ({ page }) => {
   await expectFigure(page, 'Owes Rs 2,000');
   await page.reload();
   await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 320);
+});
+
+test('a student is admitted into a class at a bargained fee in five taps', async ({ page }) => {
+  await openApp(page, { database: await databaseAfter([...ALI, aClass('B', 2500)]) });
+  const taps = await countTaps(page);
+  await tap(page, 'Add student');
+  await typeInto(page, 'Name', 'Sana Iqbal', { focused: true });
+  await typeInto(page, 'Phone', '03000000002');
+  await tap(page, 'B · Rs 2,500', 'checkbox');
+  await expect(control(page, 'Monthly fee', 'textbox')).toHaveValue('2,500');
+  await typeInto(page, 'Monthly fee', '2200');
+  await tap(page, 'Save');
+  await expect(control(page, 'March 2027 Rs 2,200 Pending')).toBeVisible();
+  expect(await taps()).toBe(5);
 });

@@ -1,4 +1,6 @@
 // A class's students: a payment one tap from each, or ticks for acting on several at once.
+import { router } from 'expo-router';
+import { TextButton } from '@/components/common/TextButton.jsx';
 import { AddChargeSheet } from '@/components/fees/AddChargeSheet.jsx';
 import { startPayment } from '@/components/payments/PaymentSheet.jsx';
 import { goToNewStudent } from '@/components/pro/paywall.js';
@@ -36,18 +38,26 @@ export function ClassStudentsTab({ classGroup, students, former, header, tickedI
       header={
         <>
           {header}
-          <HStack even>
+          <HStack wrap spread={students.length > 0}>
             {classGroup.active && (
-              <AppButton
-                kind="outline"
-                title={t('students.add')}
-                onPress={() => goToNewStudent(classGroup.id)}
-              />
+              <>
+                <TextButton
+                  icon="person-add-outline"
+                  title={t('students.add')}
+                  onPress={() => goToNewStudent(classGroup.id)}
+                />
+                <TextButton
+                  icon="people-outline"
+                  title={t('addToClass.short')}
+                  onPress={() => router.push(`/class/add-students?id=${classGroup.id}`)}
+                />
+              </>
             )}
             {students.length > 0 && (
-              <AppButton
-                kind="outline"
-                title={t('classes.select')}
+              <TextButton
+                icon="checkbox-outline"
+                title={t('classes.selectShort')}
+                label={t('classes.select')}
                 onPress={() => onTick(new Set())}
               />
             )}

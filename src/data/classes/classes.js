@@ -1,8 +1,8 @@
 // Classes: their days, times and fees.
 import { v4 as uuid } from 'uuid';
-import { insertRows, updateRows } from '../../db/bulk.js';
+import { insertRows, jsonList, updateRows } from '../../db/bulk.js';
 import { defineWrite } from '../../db/jobs.js';
-import { NEW_CLASS, NO_CLASS_ID, classFormValues, classSchema } from '../../rules/classes.js';
+import { NO_CLASS_ID, classFormValues, classSchema, feeRises } from '../../rules/classes.js';
 import { parseInput } from '../../rules/inputs.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
 import { normalizeText } from '../../rules/text.js';
@@ -71,14 +71,44 @@ export const createClassGroup = defineWrite(async (db, typed) => {
   return id;
 });
 
-/** Changes the fields given. See `trackChanges`; the `result` is what `updateFeePlans` gives. */
-export const updateClassGroup = defineWrite(async (db, classId, typed) => {
-  const before = classFormValues(await readClass(db, classId));
-  const classGroup = await parseClassGroup(db, classId, { ...before, ...typed });
-  await updateRows(db, 'ClassGroup', [{ id: classId, ...classGroup }]);
+/**
+ * Changes the fields given. With `keepOldFee`, its active students go on paying what they would
+ * have at its old fee, and are given as `kept`.
+ * See `trackChanges`; the `result` is what `updateFeePlans` gives.
+ */
+export const updateClassGroup = defineWrite(async (db, classId, { keepOldFee, ...typed }) => {
+  const before = await readClass(db, classId);
+  const classGroup = await parseClassGroup(db, classId, { ...classFormValues(before), ...typed });
   const studentIds = await readEnrolledIds(db, classId);
-  return trackChanges(db, studentIds, () => updateFeePlans(db, studentIds));
+  async function saveAt(monthlyFee) {
+    await updateRows(db, 'ClassGroup', [{ ...classGroup, id: classId, monthlyFee }]);
+    return updateFeePlans(db, studentIds);
+  }
+  if (!keepOldFee || !feeRises(before, classGroup))
+    return trackChanges(db, studentIds, () => saveAt(classGroup.monthlyFee));
+
+  let kept;
+  const changes = await trackChanges(db, studentIds, async () => {
+    const repricings = await saveAt(before.monthlyFee);
+    kept = await agreePresentFees(db, studentIds);
+    await saveAt(classGroup.monthlyFee);
+    return repricings;
+  });
+  return { ...changes, kept };
 });
+
+/** Makes what each active student pays now their agreed fee. Nothing to pay becomes a full discount. */
+function agreePresentFees(db, studentIds) {
+  return db.all(
+    `UPDATE Student SET agreedFee = nullif(p.monthlyFee, 0),
+       discountType = iif(p.monthlyFee = 0, 'percent', 'none'),
+       discountValue = iif(p.monthlyFee = 0, 100, 0)
+     FROM FeePlan p WHERE p.id = Student.id AND p.id IN ${jsonList('?')}
+       AND status = 'active' AND agreedFee IS NULL
+     RETURNING name, coalesce(agreedFee, 0) AS fee`,
+    [JSON.stringify(studentIds)],
+  );
+}
 
 /** The class's registers and tests stay on its students' pages. */
 export const deleteClassGroup = defineWrite(async (db, classId) => {
@@ -88,5 +118,5 @@ export const deleteClassGroup = defineWrite(async (db, classId) => {
 });
 
 export async function readClassForm(db, classId) {
-  return classId ? classFormValues(await readClass(db, classId)) : NEW_CLASS;
+  return { classGroup: classId && (await readClass(db, classId)) };
 }

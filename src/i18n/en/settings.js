@@ -3,6 +3,9 @@ export default {
   onboarding: {
     promise: 'Fees, attendance and results, all on this phone.',
     begin: 'Get started',
+    kind: 'Set up for',
+    academy: 'An academy',
+    tutor: 'A home tutor',
     wontOpen: 'Your records could not be opened',
     today: 'Today is {{date}}. If not, correct the phone’s date first.',
   },
@@ -11,14 +14,21 @@ export default {
     summary_one: 'Fee day {{feeDay}}, {{count}} grace day',
     summary_other: 'Fee day {{feeDay}}, {{count}} grace days',
     name: 'Academy name',
+    tutorName: 'Your name, as parents see it',
     currency: 'Currency',
     feeDay: 'Fee day',
     graceDays: 'Grace days',
     graceHint:
       'Fees are due on the fee day (1 to 28), and overdue once the grace days have passed.',
+    tutorGraceHint:
+      'A fee is due each month on the day the student joined, and overdue once the grace days have passed.',
+    tutoring: 'I teach students one by one',
+    tutoringHint: 'Home lists those with no class, to mark their lessons.',
+    feeDayFromJoining: 'Fees are due on the joining day',
+    feeDayFromJoiningHint: 'For students added from now on.',
     walletA: 'First wallet',
     walletB: 'Second wallet',
-    country: 'Country for phone numbers',
+    country: 'Country for phones',
     nextReceipt: 'Next receipt number',
     nextReceiptHint: 'Set it to follow a paper receipt book.',
     countries: {
