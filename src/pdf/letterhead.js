@@ -38,12 +38,16 @@ function fileNameOf(parts) {
   return letters.slice(0, LONGEST_FILE_NAME).join('').trim();
 }
 
-function academyHeading({ name, address, phone }, logo, { isolate, ltr, joinDetails }) {
-  const contact = joinDetails(address, phone && ltr(phone));
+function academyHeading({ name, address, phone }, logo, { isolate }) {
+  const contact = [
+    address && isolate(address),
+    address && phone && ' · ',
+    phone && markup`<span dir="ltr">${phone}</span>`,
+  ];
   return markup`
     <header>
       ${logo && markup`<i class="logo"></i>`}
-      <div><h1>${isolate(name)}</h1>${contact && markup`<p>${contact}</p>`}</div>
+      <div><h1>${isolate(name)}</h1>${(address || phone) && markup`<p>${contact}</p>`}</div>
     </header>`;
 }
 

@@ -20,6 +20,7 @@ export function pdfStyles({ page, colour, rtl, numbered, logo }) {
 
     header { display: flex; justify-content: center; align-items: center; gap: 1.2em;
       padding: ${above}pt 0 6pt; border-bottom: 2pt solid ${GOLD}; text-align: center; }
+    header span { display: inline-block; }
     header div { min-width: 0; }
     header p { margin-top: ${pad / 2}pt; color: #475569; font-size: .95em; }
     h1 { color: ${colour}; font-size: 2em; line-height: ${rtl ? 2 : 1.25}; }
@@ -58,6 +59,7 @@ export function pdfStyles({ page, colour, rtl, numbered, logo }) {
     th small { display: block; font-size: .8em; font-weight: 400; line-height: 1.4; }
     .grid th, .grid td { padding: ${rtl ? '3pt 3pt 0' : '1.5pt 3pt'}; border: .5pt solid #94A3B8; line-height: ${rtl ? 2 : 1.6}; }
     .grid .centered { padding-inline: 1.5pt; }
+    .grid td { overflow-wrap: break-word; }
     .grid th { vertical-align: middle; }
     table td.caption { padding-inline: 0; border: 0; color: ${colour}; font-weight: 700; }
     .shaded { background: #E2E8F0; }

@@ -130,3 +130,11 @@ for (const language of ['en', 'ur']) {
     expect((await outbox.nextPdf()).pages).toHaveLength(2);
   });
 }
+
+test('an exam’s results go to each parent in order of position', async ({ page, outbox }) => {
+  await openApp(page, { database: await examDatabase(), path: '/exams/1' });
+  await tap(page, 'Share results');
+  await tap(page, 'Message each parent');
+  await tap(page, /^Open/);
+  expect((await outbox.nextMessage()).text).toMatch(/Hira[^]*159.5\/200/);
+});

@@ -130,6 +130,15 @@ test('a statement shows charges, waivers and refunds in its running balance', as
   );
 });
 
+test('a statement says where to pay once an account is set, and a receipt its transaction number', async () => {
+  const ledgers = await siblingDatabase([aPayment('Ali', 1000)]);
+  expect((await laidOut(ledgers, STATEMENT, 1)).text).not.toMatch('JazzCash');
+  await ledgers.connection.run(`UPDATE Academy SET walletANumber = '0300-0000009'`);
+  expect((await laidOut(ledgers, STATEMENT, 1)).text).toMatch('JazzCash 0300-0000009');
+  const withNumber = async (db) => ({ ...(await readReceipt(db, 1)), transactionNo: 'TX42' });
+  expect((await laidOut(ledgers, [withNumber, receiptPdf])).text).toMatch('Transaction no. TX42');
+});
+
 test('statements, the dues list and the chart agree with the rest of the app', async () => {
   const ledgers = await sampleDatabase({ students: 30, months: 7 });
   for (const { id } of await ledgers.connection.all('SELECT id FROM Student')) {

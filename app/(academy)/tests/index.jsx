@@ -37,7 +37,8 @@ export default function TestsScreen() {
         header={
           <ListGroup>
             <ListItem
-              icon="ribbon-outline"
+              icon="add-circle-outline"
+              tone="brand"
               title={t('exams.add')}
               detail={t('exams.addHint')}
               onPress={() => router.push({ pathname: '/exams/form', params: { classId } })}

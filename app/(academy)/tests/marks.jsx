@@ -15,7 +15,7 @@ import { Refusal } from '@/rules/refusal.js';
 import { runWrite } from '@/state/database.js';
 import { draftValue, marksDraftName, useDraftChanges, useSheetDraft } from '@/state/sheetDrafts.js';
 import { useRead } from '@/state/useRead.js';
-import { AppText, GAP, VirtualList, goBack } from '@/ui/index.js';
+import { AppText, GAP, Subheading, VirtualList, goBack } from '@/ui/index.js';
 
 function textsOf(students, changes) {
   return students.map((student) => draftValue(changes, student.id, typedMarks(student)));
@@ -25,15 +25,16 @@ export default function MarksScreen() {
   const { t } = useLocale();
   // `others` are the same test in the other classes that it was just set for.
   const { id, others = '' } = useLocalSearchParams();
+  const [firstId] = useState(Number(id));
   const otherIds = others.split('-').map(Number);
   return (
     <ReadPage result={useRead(readMarksEntry, Number(id), otherIds)} title={t('tests.enterMarks')}>
-      {(sheet) => <MarksForm key={sheet.test.id} {...sheet} />}
+      {(sheet) => <MarksForm key={sheet.test.id} inSeries={sheet.test.id !== firstId} {...sheet} />}
     </ReadPage>
   );
 }
 
-function MarksForm({ test, students, nextTest }) {
+function MarksForm({ test, students, nextTest, inSeries }) {
   const draft = useSheetDraft(marksDraftName(test));
   const locale = useLocale();
   // A correction goes back to where it came from. Only new marks lead on to the next sheet.
@@ -84,11 +85,17 @@ function MarksForm({ test, students, nextTest }) {
       save={saveSheet}
       after={moveOn}
       pinned={
-        <EnteredCount
-          students={students}
-          draft={draft}
-          next={next && (next.classId === test.classId ? next.title : next.className)}
-        />
+        <>
+          {/* The confirmation of the last sheet's save covers the header for a moment. */}
+          {inSeries && (
+            <Subheading lines={1}>{locale.joinDetails(test.title, test.className)}</Subheading>
+          )}
+          <EnteredCount
+            students={students}
+            draft={draft}
+            next={next && (next.classId === test.classId ? next.title : next.className)}
+          />
+        </>
       }
     >
       <VirtualList

@@ -22,7 +22,7 @@ export function ExamResultsGrid({ exam, classes, subjects, students }) {
     );
 
   const columns = [
-    { key: 'position', title: t('exams.position'), width: 66 },
+    { key: 'position', title: t('exams.position'), width: locale.rtl && several ? 80 : 68 },
     { key: 'total', title: t('pdf.total'), width: 80 },
     ...subjects.map(({ key, title, maxMarks }) => ({
       key: `subject/${key}`,

@@ -48,6 +48,7 @@ export function ExamRow({ exam, classId }) {
   const tests = testsOfClass(exam, classId);
   const { length: waiting } = testsToMark(tests);
   const drafted = useMarksDrafted(tests);
+  const marked = tests.some(({ entered }) => entered > 0);
   return (
     <ListItem
       icon="ribbon-outline"
@@ -57,8 +58,10 @@ export function ExamRow({ exam, classId }) {
         shortDay(exam.firstDate),
       )}
       trail={
-        <MarksTag drafted={drafted} done={!waiting}>
-          {waiting ? t('exams.toEnter', { tests: waiting }) : t('exams.ready')}
+        <MarksTag drafted={drafted} done={marked && !waiting}>
+          {waiting
+            ? t('exams.toEnter', { tests: waiting })
+            : t(marked ? 'exams.ready' : 'tests.noMarks')}
         </MarksTag>
       }
       onPress={() => router.push({ pathname: '/exams/[id]', params: { id: exam.id, classId } })}

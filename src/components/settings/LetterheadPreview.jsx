@@ -36,12 +36,12 @@ function useLogoUri(name) {
 }
 
 function PaperSample({ picture, logoUri, address, phone, footLine }) {
-  const { t, joinDetails, ltr } = useLocale();
+  const { t, isolate, ltr } = useLocale();
   const { name } = useAcademy();
   const styles = useStyles();
   const saved = useLogoUri(logoUri);
   const uri = picture ?? saved;
-  const contact = joinDetails(address, phone && ltr(phone));
+  const contact = [address && isolate(address), phone && ltr(phone)].filter(Boolean).join('\n');
   return (
     <Surface role="group" aria-label={t('letterhead.preview')}>
       <HStack gap="md" style={styles.head}>
@@ -68,7 +68,7 @@ function PaperSample({ picture, logoUri, address, phone, footLine }) {
       <View style={styles.line} />
       {footLine ? (
         <AppText kind="secondary" centered>
-          {footLine}
+          {isolate(footLine)}
         </AppText>
       ) : null}
     </Surface>

@@ -11,7 +11,8 @@ import { STUDENTS_ON_TEST_DAY, TESTS, changeTests, deleteTests, readTests } from
 
 /**
  * The newest exams of those that `where` picks from Exam `x`. Each has its `tests`, its `firstDate`
- * and its last `date`. With `marks`, each test has its own, as `examTotals` takes them.
+ * and its last `date`. Each test has its count of `students`, or with `marks` its marks instead, as
+ * `examTotals` takes them.
  */
 export async function selectExams(db, { where = 'true', params = [], limit = -1, marks = false }) {
   const exams = await db.all(
@@ -21,16 +22,15 @@ export async function selectExams(db, { where = 'true', params = [], limit = -1,
     [...params, limit],
   );
   if (exams.length === 0) return [];
-  const listed = `SELECT json_group_array(json_array(studentId, marks)) FROM Mark WHERE testId = t.id`;
+  const extra = marks
+    ? '(SELECT json_group_array(json_array(studentId, marks)) FROM Mark WHERE testId = t.id) AS marks'
+    : `(${STUDENTS_ON_TEST_DAY}) AS students`;
   const tests = await db.all(
-    `SELECT t.*, (${marks ? listed : 'NULL'}) AS marks, (${STUDENTS_ON_TEST_DAY}) AS students
-     FROM (${TESTS}) AS t WHERE examId IN ${jsonList('?')} ORDER BY t.id`,
+    `SELECT t.*, ${extra} FROM (${TESTS}) AS t WHERE examId IN ${jsonList('?')} ORDER BY t.id`,
     [JSON.stringify(exams.map(({ id }) => id))],
   );
-  const byExam = groupBy(
-    tests.map((test) => ({ ...test, marks: JSON.parse(test.marks) })),
-    (test) => test.examId,
-  );
+  if (marks) for (const test of tests) test.marks = JSON.parse(test.marks);
+  const byExam = groupBy(tests, (test) => test.examId);
   return exams.map((exam) => ({ ...exam, tests: byExam.get(exam.id) }));
 }
 

@@ -133,20 +133,19 @@ export const deleteTest = defineWrite(async (db, testId) => {
 export async function readMarksSheet(db, testId) {
   const test = await readTest(db, testId);
   const students = await db.all(
-    `SELECT ${CLASS_STUDENT_COLUMNS}, r.marks, r.absent, r.rank ${classStudentsSql(rankedMarks('($testId)'))}`,
+    `SELECT ${CLASS_STUDENT_COLUMNS}, s.leftDate, r.marks, r.absent, r.rank ${classStudentsSql(rankedMarks('($testId)'))}`,
     { testId, classId: test.classId, date: test.date },
   );
   return { test, students };
 }
 
-/** Later arrivals with no marks are left out. */
+/** Without marks, later arrivals are left out, and so is anyone who stopped coming that day. */
 export async function readRanking(db, testId) {
   const { test, students } = await readMarksSheet(db, testId);
-  return {
-    test,
-    students: inRankOrder(students.filter(({ apart }) => !apart)),
-    average: classAverage(students, test.maxMarks),
-  };
+  const listed = students.filter(
+    ({ absent, apart, leftDate }) => absent !== null || (!apart && leftDate !== test.date),
+  );
+  return { test, students: inRankOrder(listed), average: classAverage(students, test.maxMarks) };
 }
 
 /** `typed` gives text or WAS_ABSENT by student id. A blank clears a mark; others are untouched. */

@@ -33,7 +33,7 @@ export default {
     one: 'Exam',
     title: 'Exams',
     add: 'Add exam',
-    addHint: 'Several subjects, with totals and positions',
+    addHint: 'Several subjects, one result',
     edit: 'Edit exam',
     delete: 'Delete exam',
     name: 'Exam name',
