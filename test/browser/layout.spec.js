@@ -50,11 +50,18 @@ const TOURS = {
       'deleteStudent.leaveInstead',
     ],
     ['/student/3', 'common.moreActions', 'refund.give'],
-    ['/student/form', 'student.discounts.percent', 'admission.saveAndAdd', 'student.cartoon'],
+    [
+      '/student/form',
+      'student.discounts.percent',
+      'admission.saveAndAdd',
+      'student.more',
+      'student.cartoon',
+    ],
   ],
   classroom: [
     ['/classes'],
     ['/class/form?id=1', 'classes.delete'],
+    ['/class/add-students?id=1'],
     ['/class/1', 'classes.tabs.registers', 'classes.tabs.tests'],
     [
       '/class/1',
