@@ -1,5 +1,6 @@
 // What a student accepts, in their form and in the write behind it.
 import * as v from 'valibot';
+import { CARTOON_COUNT } from './cartoons.js';
 import { parseDay } from './days.js';
 import {
   LONGEST_NAME,
@@ -20,11 +21,6 @@ import { Refusal } from './refusal.js';
 import { cleanText, westernDigits } from './text.js';
 
 export const DISCOUNT_TYPES = ['none', 'flat', 'percent'];
-
-export const CARTOON_COUNT = 24;
-
-/** The first cartoons suit any child, so only these are given without asking. */
-export const NEUTRAL_CARTOONS = 8;
 
 export const LONGEST_NOTES = 2000;
 

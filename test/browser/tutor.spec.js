@@ -153,7 +153,7 @@ for (const language of ['en', 'ur']) {
       await press('common.save');
       await fill(page, { [ayesha]: '18' });
       await press('common.save');
-      await open(`${t('tests.resultCard')}: ${ayesha}`);
+      await open(`${t('resultCards.one')}: ${ayesha}`);
       const { text } = await outbox.nextPdf();
       expect(text).toMatch(/18\s*\/\s*20/);
       expectNoClassIn(text);

@@ -20,7 +20,7 @@ export function DeleteClassButton({ form, classGroup }) {
     if (!form.unsaved) goBack();
   }
 
-  async function deleteClass() {
+  async function deleteAndLeave() {
     await runWrite(deleteClassGroup, classGroup.id);
     form.reset();
     router.dismissTo('/classes');
@@ -32,7 +32,7 @@ export function DeleteClassButton({ form, classGroup }) {
       title: t('common.deleteNamed', { name: isolate(classGroup.name) }),
       body: t('classes.deleteEffect'),
     };
-    if (count === 0) await confirmDeletion(question, deleteClass);
+    if (count === 0) await confirmDeletion(question, deleteAndLeave);
     else if (await offerInactive(classGroup, count)) await makeInactive();
   });
   return <DeleteButton title={t('classes.delete')} onPress={remove} />;

@@ -9,7 +9,7 @@ import { admitNewStudent, readNextRollNo } from '@/data/students/admission.js';
 import { readPlacesLeft } from '@/data/students/students.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { joiningFeeDay } from '@/rules/admission.js';
-import { NEUTRAL_CARTOONS, admissionSchema, studentFormValues } from '@/rules/students.js';
+import { admissionSchema, studentFormValues } from '@/rules/students.js';
 import { runRead, runWrite, useAcademy, useToday } from '@/state/database.js';
 import { writeWithPhoto } from '@/state/studentPhotos.js';
 import { useRead } from '@/state/useRead.js';
@@ -29,7 +29,7 @@ function blankStudent({ classes, classIds, today, academy }) {
     joinDate: today,
     feeDay: academy.feeDayFromJoining ? joiningFeeDay(today) : null,
     photoUri: null,
-    avatarIndex: Math.floor(Math.random() * NEUTRAL_CARTOONS),
+    avatarIndex: null,
   });
   return { ...values, admissionFee: '', firstFee: null, picture: null };
 }

@@ -1,8 +1,11 @@
 // The student form's picture: a photo from the camera or the gallery, or a cartoon.
 import { useWatch } from 'react-hook-form';
 import { useAction } from '@/components/common/actions.js';
+import { readDefaultCartoon } from '@/data/students/cartoons.js';
 import { useLocale } from '@/i18n/useLocale.js';
+import { CARTOON_CHOICES, DEFAULT_CARTOONS } from '@/rules/cartoons.js';
 import { takePictureFor } from '@/state/studentPhotos.js';
+import { useRead } from '@/state/useRead.js';
 import {
   AppIcon,
   AppText,
@@ -14,14 +17,15 @@ import {
   openSheet,
 } from '@/ui/index.js';
 import { StudentAvatar } from './StudentAvatar.jsx';
-import { CARTOONS } from './cartoons.js';
 
 export function PictureField({ form, studentId }) {
   const { t } = useLocale();
-  const [picture, photoUri, avatarIndex] = useWatch({
+  const [picture, photoUri, chosen, classIds] = useWatch({
     control: form.control,
-    name: ['picture', 'photoUri', 'avatarIndex'],
+    name: ['picture', 'photoUri', 'avatarIndex', 'classIds'],
   });
+  const { data: unchosen = DEFAULT_CARTOONS[0] } = useRead(readDefaultCartoon, classIds);
+  const avatarIndex = chosen ?? unchosen;
   const change = (values) =>
     Object.entries(values).forEach(([name, value]) =>
       form.setValue(name, value, { shouldDirty: true }),
@@ -66,10 +70,10 @@ function CartoonSheet({ onChoose }) {
   return (
     <SheetFrame title={t('student.chooseCartoon')}>
       <HStack wrap spread gap="md">
-        {CARTOONS.map((cartoon, avatarIndex) => (
+        {CARTOON_CHOICES.map((avatarIndex, place) => (
           <Touchable
             key={avatarIndex}
-            label={`${t('student.cartoon')} ${avatarIndex + 1}`}
+            label={`${t('student.cartoon')} ${place + 1}`}
             onPress={() => chooseCartoon(avatarIndex)}
           >
             <StudentAvatar student={{ avatarIndex }} size="large" />

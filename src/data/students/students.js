@@ -8,7 +8,7 @@ import { parseInput } from '../../rules/inputs.js';
 import { internationalPhone } from '../../rules/phones.js';
 import { FREE_STUDENTS, placesLeft } from '../../rules/pro.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
-import { NEUTRAL_CARTOONS, studentFormValues, studentSchema } from '../../rules/students.js';
+import { studentFormValues, studentSchema } from '../../rules/students.js';
 import { normalizeText } from '../../rules/text.js';
 import { readClasses } from '../classes/classes.js';
 import { createEnrollments, endEnrollments } from '../classes/enrollments.js';
@@ -18,6 +18,7 @@ import { selectDues } from '../fees/dueChanges.js';
 import { createCharge } from '../fees/dues.js';
 import { savePrices, updateFeePlans } from '../fees/feePlans.js';
 import { readAcademy } from '../settings/academy.js';
+import { readCartoonDealer } from './cartoons.js';
 import { readStudent } from './studentList.js';
 
 /** How many more active students this tier allows. */
@@ -63,16 +64,17 @@ export const createStudents = defineWrite(async (db, typedList) => {
   const { taken } = await db.first(
     `SELECT coalesce(max(seq), 0) AS taken FROM sqlite_sequence WHERE name = 'Student'`,
   );
+  const dealCartoon = await readCartoonDealer(db);
   const numbered = admissions.map((admission, index) => ({ ...admission, id: taken + index + 1 }));
 
   await insertRows(
     db,
     'Student',
-    numbered.map(({ id, student, left }) => ({
+    numbered.map(({ id, student, classIds, left }) => ({
       ...withKeys(student, country),
       id,
       uuid: uuid(),
-      avatarIndex: student.avatarIndex ?? id % NEUTRAL_CARTOONS,
+      avatarIndex: student.avatarIndex ?? dealCartoon(classIds),
       status: left ? 'left' : 'active',
       leftDate: left ? db.today : null,
     })),

@@ -1,6 +1,7 @@
 // Admission, old fees that are kept, and a tutor's lessons, on real SQLite.
 import { readClassesOn, readStudentAttendance } from '../../../src/data/attendance/registers.js';
 import { addToClass } from '../../../src/data/classes/addToClass.js';
+import { readClassPage } from '../../../src/data/classes/classActions.js';
 import {
   createClassGroup,
   readClasses,
@@ -9,11 +10,14 @@ import {
 import { readHome } from '../../../src/data/home/home.js';
 import { readMonthReport } from '../../../src/data/reports/monthReport.js';
 import { admitNewStudent, readTwins } from '../../../src/data/students/admission.js';
+import { readDefaultCartoon } from '../../../src/data/students/cartoons.js';
 import { readLessons, saveLesson } from '../../../src/data/students/lessons.js';
 import { readStudent } from '../../../src/data/students/studentList.js';
+import { createStudents } from '../../../src/data/students/students.js';
+import { DEFAULT_CARTOONS } from '../../../src/rules/cartoons.js';
 import { NEW_CLASS } from '../../../src/rules/classes.js';
 import { MINOR } from '../../../src/rules/money.js';
-import { TODAY, aClass, aStudent, databaseAfter } from '../../support/academy.js';
+import { TODAY, aClass, aStudent, databaseAfter, manyStudents } from '../../support/academy.js';
 import { aTutoredStudent, readBilledLines, tutorDatabase } from '../../support/tutor.js';
 
 describe('twins', () => {
@@ -82,6 +86,22 @@ test('a part month belongs to the join month, so starting later bills whole mont
     await gate.write(admitNewStudent, { ...typed, billFrom });
   expect(await gate.read(readBilledLines, 1)).toEqual(['2027-02 900', '2027-03 3000']);
   expect(await gate.read(readBilledLines, 2)).toEqual(['2027-03 3000']);
+});
+
+test('no two of forty classmates get the same cartoon, whether added together or one by one', async () => {
+  const gate = await databaseAfter([
+    aClass(),
+    aClass('B'),
+    ...manyStudents(3),
+    aStudent('Other', { classes: ['B'] }),
+  ]);
+  const newcomer = { name: 'New', classIds: [1], joinDate: TODAY };
+  await gate.write(createStudents, Array(36).fill(newcomer));
+  const shown = await gate.read(readDefaultCartoon, [1]);
+  expect((await gate.write(admitNewStudent, newcomer)).avatarIndex).toBe(shown);
+  const { students } = await gate.read(readClassPage, 1);
+  expect(students.map(({ avatarIndex }) => avatarIndex).sort()).toEqual(DEFAULT_CARTOONS);
+  expect((await gate.write(admitNewStudent, { ...newcomer, avatarIndex: 0 })).avatarIndex).toBe(0);
 });
 
 describe('a tutor', () => {
