@@ -61,7 +61,7 @@ export function pdfStyles({ page, colour, rtl, numbered, logo }) {
     .grid .centered { padding-inline: 1.5pt; }
     .grid td { overflow-wrap: break-word; }
     .grid th { vertical-align: middle; }
-    table td.caption { padding-inline: 0; border: 0; color: ${colour}; font-weight: 700; }
+    table td.caption { padding-inline: 0; padding-top: ${rtl ? 7 : 1.5}pt; border: 0; color: ${colour}; font-weight: 700; }
     .shaded { background: #E2E8F0; }
     mark { padding: 0 1.5pt; border: .75pt solid #0F172A; background: #FDE8E8; color: inherit; font-weight: 700; }
     .top td { background: #FBF4E0; }
