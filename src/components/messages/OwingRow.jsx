@@ -41,5 +41,11 @@ export function OwingRow({ student, ...row }) {
 }
 
 const styles = StyleSheet.create({
-  promise: { alignSelf: 'stretch', alignItems: 'flex-end', maxWidth: '48%', paddingEnd: GAP.md },
+  promise: {
+    alignSelf: 'stretch',
+    alignItems: 'flex-end',
+    maxWidth: '48%',
+    paddingEnd: GAP.md,
+    paddingVertical: GAP.sm,
+  },
 });

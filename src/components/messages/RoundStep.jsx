@@ -155,5 +155,5 @@ export function RoundStateTag({ state }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, gap: 0 },
-  tally: { minHeight: 40 },
+  tally: { minHeight: 44, alignContent: 'center' },
 });

@@ -66,7 +66,7 @@ function TemplateFields({ form, kind, language, standard }) {
             {...box}
             ref={ref}
             multiline
-            rows={6}
+            rows={9}
             invalid={Boolean(error)}
             onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
           />

@@ -74,7 +74,7 @@ export default {
     states: {
       coming: 'Will pay on {{day}}',
       today: 'Will pay today',
-      missed: 'Missed promise: {{day}}',
+      missed: 'Was to pay {{day}}',
     },
     home: 'Promises: {{counts}}',
     countToday: '{{students}} today',
@@ -93,16 +93,16 @@ export default {
     time: 'Starts at',
     note: 'Add a line (optional)',
     noteExamples: {
-      holiday: 'Eid Mubarak!',
-      time: 'Until the end of Ramzan.',
-      test: 'Physics, chapter 3.',
-      other: 'Parents’ meeting on Sunday at 11.',
+      holiday: 'e.g. Eid Mubarak',
+      time: 'e.g. Until the end of Ramzan',
+      test: 'e.g. Physics, chapter 3',
+      other: 'e.g. Parents’ meeting on Sunday at 11',
     },
     markHoliday: 'Mark as a holiday',
     markHolidayHint: 'Home will ask for no register',
     holidayMarked: 'Marked as a holiday',
     toGroup: 'Share to a group',
-    toEach: 'Send to each parent',
+    toEach: 'Send one by one',
     standard: {
       holiday:
         'Assalam-o-Alaikum,\nThere will be no lessons[ for {class}] on {date}.[\n{note}]\nThank you,\n{academy}',
@@ -169,7 +169,7 @@ export default {
     position: '{{position}} of {{sat}}',
     standard: {
       reminder:
-        'Assalam-o-Alaikum,\nThis is a gentle reminder that {amount} is due for {student} ({month}).[\nThe total balance is {balance}.]\nKindly pay as soon as you can.[\nYou can also send it to:\n{accounts}]\nThank you,\n{academy}',
+        'Assalam-o-Alaikum,\nThis is a gentle reminder that {amount} is due for {student} ({month}).[\nThe total balance is {balance}.]\nKindly pay as soon as you can.[\nYou can also pay into:\n{accounts}]\nThank you,\n{academy}',
       absence:
         'Assalam-o-Alaikum,\n{student} was absent[ from {class}] on {date}. We hope all is well. Kindly let us know the reason.\nThank you,\n{academy}',
       receipt:

@@ -89,16 +89,16 @@ export default {
     time: 'شروع کا وقت',
     note: 'کچھ اور لکھنا ہو تو',
     noteExamples: {
-      holiday: 'عید مبارک!',
-      time: 'رمضان کے آخر تک۔',
-      test: 'فزکس، باب 3۔',
-      other: 'اتوار کو 11 بجے والدین کی میٹنگ ہے۔',
+      holiday: 'مثلاً عید مبارک',
+      time: 'مثلاً رمضان کے آخر تک',
+      test: 'مثلاً فزکس کا تیسرا باب',
+      other: 'مثلاً اتوار کو 11 بجے والدین کی میٹنگ ہے',
     },
     markHoliday: 'چھٹی درج کریں',
     markHolidayHint: 'ہوم پر حاضری نہیں مانگی جائے گی',
     holidayMarked: 'چھٹی درج ہو گئی',
     toGroup: 'گروپ میں بھیجیں',
-    toEach: 'باری باری سب کو بھیجیں',
+    toEach: 'الگ الگ بھیجیں',
     standard: {
       holiday: 'السلام علیکم،\n{date} کو[ {class} کی] چھٹی ہوگی۔[\n{note}]\nشکریہ، {academy}',
       holidays:

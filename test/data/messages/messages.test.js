@@ -9,6 +9,7 @@ import {
   readOpenedIds,
 } from '../../../src/data/messages/messageLog.js';
 import { readStudentsToRemind } from '../../../src/data/messages/recipients.js';
+import { readNewRound, readRound } from '../../../src/data/messages/rounds.js';
 import {
   deleteCustomTemplate,
   readCustomTemplates,
@@ -132,7 +133,7 @@ test('once it is set, the reminder says where to pay, in numbers that can be cop
     bankNumber: 'PK00 TEST 0000 0001',
   });
   expect(await messageFor(ledgers, { kind: 'reminder' })).toContain(
-    'You can also send it to:\nEasypaisa: 03000000009\nBank: PK00TEST00000001\nAccount name: Tariq Mehmood\nThank you',
+    'You can also pay into:\nEasypaisa: 03000000009\nBank: PK00TEST00000001\nAccount name: Tariq Mehmood\nThank you',
   );
   await expect(ledgers.write(updateAccounts, { walletANumber: '0300 (طارق)' })).rejects.toThrow(
     'badAccountNumber',
@@ -192,6 +193,35 @@ test('a result gives the marks, and tells a zero from an absence', async () => {
   expect(await said(ledgers, { kind: 'result', testId, studentIds: [2] })).toMatch(
     '|absent|Algebra',
   );
+});
+
+test('an exam’s result gives the total, the position and each subject', async () => {
+  const paper = (subject, marks) => ({
+    do: 'examPaper',
+    exam: 'First term',
+    class: 'A',
+    subject,
+    max: 100,
+    marks,
+  });
+  const ledgers = await siblingDatabase([
+    paper('Maths', { Ali: 80, Sara: 70 }),
+    paper('Biology', { Ali: 'absent', Sara: 60 }),
+  ]);
+  expect(await messageFor(ledgers, { kind: 'result', examId: 1 })).toContain(
+    'Test: First term (10 March 2027)\nMarks: 80/200\nPosition: 2 of 2\nBy subject:\nMaths: 80/100\nBiology: absent\n',
+  );
+  await ledgers.write(
+    logOpenedMessage,
+    { kind: 'result', testId: 1, studentIds: [1] },
+    'sms',
+    '09:00',
+  );
+  const round = await ledgers.read(readNewRound, { kind: 'result', examId: 1 }, [2, 1]);
+  expect(await ledgers.read(readRound, round, 'en')).toMatchObject({
+    opened: 0,
+    parents: [{ id: 2 }, { id: 1 }],
+  });
 });
 
 test('an Urdu message has Western digits, no separators and no invisible marks', async () => {

@@ -162,11 +162,11 @@ test('without Pro, a notice goes round a classâ€™s parents, each in the familyâ€
   ]);
   await openApp({ database, path: '/notice' });
   await tap('Other', 'radio');
-  await tap('Send to each parent');
+  await tap('Send one by one');
   await find('Write the notice.', 'alert');
   await tap('Test', 'radio');
   await tap('A', 'checkbox');
-  await tap('Send to each parent');
+  await tap('Send one by one');
   await tap('Open in WhatsApp');
   await expectText('Parent 2 of 2');
   await tap('English: Language of messages');
