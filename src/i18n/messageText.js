@@ -25,11 +25,13 @@ function marksNamed({ marks, maxMarks }, { t }) {
 
 function resultValues(result, locale) {
   if (!result) return { test: '', marks: '', position: '', subjects: '' };
-  const { title, position, sat, subjects } = result;
+  const { title, className, position, sat, subjects } = result;
+  // A position means something only among classmates.
+  const ranked = position && className && sat > 1;
   return {
     test: title,
     marks: marksNamed(result, locale),
-    position: position ? locale.t('templates.position', { position, sat }) : '',
+    position: ranked ? locale.t('templates.position', { position, sat }) : '',
     subjects: subjects
       .map((subject) => `${subject.title}: ${marksNamed(subject, locale)}`)
       .join('\n'),

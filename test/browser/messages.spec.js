@@ -109,7 +109,7 @@ test('absentees and results are ticked once their message is opened', async ({ p
   await page.goto('/tests/1');
   await tap(page, 'Send result: Ali');
   expect((await outbox.nextMessage()).text).toContain(
-    'Test: Algebra (10 March 2027)\nMarks: 40/50',
+    'Test: Algebra\nDate: 10 March 2027\nMarks: 40/50',
   );
   await expect(control(page, 'Opened: Ali')).toBeVisible();
   await expect(control(page, 'Send result: Sara')).toBeVisible();

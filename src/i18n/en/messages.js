@@ -175,7 +175,7 @@ export default {
       receipt:
         'Assalam-o-Alaikum,\nWe received {amount} for {student} ({month}) on {date}. The remaining balance is {balance}.\nThank you,\n{academy}',
       result:
-        'Assalam-o-Alaikum,\nHere is the result for {student}[, {class}].\nTest: {test} ({date})\nMarks: {marks}[\nPosition: {position}][\nBy subject:\n{subjects}]\nThank you,\n{academy}',
+        'Assalam-o-Alaikum,\nHere is the result for {student}[, {class}].\nTest: {test}\nDate: {date}\nMarks: {marks}[\nPosition: {position}][\nBy subject:\n{subjects}]\nThank you,\n{academy}',
     },
   },
   refused: {

@@ -10,7 +10,7 @@ export default {
   accounts: { name: 'Account ka naam' },
   templates: {
     absent: 'ghair hazir',
-    position: '{{sat}} mein se {{position}}',
+    position: '{{position}} (kul students {{sat}})',
     standard: {
       reminder:
         'Assalam-o-Alaikum,\nAap ko yaad dilana tha ke {student} ki fees ({month}) ke {amount} abhi baqi hain.[\nKul baqaya {balance} hai.]\nMeharbani farma kar jald ada kar dein.[\nFees yahan bhi bhej sakte hain:\n{accounts}]\nShukriya,\n{academy}',
@@ -19,7 +19,7 @@ export default {
       receipt:
         'Assalam-o-Alaikum,\nHamein {date} ko {student} ki fees ({month}) ke {amount} wasool hue. Is ke baad baqaya {balance} hai.\nShukriya,\n{academy}',
       result:
-        'Assalam-o-Alaikum,\n{student} ka result yeh hai.[\nClass: {class}]\nTest: {test} ({date})\nNumber: {marks}[\nPosition: {position}][\nHar subject ke number:\n{subjects}]\nShukriya,\n{academy}',
+        'Assalam-o-Alaikum,\n{student} ka result yeh hai.[\nClass: {class}]\nTest: {test}\nTareekh: {date}\nNumber: {marks}[\nPosition: {position}][\nHar subject ke number:\n{subjects}]\nShukriya,\n{academy}',
     },
   },
   notices: {

@@ -161,7 +161,7 @@ export default {
     },
     advance: 'ایڈوانس',
     absent: 'غیر حاضر',
-    position: '{{sat}} میں سے {{position}}',
+    position: '{{position}} (کل طلبہ {{sat}})',
     standard: {
       reminder:
         'السلام علیکم،\nآپ کو یاد دلانا تھا کہ {student} کی فیس ({month}) کے {amount} ابھی باقی ہیں۔[\nکل بقایا {balance} ہے۔]\nمہربانی فرما کر جلد ادا کر دیں۔[\nفیس یہاں بھی بھیج سکتے ہیں:\n{accounts}]\nشکریہ، {academy}',

@@ -1,4 +1,7 @@
 // What each placeholder says in each kind of message, and the log of openings.
+import fs from 'node:fs';
+import path from 'node:path';
+import { openNodeConnection } from '../../../dev/nodeDatabase.js';
 import { STEPS } from '../../../dev/replay/steps.js';
 import { createTest, saveTestMarks } from '../../../src/data/exams/tests.js';
 import { updateAccounts } from '../../../src/data/messages/accounts.js';
@@ -17,6 +20,7 @@ import {
   updateMessageLanguage,
 } from '../../../src/data/messages/templates.js';
 import { updateAcademy } from '../../../src/data/settings/academy.js';
+import { upgradeSchema } from '../../../src/db/migrate.js';
 import { createLocale } from '../../../src/i18n/locale.js';
 import { defaultTemplate } from '../../../src/i18n/messageText.js';
 import { WAS_ABSENT } from '../../../src/rules/marks.js';
@@ -164,12 +168,13 @@ test.each([
     date: TODAY,
     maxMarks: 50,
   });
-  await ledgers.write(saveTestMarks, testId, { 1: '40' });
+  await ledgers.write(saveTestMarks, testId, { 1: '40', 2: '30' });
   await ledgers.connection.run(`UPDATE ClassGroup SET name = ''`);
   expect(
     await messageFor(ledgers, { kind: 'absence', classId: 1, date: TODAY }, { language }),
   ).toContain(absence);
   expect(await messageFor(ledgers, { kind: 'result', testId }, { language })).toContain(result);
+  expect(await said(ledgers, { kind: 'result', testId }, { body: '{position}' })).toBe('');
 });
 
 test('an absence notice gives the register’s day and class', async () => {
@@ -209,7 +214,7 @@ test('an exam’s result gives the total, the position and each subject', async 
     paper('Biology', { Ali: 'absent', Sara: 60 }),
   ]);
   expect(await messageFor(ledgers, { kind: 'result', examId: 1 })).toContain(
-    'Test: First term (10 March 2027)\nMarks: 80/200\nPosition: 2 of 2\nBy subject:\nMaths: 80/100\nBiology: absent\n',
+    'Test: First term\nDate: 10 March 2027\nMarks: 80/200\nPosition: 2 of 2\nBy subject:\nMaths: 80/100\nBiology: absent\n',
   );
   await ledgers.write(
     logOpenedMessage,
@@ -279,4 +284,21 @@ test('the log tells one day’s notice from another’s, and when each was last 
     { remindedOn: TODAY },
     { remindedOn: null },
   ]);
+});
+
+test('an upgrade from 1.0.0 keeps the owner’s wording, language and log', async () => {
+  const connection = openNodeConnection(
+    fs.readFileSync(path.join(__dirname, '../../cases/released/schema-1.db')),
+  );
+  await connection.run(`UPDATE Academy SET messageLanguage = 'ur'`);
+  const stored = () =>
+    Promise.all(
+      ['messageLanguage FROM Academy', '* FROM Template', '* FROM MessageLog'].map((rows) =>
+        connection.all(`SELECT ${rows}`),
+      ),
+    );
+  const before = await stored();
+  expect(before).not.toContainEqual([]);
+  await upgradeSchema(connection);
+  expect(await stored()).toEqual(before);
 });
