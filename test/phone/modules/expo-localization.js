@@ -1,2 +1,3 @@
-// The phone's language.
+// The phone's language and time zone.
 export const getLocales = jest.fn(() => [{ languageCode: 'en' }]);
+export const getCalendars = jest.fn(() => [{ timeZone: 'Asia/Karachi' }]);
