@@ -23,6 +23,7 @@ function savedPhotos() {
 beforeEach(async () => {
   await openApp({ database: await databaseAfter([aClass()]), path: '/student/form?classId=1' });
   await fill({ Name: 'Ali' });
+  await tap(/More details/);
 });
 
 test('a photo is kept with the student, and deleted when a cartoon replaces it', async () => {
