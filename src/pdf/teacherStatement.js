@@ -7,14 +7,13 @@ import { markup } from './markup.js';
 function earningsTable({ months, earned }, pdfContext) {
   const { locale } = pdfContext;
   const { t, money, isolate, percent } = locale;
-  const working = months.some(({ shares }) => shares.length > 0)
-    ? [
-        { title: t('tabs.students'), width: 11, figure: true },
-        { title: t('teachers.feesDue'), width: 16, figure: true },
-        { title: t('teachers.feesPaid'), width: 16, figure: true },
-        { title: t('teachers.share'), width: 10, figure: true },
-      ]
-    : [];
+  const hasShares = months.some(({ shares }) => shares.length > 0);
+  const working = Object.entries({
+    'tabs.students': 11,
+    'teachers.feesDue': 16,
+    'teachers.feesPaid': 16,
+    'teachers.share': 10,
+  }).map(([title, width]) => ({ title: t(title), width, figure: true, optional: true }));
   const amountRow = (title, amount, kind) => ({
     kind,
     cells: [title, ...working.map(() => ''), money(amount)],
@@ -31,7 +30,7 @@ function earningsTable({ months, earned }, pdfContext) {
   });
   const rows = months.flatMap((earning) => {
     const month = locale.month(earning.month);
-    if (working.length === 0) return amountRow(month, earning.salary);
+    if (!hasShares) return amountRow(month, earning.salary);
     return [
       amountRow(month, earning.earned, 'lead'),
       ...(earning.salary ? [amountRow(t('expenses.kinds.salary'), earning.salary)] : []),
@@ -43,9 +42,10 @@ function earningsTable({ months, earned }, pdfContext) {
     [
       { title: t('common.month') },
       ...working,
-      { title: t('teachers.earned'), width: 17, figure: true },
+      { title: t('common.amount'), width: 17, figure: true },
     ],
     [...rows, amountRow(t('pdf.total'), earned, 'total')],
+    { caption: t('teachers.earned') },
   );
 }
 
@@ -54,7 +54,7 @@ function payoutsTable({ payouts, paid }, pdfContext) {
   const columns = [
     { title: t('common.date'), width: 30 },
     { title: t('pdf.particulars') },
-    { title: t('teachers.paidOut'), width: 17, figure: true },
+    { title: t('common.amount'), width: 17, figure: true },
   ];
   const rows = payouts.map((payout) => ({
     cells: [
@@ -63,10 +63,12 @@ function payoutsTable({ payouts, paid }, pdfContext) {
       money(payout.amount),
     ],
   }));
-  return pdfTable(pdfContext, columns, [
-    ...rows,
-    { kind: 'total', cells: [t('pdf.total'), '', money(paid)] },
-  ]);
+  return pdfTable(
+    pdfContext,
+    columns,
+    [...rows, { kind: 'total', cells: [t('pdf.total'), '', money(paid)] }],
+    { caption: t('teachers.paidOut') },
+  );
 }
 
 /** Takes what `readTeacherStatement` gives. */
@@ -75,7 +77,7 @@ export function teacherStatementPdf(teacher, pdfContext) {
   const { t, money, date, isolate } = locale;
   const { label, value } = describeRemaining(teacher.remaining, locale);
   const terms = describeTermsAhead(teacher, today, locale).map((line) => markup`<p>${line}</p>`);
-  const section = (title, table) => markup`<h3>${title}</h3>${table(teacher, pdfContext)}`;
+
   const body = [
     detailsGrid([
       [t('teachers.one'), isolate(teacher.name)],
@@ -86,8 +88,8 @@ export function teacherStatementPdf(teacher, pdfContext) {
       [t('teachers.paidOut'), money(teacher.paid)],
       [label, value, MAIN],
     ]),
-    teacher.months.length > 0 && section(t('teachers.earned'), earningsTable),
-    teacher.payouts.length > 0 && section(t('teachers.paidOut'), payoutsTable),
+    teacher.months.length > 0 && earningsTable(teacher, pdfContext),
+    teacher.payouts.length > 0 && payoutsTable(teacher, pdfContext),
   ];
   return onLetterhead(pdfContext, {
     title: t('teachers.statement'),

@@ -31,8 +31,6 @@ export default {
   reports: {
     fees: 'Fees',
     adjustments: 'Adjustments',
-    adjustmentsHint:
-      'Due includes charges and leaves out what was waived. Refunds are taken off Collected.',
     charges: 'Charges',
     waived: 'Waived',
     refunds: 'Refunds',

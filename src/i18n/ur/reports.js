@@ -31,8 +31,6 @@ export default {
   reports: {
     fees: 'فیس',
     adjustments: 'کمی بیشی',
-    adjustmentsHint:
-      'کل فیس میں اضافی فیس شامل ہے، معاف کی گئی نہیں۔ واپس کی گئی رقم وصولی سے نکال دی گئی ہے۔',
     charges: 'اضافی فیس',
     waived: 'معاف',
     refunds: 'رقم کی واپسی',
