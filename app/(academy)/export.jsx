@@ -2,11 +2,12 @@
 import { useAction } from '@/components/common/actions.js';
 import { FileReadySheet } from '@/components/export/FileReadySheet.jsx';
 import { BlankSpreadsheetRow } from '@/components/import/BlankSpreadsheetRow.jsx';
-import { exportRecords } from '@/data/export/records.js';
+import { exportRecords, readOptionalSheets } from '@/data/export/records.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { recordsWorkbook } from '@/spreadsheet/export/workbook.js';
 import { runLongJob } from '@/state/database.js';
 import { withProgress } from '@/state/progress.js';
+import { useRead } from '@/state/useRead.js';
 import {
   AppButton,
   AppText,
@@ -25,6 +26,8 @@ const SHEET_ICONS = {
   expenses: 'receipt-outline',
   attendance: 'checkmark-done-outline',
   marks: 'ribbon-outline',
+  exams: 'trophy-outline',
+  teachers: 'school-outline',
 };
 
 export default function ExportScreen() {
@@ -36,13 +39,15 @@ export default function ExportScreen() {
     );
     openSheet(FileReadySheet, { file });
   });
+  const { data: inUse = { exams: 0, teachers: 0 } } = useRead(readOptionalSheets);
+  const sheets = Object.entries(SHEET_ICONS).filter(([name]) => inUse[name] ?? true);
   const footer = <AppButton icon="grid-outline" title={t('export.make')} onPress={make} />;
   return (
     <PageFrame title={t('settings.exportRecords')} footer={footer}>
       <ScrollBody>
         <AppText>{t('export.intro')}</AppText>
         <ListGroup>
-          {Object.entries(SHEET_ICONS).map(([name, icon]) => (
+          {sheets.map(([name, icon]) => (
             <ListItem
               key={name}
               icon={icon}

@@ -4,9 +4,12 @@ import { defineLongJob } from '../../db/jobs.js';
 import { eachWithProgress, ignoreProgress } from '../../lib/progress.js';
 import { studentPrice, withDueStatus } from '../../rules/fees.js';
 import { FULL_PRICE } from '../../rules/import/merging.js';
+import { readExamResults } from '../exams/examResults.js';
+import { selectExpenses } from '../expenses/expenses.js';
 import { IS_OVERDUE } from '../fees/overdue.js';
 import { paymentsAndRefundsSql } from '../payments/paymentsAndRefunds.js';
 import { STUDENT_SQL } from '../students/studentList.js';
+import { readTeacherAccounts } from '../teachers/accounts.js';
 
 const STUDENT_NAME = '(SELECT name FROM Student WHERE id = studentId) AS studentName';
 const CLASS_NAME = '(SELECT name FROM ClassGroup WHERE id = classId) AS className';
@@ -66,8 +69,35 @@ const ATTENDANCE = `
   FROM AttendanceRecord WHERE date ${IN_PIECE} GROUP BY classId, studentId`;
 
 const MARKS = `
-  SELECT date, title, ${CLASS_NAME}, studentId, ${STUDENT_NAME}, marks, maxMarks
+  SELECT date, title, ${CLASS_NAME}, studentId, ${STUDENT_NAME}, marks, maxMarks,
+    (SELECT name FROM Exam WHERE id = examId) AS examName
   FROM Test t CROSS JOIN Mark ON testId = t.id WHERE date ${IN_PIECE} ORDER BY date, t.id, studentId`;
+
+async function readExamRecords(db, piece) {
+  const { exam, students } = await readExamResults(db, piece);
+  return students.map(({ id, name, remark, result }) => ({
+    ...result,
+    examName: exam.name,
+    studentId: id,
+    studentName: name,
+    remark,
+  }));
+}
+
+/** A row for each salary and each share of a class, oldest month first. */
+async function readEarningRecords(db) {
+  return (await readTeacherAccounts(db)).flatMap(({ name, months }) =>
+    months.reverse().flatMap(({ month, salary, shares }) =>
+      [...(salary ? [{ earned: salary }] : []), ...shares].map((item) => ({
+        ...item,
+        name,
+        month,
+      })),
+    ),
+  );
+}
+
+const ANY_TEACHER = 'SELECT 1 FROM Teacher LIMIT 1';
 
 const select = (sql) => (db, piece) => db.all(sql, piece);
 
@@ -81,10 +111,13 @@ const SHEETS = {
   payments: { pieces: byMonth(`(${PAYMENT_DATES.join(' UNION ')})`), read: select(PAYMENTS) },
   expenses: {
     pieces: piecesSql('Expense', 'date', 'substr(date, 1, 4)'),
-    read: select(`SELECT * FROM Expense WHERE date ${IN_PIECE} ORDER BY date, id`),
+    read: async (db, piece) => (await selectExpenses(db, `date ${IN_PIECE}`, piece)).reverse(),
   },
   attendance: { pieces: piecesSql('Register', 'date', 'date / 100'), read: select(ATTENDANCE) },
   marks: { pieces: byMonth('Test'), read: select(MARKS) },
+  exams: { pieces: 'SELECT id AS examId FROM Exam ORDER BY id', read: readExamRecords },
+  teachers: { pieces: ANY_TEACHER, read: readTeacherAccounts },
+  earnings: { pieces: ANY_TEACHER, read: readEarningRecords },
 };
 
 /** Calls `add(sheet, records)` for each piece. Only Students is there even if empty. Gives the day. */
@@ -96,3 +129,10 @@ export const exportRecords = defineLongJob(async (db, add, report = ignoreProgre
   await eachWithProgress(steps, report, (step) => step());
   return db.today;
 });
+
+/** Which of the features that most academies do without have anything to export. */
+export function readOptionalSheets(db) {
+  return db.first(
+    `SELECT EXISTS (SELECT 1 FROM Exam) AS exams, EXISTS (${ANY_TEACHER}) AS teachers`,
+  );
+}

@@ -14,6 +14,9 @@ export default {
       expenses: 'Expenses',
       attendance: 'Attendance',
       marks: 'Marks',
+      exams: 'Exams',
+      teachers: 'Teachers',
+      earnings: 'Teachers by month',
     },
     holds: {
       students: 'Classes, balances and advances',
@@ -22,6 +25,8 @@ export default {
       expenses: 'Rent, salaries and bills',
       attendance: 'Each student, month by month',
       marks: 'Every test',
+      exams: 'Totals, grades and positions',
+      teachers: 'Earned, paid out and remaining',
     },
     active: 'Active',
     left: 'Left',
@@ -30,9 +35,9 @@ export default {
     kind: 'Type',
     payment: 'Payment',
     familyPayment: 'Family payment',
-    cancelled: 'Cancelled',
+
     cancelledAmount: 'Cancelled amount',
-    transactionNo: 'Transaction no.',
+
     rate: 'Attendance %',
     test: 'Test',
   },

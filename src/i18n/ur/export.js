@@ -14,6 +14,9 @@ export default {
       expenses: 'اخراجات',
       attendance: 'حاضری',
       marks: 'نتائج',
+      exams: 'امتحانات',
+      teachers: 'اساتذہ',
+      earnings: 'اساتذہ مہینہ وار',
     },
     holds: {
       students: 'کلاسیں، بقایا اور ایڈوانس',
@@ -22,6 +25,8 @@ export default {
       expenses: 'کرایہ، تنخواہیں اور بل',
       attendance: 'ہر طالب علم کی، مہینہ وار',
       marks: 'ہر ٹیسٹ کے نمبر',
+      exams: 'کل نمبر، گریڈ اور پوزیشن',
+      teachers: 'کمائی، ادائیگی اور باقی رقم',
     },
     active: 'زیرِ تعلیم',
     left: 'خارج',
@@ -30,9 +35,9 @@ export default {
     kind: 'قسم',
     payment: 'ادائیگی',
     familyPayment: 'گھر کی ادائیگی',
-    cancelled: 'منسوخ',
+
     cancelledAmount: 'منسوخ رقم',
-    transactionNo: 'ٹرانزیکشن نمبر',
+
     rate: 'حاضری فیصد',
     test: 'ٹیسٹ',
   },

@@ -43,13 +43,16 @@ export function sheetColumns(locale) {
   const student = [number(field('ref'), 'studentId'), words('student.one', 'studentName')];
   const [date, amount] = [day('common.date', 'date'), money('common.amount', 'amount')];
   const [note, className] = [words('student.notes', 'note'), words('classes.one', 'className')];
+  const paidBy = word('payments.method', (record) => record.method && method(record.method));
+  const [exam, maxMarks] = [words('exams.one', 'examName'), number('tests.maxMarks', 'maxMarks')];
+  const [teacher, earned] = [words('teachers.one', 'name'), money('teachers.earned', 'earned')];
   const off = (type) => (terms) => (terms.discountType === type ? terms.discountValue : null);
   const marks = number('tests.marks', (mark) =>
     mark.marks === null ? t('attendance.absent') : Number(formatMarks(mark.marks)),
   );
 
   function paymentKind({ receiptNo, cancelled, shared }) {
-    if (cancelled) return t('export.cancelled');
+    if (cancelled) return t('payments.cancelled');
     if (receiptNo === null) return t('refund.one');
     return t(shared ? 'export.familyPayment' : 'export.payment');
   }
@@ -94,8 +97,8 @@ export function sheetColumns(locale) {
       ...student,
       word('export.kind', paymentKind),
       amount,
-      word('payments.method', (payment) => method(payment.method)),
-      code('export.transactionNo', 'transactionNo'),
+      paidBy,
+      code('pdf.transactionNo', 'transactionNo'),
       money('export.cancelledAmount', 'cancelled'),
       note,
     ],
@@ -103,6 +106,8 @@ export function sheetColumns(locale) {
       date,
       word('expenses.category', ({ category }) => t(`expenses.kinds.${category}`)),
       amount,
+      paidBy,
+      words('teachers.one', 'teacherName'),
       note,
     ],
     attendance: [
@@ -112,13 +117,32 @@ export function sheetColumns(locale) {
       ...ATTENDANCE_MARKS.map((mark) => number(`attendance.${mark}`, mark)),
       number('export.rate', attendancePercent),
     ],
-    marks: [
-      date,
-      words('export.test', 'title'),
+    marks: [date, exam, words('export.test', 'title'), className, ...student, marks, maxMarks],
+    exams: [
+      exam,
       className,
       ...student,
       marks,
-      number('tests.maxMarks', 'maxMarks'),
+      maxMarks,
+      percent('pdf.percentage', 'percent'),
+      number('exams.grade', 'grade'),
+      number('exams.inClass', 'position'),
+      number('exams.overall', 'overall'),
+      words('exams.remark', 'remark'),
+    ],
+    teachers: [
+      teacher,
+      earned,
+      money('teachers.paidOut', 'paid'),
+      money('teachers.remaining', 'remaining'),
+    ],
+    earnings: [
+      teacher,
+      month('common.month', 'month'),
+      words('export.item', (item) => item.className ?? t('expenses.kinds.salary')),
+      money('teachers.feesPaid', 'feesPaid'),
+      percent('teachers.share', 'percent'),
+      earned,
     ],
   };
 }

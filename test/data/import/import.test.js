@@ -476,6 +476,32 @@ describe('exporting', () => {
     expect([preview.students.length, preview.questions]).toEqual([10_001, []]);
   });
 
+  test('exams and teachers get their sheets once they are used', async () => {
+    const steps = [aClass(), aStudent('Ali'), aPayment('Ali', 2000)];
+    const sheetsAfter = async (more) =>
+      workbookRows(await exportOf(await databaseAfter([...steps, ...more])));
+    expect(Object.keys(await sheetsAfter([]))).toEqual(['Students', 'Fees', 'Payments']);
+    const sheets = await sheetsAfter([
+      {
+        do: 'examPaper',
+        exam: 'Midterm',
+        class: 'A',
+        subject: 'Maths',
+        max: 50,
+        marks: { Ali: 40.5 },
+      },
+      { do: 'teacher', teacher: 'Asif', salary: 5000, shares: { A: 40 } },
+      { do: 'payTeacher', teacher: 'Asif', amount: 1000 },
+    ]);
+    expect(sheets.Exams[1]).toEqual(['Midterm', 'A', 1, 'Ali', 40.5, 50, 0.81, 'A+', 1, 1, null]);
+    expect(sheets.Teachers[1]).toEqual(['Asif', 5800, 1000, 4800]);
+    expect(sheets['Teachers by month'].slice(1).map((row) => row.slice(2))).toEqual([
+      ['Salary', null, null, 5000],
+      ['A', 2000, 0.4, 800],
+    ]);
+    expect(sheets.Expenses[1].slice(1, 5)).toEqual(['Salary', 1000, 'Cash', 'Asif']);
+  });
+
   test('every attendance mark, test mark and expense is counted', async () => {
     const gate = await sampleDatabase({ students: 10, months: 3 });
     const { AttendanceRecord, Mark, Expense } = await gate.read(everyRow);
