@@ -54,7 +54,6 @@ export default function ImportScreen() {
   const { undoable, toMend = [] } = followUp.data ?? {};
   const header = (
     <>
-      {undoable && <LastImport undoable={undoable} />}
       <EmptyMessage icon="grid-outline" title={t('import.intro')} detail={t('import.introHint')}>
         <AppButton
           icon="folder-open-outline"
@@ -64,6 +63,7 @@ export default function ImportScreen() {
         />
       </EmptyMessage>
       <BlankSpreadsheetRow />
+      {undoable && <LastImport undoable={undoable} />}
       {toMend.length > 0 && <Subheading>{t('import.toMend')}</Subheading>}
     </>
   );

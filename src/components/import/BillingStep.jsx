@@ -77,10 +77,12 @@ function BillTotals({ plan: { month, figures, unbilled, joiningLater } }) {
   return (
     <TitledSection title={t('import.willAdd')}>
       <Surface>
+        <FigureRow label={t('import.everyMonth')} value={money(figures.monthly)} />
         <FigureRow
           label={t('import.dueIn', { month: monthName(month) })}
           value={money(figures.due)}
         />
+        <Separator />
         {['outstanding', 'arrears'].map((name) => (
           <FigureRow
             key={name}
@@ -89,9 +91,8 @@ function BillTotals({ plan: { month, figures, unbilled, joiningLater } }) {
             tone={figures[name] > 0 ? 'bad' : 'text'}
           />
         ))}
-        <Separator />
+
         <FigureRow label={t('import.owedInAll')} value={money(figures.owed)} kind="figure" />
-        <FigureRow label={t('import.everyMonth')} value={money(figures.monthly)} />
       </Surface>
       {unbilled.length > 0 && (
         <Notice tone="warn">{t('import.unbilled', { names: names(unbilled) })}</Notice>

@@ -34,7 +34,11 @@ export function QuestionSheet({ question, others, onAnswers }) {
     const fee = paidMonthly(row.values);
     const price =
       fee === null ? row.typed.discount : t('classes.feeAMonth', { amount: money(fee) });
-    return joinDetails(list(row.classes), price, t(row.left ? 'export.left' : 'export.active'));
+    return joinDetails(
+      list(row.classes),
+      price,
+      t(row.values.status ? 'export.left' : 'export.active'),
+    );
   }
 
   function answer(chosen) {

@@ -83,7 +83,7 @@ export default {
     blank: 'blank',
     workingOf: 'How {{name}}’s balance is worked out',
     owedInAll: 'Owed in all',
-    exampleOwes: '{{name}}: {{amount}}',
+    exampleOwes: '{{name}} owes {{amount}}',
     totalOwed: 'In all: {{amount}}',
     keepExtras: 'Keep other columns in the notes',
     groups: {

@@ -66,7 +66,7 @@ export default {
       dayFirst: 'تاریخ میں پہلا عدد دن سمجھا گیا ہے: {{date}} یعنی 3 اپریل۔',
       monthFirst: 'ان تاریخوں میں مہینہ پہلے لکھا ہے، اور یہ اسی طرح پڑھی گئی ہیں۔',
       unreadSheets: 'یہ شیٹیں نہیں پڑھی گئیں: {{items}}۔',
-      formula: 'بقایا: {{items}}۔',
+      formula: 'بقایا یوں نکالا گیا ہے: {{items}}۔',
       discountTakenOff:
         'رعایت فیس میں سے کم کی گئی ہے۔ اگر پہلے ہی کم تھی تو فیس کے کالم کے لیے ”طے شدہ فیس“ چنیں۔',
     },
@@ -74,7 +74,7 @@ export default {
       none: 'کسی کا کوئی بقایا نہیں',
       add: 'صرف {{columns}}',
       subtract: '{{owed}} میں سے {{columns}} کم کر کے',
-      month: '{{columns}}: فیس میں سے ادائیگی کم کر کے',
+      month: '{{columns}} کی جو فیس ادا نہیں ہوئی',
       paidUntil: '{{columns}} کے بعد کے ہر مہینے کی فیس',
       unpaidMonths: 'فیس × {{columns}}',
     },
@@ -82,7 +82,7 @@ export default {
     blank: 'خالی',
     workingOf: '{{name}} کے بقایا کا حساب',
     owedInAll: 'کل بقایا',
-    exampleOwes: '{{name}}: {{amount}}',
+    exampleOwes: '{{name}} کا بقایا {{amount}}',
     totalOwed: 'کل: {{amount}}',
     keepExtras: 'باقی کالم نوٹ میں رکھ لیں',
     groups: {

@@ -10,6 +10,8 @@ export function paidMonthly({ fee, agreedFee, discount }, usualFee = null) {
   return agreedFee ?? (gross && applyDiscount(gross, discount ?? FULL_PRICE));
 }
 
+const hasLeft = ({ values }) => Boolean(values.status);
+
 /** `kind` is 'balance' or 'advance'. */
 function mergeAmount(kind, allRows, ask) {
   const rows = allRows.filter(({ values }) => values[kind] > 0);
@@ -40,7 +42,7 @@ function chooseFeeRows(rows, ask) {
   return [...new Set(groupOf.values())].map((group) => {
     const first = group.find((row) => priceOf(row) !== null) ?? group[0];
     const differs = (row) =>
-      row.left !== first.left || ![null, priceOf(first)].includes(priceOf(row));
+      hasLeft(row) !== hasLeft(first) || ![null, priceOf(first)].includes(priceOf(row));
     const last = group.findLast(differs);
     if (!last) return first;
     const choices = Object.entries({ first, last }).map(([value, row]) => ({ value, row }));
@@ -48,15 +50,15 @@ function chooseFeeRows(rows, ask) {
   });
 }
 
-export function mergeStudent({ key, rows }, classForRest, ask) {
+export function mergeStudent(key, rows, classForRest, ask) {
   const given = (field) => rows.map(({ values }) => values[field]).filter(Boolean);
   const named = [...new Set(rows.flatMap((row) => row.classes))];
   const classes = named.length === 0 && classForRest ? [classForRest] : named;
   // A row with no class, as on a sheet of fees, is about the classes that the other rows name.
   const placed = rows.map((row) => (row.classes.length > 0 ? row : { ...row, classes }));
   const feeRows = chooseFeeRows(placed, ask);
-  const left = feeRows.every((row) => row.left);
-  const dropped = new Set(left ? [] : feeRows.flatMap((row) => (row.left ? row.classes : [])));
+  const left = feeRows.every(hasLeft);
+  const dropped = new Set(left ? [] : feeRows.flatMap((row) => (hasLeft(row) ? row.classes : [])));
   const phones = [...given('phone'), ...given('phone2')].flat();
   return {
     key,
@@ -68,7 +70,7 @@ export function mergeStudent({ key, rows }, classForRest, ask) {
     joined: given('joined').sort()[0] ?? null,
     feeDay: given('feeDay')[0] ?? null,
     classes: classes.filter((name) => !dropped.has(name)),
-    feeRows: feeRows.filter((row) => row.left === left),
+    feeRows: feeRows.filter((row) => hasLeft(row) === left),
     left,
     owes: mergeAmount('balance', placed, ask),
     advance: mergeAmount('advance', placed, ask),

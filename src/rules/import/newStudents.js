@@ -31,7 +31,8 @@ export function findNewStudents(rowsAsRead, { students, classes }, choices) {
     ask({ key: `${kind} ${row.key}`, kind, rows: [row], choices: choicesOf(values) }).value;
   const isNoStudent = (row) => row.doubtful && askAbout(row, 'student', 'skip read') === 'skip';
   const saysLeft = (row) => askAbout(row, 'left', row.remark.left ? 'left active' : 'active left');
-  const hasLeft = (row) => Boolean(row.values.status || (row.remark && saysLeft(row) === 'left'));
+  const isLeaver = (row) => row.remark && !row.values.status && saysLeft(row) === 'left';
+  const withStatus = (row) => (isLeaver(row) ? { ...row, ...row.ifLeft } : row);
 
   const rows = rowsAsRead.map((row) => choices.corrected[row.key] ?? row);
   const isSkipped = (row) => choices.skipped[row.key] ?? Boolean(row.skipped || isNoStudent(row));
@@ -43,8 +44,7 @@ export function findNewStudents(rowsAsRead, { students, classes }, choices) {
   const alreadyHere = new Set(matches.flatMap((match) => (match.student ? match.rows : [])));
   const newStudents = matches
     .filter(({ student }) => !student)
-    .map((match) => ({ ...match, rows: match.rows.map((row) => ({ ...row, left: hasLeft(row) })) }))
-    .map((match) => mergeStudent(match, classForRest, ask));
+    .map((match) => mergeStudent(match.key, match.rows.map(withStatus), classForRest, ask));
   const problems = kept.filter((row) => !row.values && !alreadyHere.has(row));
   return { newStudents, alreadyHere: [...alreadyHere], problems, skipped, pairs, questions };
 }

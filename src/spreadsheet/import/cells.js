@@ -126,5 +126,8 @@ export function parseRow(row, academy) {
     unread.push({ field: 'joined', refusal: new Refusal('owesBeforeJoining') });
     values.joined = null;
   }
-  return { ...row, values: faults[0] ? null : values, faults, unread, working: sum?.working };
+  // A leaver does not owe for the months after they left, so a remark's answer may change the sum.
+  const asLeaver = row.remark && { ...row, remark: null, typed: { ...row.typed, status: 'Left' } };
+  const parsed = { values: faults[0] ? null : values, faults, unread, working: sum?.working };
+  return { ...row, ...parsed, ifLeft: asLeaver && parseRow(asLeaver, academy) };
 }
