@@ -7,16 +7,16 @@ import { subjectKey } from '../../src/rules/exams.js';
 import { WAS_ABSENT, marksOutOf } from '../../src/rules/marks.js';
 import { requireRecord } from '../../src/rules/refusal.js';
 
-async function idOf(db, table, name) {
+async function findIdByName(db, table, name) {
   return (await db.first(`SELECT id FROM ${table} WHERE name = ?`, [name]))?.id;
 }
 
 /** The subject's test in that class, set first if the exam or the subject is new. */
 async function findOrSetTest(db, step) {
-  const classId = requireRecord(await idOf(db, 'ClassGroup', step.class));
+  const classId = requireRecord(await findIdByName(db, 'ClassGroup', step.class));
   const subject = { title: step.subject, date: db.today, maxMarks: step.max };
   const examId =
-    (await idOf(db, 'Exam', step.exam)) ??
+    (await findIdByName(db, 'Exam', step.exam)) ??
     (await createExam(db, { name: step.exam, classIds: [classId], subjects: [subject] }));
   const { tests } = await readExam(db, examId);
   const set = tests.find(
@@ -29,7 +29,7 @@ const saveExamPaper = defineWrite(async (db, step) => {
   const test = await findOrSetTest(db, step);
   const typed = {};
   for (const [name, marks] of Object.entries(step.marks ?? {}))
-    typed[requireRecord(await idOf(db, 'Student', name))] =
+    typed[requireRecord(await findIdByName(db, 'Student', name))] =
       marks === 'absent' ? WAS_ABSENT : String(marks ?? '');
   // A maximum is raised before its marks are entered, and lowered after.
   await updateTest(db, test.id, { ...test, maxMarks: Math.max(test.maxMarks, step.max) });

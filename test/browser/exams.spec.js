@@ -87,9 +87,7 @@ for (const language of ['en', 'ur']) {
       );
       expect(cards[index]).toContain(name);
       expect(cards[index]).toMatch(
-        name === 'Zia'
-          ? line('0/200', '— — — —')
-          : line('[A-F]\\+?', ...(rtl ? [2, inClass, 4, overall] : [inClass, 2, overall, 4])),
+        name === 'Zia' ? line('0/200', '— — — —') : line('[A-F]\\+?', inClass, 2, overall, 4),
       );
     }
   });
