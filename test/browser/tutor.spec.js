@@ -2,8 +2,8 @@
 //
 //            Joins   Fee day   March   April   Billed    Paid    Owes
 //   Ayesha  10 Mar        10   3,000   3,000    6,000   5,000   1,000   overdue from 21 April
-//   Bilal   20 Mar        20   1,548   4,000    5,548   1,548   4,000   March is 12/31 of 4,000
-//                              4,548   7,000   11,548   6,548   5,000
+//   Bilal   20 Mar        20   1,500   4,000    5,500   1,500   4,000   March is lowered at admission
+//                              4,500   7,000   11,500   6,500   5,000
 import { createLocale } from '../../src/i18n/locale.js';
 import { TODAY } from '../support/academy.js';
 import { aTutoredStudent, tutorDatabase } from '../support/tutor.js';
@@ -80,10 +80,14 @@ for (const language of ['en', 'ur']) {
       await tick.tap();
       await expect(tick).toBeChecked();
     }
-    async function admits(name, phone, fee, offer) {
+    async function admits(name, phone, fee, firstFee) {
       await press('students.add');
       await type({ 'student.name': name, 'student.phone': phone, 'classes.fee': fee });
-      if (offer) await tap(page, offer);
+      if (firstFee) {
+        const month = monthName('2027-03');
+        await tap(page, t('admission.changeFirst', { month }));
+        await fill(page, { [t('admission.firstFee', { month })]: firstFee });
+      }
       await press('common.save');
       await expect(control(page, t('student.edit'))).toBeVisible();
       await press('common.back');
@@ -102,18 +106,12 @@ for (const language of ['en', 'ur']) {
       await collects(ayesha, 3000);
 
       await on('2027-03-20');
-      const month = monthName('2027-03');
-      await admits(
-        bilal,
-        '0300-0000002',
-        '4000',
-        t('admission.offerPart', { count: 12, month, amount: rupees(1548) }),
-      );
+      await admits(bilal, '0300-0000002', '4000', '1500');
       await teaches(ayesha);
       await teaches(bilal);
       await expect(lessons(2, '2027-03')).toBeVisible();
-      await sees({ due: 4548, collected: 3000, outstanding: 1548 });
-      await collects(bilal, 1548);
+      await sees({ due: 4500, collected: 3000, outstanding: 1500 });
+      await collects(bilal, 1500);
     });
 
     await test.step('April’s fees fall due on each one’s own day', async () => {
@@ -151,7 +149,7 @@ for (const language of ['en', 'ur']) {
       await press('tests.add');
       await type({ 'tests.title': 'Fractions', 'tests.maxMarks': '20' });
       await press('common.save');
-      await fill(page, { [ayesha]: '18' });
+      await fill(page, { [`${t('tests.marks')}: ${ayesha}`]: '18' });
       await press('common.save');
       await open(`${t('resultCards.one')}: ${ayesha}`);
       const { text } = await outbox.nextPdf();

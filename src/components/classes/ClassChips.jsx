@@ -4,12 +4,15 @@ import { ChipRow } from '@/ui/index.js';
 
 const EVERY_CLASS = 0;
 
-export function ClassChips({ classes = [], value, onChange }) {
+export function ClassChips({ classes, value, onChange }) {
   const { t } = useLocale();
-  const options = [{ id: EVERY_CLASS, name: t('classes.all') }, ...classes].map(({ id, name }) => ({
-    value: id,
-    label: name || t('classes.noClass'),
-  }));
+  if (classes?.length === 0) return null;
+  const options = [{ id: EVERY_CLASS, name: t('classes.all') }, ...(classes ?? [])].map(
+    ({ id, name }) => ({
+      value: id,
+      label: name || t('classes.noClass'),
+    }),
+  );
   return (
     <ChipRow
       label={t('classes.one')}

@@ -15,7 +15,7 @@ import { tryParse } from '@/rules/inputs.js';
 import { formatAmount, parseAmount } from '@/rules/money.js';
 import { DISCOUNT_TYPES } from '@/rules/students.js';
 import { useAcademy } from '@/state/database.js';
-import { IconOnlyButton, VStack } from '@/ui/index.js';
+import { IconOnlyButton } from '@/ui/index.js';
 import { ClassesField } from './ClassesField.jsx';
 import { FirstMonthField } from './FirstMonthField.jsx';
 
@@ -32,11 +32,9 @@ export function FeeFields({ form, classes, admitting }) {
   return (
     <>
       {(offered.length > 0 || !tutoring) && <ClassesField form={form} classes={offered} />}
-      <VStack>
-        <MonthlyFeeField form={form} price={price} />
-        {admitting && <FirstMonthField form={form} fee={fee} />}
-      </VStack>
+      <MonthlyFeeField form={form} price={price} />
       {offered.length > 0 && <DiscountFields form={form} type={discountType} />}
+      {admitting && <FirstMonthField form={form} fee={fee} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { TextButton } from '@/components/common/TextButton.jsx';
 import { FormAmount } from '@/components/common/formFields.jsx';
 import { useLocale } from '@/i18n/useLocale.js';
-import { partMonth } from '@/rules/admission.js';
+import { joiningFeeDay, partMonth } from '@/rules/admission.js';
 import { monthOf } from '@/rules/days.js';
 import { formatAmount } from '@/rules/money.js';
 import { useToday } from '@/state/database.js';
@@ -16,8 +16,12 @@ import { useSuggestion } from './useSuggestion.js';
 export function FirstMonthField({ form, fee }) {
   const { t, money, monthName } = useLocale();
   const today = useToday();
-  const [joinDate, firstFee] = useWatch({ control: form.control, name: ['joinDate', 'firstFee'] });
-  const part = fee ? partMonth(fee, joinDate) : null;
+  const [joinDate, feeDay, firstFee] = useWatch({
+    control: form.control,
+    name: ['joinDate', 'feeDay', 'firstFee'],
+  });
+  // Someone who pays on their joining day has a whole month before the next fee.
+  const part = fee && Number(feeDay) !== joiningFeeDay(joinDate) ? partMonth(fee, joinDate) : null;
   const suggestion = fee ? formatAmount(part?.amount ?? fee) : '';
   useSuggestion(form, 'firstFee', suggestion);
 
@@ -29,29 +33,22 @@ export function FirstMonthField({ form, fee }) {
   }, [ahead, setValue]);
 
   const month = monthName(joinDate);
-  const partText =
-    part && t('admission.partMonth', { count: part.days, month, amount: money(part.amount) });
+  const partValues = part && { count: part.days, month, amount: money(part.amount) };
   if (firstFee !== null)
     return (
-      <VStack style={styles.field}>
-        <FormAmount
-          form={form}
-          name="firstFee"
-          label={t('admission.firstFee', { month })}
-          hint={partText}
-        />
-      </VStack>
+      <FormAmount
+        form={form}
+        name="firstFee"
+        label={t('admission.firstFee', { month })}
+        hint={part && t('admission.partMonth', partValues)}
+      />
     );
   if (!fee || ahead) return null;
   return (
     <VStack align="start" style={styles.offer}>
       <TextButton
         icon="create-outline"
-        title={
-          part
-            ? t('admission.offerPart', { count: part.days, month, amount: money(part.amount) })
-            : t('admission.changeFirst', { month })
-        }
+        title={part ? t('admission.offerPart', partValues) : t('admission.changeFirst', { month })}
         onPress={() => setValue('firstFee', suggestion, { shouldDirty: true })}
       />
     </VStack>
@@ -59,6 +56,5 @@ export function FirstMonthField({ form, fee }) {
 }
 
 const styles = StyleSheet.create({
-  field: { marginTop: GAP.md },
-  offer: { marginBottom: -GAP.md },
+  offer: { marginVertical: -GAP.md },
 });

@@ -1,4 +1,5 @@
 // The line over the student form's Save that says what it will bill, from a preview of that write.
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { admitNewStudent } from '@/data/students/admission.js';
 import { updateStudentDetails } from '@/data/students/students.js';
@@ -11,9 +12,21 @@ import { formatBill, formatFeeChange, newDues } from './feeText.js';
 
 const PRICED_BY = ['classIds', 'discountType', 'discountValue', 'agreedFee', 'joinDate'];
 
+// Previews wait in the same queue as Save, so one is not started for every key pressed.
+const TYPING_PAUSE_MS = 200;
+
+/** These fields as they stood when typing last paused. */
 function useFields(form, names) {
   const values = useWatch({ control: form.control, name: names });
-  return Object.fromEntries(names.map((name, index) => [name, values[index]]));
+  const latest = JSON.stringify(
+    Object.fromEntries(names.map((name, index) => [name, values[index]])),
+  );
+  const [settled, setSettled] = useState(latest);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(latest), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [latest]);
+  return JSON.parse(settled);
 }
 
 function EffectLine({ tone, sentences }) {

@@ -49,6 +49,7 @@ export async function readEnrolledIds(db, classId) {
 }
 
 async function parseClassGroup(db, classId, typed) {
+  requireRecord(classId !== NO_CLASS_ID);
   const classGroup = parseInput(classSchema, typed);
   const nameKey = normalizeText(classGroup.name);
   const namesake = await db.first(

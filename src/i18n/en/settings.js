@@ -1,13 +1,13 @@
 // English: the first run and Settings.
 export default {
   onboarding: {
-    promise: 'Fees, attendance and results, all on this phone.',
+    promise: 'Fees, attendance and results,\nall on this phone.',
     begin: 'Get started',
     kind: 'Set up for',
     academy: 'An academy',
     tutor: 'A home tutor',
     wontOpen: 'Your records could not be opened',
-    today: 'Today is {{date}}. If not, correct the phone’s date first.',
+    today: 'Today is {{date}}. If not, fix the phone’s date.',
   },
   academy: {
     title: 'Academy and fees',
