@@ -3,9 +3,14 @@ import { StyleSheet } from 'react-native';
 import { useOpenedIds } from '@/components/messages/MessageButton.jsx';
 import { scoreText, subjectScoreText } from '@/i18n/resultText.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { isTopPosition } from '@/rules/marks.js';
+import { isTopPosition, marksOutOf } from '@/rules/marks.js';
 import { DataGrid, EmptyMessage, GAP, VStack, openSheet } from '@/ui/index.js';
 import { ExamResultSheet } from './ExamResultSheet.jsx';
+
+/** Room for a column's longest text, within reason. */
+function widthFor(texts) {
+  return Math.min(140, 14 + 7.5 * Math.max(7, ...texts.map(({ length }) => length)));
+}
 
 export function ExamResultsGrid({ exam, classes, subjects, students }) {
   const locale = useLocale();
@@ -23,12 +28,19 @@ export function ExamResultsGrid({ exam, classes, subjects, students }) {
 
   const columns = [
     { key: 'position', title: t('exams.position'), width: locale.rtl && several ? 80 : 68 },
-    { key: 'total', title: t('pdf.total'), width: 80 },
+    {
+      key: 'total',
+      title: t('pdf.total'),
+      width: Math.max(
+        80,
+        widthFor(students.map(({ result }) => marksOutOf(result.marks, result.maxMarks))),
+      ),
+    },
     ...subjects.map(({ key, title, maxMarks }) => ({
       key: `subject/${key}`,
       title,
       detail: String(maxMarks),
-      width: Math.min(140, Math.max(62, 12 + 7.5 * title.length)),
+      width: widthFor([title]),
     })),
   ];
   const rows = students.map(({ id, name, fatherName, result }) => {

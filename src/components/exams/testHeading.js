@@ -6,9 +6,9 @@ export function testHeading(test, { t, joinDetails, shortDay }) {
     title: test.title,
     detail: joinDetails(
       test.className,
-      test.examName,
-      !test.examName && shortDay(test.date),
+
       t('tests.outOf', { maxMarks: test.maxMarks }),
+      test.examName ?? shortDay(test.date),
     ),
     actions: [
       {
