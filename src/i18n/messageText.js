@@ -3,8 +3,8 @@
 import { monthOf } from '../rules/days.js';
 import { marksOutOf } from '../rules/marks.js';
 import { fillPlaceholders, withoutBrackets, withoutUnneededPhrases } from '../rules/templates.js';
-import { cleanText } from '../rules/text.js';
 import { accountLines } from './accountLines.js';
+import { plainMoney } from './plainMoney.js';
 
 export function defaultTemplate(kind, { t }) {
   return withoutBrackets(t(`templates.standard.${kind}`));
@@ -46,7 +46,6 @@ function filledIn(body, standard, values, repeated = []) {
 /** `data` come from `readMessageData`. */
 export function messageText(body, data, { locale, academy }) {
   const { kind, students, amount, balance, className } = data;
-  const plainMoney = (sum) => cleanText(locale.money(sum)).replace(/,(?=\d{3})/g, '');
   const values = {
     academy: academy.name,
     student: students.map(({ name }) => name).join(locale.t('common.comma')),
@@ -59,8 +58,8 @@ export function messageText(body, data, { locale, academy }) {
       ),
     month: eachOnce(monthsNamed(data, locale), locale),
     date: locale.date(data.date),
-    amount: amount ? plainMoney(amount) : '',
-    balance: plainMoney(balance),
+    amount: amount ? plainMoney(amount, locale) : '',
+    balance: plainMoney(balance, locale),
     accounts: accountLines(academy, locale)
       .map(({ label, value }) => `${label}: ${value}`)
       .join('\n'),
