@@ -61,7 +61,7 @@ test('one reminder covers the family, and a child who has paid cannot be reminde
     path: '/student/3',
   });
   await expect(control(page, 'Send reminder')).toBeDisabled();
-  await expect(page.getByText('Nothing is owed, so no reminder is needed.')).toBeVisible();
+  await expect(page.getByText('Nothing owed')).toBeVisible();
   await tap(page, /Family owes/);
   await tap(page, 'Send one reminder for the family');
   expect((await outbox.nextMessage()).text).toMatch(/Rs 3000 is due for Ali, Sara .* Rs 6000/);

@@ -1,9 +1,9 @@
 // A student who owes: the amount that a reminder asks for, over their promise or the way to note one.
-import { StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 import { STATUS_TONES } from '@/components/students/StudentListItem.jsx';
 import { useLocale } from '@/i18n/useLocale.js';
 import { balanceStatus } from '@/rules/fees.js';
-import { AppText, GAP, HStack, Touchable, VStack, openSheet } from '@/ui/index.js';
+import { AppText, GAP, HStack, Touchable, VStack, makeStyles, openSheet } from '@/ui/index.js';
 import { ParentListItem } from './ParentListItem.jsx';
 import { usePromiseLabel } from './PromiseButton.jsx';
 import { PromiseSheet } from './PromiseSheet.jsx';
@@ -11,6 +11,7 @@ import { PromiseSheet } from './PromiseSheet.jsx';
 /** Takes ParentListItem's props. The student has `promisedOn` and `remindedOn`. */
 export function OwingRow({ student, ...row }) {
   const { t, money, shortDay } = useLocale();
+  const styles = useStyles();
   const { name, overdue, owes, promisedOn, remindedOn } = student;
   const { title, tone } = usePromiseLabel(promisedOn);
   const amount = money(overdue || owes);
@@ -32,7 +33,7 @@ export function OwingRow({ student, ...row }) {
         <AppText kind="strong" tone={STATUS_TONES[balanceStatus(student)]}>
           {amount}
         </AppText>
-        <AppText kind="small" tone={tone}>
+        <AppText kind="small" tone={tone} style={styles.label}>
           {title}
         </AppText>
       </Touchable>
@@ -40,12 +41,14 @@ export function OwingRow({ student, ...row }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((palette, rtl) => ({
+  // On a phone 'right' already means the side where writing ends.
+  label: { textAlign: rtl && Platform.OS === 'web' ? 'left' : 'right' },
   promise: {
     alignSelf: 'stretch',
     alignItems: 'flex-end',
-    maxWidth: '48%',
+    maxWidth: '42%',
     paddingEnd: GAP.md,
     paddingVertical: GAP.sm,
   },
-});
+}));

@@ -1,7 +1,6 @@
 // What each placeholder says in each kind of message, and the log of openings.
-import fs from 'node:fs';
 import path from 'node:path';
-import { openNodeConnection } from '../../../dev/nodeDatabase.js';
+import { withStartFile } from '../../../dev/replay/start.js';
 import { STEPS } from '../../../dev/replay/steps.js';
 import { createTest, saveTestMarks } from '../../../src/data/exams/tests.js';
 import { updateAccounts } from '../../../src/data/messages/accounts.js';
@@ -286,19 +285,18 @@ test('the log tells one day’s notice from another’s, and when each was last 
   ]);
 });
 
-test('an upgrade from 1.0.0 keeps the owner’s wording, language and log', async () => {
-  const connection = openNodeConnection(
-    fs.readFileSync(path.join(__dirname, '../../cases/released/schema-1.db')),
-  );
-  await connection.run(`UPDATE Academy SET messageLanguage = 'ur'`);
-  const stored = () =>
-    Promise.all(
-      ['messageLanguage FROM Academy', '* FROM Template', '* FROM MessageLog'].map((rows) =>
-        connection.all(`SELECT ${rows}`),
-      ),
-    );
-  const before = await stored();
-  expect(before).not.toContainEqual([]);
-  await upgradeSchema(connection);
-  expect(await stored()).toEqual(before);
-});
+test('an upgrade from 1.0.0 keeps the owner’s wording, language and log', () =>
+  withStartFile(path.join(__dirname, '../../cases/released/schema-1.db'), async (connection) => {
+    await connection.run(`UPDATE Academy SET messageLanguage = 'ur'`);
+    const stored = () =>
+      Promise.all(
+        ['messageLanguage FROM Academy', '* FROM Template', '* FROM MessageLog'].map((rows) =>
+          connection.all(`SELECT ${rows}`),
+        ),
+      );
+    const before = await stored();
+    expect(before).not.toContainEqual([]);
+    await upgradeSchema(connection);
+    expect(await stored()).toEqual(before);
+    await connection.close();
+  }));
