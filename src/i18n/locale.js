@@ -21,7 +21,10 @@ export function createLocale(language, { currency = '', walletA, walletB, today 
   const isolate = (text) =>
     rtl || URDU_LETTER.test(text) ? `\u2068${keepNumbersInOrder(String(text))}\u2069` : text;
 
-  const list = (parts) => parts.map(isolate).join(t('common.comma'));
+  const list = (parts) =>
+    URDU_LETTER.test(parts) || parts.length === 0
+      ? parts.map(isolate).join(t('common.comma'))
+      : isolate(parts.join(', '));
 
   const monthName = (value) => t(`calendar.months.${Number(value.slice(5, 7)) - 1}`);
   const month = (value) => `${monthName(value)} ${value.slice(0, 4)}`;

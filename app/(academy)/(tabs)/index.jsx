@@ -42,10 +42,11 @@ function HomeSections({ home }) {
         <FirstSteps hasClasses={home.hasClasses} />
       )}
       <QuickTiles />
+      <FeesDueToday />
       {home.hasStudents && <TodaysLessons />}
       {home.hasClasses && <TodaysClasses classes={home.classes} />}
       <UnsavedSheetsLine />
-      <FeesDueToday />
+
       <DuePromises />
       <BackupNotice />
       {!home.hasStudents && <CollectedToday {...home} />}

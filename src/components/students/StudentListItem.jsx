@@ -57,8 +57,9 @@ function DetailLine({ text, uncut }) {
   );
   if (!text || !uncut) return text || uncut ? line(text || uncut) : null;
   return (
-    <HStack>
+    <HStack gap="xs">
       {line(text)}
+      {line('·', styles.uncut)}
       {line(uncut, styles.uncut)}
     </HStack>
   );
