@@ -1,6 +1,6 @@
 // The dues list: who owes what, with a number to ring.
 import { MAIN, figureBoxes, pdfTable } from './blocks.js';
-import { A4, onLetterhead } from './letterhead.js';
+import { DENSE_A4, onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
 
 /** Takes what `readDuesList` gives. */
@@ -45,7 +45,7 @@ export function duesListPdf({ students, count, owe, overdue, className }, pdfCon
     reference: joinDetails(...scope),
     named: scope,
     bodies: [body],
-    page: { ...A4, fontSize: 9 },
+    page: DENSE_A4,
     numbered: true,
   });
 }

@@ -16,6 +16,7 @@ import { pdfStyles } from './styles.js';
 
 // Sizes are in points.
 export const A4 = { name: 'A4', width: 595, height: 842, margin: 36, fontSize: 10 };
+export const DENSE_A4 = { ...A4, fontSize: 9 };
 export const A4_LANDSCAPE = {
   name: 'A4 landscape',
   width: 842,

@@ -3,7 +3,7 @@ import { ATTENDANCE_MARKS, attendancePercent } from '../rules/attendance.js';
 import { EXPENSE_CATEGORY_KEYS } from '../rules/expenses.js';
 import { TREND_SERIES, withBars } from '../rules/trend.js';
 import { MAIN, figureBoxes, pdfTable } from './blocks.js';
-import { onLetterhead } from './letterhead.js';
+import { DENSE_A4, onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
 
 function headline(figures, { t, money }) {
@@ -117,6 +117,7 @@ export function monthReportPdf(report, pdfContext) {
     named: [month],
     bodies: [body],
 
+    page: DENSE_A4,
     numbered: true,
   });
 }

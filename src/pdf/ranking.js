@@ -2,7 +2,7 @@
 import { scoreText } from '../i18n/resultText.js';
 import { fullTestTitle, isTopPosition, marksPercent } from '../rules/marks.js';
 import { MAIN, figureBoxes, pdfTable } from './blocks.js';
-import { onLetterhead } from './letterhead.js';
+import { DENSE_A4, onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
 
 /** Takes what `readRanking` gives. */
@@ -44,9 +44,10 @@ export function rankingPdf({ test, students, average }, pdfContext) {
     bodies: [
       [
         figures && figureBoxes(figures),
-        pdfTable(pdfContext, columns, rows, { caption: joinDetails(...scope) }),
+        pdfTable(pdfContext, columns, rows, { grid: true, caption: joinDetails(...scope) }),
       ],
     ],
+    page: DENSE_A4,
     numbered: true,
   });
 }

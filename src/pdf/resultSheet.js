@@ -3,7 +3,7 @@ import { gradeText, scoreText, subjectScoreText } from '../i18n/resultText.js';
 import { monthOf } from '../rules/days.js';
 import { isTopPosition } from '../rules/marks.js';
 import { pdfTable } from './blocks.js';
-import { A4, A4_LANDSCAPE, onLetterhead } from './letterhead.js';
+import { A4_LANDSCAPE, DENSE_A4, onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
 
 const MOST_SUBJECTS_UPRIGHT = 4;
@@ -53,7 +53,7 @@ export function resultSheetPdf({ exam, classes, subjects, students }, pdfContext
     page:
       subjects.length > MOST_SUBJECTS_UPRIGHT
         ? { ...A4_LANDSCAPE, fontSize: subjects.length > 10 ? 7 : 8 }
-        : { ...A4, fontSize: 9 },
+        : DENSE_A4,
     numbered: true,
   });
 }

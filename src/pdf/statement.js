@@ -2,7 +2,7 @@
 import { accountLines } from '../i18n/accountLines.js';
 import { sumBy } from '../lib/lists.js';
 import { MAIN, detailsGrid, figureBoxes, pdfTable, studentDetails } from './blocks.js';
-import { onLetterhead } from './letterhead.js';
+import { DENSE_A4, onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
 
 function particulars({ kind, due, move }, { t, joinDetails, dueName, method }) {
@@ -65,13 +65,14 @@ export function statementPdf({ student, lines }, pdfContext) {
   const body = markup`
     ${detailsGrid(studentDetails(student, locale))}
     ${figureBoxes(figures)}
-    ${pdfTable(pdfContext, columns, [...rows, total], { caption: locale.isolate(student.name) })}
-    ${whereToPay(pdfContext)}`;
+    ${whereToPay(pdfContext)}
+    ${pdfTable(pdfContext, columns, [...rows, total], { caption: locale.isolate(student.name) })}`;
   return onLetterhead(pdfContext, {
     title: t('pdf.statement'),
     reference: t('pdf.upTo', { date: date(today) }),
     named: [student.name, date(today)],
     bodies: [body],
+    page: DENSE_A4,
     numbered: true,
   });
 }

@@ -31,7 +31,7 @@ export function pdfStyles({ page, colour, rtl, numbered, logo }) {
       margin-top: 3pt; padding: ${above + 2}pt 10pt ${pad + 1}pt; background: ${colour}; color: #FFF; }
     h2 { flex: none; font-size: 1.25em; }
     .band p { min-width: 0; font-weight: 700; text-align: end; }
-    h3 { margin: ${3 * above}pt 0 ${pad - 8}pt; color: ${colour}; font-size: 1.1em; break-after: avoid; }
+    h3 { padding-top: ${3 * above}pt; margin-bottom: ${pad - 8}pt; color: ${colour}; font-size: 1.1em; break-after: avoid; }
     dt, .aside { color: #475569; font-size: .9em; font-weight: 400; }
     dd { min-width: 0; font-weight: 700; }
     p.aside { margin-top: ${above}pt; break-before: avoid; }

@@ -48,19 +48,6 @@ export async function readExamResult(db, which, studentId) {
   return { exam, student: requireRecord(students.find(({ id }) => id === studentId)) };
 }
 
-/** Every student's total in every exam, oldest exam first. */
-export async function readExamExport(db) {
-  const rows = [];
-  for (const { id } of await db.all('SELECT id FROM Exam ORDER BY id')) {
-    const { exam, students } = await readExamResults(db, { examId: id });
-    for (const { result, name, fatherName, rollNo, remark } of students) {
-      const { scores, ...total } = result;
-      rows.push({ ...total, examName: exam.name, name, fatherName, rollNo, remark });
-    }
-  }
-  return rows;
-}
-
 /** A blank removes it. */
 export const saveExamRemark = defineWrite(async (db, examId, studentId, typed) => {
   const { text } = parseInput(remarkSchema, typed);

@@ -4,11 +4,7 @@ import path from 'node:path';
 import { describeExams } from '../../../dev/replay/exams.js';
 import { replayFile } from '../../../dev/replay/history.js';
 import { seededRandom } from '../../../dev/sample/random.js';
-import {
-  readExamExport,
-  readExamResult,
-  readExamResults,
-} from '../../../src/data/exams/examResults.js';
+import { readExamResult, readExamResults } from '../../../src/data/exams/examResults.js';
 import { saveGradeBands } from '../../../src/data/exams/gradeBands.js';
 import { readResultSummary } from '../../../src/data/exams/resultSummary.js';
 import { readStudentResults } from '../../../src/data/exams/studentResults.js';
@@ -100,8 +96,14 @@ describe('grade bands', () => {
   test('are the owner’s, typed in any order', async () => {
     const gate = await examDatabase();
     await gate.write(saveGradeBands, bands(['Pass', '۵۰'], ['Merit', '80'], ['Fail', '0']));
-    const rows = await gate.read(readExamExport);
-    expect(rows.map(({ grade }) => grade)).toEqual(['Merit', 'Pass', 'Pass', 'Fail', null]);
+    const { students } = await gate.read(readExamResults, { examId: 1 });
+    expect(students.map(({ result }) => result.grade)).toEqual([
+      'Merit',
+      'Pass',
+      'Pass',
+      'Fail',
+      null,
+    ]);
   });
 
   test.each([
