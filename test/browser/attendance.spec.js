@@ -1,5 +1,5 @@
 // Registers, marks and rankings in Chromium.
-import { CARTOON_COUNT } from '../../src/rules/students.js';
+import { CARTOON_COUNT } from '../../src/rules/cartoons.js';
 import { aClass, aStudent, databaseAfter } from '../support/academy.js';
 import {
   control,
@@ -54,7 +54,7 @@ test('Acceptance 12: with the network off everything saves, and no other host is
 
   await tap(page, 'Add student');
   await fill(page, { Name: 'Ali' });
-  await tap(page, 'A', 'checkbox');
+  await tap(page, 'A · Rs 2,000', 'checkbox');
   await tap(page, 'Save');
   await expectFigure(page, 'Owes Rs 2,000');
   await tap(page, 'Add payment');
