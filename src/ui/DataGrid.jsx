@@ -8,6 +8,7 @@ import { GAP, TOUCH_TARGET } from './tokens.js';
 
 const ROW_HEIGHT = 56;
 const NAME_WIDTH = 132;
+const LETTER_WIDTH = 8;
 // Rows are drawn this many at a time, and as many again beyond each edge of the screen.
 const BATCH = 5;
 
@@ -44,7 +45,7 @@ export function DataGrid({ label, corner, columns, rows, fromEnd }) {
         </Animated.View>
         <View style={space}>
           {drawn.map((row) => (
-            <GridName key={row.key} row={row} size={sizes.row} />
+            <GridName key={row.key} row={row} size={sizes.row} letters={sizes.letters} />
           ))}
         </View>
       </View>
@@ -77,10 +78,12 @@ export function GridControls({ children }) {
 }
 
 function sizesOf(columns, scale) {
+  const nameWidth = NAME_WIDTH * Math.min(scale, 1.15);
   return {
     heading: { height: Math.round(TOUCH_TARGET * scale) },
     row: { height: Math.round(ROW_HEIGHT * scale) },
-    names: { width: NAME_WIDTH * Math.min(scale, 1.15) },
+    names: { width: nameWidth },
+    letters: nameWidth / (LETTER_WIDTH * scale),
     columns: columns.map(({ width = TOUCH_TARGET }) => ({ width: width * scale, flexGrow: 1 })),
   };
 }

@@ -6,8 +6,6 @@ import { Touchable } from './buttons.jsx';
 import { makeStyles } from './theme.jsx';
 import { GAP } from './tokens.js';
 
-const LETTERS_ON_A_LINE = 16;
-
 export function GridHeading({ title, detail, marked, corner, size }) {
   const styles = useStyles();
   return (
@@ -25,20 +23,21 @@ export function GridHeading({ title, detail, marked, corner, size }) {
 }
 
 /** A name as one line or two. The second is filled first, since names differ most at their ends. */
-function nameLines(name) {
+function nameLines(name, letters) {
   const words = name.split(' ');
   let end = words.pop();
-  while (words.length > 0 && `${words.at(-1)} ${end}`.length <= LETTERS_ON_A_LINE)
+  while (words.length > 0 && `${words.at(-1)} ${end}`.length <= letters)
     end = `${words.pop()} ${end}`;
   return words.length > 0 ? [words.join(' '), end] : [end];
 }
 
-export function GridName({ row: { title, detail, tone, onPress }, size }) {
+/** About so many `letters` fit on a line. */
+export function GridName({ row: { title, detail, tone, onPress }, size, letters }) {
   const styles = useStyles();
   const tight = (text) => (scriptOf(text) === 'latin' ? styles.tight : styles.tightUrdu);
   return (
     <GridBox onPress={onPress} style={[styles.box, styles.inset, size]}>
-      {nameLines(title).map((line, index) => (
+      {nameLines(title, letters).map((line, index) => (
         <AppText key={index} kind="small" lines={1} style={tight(line)}>
           {line}
         </AppText>

@@ -1,5 +1,5 @@
 // A register being taken. A tap redraws its own row and the counts, and nothing else.
-import { router, useNavigationContainerRef } from 'expo-router';
+import { router, useNavigation, useNavigationContainerRef } from 'expo-router';
 import { DayStepper } from '@/components/common/DayStepper.jsx';
 import { DraftPage, saveDraftedSheet } from '@/components/common/DraftPage.jsx';
 import { TextButton } from '@/components/common/TextButton.jsx';
@@ -26,7 +26,8 @@ function marksOf(students, changes) {
 
 export function RegisterForm({ classGroup, date, saved, students, onDate }) {
   const { t, joinDetails, longDay } = useLocale();
-  const navigation = useNavigationContainerRef();
+  const navigation = useNavigation();
+  const routes = useNavigationContainerRef();
   const draft = useSheetDraft(registerDraftName(classGroup, date));
   const absentees = { pathname: '/absentees', params: { classId: classGroup.id, date } };
 
@@ -38,7 +39,7 @@ export function RegisterForm({ classGroup, date, saved, students, onDate }) {
 
   async function undo({ before }) {
     await runWrite(saveRegister, classGroup.id, date, before);
-    if (navigation.getCurrentRoute().name === 'absentees') goBack();
+    if (routes.getCurrentRoute().name === 'absentees') goBack();
   }
 
   async function changeDay(day) {
@@ -64,10 +65,12 @@ export function RegisterForm({ classGroup, date, saved, students, onDate }) {
     return draft.change(Object.fromEntries(group.map(({ id }) => [id, 'present'])));
   }
 
+  // A move can be undone after this screen has closed.
+  const onMoved = (day) => navigation.isFocused() && onDate(day);
   const menu = {
     icon: 'ellipsis-vertical',
     label: t('common.moreActions'),
-    onPress: () => openSheet(RegisterMenu, { classGroup, date, draft, onMoved: onDate }),
+    onPress: () => openSheet(RegisterMenu, { classGroup, date, draft, onMoved }),
   };
 
   return (

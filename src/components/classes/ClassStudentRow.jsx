@@ -61,7 +61,7 @@ function StudentName({ student: { name, status, rollNo, fatherName } }) {
   );
   if (rollNo && status !== 'left' && name.length > LONG_NAME[script])
     return (
-      <AppText grow style={styles[script]}>
+      <AppText grow style={[styles[script], styles.sans]}>
         {nameText}{' '}
         <AppText kind="secondary" style={styles.detail}>
           {isolate(detail.replace(/ /g, '\u00A0'))}
@@ -106,5 +106,6 @@ const styles = StyleSheet.create({
   under: { justifyContent: 'flex-end' },
   latin: { fontSize: 14, lineHeight: 16 },
   urdu: { fontSize: 15, lineHeight: 23 },
+  sans: { fontFamily: 'System' },
   detail: { fontSize: 12, lineHeight: 18 },
 });

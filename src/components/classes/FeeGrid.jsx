@@ -37,20 +37,17 @@ function openFee({ studentId, feeMonthId }) {
 }
 
 /** The class's part of a fee over its status, or over the whole part if only some is paid. */
-function cellOf(fee, name, { t, list, money, month }) {
+function cellOf(fee, name, { t, list, month }) {
   const { status, amount: due, paid } = fee;
   const partial = status === 'partial';
   const word = t(`status.${status}`);
+  const text = due > 0 ? formatAmount(partial ? paid : due) : '—';
+  const detail = partial ? t('grids.outOf', { amount: formatAmount(due) }) : word;
   return {
-    text: due > 0 ? formatAmount(partial ? paid : due) : '—',
-    detail: partial ? t('grids.outOf', { amount: formatAmount(due) }) : word,
+    text,
+    detail,
     tone: fee.overdue ? 'bad' : STATUS_TONES[status],
-    label: list([
-      name,
-      month(fee.month),
-      word,
-      t('fees.paidOf', { paid: money(paid), amount: money(due) }),
-    ]),
+    label: list([name, month(fee.month), `${text} ${detail}`]),
     onPress: () => openFee(fee),
   };
 }

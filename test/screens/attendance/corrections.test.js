@@ -1,5 +1,6 @@
 // Putting a register right, and never losing what was tapped, through the real routes.
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { readAttendanceBetween, saveRegister } from '../../../src/data/attendance/registers.js';
 import { createTest } from '../../../src/data/exams/tests.js';
 import { refreshScreens, runRead } from '../../../src/state/database.js';
@@ -208,4 +209,15 @@ test('a register being taken stays on its own day at midnight', async () => {
   await tap('Save');
   await expectText('Saved');
   expect(await savedMarks()).toEqual(['10 1 present', '10 2 leave', '10 3 present']);
+});
+
+test('two taps that reach a busy phone together open one register', async () => {
+  await openClass('/');
+  const link = await find('Not marked');
+  await act(async () => {
+    for (const pageX of [100, 104]) fireEvent.press(link, { nativeEvent: { pageX, pageY: 400 } });
+  });
+  await tap('Back');
+  await expectGone('All present');
+  expect(router.canGoBack()).toBe(false);
 });

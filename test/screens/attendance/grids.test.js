@@ -31,11 +31,12 @@ test('a cell of the month opens its register, and shows the correction', async (
 
 test('a cell of the year opens its fee, and shows the waiver', async () => {
   await openClass('/fee-grid?classId=1');
-  await find(/^Ali, March 2027, Partial/);
-  await tap(/^Hira, February 2027, Overdue/);
+  await find('Ali, March 2027, 500 of 2,000');
+  await tap('Hira, February 2027, 2,000 Overdue');
   await tap(/^Waive/);
-  await tap('Waive');
-  await find(/^Hira, February 2027, Waived/);
+  await expectText('Reason (optional)');
+  await tap('Waive this month');
+  await find('Hira, February 2027, — Waived');
 });
 
 test('a student who missed three lessons can be called, messaged and marked left', async () => {
