@@ -1,14 +1,14 @@
 // Moves the students ticked to another class, showing first what each will pay.
 import { useState } from 'react';
 import { FormSheet } from '@/components/common/FormSheet.jsx';
-import { ReadResult, ReadSheet } from '@/components/common/ReadResult.jsx';
-import { LedgerChanges } from '@/components/fees/LedgerChanges.jsx';
+import { ReadSheet } from '@/components/common/ReadResult.jsx';
 import { moveToClass } from '@/data/classes/classActions.js';
 import { readClasses } from '@/data/classes/classes.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { runWrite, useToday } from '@/state/database.js';
+import { runWrite } from '@/state/database.js';
 import { usePreview, useRead } from '@/state/useRead.js';
-import { ListGroup, ListItem, Notice, PickerField, SheetFrame } from '@/ui/index.js';
+import { Notice, PickerField, SheetFrame } from '@/ui/index.js';
+import { ClassChangePreview } from './ClassChangePreview.jsx';
 
 export function MoveSheet({ classGroup, students, onSaved }) {
   const { t } = useLocale();
@@ -31,8 +31,7 @@ export function MoveSheet({ classGroup, students, onSaved }) {
 }
 
 function MoveChoice({ classGroup, students, options, onSaved }) {
-  const { t, money, monthName, who } = useLocale();
-  const month = monthName(useToday());
+  const { t, who } = useLocale();
   const [toClassId, setToClassId] = useState(options[0].value);
   const [thisMonth, setThisMonth] = useState(false);
   const wanted = {
@@ -42,11 +41,6 @@ function MoveChoice({ classGroup, students, options, onSaved }) {
     studentIds: students.map(({ id }) => id),
   };
   const preview = usePreview(moveToClass, wanted);
-
-  function describeFee({ plan }) {
-    const [from, to] = [plan?.before, plan?.after].map((each) => each?.monthlyFee ?? 0);
-    return from === to ? t('move.sameFee') : t('move.newFee', { from: money(from), to: money(to) });
-  }
 
   return (
     <FormSheet
@@ -65,18 +59,7 @@ function MoveChoice({ classGroup, students, options, onSaved }) {
             value={toClassId}
             onChange={setToClassId}
           />
-          {preview.data?.result.length > 0 && (
-            <ListGroup>
-              <ListItem
-                title={t('reprice.now', { month })}
-                ticked={thisMonth}
-                onPress={() => setThisMonth(!thisMonth)}
-              />
-            </ListGroup>
-          )}
-          <ReadResult result={preview}>
-            {(changes) => <LedgerChanges students={changes.students} lead={describeFee} />}
-          </ReadResult>
+          <ClassChangePreview preview={preview} thisMonth={thisMonth} onThisMonth={setThisMonth} />
         </>
       )}
     </FormSheet>
