@@ -56,8 +56,9 @@ test.each(Object.keys(SOURCES))(
     await upgradeSchema(rebuilt, { migrations: [...MIGRATIONS, rebuildStudent] });
     const rows = await everyRow(rebuilt);
     expect(Object.keys(released).filter((table) => released[table].length === 0)).toEqual([]);
-    // A running total that schema 2 no longer keeps.
+    // A running total that schema 2 no longer keeps, and a key that it works out again.
     released.Payment.forEach((payment) => delete payment.ownMonth);
+    released.Student.forEach((student) => delete student.searchKey);
     expect(rows).toMatchObject(released);
     expect(rows).toEqual({
       ...(await everyRow(plain)),

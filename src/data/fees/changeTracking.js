@@ -14,6 +14,8 @@ const OF_DUES = 'feeMonthId IN TheirDue';
 // In the order in which rows can be put back. `updated` rows are changed in place, because others
 // refer to them. `derived` columns are kept by triggers.
 const TABLES = Object.entries({
+  // Only compared: a student must not go back to a class that has changed or gone since.
+  ClassGroup: { where: 'true', key: 'id', values: 'monthlyFee active deleted', updated: true },
   Student: { where: `id ${THEIRS}`, key: 'id', values: 'status leftDate', updated: true },
   FeePlan: {
     where: `id ${THEIRS}`,

@@ -3,6 +3,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { openNodeConnection } from '../../../dev/nodeDatabase.js';
 import { replayHistory } from '../../../dev/replay/history.js';
+import { REFERENCE_STEPS } from '../../support/reference/steps.js';
+import { referenceLedgers } from '../../support/referenceLedger.js';
 
 const folder = path.join(__dirname, '../../cases/ledger');
 const histories = fs
@@ -19,3 +21,10 @@ describe.each([
     expect(await replayHistory(history, connection)).toEqual(history.expect);
   });
 });
+
+test.each(histories.filter(({ steps }) => steps.every((step) => step.do in REFERENCE_STEPS)))(
+  'the reference ledger agrees: $title',
+  (history) => {
+    expect(referenceLedgers(history)).toEqual(history.expect);
+  },
+);

@@ -1,16 +1,21 @@
 // Receipts, family payments and refunds.
 import { updateDueAmount } from '../../../src/data/fees/dues.js';
-import { waiveDue } from '../../../src/data/fees/waivers.js';
+import { undoWaiver, waiveDue } from '../../../src/data/fees/waivers.js';
 import { readStudentHistory } from '../../../src/data/history/history.js';
 import { readCollection } from '../../../src/data/payments/collection.js';
-import { correctPayment, deletePayment } from '../../../src/data/payments/corrections.js';
+import {
+  correctPayment,
+  deletePayment,
+  readCancelledReceipt,
+} from '../../../src/data/payments/corrections.js';
 import { createPayment } from '../../../src/data/payments/payments.js';
 import { readReceipt } from '../../../src/data/payments/receipts.js';
-import { deleteRefund } from '../../../src/data/payments/refunds.js';
+import { correctRefund, createRefund, deleteRefund } from '../../../src/data/payments/refunds.js';
 import { updateAcademy } from '../../../src/data/settings/academy.js';
 import { deleteStudent } from '../../../src/data/students/deleteStudent.js';
 import { readFamily, updateNotSibling } from '../../../src/data/students/families.js';
 import { TODAY, aClass, aPayment, aStudent, databaseAfter } from '../../support/academy.js';
+import { accountOf, linesOf } from '../../support/ledgers.js';
 
 const ALI = [aClass(), aStudent('Ali')];
 const PHONE = { phone: '0300-0000001' };
@@ -29,13 +34,17 @@ describe('receipts', () => {
     });
   });
 
-  test('the next number can be raised to follow a paper book, and never lowered', async () => {
+  test('the next number can follow a paper book, and be lowered as far as one past the last issued', async () => {
     const gate = await databaseAfter(ALI);
     await gate.write(updateAcademy, { nextReceiptNo: '۵۰۱' });
-    await expect(gate.write(updateAcademy, { nextReceiptNo: 500 })).rejects.toMatchObject({
+    expect(await gate.write(createPayment, [1], { amount: 100 })).toBe(501);
+    await gate.write(deletePayment, 501);
+    await gate.write(updateAcademy, { nextReceiptNo: 50_002 });
+    await expect(gate.write(updateAcademy, { nextReceiptNo: 501 })).rejects.toMatchObject({
       code: 'receiptLowered',
     });
-    expect(await gate.write(createPayment, [1], { amount: 100 })).toBe(501);
+    await gate.write(updateAcademy, { nextReceiptNo: 502 });
+    expect(await gate.write(createPayment, [1], { amount: 100 })).toBe(502);
   });
 });
 
@@ -94,3 +103,95 @@ test('deleting a refund frees its payment, and the history explains the missing 
     { kind: 'refunded', after: 60_000 },
   ]);
 });
+
+describe('1,500 paid of 2,000, with the rest waived', () => {
+  const SETTLED = [
+    ...FAMILY,
+    aPayment('Ali', 1500),
+    { do: 'waive', student: 'Ali', month: '2027-03' },
+  ];
+
+  test('deleted and taken again, is held by the month', async () => {
+    const gate = await databaseAfter([
+      ...SETTLED,
+      { do: 'deleteReceipt', receipt: 1 },
+      aPayment('Ali', 1500),
+    ]);
+    expect(await accountOf(gate)).toMatchObject({
+      lines: ['2027-03 1500/2000 partial'],
+      credit: 0,
+    });
+  });
+
+  test.each([
+    [{ amount: 1200 }, { lines: ['2027-03 1200/1500 partial'], credit: 0 }],
+    [{ amount: 1800 }, { lines: ['2027-03 1500/2000 waived'], credit: 300 }],
+    [{ studentIds: [2] }, { lines: ['2027-03 0/1500 pending'], credit: 0 }],
+  ])(
+    'corrected to %j, gets a new receipt and keeps the 500 waived',
+    async (correction, account) => {
+      const gate = await databaseAfter(SETTLED);
+      expect(await gate.write(correctPayment, 1, correction)).toMatchObject({ receiptNo: 2 });
+      expect(await accountOf(gate)).toMatchObject(account);
+      expect(await gate.read(readCancelledReceipt, 1)).toMatchObject({
+        amount: 150_000,
+        replacedBy: 2,
+      });
+      await gate.write(undoWaiver, 1);
+      expect(await linesOf(gate)).toEqual([expect.stringMatching(/\/2000 (partial|pending)/)]);
+    },
+  );
+});
+
+describe('refunds', () => {
+  const ADVANCES = [
+    ...ALI,
+    aPayment('Ali', 2500, { date: '2027-03-02' }),
+    aPayment('Ali', 700, { date: '2027-03-08' }),
+  ];
+
+  test.each([
+    ['the highest receipt', TODAY, 2, 1],
+    ['a payment dated no later', '2027-03-07', 1, 2],
+  ])('one comes out of %s', async (title, date, pinned, free) => {
+    const gate = await databaseAfter([
+      ...ADVANCES,
+      { do: 'refund', student: 'Ali', amount: 400, date },
+    ]);
+    await expect(gate.write(deletePayment, pinned)).rejects.toMatchObject({ code: 'fundedRefund' });
+    await gate.write(deletePayment, free);
+  });
+
+  test('one cannot be dated before its advance, nor the advance after it', async () => {
+    const gate = await databaseAfter(ADVANCES);
+    const early = { amount: 400, date: '2027-02-20' };
+    await expect(gate.write(createRefund, 1, early)).rejects.toMatchObject({
+      code: 'refundBeforePayment',
+    });
+    const id = await gate.write(createRefund, 1, { amount: 400, date: '2027-03-04' });
+    await expect(gate.write(correctRefund, id, early)).rejects.toMatchObject({
+      code: 'refundBeforePayment',
+    });
+    await expect(gate.write(correctPayment, 1, { date: '2027-03-05' })).rejects.toMatchObject({
+      code: 'datedAfterRefund',
+    });
+    await gate.write(correctPayment, 1, { date: '2027-03-04' });
+  });
+
+  test('lowering one pays what has been billed since', async () => {
+    const gate = await databaseAfter([...ADVANCES, { do: 'refund', student: 'Ali', amount: 1200 }]);
+    gate.today = '2027-04-02';
+    await gate.write(correctRefund, 1, { amount: 200, date: TODAY });
+    expect(await linesOf(gate)).toEqual(['2027-03 2000/2000 paid', '2027-04 1000/2000 partial']);
+  });
+});
+
+test.each([{ walletA: 'cash' }, { walletB: 'نقد' }, { walletB: 'jazzcash' }])(
+  'no two methods can have one name: %j',
+  async (names) => {
+    const gate = await databaseAfter(ALI);
+    await expect(gate.write(updateAcademy, names)).rejects.toMatchObject({
+      code: 'methodNameTaken',
+    });
+  },
+);
