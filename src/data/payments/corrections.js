@@ -171,11 +171,12 @@ export const correctPayment = defineWrite(async (db, receiptNo, { studentIds, ..
 });
 
 /** A cancelled receipt: what it was for, and when and why it went. */
-export function readCancelledReceipt(db, receiptNo) {
-  return db.first(
+export async function readCancelledReceipt(db, receiptNo) {
+  const receipt = await db.first(
     `SELECT receiptNo, sum(amount) AS amount, method, date, cancelledOn, reason, replacedBy,
-       count(studentId) = 0 AS studentDeleted
+       count(studentId) = 0 AS studentDeleted, json_group_array(studentName) AS names
      FROM CancelledPayment WHERE receiptNo = ?`,
     [receiptNo],
   );
+  return { ...receipt, names: JSON.parse(receipt.names) };
 }
