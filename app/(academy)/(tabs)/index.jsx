@@ -22,8 +22,11 @@ export default function HomeScreen() {
   const { t, weekday, dayAndMonth } = useLocale();
   const today = useToday();
   const name = useDatabase((state) => state.academy.name);
+  // A date in doubt is not shown, or the owner would copy it when asked to type today's.
+  const inDoubt = useDatabase((state) => state.dateUnconfirmed);
+  const day = inDoubt ? undefined : weekday(today) + t('common.comma') + dayAndMonth(today);
   return (
-    <PageFrame tab title={name} detail={weekday(today) + t('common.comma') + dayAndMonth(today)}>
+    <PageFrame tab title={name} detail={day}>
       <ScrollBody>
         <ClockNotice />
         <ReadResult result={useRead(readHome)}>{(home) => <HomeSections home={home} />}</ReadResult>
