@@ -23,3 +23,8 @@ export function subjectScoreText({ scores }, subject, locale) {
   const plain = marks !== null && test.maxMarks === subject.maxMarks;
   return plain ? formatMarks(marks) : scoreText(marks, test.maxMarks, locale);
 }
+
+/** For `t`: "Class average" and its like lose the word "class" where the students have none. */
+export function classWording({ className }) {
+  return className ? {} : { context: 'noClass' };
+}

@@ -6,7 +6,8 @@ import { markup } from './markup.js';
 /** Takes what `readDuesList` gives. */
 export function duesListPdf({ students, count, owe, overdue, className }, pdfContext) {
   const { t, isolate, ltr, list, joinDetails, money, date } = pdfContext.locale;
-  const scope = [className ?? t('classes.all'), date(pdfContext.today)];
+  const inClasses = students.some(({ classNames }) => classNames.length > 0);
+  const scope = [className ?? (inClasses && t('classes.all')), date(pdfContext.today)];
   const figures = [
     [t('tabs.students'), count],
     [t('status.overdue'), money(overdue)],
@@ -16,7 +17,7 @@ export function duesListPdf({ students, count, owe, overdue, className }, pdfCon
     { title: t('pdf.serial'), width: 6 },
     { title: t('student.name') },
     { title: t('student.father'), width: 16 },
-    { title: t('classes.one'), width: 19 },
+    { title: t('classes.one'), width: 19, optional: true },
     { title: t('student.phone'), width: 15 },
     { title: t('status.overdue'), width: 13, figure: true },
     { title: t('fees.owed'), width: 13, figure: true },

@@ -1,5 +1,5 @@
 // An exam's result cards, each student's on a sheet of its own.
-import { gradeText, positionAmong, scoreText } from '../i18n/resultText.js';
+import { classWording, gradeText, positionAmong, scoreText } from '../i18n/resultText.js';
 import { monthOf } from '../rules/days.js';
 import { classesOf } from '../rules/exams.js';
 import { gradeOf } from '../rules/grades.js';
@@ -17,15 +17,19 @@ function cardPage(subjects, { rtl }) {
   return { ...A4, margin: 30, fontSize: Math.round(fontSize * 10) / 10 };
 }
 
-function subjectsTable({ scores }, { averages, bands }, pdfContext) {
+function subjectsTable(result, { averages, bands }, pdfContext) {
   const { locale } = pdfContext;
   const { t, isolate } = locale;
   const titles = ['tests.marks', 'exams.grade', 'tests.average', 'tests.highest'];
   const columns = [
     { title: t('exams.subject') },
-    ...titles.map((title) => ({ title: t(title), width: 17, centered: true })),
+    ...titles.map((title) => ({
+      title: t(title, classWording(result)),
+      width: 17,
+      centered: true,
+    })),
   ];
-  const rows = scores.map(({ test, marks }) => {
+  const rows = result.scores.map(({ test, marks }) => {
     const average = averages.get(test);
     return {
       cells: [
@@ -50,7 +54,7 @@ function totalBoxes(result, severalClasses, locale) {
     [t('pdf.total'), scoreText(marks, maxMarks, locale)],
     [t('pdf.percentage'), percent(result.percent)],
     [t('exams.grade'), gradeText(grade, locale)],
-    [t('exams.inClass'), positionAmong(position, sat, locale), MAIN],
+    [t('exams.inClass', classWording(result)), positionAmong(position, sat, locale), MAIN],
     severalClasses && [t('exams.overall'), positionAmong(overall, satOverall, locale), MAIN],
   ];
   return figureBoxes(figures.filter(Boolean));

@@ -108,7 +108,7 @@ export function monthReportPdf(report, pdfContext) {
     headline(report.figures, locale),
     breakdownTable(report, pdfContext),
     trendChart(report.trend, locale),
-    report.feesByClass.length > 0 && classFeesTable(report, pdfContext),
+    report.feesByClass.some(({ classId }) => classId) && classFeesTable(report, pdfContext),
     attended.length > 0 && classAttendance(attended, pdfContext),
   ];
   return onLetterhead(pdfContext, {

@@ -1,5 +1,5 @@
 // A single test's ranking.
-import { scoreText } from '../i18n/resultText.js';
+import { classWording, scoreText } from '../i18n/resultText.js';
 import { fullTestTitle, isTopPosition, marksPercent } from '../rules/marks.js';
 import { MAIN, figureBoxes, pdfTable } from './blocks.js';
 import { DENSE_A4, onLetterhead } from './letterhead.js';
@@ -33,8 +33,8 @@ export function rankingPdf({ test, students, average }, pdfContext) {
     }));
   const figures = average && [
     [t('tabs.students'), rows.length],
-    [t('tests.average'), score(average.marks)],
-    [t('tests.highest'), score(average.highest), MAIN],
+    [t('tests.average', classWording(test)), score(average.marks)],
+    [t('tests.highest', classWording(test)), score(average.highest), MAIN],
   ];
   const scope = [fullTestTitle(test), test.className];
   return onLetterhead(pdfContext, {

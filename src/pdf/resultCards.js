@@ -1,5 +1,5 @@
 // Result cards for one test or for the tests of a period, each student's on a sheet of its own.
-import { gradeText, positionAmong, scoreText } from '../i18n/resultText.js';
+import { classWording, gradeText, positionAmong, scoreText } from '../i18n/resultText.js';
 import { sumBy } from '../lib/lists.js';
 import { gradeOf } from '../rules/grades.js';
 import { fullTestTitle, marksPercent } from '../rules/marks.js';
@@ -26,8 +26,8 @@ function oneTest({ student, results: [result] }, { average, bands }, pdfContext)
     [t('exams.position'), positionAmong(rank, sat, locale), MAIN],
   ];
   const ofClass = average && [
-    [t('tests.average'), scoreText(average.marks, maxMarks, locale)],
-    [t('tests.highest'), scoreText(average.highest, maxMarks, locale)],
+    [t('tests.average', classWording(result)), scoreText(average.marks, maxMarks, locale)],
+    [t('tests.highest', classWording(result)), scoreText(average.highest, maxMarks, locale)],
   ];
   return markup`
     ${cardHolder({ ...student, classNames: [className] }, pdfContext, about)}

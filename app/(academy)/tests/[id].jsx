@@ -10,6 +10,7 @@ import { testHeading } from '@/components/exams/testHeading.js';
 import { goToMarks } from '@/components/exams/testRoutes.js';
 import { useOpenedIds } from '@/components/messages/MessageButton.jsx';
 import { readRanking } from '@/data/exams/tests.js';
+import { classWording } from '@/i18n/resultText.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { fullTestTitle, marksOutOf } from '@/rules/marks.js';
 import { messagePhone } from '@/rules/recipients.js';
@@ -88,10 +89,10 @@ function AverageCard({ test, average }) {
   return (
     <Surface>
       <HStack spread wrap>
-        <FigureText kind="heading" label={t('tests.average')} value={shown} />
+        <FigureText kind="heading" label={t('tests.average', classWording(test))} value={shown} />
         <AppButton kind="outline" title={t('tests.editMarks')} onPress={() => goToMarks(test.id)} />
       </HStack>
-      <PercentBar label={t('tests.average')} percent={average?.percent ?? 0} />
+      <PercentBar label={t('tests.average', classWording(test))} percent={average?.percent ?? 0} />
     </Surface>
   );
 }

@@ -7,7 +7,7 @@ import { PhoneHint } from '@/components/messages/PhoneHint.jsx';
 import { useMessageButton } from '@/components/messages/useMessageButton.js';
 import { StudentAvatar } from '@/components/students/StudentAvatar.jsx';
 import { readExamResult, saveExamRemark } from '@/data/exams/examResults.js';
-import { positionAmong, scoreText } from '@/i18n/resultText.js';
+import { classWording, positionAmong, scoreText } from '@/i18n/resultText.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { remarkSchema } from '@/rules/exams.js';
 import { runWrite } from '@/state/database.js';
@@ -68,7 +68,7 @@ function ExamResultForm({ exam, student }) {
           value={joinDetails(result.grade, percent(result.percent))}
         />
         <FigureText
-          label={t('exams.inClass')}
+          label={t('exams.inClass', classWording(result))}
           value={positionAmong(result.position, result.sat, locale)}
         />
       </FigureGroup>
