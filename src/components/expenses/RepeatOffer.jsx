@@ -12,6 +12,7 @@ import { tryParse } from '@/rules/inputs.js';
 import { formatAmount, parseAmount } from '@/rules/money.js';
 import { runWrite, useToday } from '@/state/database.js';
 import {
+  AppIcon,
   AppText,
   GAP,
   HStack,
@@ -19,6 +20,7 @@ import {
   ListGroup,
   ListItem,
   SheetFrame,
+  Touchable,
   VStack,
   closeSheet,
   openSheet,
@@ -96,14 +98,26 @@ function RepeatRow({ form, name, expense }) {
   return (
     <>
       <HStack gap="none">
-        <VStack grow>
-          <ListItem
-            title={category}
-            detail={joinDetails(expense.note, method(expense.method))}
-            ticked={ticked.value}
-            onPress={() => ticked.onChange(!ticked.value)}
-          />
-        </VStack>
+        <Touchable
+          role="checkbox"
+          aria-checked={ticked.value}
+          onPress={() => ticked.onChange(!ticked.value)}
+          style={styles.tick}
+        >
+          <HStack gap="md">
+            <AppIcon
+              name={ticked.value ? 'checkbox' : 'square-outline'}
+              size={24}
+              tone={ticked.value ? 'brand' : 'secondary'}
+            />
+            <VStack grow>
+              <AppText kind="strong">{category}</AppText>
+              <AppText kind="secondary">
+                {joinDetails(expense.note, method(expense.method))}
+              </AppText>
+            </VStack>
+          </HStack>
+        </Touchable>
         {ticked.value && (
           <InputBox
             ref={ref}
@@ -127,6 +141,7 @@ function RepeatRow({ form, name, expense }) {
 }
 
 const styles = StyleSheet.create({
+  tick: { flex: 1, padding: GAP.md },
   amount: { width: 116, marginEnd: GAP.sm },
   error: { paddingHorizontal: GAP.md, paddingBottom: GAP.sm },
 });

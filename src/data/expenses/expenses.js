@@ -6,6 +6,7 @@ import { monthOf, monthSpan, shiftMonth } from '../../rules/days.js';
 import { expenseSchema, expensesToRepeat, repeatSchema } from '../../rules/expenses.js';
 import { parseInput } from '../../rules/inputs.js';
 import { requireRecord } from '../../rules/refusal.js';
+import { normalizeText } from '../../rules/text.js';
 import { readMonthFigures } from '../reports/figures.js';
 
 /** The expenses that match `where`, newest first. A payout has its `teacherName`. */
@@ -23,7 +24,7 @@ export async function insertExpenses(db, expenses) {
   return (await insertRows(db, 'Expense', rows, 'RETURNING id')).map(({ id }) => id);
 }
 
-// Payouts are never offered, since what a teacher is owed is worked out on their page.
+// A teacher is paid from their own page, so no payout is offered, nor a salary noted with their name.
 async function readExpensesToRepeat(db, month) {
   const readMonth = (back) =>
     selectExpenses(
@@ -34,7 +35,10 @@ async function readExpensesToRepeat(db, month) {
   const thisMonth = await readMonth(0);
   const isClosed = month < monthOf(db.today) && thisMonth.length > 0;
   if (isClosed || month > monthOf(db.today)) return [];
-  const lastMonth = (await readMonth(1)).reverse();
+  const teachers = await db.all('SELECT nameKey FROM Teacher');
+  const namesTeacher = ({ category, note }) =>
+    category === 'salary' && teachers.some(({ nameKey }) => nameKey === normalizeText(note));
+  const lastMonth = (await readMonth(1)).filter((expense) => !namesTeacher(expense)).reverse();
   return expensesToRepeat({ thisMonth, lastMonth, monthBefore: await readMonth(2) });
 }
 

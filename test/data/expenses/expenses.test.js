@@ -16,13 +16,14 @@ async function offeredAfter(expenses, month = '2027-03') {
   return toRepeat.map(({ category, note, amount }) => `${note ?? category} ${amount / MINOR}`);
 }
 
-test('rent, bills and what came two months running are offered, but no payout or one-off', async () => {
+test('rent, bills and what came two months running are offered, but no teacher’s pay or one-off', async () => {
   const offered = await offeredAfter([
     ['01-09', 'other', 300, 'tea'],
     ['02-01', 'rent', 9000],
     ['02-09', 'other', 350, 'Tea'],
     ['02-10', 'other', 4000, 'Whiteboard'],
     ['02-12', 'bills', 2000, 'Gas'],
+    ['02-13', 'salary', 5000, 'asif'],
   ]);
   expect(offered).toEqual(['rent 9000', 'Tea 350', 'Gas 2000']);
 });
