@@ -79,9 +79,9 @@ test('the classes in Reports add up to the academy, and each opens its students'
     path: '/reports',
     pro: true,
   });
-  await expectFigure(page, 'A, Due Rs 2,000, Paid Rs 1,000, Outstanding Rs 1,000');
-  await expectFigure(page, 'Total, Due Rs 2,300, Paid Rs 1,000, Outstanding Rs 1,300');
+  await expectFigure(page, 'A Due Rs 2,000 Paid Rs 1,000 Outstanding Rs 1,000');
+  await expectFigure(page, 'Total Due Rs 2,300 Paid Rs 1,000 Outstanding Rs 1,300');
   await expect(control(page, /^(Waived|Refunds)/)).toHaveCount(0);
-  await tap(page, 'No class, Due Rs 300, Paid Rs 0, Outstanding Rs 300');
+  await tap(page, 'No class Due Rs 300 Paid Rs 0 Outstanding Rs 300');
   await expect(control(page, /^Ali.*Rs\s300/)).toBeVisible();
 });

@@ -17,9 +17,7 @@ export function ClassFeesRow({ title, fees, onPress }) {
     value: money(fees[name]),
     tone: fees[name] ? tone : 'text',
   }));
-  const label = [title, ...figures.map((figure) => `${figure.label} ${figure.value}`)].join(
-    t('common.comma'),
-  );
+  const label = [title, ...figures.map((figure) => `${figure.label} ${figure.value}`)].join(' ');
   const content = (
     <>
       <AppText kind="strong">{title}</AppText>
@@ -48,5 +46,5 @@ export function ClassFeesRow({ title, fees, onPress }) {
 
 const styles = StyleSheet.create({
   row: { padding: GAP.md, gap: GAP.xs },
-  column: { minWidth: '33%', paddingEnd: GAP.xs },
+  column: { minWidth: '33%', paddingEnd: GAP.sm },
 });
