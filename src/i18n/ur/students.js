@@ -59,7 +59,7 @@ export default {
       payments: 'ادائیگیاں',
       attendance: 'حاضری',
       results: 'نتائج',
-      history: 'درستیاں',
+      history: 'تبدیلیاں',
     },
     call: 'کال کریں',
   },
