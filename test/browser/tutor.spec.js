@@ -97,7 +97,7 @@ for (const language of ['en', 'ur']) {
     }
 
     await test.step('March', async () => {
-      await openApp(page, { today: '2027-03-10', language });
+      await openApp(page, { today: '2027-03-10', language, pro: true });
       await open(t('onboarding.tutor'), 'radio');
       await type({ 'academy.tutorName': 'Miss Hina' });
       await press('onboarding.begin');

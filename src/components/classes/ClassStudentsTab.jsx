@@ -20,6 +20,7 @@ import {
   VirtualList,
   openSheet,
   toggleItem,
+  useIsNarrow,
 } from '@/ui/index.js';
 import { ClassWaiverSheet } from './ClassWaiverSheet.jsx';
 import { MoveSheet } from './MoveSheet.jsx';
@@ -53,14 +54,7 @@ export function ClassStudentsTab({ classGroup, students, former, header, tickedI
                 />
               </>
             )}
-            {students.length > 0 && (
-              <TextButton
-                icon="checkbox-outline"
-                title={t('classes.selectShort')}
-                label={t('classes.select')}
-                onPress={() => onTick(new Set())}
-              />
-            )}
+            {students.length > 0 && <SelectButton onPress={() => onTick(new Set())} />}
           </HStack>
         </>
       }
@@ -83,6 +77,16 @@ export function ClassStudentsTab({ classGroup, students, former, header, tickedI
         </HStack>
       )}
     />
+  );
+}
+
+function SelectButton({ onPress }) {
+  const { t } = useLocale();
+  const button = { icon: 'checkbox-outline', label: t('classes.select'), onPress };
+  return useIsNarrow() ? (
+    <IconOnlyButton {...button} />
+  ) : (
+    <TextButton title={t('classes.selectShort')} {...button} />
   );
 }
 
