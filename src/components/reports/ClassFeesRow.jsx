@@ -34,7 +34,7 @@ export function ClassFeesRow({ title, fees, onPress }) {
     </>
   );
   return onPress ? (
-    <Touchable label={label} onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   ) : (
