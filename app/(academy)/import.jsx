@@ -20,7 +20,7 @@ import { useRead } from '@/state/useRead.js';
 import { AppButton, EmptyMessage, ListItem, PageFrame, Subheading } from '@/ui/index.js';
 
 /** Gives the file's `sheets`, their `reading`, and the `rows` too if nothing has to be asked first. */
-async function readFile(file, report) {
+async function readPickedFile(file, report) {
   const academy = await runRead(readAcademyForImport);
   const sheets = await openSpreadsheet(file, report);
   const reading = readLayouts(sheets, academy);
@@ -38,7 +38,7 @@ export default function ImportScreen() {
     const file = await chooseFile();
     if (!file) return;
 
-    setOpened(await withProgress('readingFile', (report) => readFile(file, report)));
+    setOpened(await withProgress('readingFile', (report) => readPickedFile(file, report)));
   });
   const title = t('settings.importStudents');
 

@@ -84,6 +84,11 @@ describe('workbooks', () => {
     expect(summary(await preview(file))).toBe('Ali 2400?');
   });
 
+  test('an .ods file does not say which sheets are hidden, so last year’s is asked about', async () => {
+    const file = await xlsxFile({ Sheet1: rows, 'Fees 2024': [rows[0], ['Omar', 1, 2]] }, writeOds);
+    expect(summary(await preview(file))).toBe('Ali 900, Sana 0?');
+  });
+
   test('an .ods file’s percentages, which come as fractions, are discounts', async () => {
     const list = [
       ['Name', 'Fee', 'Discount'],

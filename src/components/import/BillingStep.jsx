@@ -4,6 +4,7 @@ import { saveImport } from '@/data/import/importStudents.js';
 import { undoImport } from '@/data/import/imports.js';
 import { importText } from '@/i18n/importText.js';
 import { useLocale } from '@/i18n/useLocale.js';
+import { monthOf } from '@/rules/days.js';
 import { runWrite } from '@/state/database.js';
 import { withProgress } from '@/state/progress.js';
 import {
@@ -69,10 +70,13 @@ export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDo
   );
 }
 
-function BillTotals({ plan: { month, figures, unbilled, joiningLater } }) {
+function BillTotals({ plan: { month, figures, students } }) {
   const locale = useLocale();
   const { t, money, monthName } = locale;
   const { names } = importText(locale);
+  const active = students.filter(({ left }) => !left);
+  const unbilled = active.filter(({ monthlyFee }) => monthlyFee === null);
+  const joiningLater = active.filter(({ joinDate }) => monthOf(joinDate) > month);
 
   return (
     <TitledSection title={t('import.willAdd')}>

@@ -36,7 +36,8 @@ export function ClassesStep({
   const { t, errorText, isolate } = locale;
   const { names } = importText(locale);
 
-  const { newClasses, classless } = plan;
+  const { newClasses } = plan;
+  const classless = plan.students.filter(({ left, classes }) => !left && classes.length === 0);
   const mistyped = newClasses.filter(({ refusal }) => refusal);
 
   function rename(from) {

@@ -3,8 +3,15 @@ import { useState } from 'react';
 import { importText } from '@/i18n/importText.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { paidMonthly } from '@/rules/import/merging.js';
-import { answersLike } from '@/rules/import/questions.js';
 import { AppText, ListGroup, ListItem, SheetFrame, SwitchRow, closeSheet } from '@/ui/index.js';
+
+/** The same answer for other questions of a kind. "Same child" fits only where there is one namesake. */
+function answersLike(chosen, questions) {
+  const fitting = questions.filter(({ choices }) => !chosen.match || choices.length === 2);
+  return Object.fromEntries(
+    fitting.map(({ key, choices }) => [key, (chosen.match ? choices[0] : chosen).value]),
+  );
+}
 
 /** `others` are the open questions of the same kind. `onAnswers` gets answers by question key. */
 export function QuestionSheet({ question, others, onAnswers }) {

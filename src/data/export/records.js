@@ -99,7 +99,7 @@ async function readEarningRecords(db) {
 
 const ANY_TEACHER = 'SELECT 1 FROM Teacher LIMIT 1';
 
-const select = (sql) => (db, piece) => db.all(sql, piece);
+const pieceReader = (sql) => (db, piece) => db.all(sql, piece);
 
 // In the workbook's order. `pieces` is SQL, and each row that it gives is passed to `read`.
 const SHEETS = {
@@ -108,13 +108,16 @@ const SHEETS = {
     read: readStudentRecords,
   },
   fees: { pieces: byStudents(50), read: readFeeRecords },
-  payments: { pieces: byMonth(`(${PAYMENT_DATES.join(' UNION ')})`), read: select(PAYMENTS) },
+  payments: { pieces: byMonth(`(${PAYMENT_DATES.join(' UNION ')})`), read: pieceReader(PAYMENTS) },
   expenses: {
     pieces: piecesSql('Expense', 'date', 'substr(date, 1, 4)'),
     read: async (db, piece) => (await selectExpenses(db, `date ${IN_PIECE}`, piece)).reverse(),
   },
-  attendance: { pieces: piecesSql('Register', 'date', 'date / 100'), read: select(ATTENDANCE) },
-  marks: { pieces: byMonth('Test'), read: select(MARKS) },
+  attendance: {
+    pieces: piecesSql('Register', 'date', 'date / 100'),
+    read: pieceReader(ATTENDANCE),
+  },
+  marks: { pieces: byMonth('Test'), read: pieceReader(MARKS) },
   exams: { pieces: 'SELECT id AS examId FROM Exam ORDER BY id', read: readExamRecords },
   teachers: { pieces: ANY_TEACHER, read: readTeacherAccounts },
   earnings: { pieces: ANY_TEACHER, read: readEarningRecords },

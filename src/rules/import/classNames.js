@@ -37,7 +37,7 @@ function classSpeller(classes) {
  * Gives `classesOf(row)`, and the `pairs`: names such as "Nazra & Tajweed", each with whether it is
  * kept whole. Unless the owner says, "and" makes two classes only if one of them also stands alone.
  */
-export function resolveClasses(rows, classes, { keptWhole, bySection, renamed }) {
+export function findRowClasses(rows, classes, { keptWhole, bySection, renamed }) {
   const spell = classSpeller(classes);
   const written = rows.flatMap(({ values }) =>
     [values.classes ?? [], values.subjects ?? []].flat(),

@@ -1,6 +1,6 @@
 // Who a spreadsheet would add, once the owner's corrections and answers are taken in.
 import { groupBy } from '../../lib/lists.js';
-import { resolveClasses } from './classNames.js';
+import { findRowClasses } from './classNames.js';
 import { matchRowsToStudents } from './matching.js';
 import { mergeStudent } from './merging.js';
 import { choicesOf, collectQuestions } from './questions.js';
@@ -36,9 +36,10 @@ export function findNewStudents(rowsAsRead, { students, classes }, choices) {
 
   const rows = rowsAsRead.map((row) => choices.corrected[row.key] ?? row);
   const isSkipped = (row) => choices.skipped[row.key] ?? Boolean(row.skipped || isNoStudent(row));
-  const { true: skipped = [], false: kept = [] } = Object.fromEntries(groupBy(rows, isSkipped));
+  const groups = groupBy(rows, isSkipped);
+  const [skipped = [], kept = []] = [groups.get(true), groups.get(false)];
   const sound = kept.filter(({ values }) => values);
-  const { classesOf, classForRest, pairs } = resolveClasses(sound, classes, choices);
+  const { classesOf, classForRest, pairs } = findRowClasses(sound, classes, choices);
   const placed = kept.map((row) => (row.values ? { ...row, classes: classesOf(row) } : row));
   const matches = matchRowsToStudents(placed, students, ask);
   const alreadyHere = new Set(matches.flatMap((match) => (match.student ? match.rows : [])));

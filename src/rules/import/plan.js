@@ -92,16 +92,7 @@ export function planImport(newStudents, { today, classes, placesLeft }, choices)
     const joinDate = joined ?? (previous > 0 ? monthBefore : today);
     return { ...student, terms, monthlyFee, thisMonth, previous, joinDate };
   });
-  const active = students.filter(({ left }) => !left);
-  return {
-    students,
-    noRoom: [...noRoom],
-    newClasses,
-    month,
-    billFrom: choices.includesThisMonth ? shiftMonth(month, 1) : month,
-    figures: figuresOf(students, month),
-    classless: active.filter((student) => student.classes.length === 0),
-    unbilled: active.filter(({ monthlyFee, terms }) => monthlyFee === null && terms !== FREE),
-    joiningLater: active.filter(({ joinDate }) => monthOf(joinDate) > month),
-  };
+  const billFrom = choices.includesThisMonth ? shiftMonth(month, 1) : month;
+  const figures = figuresOf(students, month);
+  return { students, noRoom: [...noRoom], newClasses, month, billFrom, figures };
 }

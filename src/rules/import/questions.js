@@ -16,11 +16,3 @@ export function collectQuestions(answers) {
 
 /** Choices that are only their values, which are separated by spaces. */
 export const choicesOf = (values) => values.split(' ').map((value) => ({ value }));
-
-/** The same answer for other questions of a kind. "Same child" fits only where there is one namesake. */
-export function answersLike(chosen, questions) {
-  const fitting = questions.filter(({ choices }) => !chosen.match || choices.length === 2);
-  return Object.fromEntries(
-    fitting.map(({ key, choices }) => [key, (chosen.match ? choices[0] : chosen).value]),
-  );
-}

@@ -22,13 +22,15 @@ const month = columnKind('month', 12);
 const money = columnKind('plain', 15, (amount) => amount && amount / MINOR);
 const percent = columnKind('percent', 14, (share) => share && share / 100);
 
-const field = (meaning) => `import.meanings.${meaning}`;
+const importKey = (meaning) => `import.meanings.${meaning}`;
 
 // Dates are text there, so that Excel does not swap their day and month.
 export const TEMPLATE_COLUMNS = [
-  ...['name', 'father'].map((meaning) => text(field(meaning))),
-  ...['phone', 'roll', 'classes', 'joined'].map((meaning) => code(field(meaning))),
-  ...['fee', 'discount', 'status', 'balance', 'advance'].map((meaning) => number(field(meaning))),
+  ...['name', 'father'].map((meaning) => text(importKey(meaning))),
+  ...['phone', 'roll', 'classes', 'joined'].map((meaning) => code(importKey(meaning))),
+  ...['fee', 'discount', 'status', 'balance', 'advance'].map((meaning) =>
+    number(importKey(meaning)),
+  ),
 ];
 
 /** The same few words fill thousands of cells, so each is translated once. */
@@ -38,9 +40,9 @@ function cached(translate) {
 }
 
 /** By sheet. */
-export function sheetColumns(locale) {
+export function exportColumns(locale) {
   const [t, method] = [cached(locale.t), cached(locale.method)];
-  const student = [number(field('ref'), 'studentId'), words('student.one', 'studentName')];
+  const student = [number(importKey('ref'), 'studentId'), words('student.one', 'studentName')];
   const [date, amount] = [day('common.date', 'date'), money('common.amount', 'amount')];
   const [note, className] = [words('student.notes', 'note'), words('classes.one', 'className')];
   const paidBy = word('payments.method', (record) => record.method && method(record.method));
@@ -60,23 +62,23 @@ export function sheetColumns(locale) {
   return {
     // Headed as the import expects, so that this sheet can be read back.
     students: [
-      number(field('ref'), 'id'),
-      text(field('name'), 'name'),
-      text(field('father'), 'fatherName'),
-      code(field('phone'), 'phone'),
-      code(field('phone2'), 'phone2'),
-      code(field('roll'), 'rollNo'),
-      lines(field('classes'), 'classNames'),
-      day(field('joined'), 'joinDate'),
-      money(field('fee'), 'classFees'),
-      money(field('flatOff'), off('flat')),
-      percent(field('percentOff'), off('percent')),
-      money(field('agreedFee'), 'agreedFee'),
-      number(field('feeDay'), 'feeDay'),
-      number(field('status'), ({ status }) => t(`export.${status}`)),
-      money(field('balance'), 'owes'),
-      money(field('advance'), 'credit'),
-      text(field('notes'), 'notes'),
+      number(importKey('ref'), 'id'),
+      text(importKey('name'), 'name'),
+      text(importKey('father'), 'fatherName'),
+      code(importKey('phone'), 'phone'),
+      code(importKey('phone2'), 'phone2'),
+      code(importKey('roll'), 'rollNo'),
+      lines(importKey('classes'), 'classNames'),
+      day(importKey('joined'), 'joinDate'),
+      money(importKey('fee'), 'classFees'),
+      money(importKey('flatOff'), off('flat')),
+      percent(importKey('percentOff'), off('percent')),
+      money(importKey('agreedFee'), 'agreedFee'),
+      number(importKey('feeDay'), 'feeDay'),
+      number(importKey('status'), ({ status }) => t(`export.${status}`)),
+      money(importKey('balance'), 'owes'),
+      money(importKey('advance'), 'credit'),
+      text(importKey('notes'), 'notes'),
     ],
     fees: [
       ...student,
@@ -89,7 +91,7 @@ export function sheetColumns(locale) {
       money('status.paid', 'paid'),
       money('status.waived', (due) => (due.waived ? due.amount - due.paid : null)),
       money('figures.outstanding', 'unpaid'),
-      number(field('status'), ({ status }) => t(`status.${status}`)),
+      number(importKey('status'), ({ status }) => t(`status.${status}`)),
     ],
     payments: [
       date,

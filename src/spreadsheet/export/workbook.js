@@ -1,5 +1,5 @@
 // The Excel files that the app gives out: all the records, and a blank spreadsheet to fill in.
-import { TEMPLATE_COLUMNS, sheetColumns } from './sheets.js';
+import { TEMPLATE_COLUMNS, exportColumns } from './sheets.js';
 import { createXlsxWriter } from './xlsxWriter.js';
 
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -25,7 +25,7 @@ function startWorkbook(columnsBySheet, { t, rtl }) {
 
 /** `readInto(add)` runs `exportRecords` with `add`. Gives `{ name, bytes, mimeType }`. */
 export async function recordsWorkbook(readInto, locale) {
-  const { add, finish } = startWorkbook(sheetColumns(locale), locale);
+  const { add, finish } = startWorkbook(exportColumns(locale), locale);
   const today = await readInto(add);
   return finish(`records-${today}`);
 }

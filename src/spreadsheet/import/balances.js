@@ -13,8 +13,8 @@ const isBroughtForward = ({ heading }) =>
 const isFilled = ({ values }) => values.length > 0;
 
 const steps = (op, columns) => columns.map((column) => ({ ...column, op }));
-const add = (...columns) => steps('add', columns);
-const idOf = (formula) => formula.map(({ op, at }) => op + at).join() || 'none';
+const sumOf = (...columns) => steps('add', columns);
+const stepsKey = (formula) => formula.map(({ op, at }) => op + at).join() || 'none';
 
 /** The month columns from the first one filled, up to the last one filled, this month or the last. */
 function monthRanges(columns, thisMonth) {
@@ -38,26 +38,22 @@ function possibleFormulas(money, thisMonth) {
   const paid = months.length > 1 ? months : having(/^(paid|month)$/);
   const total = having(/balance|total/).findLast((each) => each.at < paid[0]?.at && isTotal(each));
   const final = owed.findLast((column) => column !== total && !isBroughtForward(column));
-  const earlier = add(...owed.filter(isBroughtForward));
-  const sum = add(...owed.filter((column) => !isTotal(column)));
+  const earlier = sumOf(...owed.filter(isBroughtForward));
+  const sum = sumOf(...owed.filter((column) => !isTotal(column)));
 
-  const lessPaid = total ? [[...add(total), ...steps('subtract', paid)]] : [];
+  const lessPaid = total ? [[...sumOf(total), ...steps('subtract', paid)]] : [];
   const fromFees = [
     ...monthRanges(paid, thisMonth).map((range) => steps('month', range)),
     ...having(/unpaidMonths|paidUntil/).map((column) => steps(column.meaning, [column])),
   ].map((formula) => [...earlier, ...formula]);
   const isRunning = final && (fromFees.length > 0 || /bal|total|کل/i.test(final.heading));
-  const likely = [isRunning ? add(final) : [], ...lessPaid, ...fromFees, sum];
-  const others = [
-    ...having(/balance|total/)
-      .slice(-4)
-      .map((one) => add(one)),
-    add(...months),
-  ];
+  const likely = [isRunning ? sumOf(final) : [], ...lessPaid, ...fromFees, sum];
+  const singles = having(/balance|total|unpaidMonths/).slice(-4);
+  const others = [...singles.map((column) => sumOf(column)), sumOf(...months)];
   const proofs = [...fromFees, ...(earlier.length > 0 ? [] : lessPaid)];
   if (final && isTotal(final) && fromFees.length === 0) proofs.push(sum);
   const formulas = [...likely, ...others].filter((formula) => formula.length > 0);
-  return { formulas: [...formulas, []], proofs: isRunning ? proofs.map(idOf) : [] };
+  return { formulas: [...formulas, []], proofs: isRunning ? proofs.map(stepsKey) : [] };
 }
 
 /**
@@ -70,10 +66,10 @@ export function chooseFormula({ key, columns }, tryOut, { ask, today }) {
     .map((column) => ({ ...column, month: monthOfHeading(column.heading, monthOf(today)) }))
     .filter((column) => isFilled(column) || (column.month && column.meaning !== 'balance'));
   const isPlain = ({ meaning, stated }) => meaning === 'balance' && stated === 'balance';
-  if (money.length <= 1 && money.every(isPlain)) return add(...money);
+  if (money.length <= 1 && money.every(isPlain)) return sumOf(...money);
 
   const { formulas, proofs } = possibleFormulas(money, monthOf(today));
-  const distinct = new Map(formulas.map((formula) => [idOf(formula), formula]));
+  const distinct = new Map(formulas.map((formula) => [stepsKey(formula), formula]));
   const [first, ...rest] = [...distinct].map(([value, formula]) => {
     const rows = tryOut(formula);
     const owed = rows.map(({ values }) => values && (values.balance ?? 0));

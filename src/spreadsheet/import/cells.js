@@ -13,9 +13,8 @@ import { workOutBalance } from './working.js';
 const BLANK = /^([-–—_.۔\s\u200B-\u200F]*|n[./ ]*a\.?|not (available|given)|ندارد)$/i;
 const NONE = /^(nill?|null|nan|none|no( phone| number)?|unknown|0|(کوئی )?نہیں|نامعلوم)$/i;
 const EXCEL_ERROR = /^#(#+|[A-Z/0]+[!?]|N\/A)$/;
-const LEFT =
-  containing(`^(left|inactive|notactive|drop|struck|withdraw|discontinu|quit|pass(ed)?out)
-  ^expelled ^(no|n|false)$ ^(نام)?خارج ^چھوڑ ^فارغ ^غیرفعال`);
+const LEFT = containing(`^(left|inactive|notactive|drop|struck|withdraw|discontinu|quit)
+  ^pass(ed)?out ^expelled ^(no|n|false)$ ^(نام)?خارج ^چھوڑ ^فارغ ^غیرفعال`);
 const BETWEEN_PHONES = /[^\d +.-]+| (?=(?:03|\+92)[\d -]{9})/;
 
 /** No student is held back by one of these. Its text goes into their notes, to be mended later. */

@@ -31,7 +31,7 @@ function kindOfValue(cell, currency) {
   const { value, refusal } = tryParse(() => parseRupees(cell, currency));
   if (value === 0) return 'nothing';
   if (value >= SMALLEST_AMOUNT || refusal?.code === 'belowZero') return 'amount';
-  if (/^(\d+ ?%|0\.\d+|\d{3,7}\.\d+)$/.test(cell)) return 'amount';
+  if (/^(\d+ ?%|\d{1,7}\.\d+)$/.test(cell)) return 'amount';
   if (saysUnpaid(cell)) return 'unpaid';
   if (saysPaid(cell)) return 'paid';
   if (parseDateCell(cell) ?? parseDateCell(cell, true)) return 'date';
@@ -69,8 +69,8 @@ function likelyMeanings({ heading, values }, currency) {
   if (meaning === 'paid' && count('amount', 'paid', 'unpaid', 'yes', 'nothing')) return ['paid'];
   if (meaning === 'total' && count('amount')) return ['total'];
   const isOpen = [undefined, 'paid', 'total', 'joined'].includes(meaning);
-  if ((isOpen || ['status', 'fee'].includes(meaning)) && count('paid', 'unpaid') > count('amount'))
-    return ['month'];
+  const marks = count('paid', 'unpaid', /fee|clear|فیس/i.test(heading) && 'yes');
+  if ((isOpen || /^(status|fee)$/.test(meaning)) && marks > count('amount')) return ['month'];
   if (meaning === 'notes' && mostly('paid', 'unpaid', 'amount')) return NOTE_CHOICES;
   if (!isOpen) return [meaning];
   const countsUp = numbers.length > 1 && numbers[1] === numbers[0] + 1;

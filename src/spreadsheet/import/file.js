@@ -10,9 +10,9 @@ import { parseWorkbookSheets } from './workbook.js';
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
 
-function parseSheets(bytes) {
+function parseSheets(bytes, report) {
   const startsWith = (signature) => signature.every((byte, at) => bytes[at] === byte);
-  if (startsWith(ZIP)) return parseWorkbookSheets(bytes, true);
+  if (startsWith(ZIP)) return parseWorkbookSheets(bytes, true, report);
   checkSize(bytes.length, MAX_MB.text);
   return startsWith(OLD_EXCEL) ? parseWorkbookSheets(bytes, false) : [parseCsvSheet(bytes)];
 }
@@ -22,7 +22,7 @@ export async function openSpreadsheet({ size, read }, report = ignoreProgress) {
   checkSize(size, MAX_MB.file);
   const bytes = await read();
   await report(0.1);
-  const texts = await parseSheets(bytes);
+  const texts = await parseSheets(bytes, report);
   await report(0.5);
   const sheets = texts
     .filter(({ lines }) => lines.some(({ cells }) => cells.some(Boolean)))

@@ -65,7 +65,7 @@ const HEADINGS = [
   ['status', phrase('status active حیثیت حالت ا?سٹیٹس صورتحال', 'current is left inactive yn')],
   ['notes', exactly('notes? remarks? comments? نوٹ کیفیت ریمارکس تبصرہ')],
   ['classes', exactly('group level گروپ')],
-  ['unused', containing(`${NUMBER}$`)],
+  ['unused', containing(`${NUMBER}$`), containing('yesno$')],
 ];
 
 /** The place of the first pattern that fits, or -1. Of two columns alike, the lower rank is used. */

@@ -20,9 +20,9 @@ function chooseSheets(sheets, { ask, answers }) {
   const exported = headed.filter(({ tables }) => tables[0].exported).slice(0, 1);
   let used = [exported, likely, named, headed].find((some) => some.length > 0);
   const groups = groupBy(used, ({ name }) => isDatedTab(name) && name);
-  const choices = [used, ...groups.values()].map((group, value) => ({ value, sheets: group }));
-  if (groups.size > 1)
-    used = ask({ key: 'sheets', kind: 'sheets', choices: choices.reverse() }).sheets;
+  const offered = new Set([groups.get(false), ...[...groups.values()].reverse(), used]);
+  const choices = [...offered].filter(Boolean).map((group, value) => ({ value, sheets: group }));
+  if (groups.size > 1) used = ask({ key: 'sheets', kind: 'sheets', choices }).sheets;
   return sheets.map((sheet) => ({ ...sheet, used: answers[sheet.key] ?? used.includes(sheet) }));
 }
 

@@ -6,11 +6,11 @@ import { announcedClass, isLeaversLabel, isStreamLabel } from './labels.js';
 const TOTAL = exactly('(sub|grand|g)?totals? sum average receivable ٹوٹل میزان مجموعہ کل');
 const ACCOUNTS = exactly(`expenses? expenditure rent salary salaries staff bills? electricity cash
   net profit income summary اخراجات خرچہ? کرایہ تنخواہ(یں)? بجلی نقد آمدنی? بچت`);
-const FOOTNOTE =
-  exactly(`notes? prepared checked printed generated exported signature principal page
-  end نوٹ دستخط پرنسپل صفحہ`);
+const FOOTNOTE = exactly(`notes? prepared checked printed generated exported signature
+  principal page end نوٹ دستخط پرنسپل صفحہ`);
 const SENTENCE = /^[#*]|:|_{3}|( \S+){7}/;
 
+const isClass = (cell) => cell && announcedClass(`Class ${cell}`);
 const isNumber = (cell) => /^(rs)?\d+$/.test(squash(cell));
 
 /** `meanings` are those of the columns, in their order. */
@@ -22,15 +22,17 @@ function shapeOf({ cells }, meanings) {
   const detailed = Boolean(texts.replace(/^[\d,]{3,}$/, '') || cell('joined'));
   const name = cell('name');
   const numbered = name && (isNumber(cell('serial')) || cell('roll'));
-  const hasPhone = cell('phone').length > 8;
-  return { filled, name, numbered, detailed, hasPhone, className: cell('classes') };
+  const hasPhone = /\d{7}/.test(squash(cell('phone')));
+  const className = meanings.includes('classes') ? cell('classes') : null;
+  return { filled, name, numbered, detailed, hasPhone, className };
 }
 
 /** What a line's own words say that it is, if they do. */
-function labelOf({ filled, name, detailed }) {
+function kindByWords({ filled, name, detailed, className }) {
   const words = wordsOf(`${filled.find((cell) => !isNumber(cell))} ${name}`);
   if (words.some((word) => TOTAL.test(word))) return 'total';
-  if (words.some((word) => ACCOUNTS.test(word)) && !(detailed && name)) return 'accounts';
+  if (words.some((word) => ACCOUNTS.test(word)) && !(name && isClass(className)))
+    return detailed ? 'doubtful' : 'accounts';
   if (filled.length <= 3 && FOOTNOTE.test(words[0])) return 'footnote';
   return filled.length === 1 && (SENTENCE.test(name) || isStreamLabel(name)) ? 'footnote' : null;
 }
@@ -38,10 +40,10 @@ function labelOf({ filled, name, detailed }) {
 /** `above` is 'student', 'gap', 'total' or 'accounts'. `ending` is set once the table has ended. */
 function kindOfLine(shape, above, ending) {
   const { filled, name, numbered, detailed, hasPhone, className } = shape;
-  const label = hasPhone ? 'student' : labelOf(shape);
+  const label = hasPhone ? 'student' : kindByWords(shape);
   if (label) return label;
-  if (above === 'accounts' && !announcedClass(`Class ${className}`))
-    return detailed ? 'doubtful' : 'accounts';
+  if (above === 'total' && detailed && name && className === '') return 'doubtful';
+  if (above === 'accounts' && !isClass(className)) return detailed ? 'doubtful' : 'accounts';
   if (detailed || numbered) return 'student';
   if (/^\d{0,3}(,0)*$/.test(filled.join())) return 'empty';
   return (name ? ending?.[above] : ending && 'total') ?? 'student';
@@ -51,9 +53,9 @@ function kindOfLine(shape, above, ending) {
 export function classifyLines(table, meanings) {
   if (table.exported) return table.lines;
   const shapes = table.lines.map((line) => shapeOf(line, meanings));
-  const isStudent = (shape) => (shape.detailed || shape.numbered) && !labelOf(shape);
+  const isStudent = (shape) => (shape.detailed || shape.numbered) && !kindByWords(shape);
   const lastStudent = shapes.findLastIndex((shape) => shape.hasPhone || isStudent(shape));
-  const end = lastStudent < 0 ? shapes.map(labelOf).lastIndexOf('total') : lastStudent;
+  const end = lastStudent < 0 ? shapes.map(kindByWords).lastIndexOf('total') : lastStudent;
   // Where students have only names and amounts, an expense has the same shape as they do.
   const ending = lastStudent < 0 ? { total: 'doubtful' } : { total: 'total', gap: 'doubtful' };
   let [className, leaver, above] = [table.className, isLeaversLabel(table.sheet), 'student'];

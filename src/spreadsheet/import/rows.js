@@ -16,7 +16,7 @@ const NOT_LEFT = exactly('no n false 0 nill? active نہیں');
 const STUDYING = exactly(`active present regular current enrolled studying continued? continuing new
   old yes y true جاری فعال حاضر موجود زیرتعلیم داخل ہاں ایکٹو`);
 const LEAVING =
-  /\b(left|leaving|struck|drop(ped|out)|discontinued?|withdr[ae]wn?|quit|not coming|stopped|ch?hor)\b|چ[ھہه]وڑ|خارج|نہیں آ/i;
+  /\b(left|leaving|struck|drop(ped|out)|discontinued?|withdr[ae]wn?|quit|inactive|not coming|stopped|ch?hor)\b|چ[ھہه]وڑ|خارج|نہیں آ/i;
 
 const isKnownStatus = (text) => STUDYING.test(squash(text)) || saysPaid(text) || saysUnpaid(text);
 
@@ -61,7 +61,6 @@ export function rowMaker(layout, formula) {
     const [phone = '', ...otherPhones] = cellsOf(phones);
     const hasLeft = line.leaver || (cell('left') && !NOT_LEFT.test(squash(cell('left'))));
     const status = hasLeft ? 'Left' : cell('status');
-
     const leaving = cellsOf(remarks).find((text) => LEAVING.test(text));
     const remark = !exported && (leaving ?? (isKnownStatus(status) ? '' : status));
     const offs = discounts.map(([at, write]) => write(cellAt(at)));
@@ -94,11 +93,8 @@ export function rowMaker(layout, formula) {
 }
 
 /** Every row, as `parseRow` gives it. Its `source`, who the file says it is, outlasts a correction. */
-export async function parseImportRows(
-  { sheets, layouts, named },
-  academy,
-  report = ignoreProgress,
-) {
+export async function parseImportRows(reading, academy, report = ignoreProgress) {
+  const { sheets, layouts, named } = reading;
   if (!named) throw new Refusal('noNameColumn');
   const makers = layouts.map((layout) => rowMaker(layout, layout.formula));
   const lines = layouts.flatMap((layout, at) => layout.lines.map((line) => [line, makers[at]]));

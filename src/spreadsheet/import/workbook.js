@@ -1,5 +1,5 @@
 // An .xlsx, .xls or .ods workbook as sheets of text. Nothing here needs a Worker, which Hermes lacks.
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { readOds } from 'hucre/ods';
 import { colToLetter, readXls, readXlsx } from 'hucre/xlsx';
 import { Refusal } from '../../rules/refusal.js';
@@ -10,15 +10,22 @@ const RANGE = `A1:${colToLetter(MAX_COLUMNS - 1)}${MAX_LINES}`;
 // The name, in UTF-16, of the part that a workbook with a password has.
 const ENCRYPTED = [...'EncryptedPackage'].join('\0');
 
-function readZipped(bytes) {
+/** Of the app's own export only the students are unpacked, and as a step apart, which shows progress. */
+async function readOwnExport(bytes, report) {
+  const parts = unzipSync(bytes, { filter: ({ name }) => !/sheet(?!1\.)\d/.test(name) });
+  const stored = zipSync(parts, { level: 0 });
+  await report(0.25);
+  return readXlsx(stored, { sheets: [0] });
+}
+
+function readZipped(bytes, report) {
   let unpacked = 0;
-  const filter = ({ name, originalSize }) => {
+  function filter({ name, originalSize }) {
     unpacked += originalSize;
     return ['mimetype', 'docProps/app.xml'].includes(name) && originalSize < 10_000;
-  };
+  }
   const { mimetype, 'docProps/app.xml': madeBy } = unzipSync(bytes, { filter });
-  // Of the app's own export, only the students are unpacked.
-  if (madeBy && strFromU8(madeBy).includes('>Qalamdan<')) return readXlsx(bytes, { sheets: [0] });
+  if (madeBy && strFromU8(madeBy).includes('>Qalamdan<')) return readOwnExport(bytes, report);
   checkSize(unpacked, MAX_MB.unpacked);
   return mimetype ? readOds(bytes) : readXlsx(bytes, { range: RANGE, readStyles: true });
 }
@@ -28,7 +35,7 @@ function readOldFormat(bytes) {
   return readXls(bytes);
 }
 
-function cellText(value, details) {
+function cellAsText(value, details) {
   // A formula that was never worked out must not pass for a balance of 0.
   if (value === null) return details?.formulaResult === null ? '#N/A' : '';
   // The reader gives a date cell's day in UTC, whatever the phone's time zone.
@@ -40,13 +47,13 @@ function cellText(value, details) {
 }
 
 /** A cell merged down a column is copied to each of its lines, which mark that column as `merged`. */
-function sheetText({ name, rows, cells, merges = [], rowDefs, autoFilter, hidden, veryHidden }) {
+function sheetAsText({ name, rows, cells, merges = [], rowDefs, autoFilter, hidden, veryHidden }) {
   const lines = rows.slice(0, MAX_LINES).map((values, at) => ({
     row: at + 1,
     hidden: rowDefs?.get(at)?.hidden,
     merged: [],
     cells: (values.some((value) => value !== null) ? values.slice(0, MAX_COLUMNS) : []).map(
-      (value, column) => cellText(value, cells?.get(`${at},${column}`)),
+      (value, column) => cellAsText(value, cells?.get(`${at},${column}`)),
     ),
   }));
   for (const { startRow, endRow, startCol } of merges) {
@@ -58,10 +65,10 @@ function sheetText({ name, rows, cells, merges = [], rowDefs, autoFilter, hidden
   return { name, lines, hidden: hidden || veryHidden, filtered: Boolean(autoFilter) };
 }
 
-export async function parseWorkbookSheets(bytes, zipped) {
+export async function parseWorkbookSheets(bytes, zipped, report) {
   try {
-    const { sheets } = await (zipped ? readZipped(bytes) : readOldFormat(bytes));
-    return sheets.map(sheetText);
+    const { sheets } = await (zipped ? readZipped(bytes, report) : readOldFormat(bytes));
+    return sheets.map(sheetAsText);
   } catch (cause) {
     throw cause instanceof Refusal ? cause : new Refusal('notASpreadsheet', {}, { cause });
   }
