@@ -3,8 +3,9 @@ import {
   AndroidImportance,
   SchedulableTriggerInputTypes,
   addNotificationResponseReceivedListener,
-  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
@@ -32,11 +33,29 @@ function triggerFor({ day, weekday, hour, minute }) {
   return { ...when, hour, minute, channelId: CHANNEL };
 }
 
+// One that is already as planned is left alone. It may be late, and scheduling it again would put
+// it off to next week or next month.
+async function scheduleOnly(planned, renew) {
+  const missing = new Map(planned.map((one) => [JSON.stringify(one), one]));
+  for (const { identifier, content } of await getAllScheduledNotificationsAsync()) {
+    if (renew.includes(identifier) || !missing.delete(content.data?.plan))
+      await cancelScheduledNotificationAsync(identifier);
+  }
+  for (const [plan, { kind, title, body, ...when }] of missing) {
+    await scheduleNotificationAsync({
+      identifier: kind,
+      content: { title, body, sound: true, data: { plan } },
+      trigger: triggerFor(when),
+    });
+  }
+}
+
 /**
  * Makes `planned` the only notifications to come, and with `ask` seeks permission first. Gives
- * 'allowed' or 'denied'. Android lists them in its settings under `channelName`.
+ * 'allowed' or 'denied'. Android lists them in its settings under `channelName`. The kinds in
+ * `renew` are scheduled again even if they have not changed.
  */
-export async function replaceNotifications(planned, { channelName, ask }) {
+export async function replaceNotifications(planned, { channelName, ask, renew }) {
   // Android shows its permission prompt only once there is a channel.
   const channel =
     Platform.OS === 'android'
@@ -48,15 +67,8 @@ export async function replaceNotifications(planned, { channelName, ask }) {
   const { granted } = await (ask
     ? requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })
     : getPermissionsAsync());
-  await cancelAllScheduledNotificationsAsync();
+  await scheduleOnly(granted ? planned : [], renew);
   if (!granted) return 'denied';
-  for (const { kind, title, body, ...when } of planned) {
-    await scheduleNotificationAsync({
-      identifier: kind,
-      content: { title, body, sound: true },
-      trigger: triggerFor(when),
-    });
-  }
   return channel?.importance === AndroidImportance.NONE ? 'denied' : 'allowed';
 }
 

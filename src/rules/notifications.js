@@ -1,5 +1,7 @@
 // The owner's own reminders: when each comes, and which screen it opens.
 
+import { shiftDay, weekdayOf } from './days.js';
+
 export const BACKUP_WEEKDAY = 0;
 
 export const NOTIFICATIONS = {
@@ -16,4 +18,11 @@ export function planNotifications(choices, feeDay) {
       const [hour, minute] = choices[kind].time.split(':').map(Number);
       return { kind, hour, minute, ...days[kind] };
     });
+}
+
+/** Android delivers a notification some time after it is due, so one due in the last day may be waiting. */
+export function mayBeLate({ day, weekday }, today) {
+  return [today, shiftDay(today, -1)].some((date) =>
+    day ? Number(date.slice(8)) === day : weekdayOf(date) === weekday,
+  );
 }

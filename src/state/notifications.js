@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { replaceNotifications } from '../device/notifications';
 import { readStored, saveStored } from '../device/storage.js';
 import { createQueue } from '../lib/queue.js';
-import { planNotifications } from '../rules/notifications.js';
+import { mayBeLate, planNotifications } from '../rules/notifications.js';
 import { useDatabase } from './database.js';
 import { getLocale } from './locale.js';
 import { savePreferences, usePreferences } from './preferences.js';
@@ -13,8 +13,8 @@ const ASKED = 'notificationsAsked';
 /** `permission` is 'allowed', 'denied' or 'unsupported', once the phone has said. */
 export const useNotifications = create(() => ({ permission: null }));
 
-async function schedule(askAgain) {
-  const { academy } = useDatabase.getState();
+async function schedule({ askAgain, starting }) {
+  const { academy, today } = useDatabase.getState();
   if (!academy) return;
   const { t } = getLocale();
   const planned = planNotifications(usePreferences.getState().reminders, academy.feeDay).map(
@@ -28,6 +28,8 @@ async function schedule(askAgain) {
   const permission = await replaceNotifications(planned, {
     channelName: t('notifications.title'),
     ask,
+    // Force-stopping the app drops its alarms but leaves them listed, so each start sets them again.
+    renew: planned.filter((one) => starting && !mayBeLate(one, today)).map(({ kind }) => kind),
   });
   useNotifications.setState({ permission });
   if (ask) await saveStored(ASKED, true);
@@ -36,8 +38,8 @@ async function schedule(askAgain) {
 const enqueue = createQueue();
 
 /** Runs take turns, so the newest settings are the last to be scheduled. */
-export function rescheduleNotifications({ askAgain = false } = {}) {
-  return enqueue(() => schedule(askAgain));
+export function rescheduleNotifications(options = {}) {
+  return enqueue(() => schedule(options));
 }
 
 /** `change` has `on` or `time`. Switching one on asks for permission again, if the phone allows. */

@@ -4,11 +4,20 @@ import { Platform } from 'react-native';
 export const AndroidImportance = { NONE: 2, DEFAULT: 5 };
 export const SchedulableTriggerInputTypes = { MONTHLY: 'monthly', WEEKLY: 'weekly' };
 
-/** What the phone holds. It outlives the app, and `freshTray` makes it a new phone's. */
+/** What the phone holds. `late` ones are due but have yet to fire, and a force-stop drops the `alarms`.
+ * It outlives the app, and `freshTray` makes it a new phone's. */
 export const tray = {};
 
 export function freshTray() {
-  Object.assign(tray, { answer: true, granted: false, scheduled: {}, channels: {}, tapped: null });
+  Object.assign(tray, {
+    answer: true,
+    granted: false,
+    scheduled: {},
+    channels: {},
+    tapped: null,
+    alarms: new Set(),
+    late: new Set(),
+  });
 }
 freshTray();
 
@@ -38,12 +47,21 @@ export const requestPermissionsAsync = jest.fn(() => {
 });
 
 export async function scheduleNotificationAsync({ identifier = String(Math.random()), ...rest }) {
+  // Its alarm is set for the next time to come, whether or not the last one has fired.
+  tray.late.delete(identifier);
+  tray.alarms.add(identifier);
   tray.scheduled[identifier] = { identifier, ...rest };
   return identifier;
 }
 
-export async function cancelAllScheduledNotificationsAsync() {
-  tray.scheduled = {};
+export async function getAllScheduledNotificationsAsync() {
+  return Object.values(tray.scheduled);
+}
+
+export async function cancelScheduledNotificationAsync(identifier) {
+  tray.late.delete(identifier);
+  tray.alarms.delete(identifier);
+  delete tray.scheduled[identifier];
 }
 
 export function getLastNotificationResponse() {

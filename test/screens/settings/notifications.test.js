@@ -1,6 +1,7 @@
 // The fee-day and weekly-backup reminders, through the real routes on each phone.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+import { rescheduleNotifications } from '../../../src/state/notifications.js';
 import {
   expectGone,
   expectText,
@@ -116,4 +117,29 @@ test('without permission a banner leads to the phone’s settings, and goes once
   tray.channels.reminders.importance = AndroidImportance.NONE;
   await returnToApp();
   await expectText(BANNER);
+});
+
+test('a reminder that is late still fires after the app is returned to, or started', async () => {
+  await openApp({
+    database: await databaseAfter([{ do: 'settings', feeDay: 10 }]),
+    path: '/settings',
+  });
+  await expectScheduled({ ...FEE_DAY, day: 10 }, BACKUP);
+  tray.late.add('feeDay');
+  await returnToApp();
+  await flip('Weekly backup reminder', false);
+  await expectScheduled({ ...FEE_DAY, day: 10 });
+  await quitApp();
+  await openApp();
+  await act(() => rescheduleNotifications());
+  expect([...tray.late]).toEqual(['feeDay']);
+});
+
+test('alarms that a force-stop dropped are set again at the next start', async () => {
+  await openSettings();
+  await expectScheduled(FEE_DAY, BACKUP);
+  await quitApp();
+  tray.alarms.clear();
+  await openApp();
+  await waitFor(() => expect([...tray.alarms]).toEqual(['feeDay', 'backup']));
 });
