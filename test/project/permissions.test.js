@@ -1,4 +1,4 @@
-// What the generated Android manifest and iOS plist ask of the owner.
+// The generated native projects: what they ask of the owner, and the settings that a phone needs.
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 
@@ -12,13 +12,14 @@ const USED = [
   'android.permission.RECEIVE_BOOT_COMPLETED',
 ];
 
-let manifest, ios;
+let manifest, styles, ios;
 
 beforeAll(() => {
   const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const generated = JSON.parse(execFileSync(process.execPath, command, { env }))._internal
     .modResults;
+  styles = generated.android.styles.resources.style;
   [manifest, ios] = [generated.android.manifest.manifest, generated.ios];
 });
 
@@ -51,4 +52,17 @@ test('an iPhone is asked only for the camera and photos, with no push or backgro
   expect(asked.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
   expect(ios.entitlements).toEqual({});
+});
+
+test('Android 15 wraps text by the width that React Native measured', () => {
+  const itemOf = (style, item) =>
+    styles.find(({ $ }) => `@style/${$.name}` === style).item.find(({ $ }) => $.name === item)._;
+  expect(
+    itemOf(itemOf('@style/AppTheme', 'android:textViewStyle'), 'android:useBoundsForWidth'),
+  ).toBe('false');
+});
+
+test('Reanimated is a release that keeps a sheet visible after the app was paused', () => {
+  const { version } = require('react-native-reanimated/package.json');
+  expect(version.localeCompare('4.5.3', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
 });
