@@ -5,7 +5,9 @@ import { Asset } from 'expo-asset';
 import { base64At } from './pdf';
 
 async function readFont(font) {
-  const { localUri } = await Asset.fromModule(font).downloadAsync();
+  // The module's own Asset trusts its first copy for ever, but the phone may have cleared the cache.
+  const { name, type, hash, uri } = Asset.fromModule(font);
+  const { localUri } = await new Asset({ name, type, hash, uri }).downloadAsync();
   return base64At(localUri);
 }
 
