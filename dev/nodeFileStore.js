@@ -1,4 +1,5 @@
 // The file store over a folder on this computer, for the tests and the benchmark.
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { STAGING } from '../src/db/fileStore.js';
@@ -29,24 +30,32 @@ export function openNodeFileStore(root) {
     fs.rmSync(locate(folder, name), { force: true });
   }
 
+  async function openDatabase(folder, name) {
+    return openNodeConnection(locate(folder, name));
+  }
+
   return {
     locate,
     read,
     write,
     remove,
     list: async (folder) => fs.readdirSync(locate(folder)),
-    move: async (folder, name, to) => fs.renameSync(locate(folder, name), locate(to, name)),
-    async snapshot(db) {
-      await remove(STAGING, 'snapshot');
-      await db.run('VACUUM INTO ?', [locate(STAGING, 'snapshot')]);
-      return read(STAGING, 'snapshot').finally(() => remove(STAGING, 'snapshot'));
+    move: async (folder, name, to, newName = name) =>
+      fs.renameSync(locate(folder, name), locate(to, newName)),
+    async freeBytes() {
+      const { bavail, bsize } = fs.statfsSync(root);
+      return bavail * bsize;
     },
     async copyDatabase(db, folder, name) {
-      await write(folder, name, [await this.snapshot(db)]);
+      await remove(folder, name);
+      await db.run('VACUUM INTO ?', [locate(folder, name)]);
     },
+    openDatabase,
     async stage(pieces) {
-      await write(STAGING, 'staged', pieces);
-      return openNodeConnection(locate(STAGING, 'staged'));
+      const name = randomUUID();
+      await write(STAGING, name, pieces);
+      const connection = await openDatabase(STAGING, name);
+      return { ...connection, close: () => connection.close().then(() => remove(STAGING, name)) };
     },
     overwrite: async (db, source) => void (await source.database.backup(db.database.name)),
   };

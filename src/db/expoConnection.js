@@ -11,13 +11,23 @@ function bindable(params = []) {
 
 /** @returns {import('./connection.js').Connection} with expo-sqlite's own handle as `database` */
 export function wrapExpoDatabase(database) {
-  const all = (sql, params) => database.getAllAsync(sql, bindable(params));
+  // A statement that failed fails again when it is finalized. expo-sqlite's shorthands then throw
+  // only that second error, which in a browser does not say what went wrong.
+  async function execute(sql, params, take) {
+    const statement = await database.prepareAsync(sql);
+    const running = statement.executeAsync(bindable(params)).then(take);
+    await Promise.allSettled([running]);
+    const finalizing = statement.finalizeAsync();
+    await Promise.allSettled([finalizing]);
+    return (await Promise.all([running, finalizing]))[0];
+  }
+  const all = (sql, params) => execute(sql, params, (result) => result.getAllAsync());
   return {
     database,
     all,
     // Stepping to the end lets a write with RETURNING finish, and report any error, before we go on.
     first: async (sql, params) => (await all(sql, params))[0] ?? null,
-    run: async (sql, params) => (await database.runAsync(sql, bindable(params))).changes,
+    run: (sql, params) => execute(sql, params, ({ changes }) => changes),
     script: (sql) => database.execAsync(sql),
     close: () => database.closeAsync(),
   };
@@ -25,7 +35,7 @@ export function wrapExpoDatabase(database) {
 
 /** Without a `directory`, the file is in expo-sqlite's own. */
 export async function openExpoConnection(fileName, directory = undefined) {
-  return wrapExpoDatabase(await openDatabaseAsync(fileName, {}, directory));
+  return wrapExpoDatabase(await openDatabaseAsync(fileName, { useNewConnection: true }, directory));
 }
 
 /** Makes `connection` a copy of `source`, in one transaction. */

@@ -30,7 +30,7 @@ export async function takePicture(source) {
   return resizePicture(await launchCameraAsync(SQUARE));
 }
 
-/** The picture that was taken while Android had closed the app, if there is one. */
+/** The picture that was taken while Android had closed the screen. If it ended the whole app, there is none. */
 export async function recoverPicture() {
   return resizePicture(await getPendingResultAsync());
 }

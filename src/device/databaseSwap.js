@@ -3,8 +3,8 @@
 import { File } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 import { LIVE_FILE } from '../db/expoConnection.js';
-import { UNREADABLE } from '../db/fileStore.js';
-import { appFile, copyToStaging } from './disk.js';
+import { STAGING, UNREADABLE } from '../db/fileStore.js';
+import { appFile, readBytes } from './disk.js';
 import { fileStore } from './fileStore';
 
 // The database itself goes last, so that a resumed swap gives all its files the same number.
@@ -14,8 +14,15 @@ function liveFile(ending) {
   return new File(`file://${encodeURI(defaultDatabaseDirectory)}`, LIVE_FILE + ending);
 }
 
+/** The database's files as they are, each as `[name, bytes]`. */
+export async function readLiveFiles() {
+  const files = ['', '-wal'].map(liveFile).filter((file) => file.exists);
+  return Promise.all(files.map(async (file) => [file.name, await readBytes(file)]));
+}
+
 export async function queueSwap(source) {
-  await (await copyToStaging(source)).move(liveFile('.next'), { overwrite: true });
+  await fileStore.copyDatabase(source, STAGING, LIVE_FILE);
+  await appFile(STAGING, LIVE_FILE).move(liveFile('.next'), { overwrite: true });
 }
 
 /** Does nothing unless a swap is queued. The database has to be closed. */

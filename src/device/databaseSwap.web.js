@@ -2,37 +2,33 @@
 // in the file store, and the old one is set aside only if SQLite can still give its pages.
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import { LIVE_FILE, openExpoConnection } from '../db/expoConnection.js';
-import { UNREADABLE } from '../db/fileStore.js';
+import { UNREADABLE, withConnection } from '../db/fileStore.js';
 import { fileStore } from './fileStore';
 
 const WAITING = 'swap';
 
-async function withConnection(opening, work) {
-  const connection = await opening;
-  return work(connection).finally(() => connection.close());
+export async function readLiveFiles() {
+  const [pages] = await withConnection(openExpoConnection(LIVE_FILE), ({ database }) =>
+    Promise.allSettled([database.serializeAsync()]),
+  );
+  return pages.value ? [[LIVE_FILE, pages.value]] : [];
 }
 
-export async function queueSwap(source) {
-  await fileStore.write(WAITING, LIVE_FILE, [await fileStore.snapshot(source)]);
+export function queueSwap(source) {
+  return fileStore.copyDatabase(source, WAITING, LIVE_FILE);
 }
 
 export async function completeSwap() {
   if (!(await fileStore.locate(WAITING, LIVE_FILE))) return;
-  const [old] = await withConnection(openExpoConnection(LIVE_FILE), (connection) =>
-    Promise.allSettled([fileStore.snapshot(connection)]),
-  );
-  if (old.value)
+  for (const [, pages] of await readLiveFiles())
     await fileStore.write(UNREADABLE, `${1 + (await fileStore.list(UNREADABLE)).length}.db`, [
-      old.value,
+      pages,
     ]);
-  await withConnection(
-    fileStore.stage([await fileStore.read(WAITING, LIVE_FILE)]),
-    async (source) => {
-      await deleteDatabaseAsync(LIVE_FILE);
-      await withConnection(openExpoConnection(LIVE_FILE), (connection) =>
-        fileStore.overwrite(connection, source),
-      );
-    },
-  );
+  await withConnection(fileStore.openDatabase(WAITING, LIVE_FILE), async (source) => {
+    await deleteDatabaseAsync(LIVE_FILE);
+    await withConnection(openExpoConnection(LIVE_FILE), (connection) =>
+      fileStore.overwrite(connection, source),
+    );
+  });
   await fileStore.remove(WAITING, LIVE_FILE);
 }

@@ -1,7 +1,8 @@
 // The phone's files, read and written in pieces so that the native side never holds a whole one.
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { DATA_NAME } from '../db/dataName.js';
-import { OUTBOX, STAGING } from '../db/fileStore.js';
+import { OUTBOX } from '../db/fileStore.js';
+import { eachWithProgress, ignoreProgress } from '../lib/progress.js';
 
 const PIECE_BYTES = 2 ** 20;
 
@@ -23,46 +24,42 @@ export function deleteIfExists(file) {
   return file;
 }
 
-function withHandle(file, mode, work) {
+async function withHandle(file, mode, work) {
   const handle = file.open(mode);
   try {
-    work(handle);
+    await work(handle);
   } finally {
     handle.close();
   }
 }
 
 /** Calls `take(piece, offset)` for each piece of the file in turn. */
-export function eachPiece(file, take, length = PIECE_BYTES) {
+export function eachPiece(file, take, { length = PIECE_BYTES, report = ignoreProgress }) {
   const { size } = file;
-  withHandle(file, FileMode.ReadOnly, (handle) => {
-    for (let at = 0; at < size; at += length) take(handle.readBytes(length), at);
+  return withHandle(file, FileMode.ReadOnly, async (handle) => {
+    for (let at = 0; at < size; at += length) {
+      await report(at / size);
+      take(handle.readBytes(length), at);
+    }
   });
 }
 
-export async function readBytes(file) {
+export async function readBytes(file, report) {
   const bytes = new Uint8Array(file.size);
-  eachPiece(file, (piece, at) => bytes.set(piece, at));
+  await eachPiece(file, (piece, at) => bytes.set(piece, at), { report });
   return bytes;
 }
 
 /** Unlike `File.write` on Android, a handle throws when the disk has room for only a part. */
-export function writePieces(file, pieces) {
+export async function writePieces(file, pieces, report = ignoreProgress) {
   deleteIfExists(file).create();
-  withHandle(file, FileMode.WriteOnly, (handle) => {
-    for (const piece of pieces) handle.writeBytes(piece);
-  });
+  await withHandle(file, FileMode.WriteOnly, (handle) =>
+    eachWithProgress(pieces, report, (piece) => handle.writeBytes(piece)),
+  );
   return file;
 }
 
 /** As SQLite wants it. */
 export function plainPath({ uri }) {
   return decodeURIComponent(uri.replace('file://', ''));
-}
-
-/** Copies a database to a file in the staging folder, and gives that file. */
-export async function copyToStaging(db) {
-  const file = deleteIfExists(appFile(STAGING, 'snapshot'));
-  await db.run('VACUUM INTO ?', [plainPath(file)]);
-  return file;
 }

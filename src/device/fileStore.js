@@ -1,35 +1,34 @@
 // The file store on a phone: folders in the app's own storage.
+import { Paths } from 'expo-file-system';
+import { v4 as uuid } from 'uuid';
 import { openExpoConnection, overwriteDatabase } from '../db/expoConnection.js';
 import { STAGING } from '../db/fileStore.js';
-import {
-  appFile,
-  appFolder,
-  copyToStaging,
-  deleteIfExists,
-  plainPath,
-  readBytes,
-  writePieces,
-} from './disk.js';
+import { appFile, appFolder, deleteIfExists, plainPath, readBytes, writePieces } from './disk.js';
 
 /** @type {import('../db/fileStore.js').FileStore} with `locate`, which gives a file that can be shared */
 export const fileStore = {
   locate: async (folder, name) => appFile(folder, name),
   list: async (folder) => Array.from(appFolder(folder).list(), ({ name }) => name),
-  read: (folder, name) => readBytes(appFile(folder, name)),
-  write: async (folder, name, pieces) => void writePieces(appFile(folder, name), pieces),
-  move: (folder, name, to) => appFile(folder, name).move(appFile(to, name)),
+  read: (folder, name, report) => readBytes(appFile(folder, name), report),
+  write: async (folder, name, pieces, report) =>
+    void (await writePieces(appFile(folder, name), pieces, report)),
+  move: (folder, name, to, newName = name) =>
+    appFile(folder, name).move(appFile(to, newName), { overwrite: true }),
   remove: async (folder, name) => void deleteIfExists(appFile(folder, name)),
-  async snapshot(db) {
-    const file = await copyToStaging(db);
-    return readBytes(file).finally(() => file.delete());
-  },
+  freeBytes: async () => Paths.availableDiskSpace,
+  // SQLite flushes the file that it writes. The File API never does.
   async copyDatabase(db, folder, name) {
-    await (await copyToStaging(db)).move(appFile(folder, name), { overwrite: true });
+    await db.run('VACUUM INTO ?', [plainPath(deleteIfExists(appFile(folder, name)))]);
   },
-
+  openDatabase: (folder, name) => openExpoConnection(name, plainPath(appFolder(folder))),
   async stage(pieces) {
-    const { name } = writePieces(appFile(STAGING, 'staged'), pieces);
-    return openExpoConnection(name, plainPath(appFolder(STAGING)));
+    const name = uuid();
+    await fileStore.write(STAGING, name, pieces);
+    const connection = await fileStore.openDatabase(STAGING, name);
+    return {
+      ...connection,
+      close: () => connection.close().then(() => fileStore.remove(STAGING, name)),
+    };
   },
   overwrite: overwriteDatabase,
 };

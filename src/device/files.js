@@ -3,32 +3,68 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { Refusal } from '../rules/refusal.js';
-import { deleteIfExists, eachPiece, readBytes, writePieces } from './disk.js';
+import { OUTBOX } from '../db/fileStore.js';
+import { appFolder, deleteIfExists, readBytes, writePieces } from './disk.js';
+import { chooseFolder, copyToFolder } from './folders';
+import { whilePicking } from './picking.js';
 
 /** True in a browser, which has neither a share sheet nor folders. */
 export const ONLY_DOWNLOADS = false;
 
-// Not every folder that can be picked allows appending, so all but the largest files go in one write.
-const FOLDER_PIECE_BYTES = 32 * 2 ** 20;
+const OUTGOING = 'outgoing';
+const INCOMING = 'incoming';
+// The others are where Expo's own modules leave their files.
+const CACHE_FOLDERS = [
+  OUTGOING,
+  INCOMING,
+  'DocumentPicker',
+  'ImagePicker',
+  'ImageManipulator',
+  'Print',
+];
+// The app that a file was shared with may read it long after the share sheet has closed.
+const CACHE_KEPT_MS = 24 * 60 * 60 * 1000;
 
-/** Gives `{ name, size, read }`, or null if the owner cancels. `read` gives the bytes. */
-export async function chooseFile() {
-  // Any type, because other apps rename the files they carry.
-  const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-  if (canceled) return null;
-  const file = new File(assets[0].uri);
-  return { name: assets[0].name, size: file.size, read: () => readBytes(file) };
-}
-
-/** A free place in the cache for a file that is about to be shared under `name`. */
-export function outgoingFile(name) {
-  const folder = new Directory(Paths.cache, 'outgoing');
+function cacheFile(folderName, name) {
+  const folder = new Directory(Paths.cache, folderName);
   folder.create({ idempotent: true });
   return deleteIfExists(new File(folder, name));
 }
 
-function sourceOf({ name, bytes, file }) {
+// Another app's file may be a stream, which can be copied but neither measured nor read in pieces.
+async function withLocalCopy(uri, work) {
+  const copy = cacheFile(INCOMING, 'picked');
+  try {
+    await new File(uri).copy(copy);
+    return await work(copy);
+  } finally {
+    deleteIfExists(copy);
+  }
+}
+
+/**
+ * Gives `{ name, size, read }`, or null if the owner cancels. `read(report)` gives the bytes.
+ * `returnTo` is the route to come back to if the phone closes the app meanwhile.
+ */
+export async function chooseFile(returnTo) {
+  // Any type, because other apps rename the files they carry. iOS copies the file whatever we ask.
+  const options = { type: '*/*', copyToCacheDirectory: Platform.OS === 'ios' };
+  const { canceled, assets } = await whilePicking(returnTo, () => getDocumentAsync(options));
+  if (canceled) return null;
+  const [{ name, uri, size }] = assets;
+  return {
+    name,
+    size: size || (await withLocalCopy(uri, (copy) => copy.size)),
+    read: (report) => withLocalCopy(uri, (copy) => readBytes(copy, report)),
+  };
+}
+
+/** A free place in the cache for a file that is about to be shared under `name`. */
+export function outgoingFile(name) {
+  return cacheFile(OUTGOING, name);
+}
+
+async function sourceOf({ name, bytes, file }) {
   return file ?? writePieces(outgoingFile(name), [bytes]);
 }
 
@@ -38,32 +74,23 @@ function sourceOf({ name, bytes, file }) {
  */
 export async function shareFile(outgoing) {
   const { name, mimeType } = outgoing;
-  await shareAsync(sourceOf(outgoing).uri, { mimeType, dialogTitle: name });
+  await shareAsync((await sourceOf(outgoing)).uri, { mimeType, dialogTitle: name });
 }
 
-// Android numbers a second file of the same name by itself. iOS refuses to create it.
-function freeName(folder, name) {
-  let free = name;
-  for (let copy = 1; Platform.OS === 'ios' && new File(folder, free).exists; copy += 1)
-    free = name.replace(/(\.\w+)?$/, ` (${copy})$1`);
-  return free;
+/** Asks for a folder, with `chooseFolder`'s `hint`, and writes there. Gives the folder, or null on a cancel. */
+export async function saveToFolder(outgoing, hint) {
+  const folder = await chooseFolder(hint);
+  if (folder) await copyToFolder({ ...outgoing, file: await sourceOf(outgoing) }, folder);
+  return folder;
 }
 
-/** Asks for a folder, writes there and reads the copy back. False if the owner cancels. */
-export async function saveToFolder(outgoing) {
-  const folder = await Directory.pickDirectoryAsync().catch((error) => {
-    if (/cancel/i.test(`${error.code} ${error.message}`)) return null;
-    throw error;
-  });
-  if (!folder) return false;
-  const source = sourceOf(outgoing);
-  const copy = folder.createFile(freeName(folder, outgoing.name), outgoing.mimeType);
-  try {
-    eachPiece(source, (piece, at) => copy.write(piece, { append: at > 0 }), FOLDER_PIECE_BYTES);
-    if (copy.md5 !== source.md5) throw new Error('The copy differs from its source');
-    return true;
-  } catch (cause) {
-    deleteIfExists(copy);
-    throw new Refusal('notSavedToFolder', {}, { cause });
+/** Deletes the files that were picked or shared more than a day ago. */
+export async function clearOldCache() {
+  const folders = [
+    appFolder(OUTBOX),
+    ...CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name)),
+  ];
+  for (const file of folders.flatMap((folder) => (folder.exists ? folder.list() : []))) {
+    if (Math.abs(Date.now() - file.lastModified) > CACHE_KEPT_MS) file.delete();
   }
 }

@@ -26,3 +26,5 @@ export async function saveToFolder(outgoing) {
   await shareFile(outgoing);
   return true;
 }
+
+export async function clearOldCache() {}

@@ -1,7 +1,8 @@
 // Students' photos, in the app's document directory. Records hold a photo's name, never its path.
 import { File } from 'expo-file-system';
-import { PHOTOS } from '../db/fileStore.js';
-import { appFile, deleteIfExists } from './disk.js';
+import { OLD_PHOTOS, PHOTOS } from '../db/fileStore.js';
+import { appFile } from './disk.js';
+import { fileStore } from './fileStore';
 
 /** What an Image can show, or null if the photo is missing. */
 export async function locatePhoto(name) {
@@ -14,6 +15,7 @@ export function savePhotoFile(name, uri) {
   return new File(uri).copy(appFile(PHOTOS, name));
 }
 
-export async function deletePhotoFile(name) {
-  deleteIfExists(appFile(PHOTOS, name));
+/** For a photo that the records no longer use. It is deleted once no copy uses it either. */
+export async function retirePhotoFile(name) {
+  if (appFile(PHOTOS, name).exists) await fileStore.move(PHOTOS, name, OLD_PHOTOS);
 }

@@ -1,5 +1,5 @@
 // Students' photos, in the browser's file store.
-import { PHOTOS } from '../db/fileStore.js';
+import { OLD_PHOTOS, PHOTOS } from '../db/fileStore.js';
 import { fileStore } from './fileStore';
 
 const addresses = new Map();
@@ -18,7 +18,7 @@ export async function savePhotoFile(name, uri) {
   await fileStore.write(PHOTOS, name, [new Uint8Array(await picture.arrayBuffer())]);
 }
 
-export async function deletePhotoFile(name) {
+export async function retirePhotoFile(name) {
   addresses.delete(name);
-  await fileStore.remove(PHOTOS, name);
+  if (await fileStore.locate(PHOTOS, name)) await fileStore.move(PHOTOS, name, OLD_PHOTOS);
 }

@@ -7,8 +7,12 @@ import { Refusal } from './refusal.js';
 
 /** 2,000 students with three years of records and a photo each come to about 150 MB. */
 export const MAX_BACKUP_MB = 500;
-export const SAFETY_COPIES_KEPT = 3;
+
 export const BACKUP_DUE_AFTER = { days: 7, payments: 20 };
+
+export function backupFileName(madeAt, prefix = 'Qalamdan') {
+  return `${prefix}-${madeAt.replace(' ', '-').replace(':', '')}.zip`;
+}
 
 export function checkBackupSize(bytes) {
   if (bytes > MAX_BACKUP_MB * 1e6) throw new Refusal('backupTooLarge', { most: MAX_BACKUP_MB });

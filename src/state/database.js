@@ -1,13 +1,14 @@
 // The open database, and the only way that screens reach it.
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
+import { damageError, isDamage } from '../data/backup/damage.js';
 import { openAcademyGate } from '../data/gate.js';
 import { readAcademy } from '../data/settings/academy.js';
-import { COPIES } from '../db/fileStore.js';
+import { LIVE_FILE, openExpoConnection } from '../db/expoConnection.js';
 import { openLiveDatabase } from '../db/liveDatabase.js';
 import { NewerSchemaError } from '../db/migrate.js';
 import { completeSwap } from '../device/databaseSwap';
-import { fileStore } from '../device/fileStore';
 import { dayOf } from '../rules/days.js';
 import { Refusal } from '../rules/refusal.js';
 import { logAppError } from './errorLog.js';
@@ -18,7 +19,10 @@ export function currentDay() {
   return dayOf(new Date());
 }
 
-/** `revision` rises with every change, which is how the screens in view know to read again. */
+/**
+ * `revision` rises whenever the screens in view must read again, and `changes` with each change
+ * that the owner makes. `damageSeen` is true from when a statement meets damage until the repair.
+ */
 export const useDatabase = create(() => ({
   gate: null,
   failure: null,
@@ -26,6 +30,10 @@ export const useDatabase = create(() => ({
   today: currentDay(),
   dateUnconfirmed: false,
   revision: 0,
+  changes: 0,
+  damageSeen: false,
+  damageAccepted: false,
+  justRepaired: false,
 }));
 
 export function useToday() {
@@ -56,6 +64,25 @@ export function runLongJob(job, ...args) {
   return useDatabase.getState().gate.longJob(job, ...args);
 }
 
+function jobContext() {
+  return { today: currentDay(), pro: useEntitlement.getState().active };
+}
+
+async function runOnOwnConnection(job, ...args) {
+  const gate = openAcademyGate(await openExpoConnection(LIVE_FILE), jobContext);
+  return gate.longJob(job, ...args).finally(gate.close);
+}
+
+/** Runs a long job even on a database that would not open. */
+export function runOnLiveFile(job, ...args) {
+  return (useDatabase.getState().gate ? runLongJob : runOnOwnConnection)(job, ...args);
+}
+
+/** Runs a long job that only reads, without holding up the screens. A browser allows one connection. */
+export function runBesideGate(job, ...args) {
+  return (Platform.OS === 'web' ? runLongJob : runOnOwnConnection)(job, ...args);
+}
+
 /** Runs a long job that replaces the whole database, and waits for the new academy. */
 export async function runReplace(job, ...args) {
   const { gate } = useDatabase.getState();
@@ -65,13 +92,15 @@ export async function runReplace(job, ...args) {
 
 function openFailure(cause) {
   if (cause instanceof NewerSchemaError) return new Refusal('newerDatabase', {}, { cause });
+  if (isDamage(cause)) return new Refusal('recordsDamaged', {}, { cause });
   const elsewhere = /NoModificationAllowed|Access Handle/.test(String(cause));
   return new Refusal(elsewhere ? 'openElsewhere' : 'databaseWontOpen', {}, { cause });
 }
 
-function setFailure(error) {
-  logAppError(error);
-  useDatabase.setState({ failure: openFailure(error) });
+export function setFailure(error) {
+  const failure = openFailure(error);
+  logAppError(failure);
+  useDatabase.setState({ failure });
 }
 
 export function refreshScreens() {
@@ -84,27 +113,42 @@ async function reloadAcademy(gate) {
   if (!shallow(academy, useDatabase.getState().academy)) useDatabase.setState({ academy });
 }
 
-function saveCopy(connection) {
-  return fileStore.copyDatabase(connection, COPIES, 'before-upgrade.db');
+/** The same connection, but damage that a statement meets is named as such, and sets off a repair. */
+function watchForDamage(connection) {
+  function rethrow(cause) {
+    if (!isDamage(cause)) throw cause;
+    useDatabase.setState({ damageSeen: true });
+    throw damageError('brokenPages', cause);
+  }
+  const watched = (method) => (sql, params) => connection[method](sql, params).catch(rethrow);
+  return {
+    ...connection,
+    all: watched('all'),
+    first: watched('first'),
+    run: watched('run'),
+    script: watched('script'),
+  };
 }
 
-/** Never rejects: what went wrong is put in `failure`, for the screen that explains it. */
-export async function openAppDatabase() {
-  try {
-    await closeAppDatabase();
-    await completeSwap();
-    const context = () => ({ today: currentDay(), pro: useEntitlement.getState().active });
-    const gate = openAcademyGate(await openLiveDatabase({ saveCopy }), context);
-    gate.onChange(() => reloadAcademy(gate).catch(setFailure));
-    useDatabase.setState({ gate });
-    useDatabase.setState({
-      academy: await gate.read(readAcademy),
-      failure: null,
-      today: currentDay(),
-    });
-  } catch (error) {
-    setFailure(error);
-  }
+function announceChange(gate) {
+  const { academy, changes } = useDatabase.getState();
+  // A day's first write only notes the date and bills, which a copy does again when it is restored.
+  if (!academy || academy.billedOn === currentDay()) useDatabase.setState({ changes: changes + 1 });
+  reloadAcademy(gate).catch(setFailure);
+}
+
+/** `upgrade` is the options of `upgradeSchema`. */
+export async function openAppDatabase(upgrade) {
+  await closeAppDatabase();
+  await completeSwap();
+  const gate = openAcademyGate(watchForDamage(await openLiveDatabase(upgrade)), jobContext);
+  gate.onChange(() => announceChange(gate));
+  useDatabase.setState({ gate, damageSeen: false, damageAccepted: false });
+  useDatabase.setState({
+    academy: await gate.read(readAcademy),
+    failure: null,
+    today: currentDay(),
+  });
 }
 
 /** Lets queued work finish first. */

@@ -49,3 +49,9 @@ export async function savePreferences(changes) {
   await saveStored(PREFERENCES, preferences);
   await applyPreferences(preferences);
 }
+
+/** Takes on a backup's preferences. Its language is taken only by an app that is in English by default. */
+export async function restorePreferences({ language, ...others }) {
+  const chosen = usePreferences.getState().language !== 'en' || (await readStored(PREFERENCES));
+  await savePreferences(chosen || !language ? others : { ...others, language });
+}

@@ -1,7 +1,7 @@
 // Keeps a student's photo file in step with their record.
 import { v4 as uuid } from 'uuid';
 import { recoverPicture, takePicture } from '../device/camera.js';
-import { deletePhotoFile, savePhotoFile } from '../device/photos';
+import { retirePhotoFile, savePhotoFile } from '../device/photos';
 import { deleteStored, readStored, saveStored } from '../device/storage.js';
 
 const INTERRUPTED = 'draft/student';
@@ -18,13 +18,14 @@ export async function takePictureFor(form, source) {
 
 let recovered = null;
 
-/** The form that was stored, or null. Its values, with the picture, wait for the form to open. */
+/** The form that was stored, or null. Its values wait for the form to open, with the picture unless `pictureLost`. */
 export async function recoverStudentForm() {
   const form = await readStored(INTERRUPTED);
   if (!form) return null;
   await deleteStored(INTERRUPTED);
-  recovered = { ...form.values, picture: (await recoverPicture()) ?? form.values.picture };
-  return form;
+  const picture = await recoverPicture();
+  recovered = { ...form.values, picture: picture ?? form.values.picture };
+  return { ...form, pictureLost: !picture };
 }
 
 export function takeRecoveredValues() {
@@ -34,16 +35,16 @@ export function takeRecoveredValues() {
 }
 
 /**
- * Stores a new `picture`, calls `write` with the photo's name, and then deletes whichever file
+ * Stores a new `picture`, calls `write` with the photo's name, and then retires whichever file
  * the record no longer names: the one it had `before`, or the new one if the write failed.
  */
-export async function writeWithPhoto({ picture, photoUri, before }, write) {
-  const name = picture ? `${uuid()}.jpg` : photoUri;
+export async function writeWithPhoto({ picture, photoUri, before, extension = 'jpg' }, write) {
+  const name = picture ? `${uuid()}.${extension}` : photoUri;
   if (picture) await savePhotoFile(name, picture);
   const result = await write(name).catch(async (error) => {
-    if (picture) await deletePhotoFile(name);
+    if (picture) await retirePhotoFile(name);
     throw error;
   });
-  if (before && before !== name) await deletePhotoFile(before);
+  if (before && before !== name) await retirePhotoFile(before);
   return result;
 }

@@ -1,8 +1,9 @@
 // Labelled inputs, each with its error beside it.
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { useLocale } from '../i18n/useLocale.js';
+import { URDU_LETTER } from '../lib/scripts.js';
 import { AppIcon, AppText } from './AppText.jsx';
 import { DateTimeButton } from './DateTimeButton';
 import { IconOnlyButton, Touchable } from './buttons.jsx';
@@ -38,15 +39,23 @@ export function InputBox({
   onBlur,
   selectTextOnFocus,
   style,
+  ref,
   ...input
 }) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
-  const browser = Platform.OS === 'web';
+  const field = useRef(null);
+  useImperativeHandle(ref, () => field.current, []);
 
-  function gainFocus(event) {
-    // react-native-web selects a moment later, by when the first key may have been typed.
-    if (browser && selectTextOnFocus) event.target.select();
+  // Only iOS selects in time by itself. A browser does so a moment later, and Android again at the
+  // next layout, by when the first key may have been typed.
+  function selectAll() {
+    if (Platform.OS === 'web') field.current.select();
+    if (Platform.OS === 'android') field.current.setSelection(0, (input.value ?? '').length);
+  }
+
+  function gainFocus() {
+    if (selectTextOnFocus) selectAll();
     setFocused(true);
     onFocus?.();
   }
@@ -64,16 +73,21 @@ export function InputBox({
     >
       {lead}
       <TextInput
+        ref={field}
         aria-label={label}
         placeholderTextColor={useTheme().palette.secondary}
         autoCorrect={false}
         autoComplete="off"
         onChangeText={onChange}
-        selectTextOnFocus={selectTextOnFocus && !browser}
+        selectTextOnFocus={selectTextOnFocus && Platform.OS === 'ios'}
         onFocus={gainFocus}
         onBlur={loseFocus}
         style={[
           styles.input,
+          typeface(
+            large ? 'title' : 'body',
+            URDU_LETTER.test(input.value || input.placeholder || ''),
+          ),
           large && styles.large,
           digits && styles.digits,
           input.multiline && styles.tall,
@@ -198,7 +212,6 @@ const useStyles = makeStyles((palette, rtl) => ({
   invalid: { borderColor: palette.bad, boxShadow: `0 0 0 1px ${palette.bad}` },
   search: { paddingEnd: 0 },
   input: {
-    ...typeface('body', rtl),
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
@@ -208,7 +221,7 @@ const useStyles = makeStyles((palette, rtl) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  large: { ...typeface('title', rtl), minHeight: 54 },
+  large: { minHeight: 54 },
   digits: { writingDirection: 'ltr' },
   tall: { minHeight: 88, paddingVertical: GAP.md, textAlignVertical: 'top' },
   invisible: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },

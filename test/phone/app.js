@@ -9,8 +9,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState, BackHandler, I18nManager, Platform } from 'react-native';
 import { storedValues } from '../../dev/prepared/profile.js';
+import { runAlone } from '../../src/state/backupQueue.js';
 import { closeAppDatabase, useDatabase } from '../../src/state/database.js';
-import { useOverlays } from '../../src/ui/overlays.js';
+import { closeAllOverlays, useOverlays } from '../../src/ui/overlays.js';
 import { TODAY } from '../support/academy.js';
 import { onDisk } from './disk.js';
 
@@ -36,10 +37,20 @@ BackHandler.addEventListener = (event, listener) => {
   return { remove: () => (backListeners = backListeners.filter((other) => other !== listener)) };
 };
 
-/** Moves the phone's calendar. Timers keep running in real time. */
-export function setDay(day) {
+let appStateListeners = [];
+
+AppState.currentState = 'active';
+AppState.addEventListener = (event, listener) => {
+  if (event === 'change') appStateListeners.push(listener);
+  return {
+    remove: () => (appStateListeners = appStateListeners.filter((other) => other !== listener)),
+  };
+};
+
+/** Moves the phone's calendar, by default to an hour when UTC is still on the day before. Timers keep running in real time. */
+export function setDay(day, time = '02:00') {
   jest.useFakeTimers({
-    now: dayjs(`${day} 15:00`).valueOf(),
+    now: dayjs(`${day} ${time}`).valueOf(),
     advanceTimers: true,
     doNotFake: REAL_TIMERS,
   });
@@ -69,7 +80,9 @@ export async function openApp({
 /** As if the phone had closed the app: only the disk and AsyncStorage remain. */
 export async function closeApp() {
   cleanup();
-  await closeAppDatabase();
+  closeAllOverlays();
+  await runAlone(closeAppDatabase);
+  AppState.currentState = 'active';
   for (const connection of [useDatabase, useOverlays])
     connection.setState(connection.getInitialState());
   jest.useRealTimers();
@@ -121,17 +134,27 @@ export function pressBackKey() {
   return act(async () => void backListeners.findLast((listener) => listener()));
 }
 
-/** The app comes back to the foreground. */
-export function returnToApp() {
-  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
-  return act(async () => listeners.forEach(([, listener]) => listener('active')));
+function setAppState(state) {
+  AppState.currentState = state;
+  return act(async () => appStateListeners.forEach((listener) => listener(state)));
 }
 
-export function willPickFile(name, bytes) {
-  fs.writeFileSync(onDisk('cache', 'picked'), bytes);
-  getDocumentAsync.mockResolvedValueOnce({
-    canceled: false,
-    assets: [{ name, uri: `file://${onDisk('cache', 'picked')}` }],
+/** Another app comes in front, or the screen goes off. */
+export function leaveApp() {
+  return setAppState('background');
+}
+
+export function returnToApp() {
+  return setAppState('active');
+}
+
+/** The file is another app's. Only if asked does the picker copy it, whole, before it answers. */
+export function willPickFile(name, bytes, { size = bytes.length } = {}) {
+  getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory = true }) => {
+    const folder = copyToCacheDirectory ? onDisk('cache', 'DocumentPicker') : onDisk('provider');
+    fs.mkdirSync(folder, { recursive: true });
+    fs.writeFileSync(`${folder}/picked`, bytes);
+    return { canceled: false, assets: [{ name, size, uri: `file://${folder}/picked` }] };
   });
 }
 

@@ -3,7 +3,8 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-export const disk = { root: null };
+/** `unflushed` has the files written through the File API, which never syncs. */
+export const disk = { root: null, freeBytes: 0, unflushed: new Set() };
 
 export function onDisk(...parts) {
   return path.join(disk.root, ...parts);
@@ -16,6 +17,13 @@ export function removeDisk() {
 export function freshDisk() {
   removeDisk();
   disk.root = fs.mkdtempSync(path.join(os.tmpdir(), 'qalamdan-phone-'));
-  for (const folder of ['document/SQLite', 'cache', 'outside'])
+  disk.freeBytes = 8e9;
+  disk.unflushed.clear();
+  for (const folder of ['document/SQLite', 'cache', 'outside', 'provider'])
     fs.mkdirSync(onDisk(folder), { recursive: true });
+}
+
+/** The battery is pulled: what was never flushed comes back empty. */
+export function cutPower() {
+  for (const file of disk.unflushed) if (fs.existsSync(file)) fs.truncateSync(file);
 }

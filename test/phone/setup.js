@@ -1,8 +1,10 @@
 // Gives each test a new phone, and fails it on any error that the app logs.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { closeApp } from './app.js';
 import { freshDisk, removeDisk } from './disk.js';
+import { endFault } from './faults.js';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -16,7 +18,13 @@ jest.mock('react-native-reanimated/mock', () => ({
   useSharedValue: (value) =>
     require('react').useRef({ value, addListener() {}, removeListener() {} }).current,
 }));
+jest.mock('react-native/Libraries/Components/ToastAndroid/ToastAndroid', () => ({
+  default: { show: jest.fn() },
+}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+
+// React Native's own mock of TextInput leaves this out.
+TextInput.prototype.setSelection = jest.fn();
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -28,6 +36,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
+  endFault();
   await closeApp();
   // The database answers between a test's steps, as it does between an owner's taps.
   expect(console.error.mock.calls.filter(([text]) => !/\bact\(/.test(text))).toEqual([]);

@@ -53,7 +53,7 @@ export async function smallAcademy(connection = undefined) {
 }
 
 export function temporaryFolder() {
-  return fs.mkdtempSync(path.join(os.tmpdir(), 'qalamdan-vault-'));
+  return fs.mkdtempSync(path.join(os.tmpdir(), 'qalamdan-files-'));
 }
 
 /** The bytes of a backup of `gate`, made at nine in the morning of its day. */
@@ -73,15 +73,35 @@ export async function archiveOf(gate, { photos = PHOTO_FOLDER, ...preferences } 
   }
 }
 
+/** Every row of the database with these bytes. */
+export function rowsOf(database) {
+  const connection = openNodeConnection(database);
+  return everyRow(connection).finally(connection.close);
+}
+
+const PAGE_BYTES = 4096;
+
+/** A database's bytes with one page, counted from 1, zeroed. */
+export function withZeroedPage(database, page) {
+  return Buffer.from(database).fill(0, (page - 1) * PAGE_BYTES, page * PAGE_BYTES);
+}
+
+/** The bytes of the gate's database, with the first page of a table or an index zeroed. */
+export async function withBroken({ connection }, name) {
+  const { rootpage } = await connection.first('SELECT rootpage FROM sqlite_schema WHERE name = ?', [
+    name,
+  ]);
+  return withZeroedPage(connection.database.serialize(), rootpage);
+}
+
 /** An archive's `manifest`, `rows` and `photos`, read without the app's help. */
 export async function contentsOf(archive) {
   const zip = await JSZip.loadAsync(archive);
-  const connection = openNodeConnection(await zip.file('records.db').async('nodebuffer'));
   const photos = {};
   for (const entry of zip.file(/^photos\//))
     photos[path.basename(entry.name)] = await entry.async('nodebuffer');
   const manifest = JSON.parse(await zip.file('qalamdan.json').async('string'));
-  return { manifest, photos, rows: await everyRow(connection).finally(connection.close) };
+  return { manifest, photos, rows: await rowsOf(await zip.file('records.db').async('nodebuffer')) };
 }
 
 /** The files in a folder, by name. */

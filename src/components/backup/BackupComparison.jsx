@@ -1,25 +1,31 @@
 // A backup beside what is on the phone now, with the payments that restoring it would lose.
 import { StyleSheet } from 'react-native';
 import { useLocale } from '@/i18n/useLocale.js';
-import { AppText, HStack, ListGroup, ListItem, Notice, Separator, VStack } from '@/ui/index.js';
+import { useBackupLog } from '@/state/backupLog.js';
+import { AppText, HStack, Notice, Separator, VStack } from '@/ui/index.js';
+import { LostPaymentList } from './LostPaymentList.jsx';
 import { formatBackupTime } from './formatBackupTime.js';
 
 const COUNTED = ['students', 'classes', 'payments', 'registers', 'tests', 'expenses'];
 
-export function BackupComparison({ staged: { outline, manifest }, here, lost, unreadable }) {
+export function BackupComparison({ staged, here, lost, unreadable, ownCopy }) {
+  const { outline, manifest, missingPhotos } = staged;
   const locale = useLocale();
   const { t, money } = locale;
+  const heldBefore = useBackupLog((log) => ownCopy || outline.uuid in log.replacedAcademies);
+  const loss = lost?.count > 0 && { count: lost.count, amount: money(lost.total) };
   return (
     <>
-      {lost?.count > 0 && (
-        <Notice tone="bad">
-          {t('restore.loses', { count: lost.count, amount: money(lost.total) })}
-        </Notice>
-      )}
-      {here && here.uuid !== outline.uuid ? (
+      {loss && <Notice tone="bad">{t(unreadable ? 'damage.later' : 'restore.loses', loss)}</Notice>}
+      {here && here.uuid !== outline.uuid && !heldBefore ? (
         <Notice tone="warn">{t('restore.otherAcademy')}</Notice>
       ) : null}
-      {unreadable ? <Notice tone="warn">{t('restore.unreadable')}</Notice> : null}
+      {unreadable ? (
+        <Notice tone="warn">{t(lost ? 'restore.partlyReadable' : 'restore.unreadable')}</Notice>
+      ) : null}
+      {missingPhotos > 0 && (
+        <Notice tone="warn">{t('restore.missingPhotos', { count: missingPhotos })}</Notice>
+      )}
       <HStack even gap="lg">
         <Side
           side="backup"
@@ -30,11 +36,14 @@ export function BackupComparison({ staged: { outline, manifest }, here, lost, un
         {here ? <Side side="here" outline={here} when={t('restore.now')} /> : null}
       </HStack>
       {here ? (
-        <AppText kind="secondary">
-          {t(lost.count ? 'restore.canUndo' : 'restore.losesNone')}
-        </AppText>
+        <AppText kind="secondary">{t(loss ? 'restore.canUndo' : 'restore.losesNone')}</AppText>
       ) : null}
-      {lost?.count > 0 && <LostPayments lost={lost} />}
+      {loss && (
+        <LostPaymentList
+          title={t(unreadable ? 'damage.enterAgain' : 'restore.lostPayments')}
+          lost={lost}
+        />
+      )}
     </>
   );
 }
@@ -73,34 +82,6 @@ function Side({ side, outline, against, when }) {
           </VStack>
         );
       })}
-    </VStack>
-  );
-}
-
-function LostPayments({ lost: { count, newest } }) {
-  const { t, money, shortDay, list, joinDetails } = useLocale();
-  return (
-    <VStack gap="xs">
-      <AppText kind="label">{t('restore.lostPayments')}</AppText>
-      <ListGroup>
-        {newest.map(({ receiptNo, names, date, amount }) => (
-          <ListItem
-            key={receiptNo}
-            title={list(names)}
-            detail={joinDetails(t('payments.receipt', { number: receiptNo }), shortDay(date))}
-            trail={
-              <AppText kind="strong" tone="bad">
-                {money(amount)}
-              </AppText>
-            }
-          />
-        ))}
-      </ListGroup>
-      {count > newest.length && (
-        <AppText kind="secondary">
-          {t('restore.andEarlier', { payments: count - newest.length })}
-        </AppText>
-      )}
     </VStack>
   );
 }

@@ -1,4 +1,5 @@
-// When a copy last left the phone: as a sentence, as a card, and as Home's nudge.
+// When a backup last left the phone, as a sentence and as a card, and Home's line about backups.
+import { router } from 'expo-router';
 import { useAction } from '@/components/common/actions.js';
 import { readPaymentsSinceBackup } from '@/data/backup/contents.js';
 import { useLocale } from '@/i18n/useLocale.js';
@@ -6,8 +7,9 @@ import { BACKUP_DUE_AFTER, needsBackup } from '@/rules/backup.js';
 import { useBackupLog } from '@/state/backupLog.js';
 import { useToday } from '@/state/database.js';
 import { useRead } from '@/state/useRead.js';
-import { AppIcon, AppText, HStack, Notice, Surface, VStack } from '@/ui/index.js';
-import { shareBackup } from './backupActions.jsx';
+import { AppIcon, AppText, AttentionRow, HStack, Surface, VStack } from '@/ui/index.js';
+import { backUpNow } from './backupActions.jsx';
+import { showPaymentsToEnter } from './paymentsToEnter.jsx';
 
 export function useLastBackupText() {
   const { t, shortDay } = useLocale();
@@ -49,14 +51,35 @@ export function LastBackupCard({ children }) {
   );
 }
 
+/** One line, about whatever is most pressing. */
 export function BackupNotice() {
   const { t } = useLocale();
   const sentence = useLastBackupText();
-  const [share, busy] = useAction(shareBackup);
-  if (!usePaymentsSinceBackup(BACKUP_DUE_AFTER.payments).due) return null;
-  return (
-    <Notice tone="warn" action={{ title: t('backup.now'), busy, onPress: share }}>
-      {t('backup.notice', { sentence })}
-    </Notice>
-  );
+  const problem = useBackupLog((log) => log.problem);
+  const toEnter = useBackupLog((log) => log.paymentsToEnter?.count);
+  const { due } = usePaymentsSinceBackup(BACKUP_DUE_AFTER.payments);
+  const [attempt] = useAction((job) => job());
+  if (problem)
+    return (
+      <AttentionRow
+        tone="bad"
+        text={t(problem === 'damage' ? 'damage.title' : 'copies.stopped')}
+        onPress={() => router.push('/settings/backup')}
+      />
+    );
+  if (toEnter)
+    return (
+      <AttentionRow
+        tone="bad"
+        text={t('damage.toEnter', { count: toEnter })}
+        onPress={() => attempt(showPaymentsToEnter)}
+      />
+    );
+  return due ? (
+    <AttentionRow
+      icon="cloud-upload-outline"
+      text={t('backup.notice', { sentence })}
+      onPress={() => attempt(backUpNow)}
+    />
+  ) : null;
 }

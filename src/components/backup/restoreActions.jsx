@@ -2,8 +2,9 @@
 import { useAction } from '@/components/common/actions.js';
 import { chooseFile } from '@/device/files';
 import { useLocale } from '@/i18n/useLocale.js';
+import { useBackupLog } from '@/state/backupLog.js';
 import { getLocale } from '@/state/locale.js';
-import { restoreBackupFile, safetyFile } from '@/state/restore.js';
+import { restoreBackupFile, restoreCopy } from '@/state/restore.js';
 import { AppButton, showDialog } from '@/ui/index.js';
 import { BackupComparison } from './BackupComparison.jsx';
 
@@ -14,22 +15,36 @@ function confirmRestore(inspection) {
       ? { title: t('restore.replace'), kind: 'danger' }
       : { title: t('restore.go') };
   return showDialog({
-    title: t(inspection.undoing ? 'restore.askUndo' : 'restore.ask'),
+    title: t(inspection.ownCopy ? 'restore.askCopy' : 'restore.ask'),
     content: <BackupComparison {...inspection} />,
     choices: [{ ...yes, value: true }],
   });
 }
 
-export async function restorePickedFile() {
-  const file = await chooseFile();
+/** `returnTo` is `chooseFile`'s. */
+export async function restorePickedFile(returnTo) {
+  const file = await chooseFile(returnTo);
   if (file) await restoreBackupFile(file, confirmRestore);
 }
 
-export function restoreSafetyCopy(safetyCopy) {
-  return restoreBackupFile(safetyFile(safetyCopy), confirmRestore);
+export function goBackToCopy(copy) {
+  return restoreCopy(copy, confirmRestore);
 }
 
-/** For the screens that have no records behind them. */
+/** Passes over any copy that has been damaged too. */
+export async function goBackToNewestCopy() {
+  const { copies } = useBackupLog.getState();
+  for (const copy of copies) {
+    try {
+      await goBackToCopy(copy);
+      return;
+    } catch (error) {
+      if (error.code !== 'copyDamaged' || copy === copies.at(-1)) throw error;
+    }
+  }
+}
+
+/** For Onboarding, which has no records behind it. */
 export function RestoreButton() {
   const { t } = useLocale();
   const [restore, busy] = useAction(restorePickedFile);

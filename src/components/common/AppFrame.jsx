@@ -6,6 +6,8 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Platform, View, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { applySystemTheme } from '@/device/systemTheme';
+import { noteActivity } from '@/state/backupQueue.js';
 import { LocaleContext } from '@/i18n/useLocale.js';
 import { useAppLocale } from '@/state/locale.js';
 import { usePreferences } from '@/state/preferences.js';
@@ -18,13 +20,20 @@ export function AppFrame({ children }) {
   const locale = useAppLocale();
   const { theme, accent } = usePreferences();
   const phoneMode = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const mode = theme === 'system' ? phoneMode : theme;
+  useEffect(() => applySystemTheme(theme, mode), [theme, mode]);
   return (
     <LocaleContext value={locale}>
-      <ThemeProvider mode={theme === 'system' ? phoneMode : theme} accent={accent} rtl={locale.rtl}>
+      <ThemeProvider mode={mode} accent={accent} rtl={locale.rtl}>
         <PhoneColumn>{children}</PhoneColumn>
       </ThemeProvider>
     </LocaleContext>
   );
+}
+
+function noteTouch() {
+  noteActivity();
+  return false;
 }
 
 function PhoneColumn({ children }) {
@@ -37,7 +46,12 @@ function PhoneColumn({ children }) {
   return (
     <GestureHandlerRootView style={styles.window}>
       <StatusBar style="light" />
-      <View dir={direction} role="main" style={styles.column}>
+      <View
+        dir={direction}
+        role="main"
+        onStartShouldSetResponderCapture={noteTouch}
+        style={styles.column}
+      >
         <LocaleProvider direction={direction}>
           <OverlayHost>
             <ProgressOverlay>{children}</ProgressOverlay>

@@ -9,9 +9,11 @@ import { useNotificationSchedule } from '@/components/settings/useNotificationSc
 import { initLastCopy } from '@/state/backup.js';
 import { isNewDay, startDay } from '@/state/clock.js';
 import { useDatabase } from '@/state/database.js';
+import { getLocale } from '@/state/locale.js';
 import { rescheduleNotifications } from '@/state/notifications.js';
 import { recheckEntitlement } from '@/state/pro.js';
 import { recoverStudentForm } from '@/state/studentPhotos.js';
+import { showDialog } from '@/ui/index.js';
 import { runAction } from './actions.js';
 
 const CLOCK_CHECK_MS = 5000;
@@ -19,7 +21,11 @@ const ON_RETURN = [startDay, recheckEntitlement, rescheduleNotifications];
 
 async function resumeStudentForm() {
   const form = await recoverStudentForm();
-  if (form) router.push({ pathname: '/student/form', params: { id: form.studentId } });
+  if (!form) return;
+  router.push({ pathname: '/student/form', params: { id: form.studentId } });
+  const { t } = getLocale();
+  if (form.pictureLost)
+    showDialog({ title: t('picking.photoLost'), body: t('picking.photoLostWhy') });
 }
 
 export function BackgroundTasks() {

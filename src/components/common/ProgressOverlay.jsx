@@ -1,4 +1,5 @@
-// Covers the screens during a backup, restore, import or export, and shows how far it has come.
+// Covers the screens during long work such as a backup or an import, and shows how far it has come.
+import { useKeepAwake } from 'expo-keep-awake';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useProgress } from '@/state/progress.js';
@@ -23,6 +24,8 @@ function ProgressDialog({ step }) {
   const title = t(`progress.${step}`);
   // Back would leave the screen, or the app, under the work.
   useBackKey(() => {});
+  // When the screen times out, Android stops the timers that the work runs on.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <View style={[StyleSheet.absoluteFill, styles.scrim]}>
       <Surface role="dialog" aria-label={title} aria-modal style={styles.card}>

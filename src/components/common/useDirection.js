@@ -2,6 +2,7 @@
 import { useEffect, useRef } from 'react';
 import { DIRECTION_NEEDS_RELOAD, applyDirection } from '@/device/direction';
 import { useBackupLog } from '@/state/backupLog.js';
+import { runAlone } from '@/state/backupQueue.js';
 import { closeAppDatabase, useDatabase } from '@/state/database.js';
 import { useProgress } from '@/state/progress.js';
 import { useOverlays } from '@/ui/index.js';
@@ -18,6 +19,6 @@ export function useDirection(rtl) {
   useEffect(() => {
     if (!free || facing.current === rtl) return;
     facing.current = rtl;
-    runAction(() => applyDirection(rtl, closeAppDatabase));
+    runAction(() => applyDirection(rtl, () => runAlone(closeAppDatabase)));
   }, [free, rtl]);
 }

@@ -1,14 +1,13 @@
-// What a database holds, for a backup's manifest and for setting one beside another.
-import { jsonList } from '../../db/bulk.js';
-
-const LOST_PAYMENTS_SHOWN = 50;
+// What a database holds, for a backup's manifest and for setting one beside another. A copy may be
+// of an earlier schema, so these reads use only what every schema has.
+import { IS_LISTED_CLASS } from '../classes/classes.js';
 
 /** The academy and its counts, as the owner knows them. Null before onboarding. */
 export function readRecordCounts(db) {
   return db.first(
     `SELECT uuid, name, nextReceiptNo,
        (SELECT count(*) FROM Student) AS students,
-       (SELECT count(*) FROM ClassGroup WHERE NOT deleted) AS classes,
+       (SELECT count(*) FROM ClassGroup WHERE ${IS_LISTED_CLASS}) AS classes,
        (SELECT count(DISTINCT receiptNo) FROM Payment) AS payments,
        (SELECT count(*) FROM Register) AS registers,
        (SELECT count(*) FROM Test) AS tests,
@@ -17,32 +16,22 @@ export function readRecordCounts(db) {
   );
 }
 
-export async function readPhotoNames(db) {
-  const rows = await db.all('SELECT DISTINCT photoUri FROM Student WHERE photoUri IS NOT NULL');
-  return rows.map(({ photoUri }) => photoUri);
+/** In bytes. */
+export async function readDatabaseSize(db) {
+  const sql = 'SELECT page_count * page_size AS size FROM pragma_page_count, pragma_page_size';
+  return (await db.first(sql)).size;
 }
 
-/** The payments in `db` that `other` lacks: their `count`, their `total` and the `newest`. */
-export async function readPaymentsNotIn(db, other) {
-  const { uuids } = await other.first('SELECT json_group_array(uuid) AS uuids FROM Payment');
-  const rows = await db.all(
-    `SELECT receiptNo, date, sum(amount) AS amount, json_group_array(s.name) AS names,
-       count(*) OVER () AS count, sum(sum(amount)) OVER () AS total
-     FROM Payment p CROSS JOIN Student s ON s.id = p.studentId
-     WHERE p.uuid NOT IN ${jsonList('?')}
-     GROUP BY receiptNo ORDER BY receiptNo DESC LIMIT ${LOST_PAYMENTS_SHOWN}`,
-    [uuids],
+/** Any column whose name ends in "Uri" names a photo. */
+export async function readPhotoNames(db) {
+  const columns = await db.all(
+    `SELECT t.name AS owner, c.name FROM sqlite_schema t, pragma_table_info(t.name) c
+     WHERE t.type = 'table' AND c.name GLOB '*Uri'`,
   );
-  return {
-    count: rows[0]?.count ?? 0,
-    total: rows[0]?.total ?? 0,
-    newest: rows.map(({ receiptNo, date, amount, names }) => ({
-      receiptNo,
-      date,
-      amount,
-      names: JSON.parse(names),
-    })),
-  };
+  const selects = columns.map(
+    ({ owner, name }) => `SELECT DISTINCT ${name} AS photo FROM ${owner}`,
+  );
+  return (await db.all(selects.join(' UNION '))).flatMap(({ photo }) => photo ?? []);
 }
 
 /** The payments from receipt `fromReceiptNo` on, counted no further than `most`. */

@@ -1,13 +1,11 @@
-// Making a backup. These jobs need the gate's turn but no transaction, so they run as reads.
+// Making a backup: a checked snapshot and its photos, in one archive that is read back once written.
 import { OUTBOX, PHOTOS, STAGING, UNREADABLE, clearFolder } from '../../db/fileStore.js';
 import { defineLongJob } from '../../db/jobs.js';
-import { countRows } from '../../db/tableChecks.js';
 import { eachWithProgress, ignoreProgress, progressRange } from '../../lib/progress.js';
+import { backupFileName } from '../../rules/backup.js';
 import { Refusal } from '../../rules/refusal.js';
-import { readAcademy } from '../settings/academy.js';
 import { openArchive, packArchive } from './archive.js';
-import { readPhotoNames } from './contents.js';
-import { stageDatabase } from './staging.js';
+import { SNAPSHOT, checkSnapshot, takeSnapshot } from './snapshot.js';
 import { zipPieces } from './zip.js';
 
 async function readFiles(fileStore, folder, names, report) {
@@ -19,69 +17,69 @@ async function readFiles(fileStore, folder, names, report) {
 }
 
 // A function of its own, so that its bytes can be freed before the archive is read back.
-async function writeArchive(db, fileStore, { folder, name, madeAt, preferences }, report) {
+async function writeArchive(fileStore, snapshot, { folder, name, madeAt, preferences }, report) {
   const onPhone = new Set(await fileStore.list(PHOTOS));
-  const names = (await readPhotoNames(db)).filter((photo) => onPhone.has(photo));
-  const photos = await readFiles(fileStore, PHOTOS, names, progressRange(report, 0, 0.15));
+  const names = snapshot.photos.filter((photo) => onPhone.has(photo));
+  const photos = await readFiles(fileStore, PHOTOS, names, progressRange(report, 0, 0.05));
   const manifest = {
     madeAt,
-    academy: (await readAcademy(db)).name,
-    counts: await countRows(db),
+    academy: snapshot.outline.name,
+    counts: snapshot.counts,
     photos: photos.length,
     preferences,
   };
-  await report(0.2);
-  const records = await fileStore.snapshot(db);
-  await report(0.5);
-  const pieces = await packArchive({ manifest, records, photos }, progressRange(report, 0.5, 0.9));
-  await fileStore.write(folder, name, pieces);
-  await report(1);
+  const records = await fileStore.read(STAGING, SNAPSHOT, progressRange(report, 0.05, 0.1));
+  const pieces = await packArchive({ manifest, records, photos }, progressRange(report, 0.1, 0.9));
+  await fileStore.write(folder, name, pieces, progressRange(report, 0.9, 1));
 }
 
-/** Writes an archive as `name` in `folder`, and gives it as read back from there. */
-export async function saveArchive(db, fileStore, archive, report) {
-  await writeArchive(db, fileStore, archive, progressRange(report, 0, 0.7));
-  const readBack = await openArchive(await fileStore.read(archive.folder, archive.name));
-  await report(1);
-  return readBack;
-}
-
-/** Refusals speak of a file that the owner chose. For one that the app just made, `code` does. */
-export function replaceRefusal(cause, code) {
-  return cause instanceof Refusal ? new Refusal(code, {}, { cause }) : cause;
+async function checkArchive(fileStore, { folder, name }, report) {
+  const bytes = await fileStore.read(folder, name, progressRange(report, 0, 0.1));
+  const { records, photos } = await openArchive(bytes);
+  await records.read(progressRange(report, 0.1, 0.8));
+  await eachWithProgress(photos, progressRange(report, 0.8, 1), (photo) => photo.read());
 }
 
 /**
- * Makes a backup in the outbox, puts it through a restore's checks, and gives its name. `madeAt`
- * is the local time, as 'YYYY-MM-DD HH:mm'.
+ * Packs the checked `snapshot` as `archive`: `{ folder, name, madeAt, preferences }`. `madeAt` is
+ * the local time, as 'YYYY-MM-DD HH:mm'.
  */
+export async function saveArchive(fileStore, snapshot, archive, report) {
+  try {
+    await writeArchive(fileStore, snapshot, archive, progressRange(report, 0, 0.65));
+    await checkArchive(fileStore, archive, progressRange(report, 0.65, 1));
+  } catch (cause) {
+    await fileStore.remove(archive.folder, archive.name);
+    // The archive's own refusals speak of a file that the owner chose.
+    throw cause instanceof Refusal ? new Refusal('backupFailedCheck', {}, { cause }) : cause;
+  }
+}
+
+/** Makes a backup in the outbox, and gives its name. Records that a restore would refuse get none. */
 export const createBackupFile = defineLongJob(
   async (db, fileStore, { madeAt, preferences, report = ignoreProgress }) => {
-    const name = `Qalamdan-${madeAt.replace(' ', '-').replace(':', '')}.zip`;
-    const archive = { folder: OUTBOX, name, madeAt, preferences };
+    const archive = { folder: OUTBOX, name: backupFileName(madeAt), madeAt, preferences };
     await clearFolder(fileStore, OUTBOX);
     try {
-      const readBack = await saveArchive(db, fileStore, archive, progressRange(report, 0, 0.5));
-      await (await stageDatabase(fileStore, readBack, progressRange(report, 0.5, 1))).close();
-      return name;
-    } catch (error) {
-      await clearFolder(fileStore, OUTBOX);
-      throw replaceRefusal(error, 'backupFailedCheck');
+      await takeSnapshot(db, fileStore);
+      const snapshot = await checkSnapshot(fileStore, progressRange(report, 0.05, 0.3));
+      await saveArchive(fileStore, snapshot, archive, progressRange(report, 0.3, 1));
+      return archive.name;
     } finally {
-      await clearFolder(fileStore, STAGING);
+      await fileStore.remove(STAGING, SNAPSHOT);
     }
   },
 );
 
-/** Puts the databases that would not open in the outbox as one zip, and gives its name. */
-export async function zipUnreadableFiles(fileStore, report) {
+/** Zips the databases that were set aside, with `others` as `[name, bytes]`. Gives its name in the outbox. */
+export async function zipUnreadableFiles(fileStore, others, report) {
   const name = 'Qalamdan-unreadable.zip';
-  const files = await readFiles(
+  const setAside = await readFiles(
     fileStore,
     UNREADABLE,
     await fileStore.list(UNREADABLE),
     ignoreProgress,
   );
-  await fileStore.write(OUTBOX, name, await zipPieces(files, report));
+  await fileStore.write(OUTBOX, name, await zipPieces([...others, ...setAside], report));
   return name;
 }

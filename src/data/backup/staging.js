@@ -1,52 +1,114 @@
-// Unpacks a backup's database apart from the records, and checks that it can be trusted.
-import { findLedgerErrors } from '../../db/ledgerChecks.js';
+// Unpacks a backup or a copy apart from the records, and makes sure that it can be trusted.
+import { v4 as uuid } from 'uuid';
+import {
+  COPIES,
+  OLD_PHOTOS,
+  PHOTOS,
+  STAGING,
+  clearFolder,
+  withConnection,
+} from '../../db/fileStore.js';
 import { SCHEMA_VERSION, readSchemaVersion, upgradeSchema } from '../../db/migrate.js';
-import { countRows, hasBrokenForeignKey } from '../../db/tableChecks.js';
-import { progressRange } from '../../lib/progress.js';
+import { countRows } from '../../db/tableChecks.js';
+import { eachWithProgress, ignoreProgress, progressRange } from '../../lib/progress.js';
+import { checkBackupSize } from '../../rules/backup.js';
 import { Refusal } from '../../rules/refusal.js';
-import { readAcademy } from '../settings/academy.js';
-import { entryPieces } from './zip.js';
+import { openArchive } from './archive.js';
+import { checkDatabase } from './checks.js';
+import { readPhotoNames, readRecordCounts } from './contents.js';
+import { damagedUnless, isDamage } from './damage.js';
+import { readOwnSchema } from './ownSchema.js';
+import { isDerived, rebuildDatabase } from './repair.js';
 
-// What SQLite says of a damaged file. Any other error is the app's or the phone's.
-const DAMAGE = /malformed|not a database|unsupported file format|corrupt/i;
-
-function damagedUnless(sound) {
-  if (!sound) throw new Refusal('backupDamaged');
-}
-
-async function checkStructure(connection, manifest, report) {
-  await connection.script('PRAGMA foreign_keys = ON');
-  const version = await readSchemaVersion(connection);
-  if (version > SCHEMA_VERSION) throw new Refusal('backupNewer');
-  // An empty file passes every check below.
-  damagedUnless(version > 0);
-  damagedUnless((await connection.first('PRAGMA integrity_check(1)')).integrity_check === 'ok');
-  await report(0.75);
-  damagedUnless(!(await hasBrokenForeignKey(connection)));
-  const counts = await countRows(connection);
-  damagedUnless(Object.entries(manifest.counts).every(([table, rows]) => counts[table] === rows));
-}
-
-async function checkLedger(connection) {
-  damagedUnless(await readAcademy(connection));
-  if ((await findLedgerErrors(connection)).length > 0) throw new Refusal('backupUnbalanced');
-}
-
-/** Gives the archive's database, sound and at this version's schema. The caller closes it. */
-export async function stageDatabase(fileStore, { records, manifest }, report) {
-  const connection = await fileStore.stage(
-    await entryPieces(records, progressRange(report, 0, 0.2)),
-  );
+/** Opens the database as it is if it is sound, and otherwise with its rows put into our own schema. */
+async function openSound(fileStore, pieces, report) {
+  const connection = await fileStore.stage(pieces);
   try {
-    await report(0.25);
-    await checkStructure(connection, manifest, report);
-    await upgradeSchema(connection);
-    await report(0.9);
-    await checkLedger(connection);
-    await report(1);
+    if ((await readSchemaVersion(connection)) > SCHEMA_VERSION) throw new Refusal('backupNewer');
+    await checkDatabase(connection, fileStore, progressRange(report, 0.05, 0.7));
     return connection;
   } catch (error) {
-    await connection.close();
-    throw DAMAGE.test(error.message) ? new Refusal('backupDamaged', {}, { cause: error }) : error;
+    return withConnection(connection, () => {
+      if (!isDamage(error)) throw error;
+      return rebuildDatabase(connection, fileStore, progressRange(report, 0.7, 1));
+    });
   }
+}
+
+async function checkCounts(connection, fileStore, expected) {
+  const { tables } = await readOwnSchema(fileStore, await readSchemaVersion(connection));
+  const counts = await countRows(connection);
+  const agrees = ({ name }) => counts[name] === (expected[name] ?? counts[name]);
+  damagedUnless(
+    counts.Academy === 1 && tables.every((table) => isDerived(table) || agrees(table)),
+    'lostRows',
+  );
+}
+
+async function countMissingPhotos(connection, fileStore) {
+  const folders = await Promise.all(
+    [PHOTOS, OLD_PHOTOS, STAGING].map((folder) => fileStore.list(folder)),
+  );
+  const atHand = new Set(folders.flat());
+  return (await readPhotoNames(connection)).filter((name) => !atHand.has(name)).length;
+}
+
+async function stage(fileStore, { manifest, records, photos }, report) {
+  let connection;
+  try {
+    const pieces = await records.read(progressRange(report, 0, 0.3));
+    connection = await openSound(fileStore, pieces, progressRange(report, 0.3, 0.8));
+    await checkCounts(connection, fileStore, manifest.counts);
+    await upgradeSchema(connection, { report: progressRange(report, 0.8, 0.9) });
+    await eachWithProgress(photos, progressRange(report, 0.9, 1), async ({ name, read }) =>
+      fileStore.write(STAGING, name, await read()),
+    );
+    // The stamp travels in the database's header, and shows after a crash whether it arrived.
+    const stamp = 1 + parseInt(uuid().slice(0, 7), 16);
+    await connection.script(`PRAGMA application_id = ${stamp}`);
+    const missingPhotos = Math.max(
+      manifest.photos - photos.length,
+      await countMissingPhotos(connection, fileStore),
+    );
+    return {
+      connection,
+      stamp,
+      manifest,
+      missingPhotos,
+      outline: await readRecordCounts(connection),
+    };
+  } catch (cause) {
+    await deleteStaged(fileStore, { connection });
+    if (!isDamage(cause)) throw cause;
+    throw new Refusal(
+      cause.values?.check === 'wrongSums' ? 'backupUnbalanced' : 'backupDamaged',
+      {},
+      { cause },
+    );
+  }
+}
+
+/**
+ * Unpacks and checks `file` (`{ size, read }`). Gives the staged backup, at this version's schema:
+ * its `connection`, `manifest`, `outline`, `missingPhotos` and `stamp`. Pass it to `deleteStaged`.
+ */
+export async function stageBackup(fileStore, file, report = ignoreProgress) {
+  checkBackupSize(file.size);
+  const archive = await openArchive(await file.read(progressRange(report, 0, 0.05)));
+  return stage(fileStore, archive, progressRange(report, 0.05, 1));
+}
+
+/** The same for one of the phone's own copies. */
+export function stageCopy(fileStore, { name, madeAt, preferences = {} }, report = ignoreProgress) {
+  const records = { read: async (reportRead) => [await fileStore.read(COPIES, name, reportRead)] };
+  const manifest = { madeAt, preferences, counts: {}, photos: 0 };
+  return stage(fileStore, { manifest, records, photos: [] }, report).catch((cause) => {
+    const damaged = ['backupDamaged', 'backupUnbalanced'].includes(cause.code);
+    throw damaged ? new Refusal('copyDamaged', {}, { cause }) : cause;
+  });
+}
+
+export async function deleteStaged(fileStore, { connection }) {
+  await connection?.close();
+  await clearFolder(fileStore, STAGING);
 }

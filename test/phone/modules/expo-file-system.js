@@ -3,10 +3,14 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { Platform } from 'react-native';
-import { onDisk } from '../disk.js';
+import { disk, onDisk } from '../disk.js';
 import { beforeChange, beforeWrite } from '../faults.js';
 
 export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
+
+function stampWithPhoneTime(file) {
+  fs.utimesSync(file, Date.now() / 1000, Date.now() / 1000);
+}
 
 class Entry {
   constructor(...parts) {
@@ -34,9 +38,13 @@ export class File extends Entry {
   get md5() {
     return this.exists ? createHash('md5').update(fs.readFileSync(this.path)).digest('hex') : null;
   }
+  get lastModified() {
+    return this.exists ? fs.statSync(this.path).mtimeMs : null;
+  }
   create() {
     beforeWrite();
     fs.writeFileSync(this.path, '', { flag: 'wx' });
+    disk.unflushed.add(this.path);
   }
   write(content, { append } = {}) {
     beforeWrite();
@@ -59,7 +67,10 @@ export class File extends Entry {
         if ((pieces += 1) === 2) beforeWrite();
         fs.writeFileSync(descriptor, bytes);
       },
-      close: () => fs.closeSync(descriptor),
+      close: () => {
+        fs.closeSync(descriptor);
+        if (mode !== FileMode.ReadOnly) stampWithPhoneTime(this.path);
+      },
     };
   }
   async bytes() {
@@ -77,7 +88,9 @@ export class File extends Entry {
     if (destination.exists) destination.delete();
     beforeChange();
     fs.renameSync(this.path, destination.path);
+    if (disk.unflushed.delete(this.path)) disk.unflushed.add(destination.path);
     this.path = destination.path;
+    stampWithPhoneTime(this.path);
   }
 }
 
@@ -101,6 +114,9 @@ export class Directory extends Entry {
 }
 
 export const Paths = {
+  get availableDiskSpace() {
+    return disk.freeBytes;
+  },
   get document() {
     return new Directory(onDisk('document'));
   },

@@ -2,7 +2,7 @@
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { onDisk } from '../disk.js';
-import { beforeWrite } from '../faults.js';
+import { beforeStatement, beforeWrite, waitIfHeld } from '../faults.js';
 
 // A string on a phone. Here it has to follow each test's new disk.
 export const defaultDatabaseDirectory = { toString: () => onDisk('document', 'SQLite') };
@@ -33,16 +33,23 @@ export async function openDatabaseAsync(name, options, directory = defaultDataba
   return {
     databasePath,
     nativeDatabase: database,
-    execAsync: natively((sql) => void database.exec(sql)),
-    runAsync: natively((sql, params) => {
-      beforeWrite();
-      return database.prepare(sql).run(bound(params));
+    execAsync: natively((sql) => {
+      beforeStatement(sql, sql === 'COMMIT');
+      database.exec(sql);
     }),
-    getAllAsync: natively((sql, params) => {
+    prepareAsync: natively((sql) => {
       const statement = database.prepare(sql);
-      if (statement.reader) return Array.from(statement.all(bound(params)), (row) => ({ ...row }));
-      statement.run(bound(params));
-      return [];
+      return {
+        executeAsync: natively(async (params) => {
+          beforeStatement(sql, !statement.readonly);
+          await waitIfHeld(sql);
+          if (!statement.reader)
+            return { ...statement.run(bound(params)), getAllAsync: async () => [] };
+          const rows = Array.from(statement.all(bound(params)), (row) => ({ ...row }));
+          return { changes: rows.length, getAllAsync: async () => rows };
+        }),
+        finalizeAsync: async () => {},
+      };
     }),
     closeAsync: natively(() => void database.close()),
   };

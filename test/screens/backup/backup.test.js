@@ -1,19 +1,21 @@
 // Backup and restore, through the real routes on each phone.
 import fs from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { Directory, File } from 'expo-file-system';
-import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
-import JSZip from 'jszip';
+import { Platform } from 'react-native';
 import { purchases } from '../../../dev/localPurchases.js';
 import { createPayment } from '../../../src/data/payments/payments.js';
+import { raiseReceiptNumber } from '../../../src/data/settings/academy.js';
 import { locatePhoto } from '../../../src/device/photos';
 import { readStoredUnder } from '../../../src/device/storage.js';
-import { runRead, runWrite } from '../../../src/state/database.js';
+import { runRead } from '../../../src/state/database.js';
 import { saveDraft } from '../../../src/state/drafts.js';
+import { usePreferences } from '../../../src/state/preferences.js';
 import { useEntitlement } from '../../../src/state/pro.js';
+import { useOverlays } from '../../../src/ui/overlays.js';
 import {
   expectFigure,
   expectGone,
@@ -22,28 +24,35 @@ import {
   find,
   openApp,
   pressBackKey,
+  returnToApp,
   tap,
+  willPickFile,
 } from '../../phone/app.js';
-import { freshDisk, onDisk } from '../../phone/disk.js';
-import { endFault, failAfter } from '../../phone/faults.js';
+import { cutPower, freshDisk, onDisk } from '../../phone/disk.js';
+import { failAfter, holdStatement } from '../../phone/faults.js';
+import { screenLock } from '../../phone/modules/expo-keep-awake.js';
 import {
   agreeToRestore,
   closeFollowUp,
+  copiesOnPhone,
   filesInFolder,
+  goTo,
   pickBackup,
   quitApp,
+  sanaPays,
 } from '../../phone/restore.js';
-import { everyRow, sampleDatabase } from '../../support/academy.js';
+import { databaseAfter, everyRow, sampleDatabase } from '../../support/academy.js';
 import {
   BAD_FILES,
   PHOTO_FOLDER,
   archiveOf,
   contentsOf,
   filesIn,
+  rezipped,
   smallAcademy,
 } from '../../support/backups.js';
 
-const NUDGE = /If the phone is lost/;
+const NUDGE = /\. Back up now/;
 const BACKUP_SCREEN = '/settings/backup';
 
 let database, archive, original;
@@ -53,14 +62,9 @@ beforeEach(async () => {
   [archive, original] = [await archiveOf(database), await database.read(everyRow)];
 });
 
-afterEach(() => void endFault());
-
-function sanaPays(amount) {
-  return act(() => runWrite(createPayment, [2], { amount }));
-}
-
-function goTo(path) {
-  return act(async () => router.push(path));
+/** Android offers a daily backup after the first one. */
+async function declineDailyBackup() {
+  if (Platform.OS === 'android') await tap('Not now');
 }
 
 test('Acceptance 10: a backup saved to a folder brings everything back on a wiped phone', async () => {
@@ -72,7 +76,7 @@ test('Acceptance 10: a backup saved to a folder brings everything back on a wipe
   await tap(/Save to a folder/);
   await tap('Not yet');
   const [[name, saved]] = Object.entries(filesIn(onDisk('outside')));
-  expect(name).toMatch(/^Qalamdan-2027-03-10-15\d\d\.zip$/);
+  expect(name).toMatch(/^Qalamdan-2027-03-10-02\d\d\.zip$/);
   const { preferences } = (await contentsOf(saved)).manifest;
   expect(Object.keys(preferences)).toEqual(['language', 'theme', 'accent', 'reminders']);
 
@@ -97,31 +101,34 @@ describe('getting a copy off the phone', () => {
     await expectText('2 payments are only on this phone');
     await tap('Back up now');
     await tap('Not yet');
+    await declineDailyBackup();
     const shared = fs.readFileSync(shareAsync.mock.lastCall[0].replace('file://', ''));
     expect((await contentsOf(shared)).rows).toEqual(original);
-    await expectText('No copy has left this phone yet');
+    await expectText('No backup yet');
     await tap('Back up now');
     await tap('Yes, it is safe elsewhere');
-    await expectText('A copy last left this phone today');
+    await expectText('Last backup today');
 
     await quitApp();
     await openApp({ today: '2027-03-17' });
     await expectText(NUDGE);
     await goTo('/settings');
-    await expectText('A copy last left this phone on 10 March');
+    await expectText('Last backup 10 March');
   });
 
-  test('the work shows its progress, and neither a tap nor Back gets past it', async () => {
+  test('the work shows its progress and keeps the screen on, and neither a tap nor Back gets past it', async () => {
     await openApp({ database, path: BACKUP_SCREEN });
     await expectText('2 payments are only on this phone');
-    let carryOn;
-    runRead(() => new Promise((resolve) => (carryOn = resolve)));
+    const copying = holdStatement(/VACUUM INTO/);
     await tap('Back up now');
     await pressBackKey();
     await expectText('Making the backup');
     await expectGone('Back up now');
-    carryOn();
+    expect(screenLock.holders).toBe(1);
+    copying.release();
     await tap('Not yet');
+    expect(screenLock.holders).toBe(0);
+    await declineDailyBackup();
     await find('Back up now');
   });
 
@@ -132,9 +139,10 @@ describe('getting a copy off the phone', () => {
     await expectFigure('Outstanding Rs 830');
     await expectGone(NUDGE);
     await sanaPays(10);
-    await tap('Back up now');
+    await tap(NUDGE);
     await tap('Yes, it is safe elsewhere');
     await expectText('Backup done');
+    await declineDailyBackup();
     await expectGone(NUDGE);
   });
 
@@ -143,7 +151,7 @@ describe('getting a copy off the phone', () => {
     await expectFigure('Outstanding Rs 1,000');
     await quitApp();
     await openApp({ today: '2027-03-17' });
-    await expectText(/No copy has left this phone yet\. If the phone is lost/);
+    await expectText('No backup yet. Back up now');
   });
 
   test('a folder keeps both of two backups, and nothing of a cancelled or failed one', async () => {
@@ -183,7 +191,7 @@ describe('restoring over the records', () => {
     await expectFigure('On this phone: Payments 3');
     await tap('Cancel');
     expect(await runRead(everyRow)).toEqual(newer);
-    expect([filesInFolder('staging'), filesInFolder('safety'), filesInFolder('photos')]).toEqual([
+    expect([filesInFolder('staging'), filesInFolder('copies'), filesInFolder('photos')]).toEqual([
       {},
       {},
       {},
@@ -201,25 +209,104 @@ describe('restoring over the records', () => {
     await closeFollowUp();
     await expectFigure('Outstanding Rs 400');
     expect(await runRead(everyRow)).toEqual(newer);
-    expect(Object.keys(filesInFolder('safety'))).toHaveLength(2);
+    expect(Object.keys(filesInFolder('copies'))).toHaveLength(2);
   });
 
-  test('keeps the last three safety copies, and can go back to the oldest', async () => {
-    await openApp({ database });
-    for (let payments = 1; payments <= 4; payments += 1) {
-      for (let paid = 0; paid < payments; paid += 1) await sanaPays(100);
-      await goTo(BACKUP_SCREEN);
-      await pickBackup(archive);
-      await agreeToRestore();
-      await closeFollowUp();
-    }
+  async function restoreAndClose(bytes) {
     await goTo(BACKUP_SCREEN);
-    expect(await screen.findAllByText(/Undo restore/)).toHaveLength(3);
-    await tap(/3 students · 4 payments/);
+    await pickBackup(bytes);
     await agreeToRestore();
     await closeFollowUp();
-    await expectFigure('Outstanding Rs 800');
-    expect(Object.keys(filesInFolder('safety'))).toHaveLength(3);
+  }
+
+  test('payments that are in no backup can be brought back after any number of restores', async () => {
+    await openApp({ database });
+    await sanaPays(600);
+    for (let round = 0; round < 7; round += 1) await restoreAndClose(archive);
+    await goTo(BACKUP_SCREEN);
+    expect(await screen.findAllByText(/Before a restore/)).toHaveLength(6);
+    await tap(/Kept for its payments/);
+    await agreeToRestore();
+    await closeFollowUp();
+    await expectFigure('Outstanding Rs 400');
+    expect(copiesOnPhone().filter((copy) => copy.irreplaceable)).toEqual([]);
+    expect(Object.keys(filesInFolder('copies'))).toHaveLength(5);
+  });
+
+  test('another academy’s backup brings its own receipt numbers, and Undo brings ours back', async () => {
+    const other = await smallAcademy();
+    await other.write(raiseReceiptNumber, 5001);
+    await openApp({ database, path: BACKUP_SCREEN });
+    await sanaPays(100);
+    await sanaPays(100);
+    await tap('Back up now');
+    await tap('Yes, it is safe elsewhere');
+    await declineDailyBackup();
+    await pickBackup(await archiveOf(other));
+    await expectText(/not of the academy/);
+    await agreeToRestore();
+    await screen.findByDisplayValue('5000');
+
+    await tap(/Undo/);
+    await expectText('Go back to this copy?');
+    await expectGone(/not of the academy/);
+    await agreeToRestore();
+    await expectGone('Last receipt number issued');
+    await closeFollowUp();
+    expect(await sanaPays(100)).toBe(5);
+    await goTo(BACKUP_SCREEN);
+    await expectText('Last backup today');
+
+    await restoreAndClose(await archiveOf(other));
+    expect(await sanaPays(100)).toBe(5001);
+    await restoreAndClose(archive);
+    expect(await sanaPays(100)).toBe(6);
+  });
+
+  test('Undo works after the battery is pulled, and brings the photos back', async () => {
+    fs.mkdirSync(onDisk('document', 'qalamdan-photos'));
+    for (const [name, bytes] of Object.entries(PHOTO_FOLDER))
+      fs.writeFileSync(onDisk('document', 'qalamdan-photos', name), bytes);
+    await openApp({ database, path: BACKUP_SCREEN });
+    await pickBackup(await archiveOf(await databaseAfter([]), { photos: {} }));
+    await agreeToRestore();
+    await quitApp();
+    cutPower();
+    await openApp();
+    await tap(/Undo/);
+    await agreeToRestore();
+    expect(await runRead(everyRow)).toEqual(original);
+    expect(filesInFolder('photos')).toEqual(PHOTO_FOLDER);
+  });
+
+  test('a safety copy that version 1.0.0 made can still be gone back to', async () => {
+    fs.mkdirSync(onDisk('document', 'qalamdan-safety'));
+    fs.copyFileSync(
+      'test/cases/backup/format-1.zip',
+      onDisk('document', 'qalamdan-safety', 'a.zip'),
+    );
+    const outline = {
+      uuid: 'old',
+      name: 'Old Academy',
+      nextReceiptNo: 3,
+      students: 3,
+      payments: 2,
+    };
+    const safetyCopies = [{ name: 'a.zip', madeAt: '2027-03-01 10:00', outline }];
+    await AsyncStorage.setItem('qalamdan/backupLog', JSON.stringify({ safetyCopies }));
+    await openApp({ database: await databaseAfter([]), path: BACKUP_SCREEN });
+    await tap(/Old Academy/);
+    await agreeToRestore();
+    await closeFollowUp();
+    await expectFigure('Outstanding Rs 1,000');
+  });
+
+  test('a backup that has lost its photos says so', async () => {
+    await openApp({ database, path: BACKUP_SCREEN });
+    await pickBackup(
+      await rezipped(archive, (zip) => zip.remove('photos/ali.jpg').remove('photos/sana.jpg')),
+    );
+    await expectText('2 photos are missing from this backup.');
   });
 
   test('each kind of bad file, and a full disk, has its own message and changes nothing', async () => {
@@ -233,15 +320,11 @@ describe('restoring over the records', () => {
     }
     await pickBackup(archive);
     await find('Replace my records');
-    failAfter(2, 'full');
+    failAfter(0, 'full');
     await tap('Replace my records');
     await expectText(/may be out of space/);
     expect(await runRead(everyRow)).toEqual(before);
-    expect([filesInFolder('staging'), filesInFolder('safety'), filesInFolder('photos')]).toEqual([
-      {},
-      {},
-      {},
-    ]);
+    expect([filesInFolder('staging'), filesInFolder('photos')]).toEqual([{}, {}]);
   });
 });
 
@@ -265,6 +348,40 @@ describe('restoring on a new phone', () => {
     expect(await sanaPays(100)).toBe(121);
   });
 
+  test('the question about the last receipt comes back until it is answered, and a slip can be put right', async () => {
+    await openApp();
+    await pickBackup(archive);
+    await agreeToRestore('Restore');
+    await closeFollowUp('Close');
+    await waitFor(() => expect(useOverlays.getState().sheet).toBeNull());
+    await returnToApp();
+    await expectText('Last receipt number issued');
+    await pressBackKey();
+
+    await quitApp();
+    await openApp();
+    await fill({ 'Last receipt number issued': '4040' });
+    await tap('Done');
+    await waitFor(() => expect(useOverlays.getState().sheet).toBeNull());
+    await quitApp();
+    await openApp({ path: '/settings/academy' });
+    fireEvent.changeText(await screen.findByDisplayValue('4041'), '5');
+    await expectGone('Last receipt number issued');
+    await tap('Save');
+    await expectText('Saved');
+    expect(await sanaPays(100)).toBe(5);
+  });
+
+  test('an owner who chose Urdu is asked in Urdu, whatever the backup’s language', async () => {
+    await openApp();
+    await tap('اردو', 'radio');
+    willPickFile('backup.zip', await archiveOf(database, { language: 'en', theme: 'dark' }));
+    await tap('بیک اپ بحال کریں');
+    await agreeToRestore('بحال کریں');
+    await expectText('آخری دی گئی رسید کا نمبر');
+    expect(usePreferences.getState()).toMatchObject({ language: 'ur', theme: 'dark' });
+  });
+
   test('an Urdu backup’s questions outlast a restart, and the reload waits for their answers', async () => {
     await openApp();
     await pickBackup(await archiveOf(database, { language: 'ur', photos: {} }));
@@ -282,56 +399,5 @@ describe('restoring on a new phone', () => {
     await openApp({ language: 'ur' });
     expect(await sanaPays(100)).toBe(10);
     await expectGone('آپ کا ریکارڈ بحال ہو گیا');
-  });
-});
-
-describe('records that will not open', () => {
-  async function openOn(bytes, path = '/') {
-    fs.writeFileSync(onDisk('document', 'SQLite', 'qalamdan.db'), bytes);
-    await openApp({ path });
-  }
-
-  test('a damaged file is left alone until a restore sets it aside, where it can be shared', async () => {
-    const damaged = database.connection.database.serialize().fill(7, 0, 100);
-    await openOn(damaged);
-    await tap('Try again');
-    await expectText(/The file may be damaged/);
-    console.error.mockClear();
-    await pickBackup(archive);
-    await expectText(/cannot be compared/);
-    await agreeToRestore();
-    await expectText('Last receipt number issued');
-    await closeFollowUp();
-    expect(await runRead(everyRow)).toEqual(original);
-
-    await goTo(BACKUP_SCREEN);
-    await tap(/Records that would not open/);
-    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-    const zip = await JSZip.loadAsync(await new File(shareAsync.mock.lastCall[0]).bytes());
-    expect(damaged.equals(await zip.file('1.db').async('nodebuffer'))).toBe(true);
-  });
-
-  test('a file that opens but has a broken page can be restored over too', async () => {
-    const { rootpage } = await database.connection.first(
-      `SELECT rootpage FROM sqlite_schema WHERE name = 'Mark'`,
-    );
-    await openOn(
-      database.connection.database.serialize().fill(7, (rootpage - 1) * 4096, rootpage * 4096),
-      BACKUP_SCREEN,
-    );
-    await sanaPays(100);
-    await pickBackup(archive);
-    await expectText(/cannot be compared/);
-    await agreeToRestore();
-    await closeFollowUp();
-    await expectFigure('Outstanding Rs 1,000');
-    expect(await sanaPays(100)).toBe(4);
-  });
-
-  test('a newer version’s file asks for an update', async () => {
-    await database.connection.script('PRAGMA user_version = 999');
-    await openApp({ database });
-    await expectText(/Update the app to open them/);
-    console.error.mockClear();
   });
 });

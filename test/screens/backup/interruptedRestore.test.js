@@ -5,16 +5,17 @@ import { updateStudentDetails } from '../../../src/data/students/students.js';
 import { fileStore } from '../../../src/device/fileStore';
 import { readStoredUnder } from '../../../src/device/storage.js';
 import { useBackupLog } from '../../../src/state/backupLog.js';
-import { openAppDatabase, runRead, useDatabase } from '../../../src/state/database.js';
+import { runRead, useDatabase } from '../../../src/state/database.js';
 import { saveDraft } from '../../../src/state/drafts.js';
+import { openRecords } from '../../../src/state/openRecords.js';
 import { savePreferences, usePreferences } from '../../../src/state/preferences.js';
 import { restoreBackupFile, resumeRestore } from '../../../src/state/restore.js';
 import { openApp, setDay } from '../../phone/app.js';
 import { freshDisk, onDisk } from '../../phone/disk.js';
-import { beforeChange, beforeWrite, endFault, failAfter } from '../../phone/faults.js';
+import { endFault, failAfter, failStorageToo } from '../../phone/faults.js';
 import { filesInFolder, quitApp } from '../../phone/restore.js';
 import { TODAY, aClass, aStudent, databaseAfter, everyRow } from '../../support/academy.js';
-import { archiveOf, contentsOf, smallAcademy } from '../../support/backups.js';
+import { archiveOf, rowsOf, smallAcademy } from '../../support/backups.js';
 
 const OLD_PHOTOS = { 'zara.jpg': Buffer.from('zara') };
 const NEW_PHOTOS = { 'ali.jpg': Buffer.from('ali') };
@@ -28,13 +29,7 @@ beforeAll(async () => {
   archive = await archiveOf(backedUp, { photos: NEW_PHOTOS, theme: 'dark' });
   [oldRows, newRows] = [await old.read(everyRow), await backedUp.read(everyRow)];
 
-  for (const [call, before] of Object.entries({ setItem: beforeWrite, removeItem: beforeChange })) {
-    const connection = AsyncStorage[call].getMockImplementation();
-    AsyncStorage[call].mockImplementation(async (...args) => {
-      before();
-      return connection(...args);
-    });
-  }
+  failStorageToo();
 });
 
 /** Gives whether the fault struck before the restore was over. */
@@ -46,7 +41,7 @@ async function restoreUntil(changes, fault, startingFrom) {
   await fileStore.write('photos', 'zara.jpg', [OLD_PHOTOS['zara.jpg']]);
   await savePreferences({ theme: 'light' });
   await saveDraft('register', { 1: 'absent' });
-  await openAppDatabase().then(resumeRestore);
+  await openRecords().then(resumeRestore);
 
   failAfter(changes, fault);
   const file = { size: archive.length, read: async () => new Uint8Array(archive) };
@@ -57,16 +52,24 @@ async function restoreUntil(changes, fault, startingFrom) {
 
 async function phoneAfterStart() {
   await openApp();
+  const { safetyCopy } = useBackupLog.getState().justRestored ?? {};
   const phone = {
     rows: useDatabase.getState().failure ? 'unreadable' : await runRead(everyRow),
     photos: filesInFolder('photos'),
     theme: usePreferences.getState().theme,
     draft: Object.hasOwn(await readStoredUnder('draft/'), 'register'),
     asksLastReceipt: Boolean(useBackupLog.getState().justRestored?.newPhone),
-    canUndo: await Promise.all(Object.values(filesInFolder('safety')).map(contentsOf)),
+    canUndo: safetyCopy
+      ? [
+          {
+            rows: await rowsOf(filesInFolder('copies')[safetyCopy.name]),
+            photos: filesInFolder('old-photos'),
+          },
+        ]
+      : [],
     staging: filesInFolder('staging'),
   };
-  expect(useBackupLog.getState().safetyCopies).toHaveLength(phone.canUndo.length);
+
   await quitApp();
   return phone;
 }
@@ -108,5 +111,4 @@ test('a restore over a damaged file, stopped at any step, never leaves an empty 
     { rows: 'unreadable', photos: expect.objectContaining(OLD_PHOTOS) },
     { photos: { ...OLD_PHOTOS, ...NEW_PHOTOS }, canUndo: [] },
   );
-  console.error.mockClear();
 });

@@ -46,7 +46,7 @@ test('a refused camera says how to allow it', async () => {
   await expectText(/not allowed to use the camera/);
 });
 
-test('if the phone closes the app behind the camera, the form comes back with the picture', async () => {
+test('if the phone closes only the screen behind the camera, the form comes back with the picture', async () => {
   launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
   await tap('Camera');
   await closeApp();
@@ -56,4 +56,14 @@ test('if the phone closes the app behind the camera, the form comes back with th
   await tap('Save');
   await expectFigure('Owes Rs 2,000');
   expect(savedPhotos()).toEqual(['a face']);
+});
+
+test('if it ends the whole app, the form comes back and says that the photo is lost', async () => {
+  launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  await tap('Camera');
+  await closeApp();
+  await openApp();
+  await expectText('The photo did not arrive');
+  await tap('OK');
+  await screen.findByDisplayValue('Ali');
 });
