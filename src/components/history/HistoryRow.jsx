@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { goToStudent } from '@/components/students/StudentListItem.jsx';
 import { describeHistory } from '@/i18n/historyText.js';
 import { useLocale } from '@/i18n/useLocale.js';
+import { groupBy } from '@/lib/lists.js';
 import {
   AppIcon,
   AppText,
@@ -17,6 +18,25 @@ import {
   openSheet,
 } from '@/ui/index.js';
 
+const ICONS = {
+  waived: 'gift-outline',
+  waiverUndone: 'arrow-undo-outline',
+  undone: 'arrow-undo-outline',
+  dueAdded: 'add-circle-outline',
+  refunded: 'return-down-back-outline',
+  paymentDeleted: 'close-circle-outline',
+  paymentReplaced: 'close-circle-outline',
+  left: 'exit-outline',
+  restored: 'person-add-outline',
+  moved: 'swap-horizontal-outline',
+  dateConfirmed: 'calendar-outline',
+  monthsSkipped: 'calendar-outline',
+};
+
+function iconOf({ kind }) {
+  return ICONS[kind] ?? (kind.endsWith('Deleted') ? 'trash-outline' : 'create-outline');
+}
+
 export function NoHistory() {
   const { t } = useLocale();
   return (
@@ -24,18 +44,20 @@ export function NoHistory() {
   );
 }
 
-/** With `named`, it says whose entry it is. `more` is a line about the rest of the action. */
-export function HistoryRow({ entry, named, more, onPress }) {
-  const locale = useLocale();
-  const { sentence, details } = describeHistory(entry, locale);
+/** One student's `entries`. With `named`, it says whose. `more` is a line about other students. */
+export function HistoryRow({ entries, named, more, onPress }) {
+  const { joinDetails, shortDay } = useLocale();
+  const [first] = entries;
   const content = (
-    <HStack style={styles.row}>
+    <HStack gap="md" style={styles.row}>
+      <AppIcon name={iconOf(first)} tone="brand" />
       <VStack grow>
         <AppText kind="label">
-          {locale.joinDetails(locale.shortDay(entry.date), named && entry.studentName)}
+          {joinDetails(shortDay(first.date), named && first.studentName)}
         </AppText>
-        <AppText>{sentence}</AppText>
-        {details.length > 0 && <AppText kind="secondary">{details.join('\n')}</AppText>}
+        {entries.map((entry) => (
+          <HistorySentence key={entry.id} entry={entry} />
+        ))}
         {more ? (
           <AppText kind="small" tone="brand">
             {more}
@@ -48,34 +70,47 @@ export function HistoryRow({ entry, named, more, onPress }) {
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
-function NamedRow({ entry }) {
-  function goToTheirPage() {
-    closeSheet();
-    goToStudent(entry.studentId);
-  }
-  return <HistoryRow named entry={entry} onPress={entry.studentId ? goToTheirPage : undefined} />;
+function HistorySentence({ entry }) {
+  const { sentence, details } = describeHistory(entry, useLocale());
+  return (
+    <>
+      <AppText>{sentence}</AppText>
+      {details.length > 0 && <AppText kind="secondary">{details.join('\n')}</AppText>}
+    </>
+  );
 }
 
-/** An action on a whole class takes one row, which opens all its entries. */
+function NamedRow({ entries }) {
+  const [{ studentId }] = entries;
+  function goToTheirPage() {
+    closeSheet();
+    goToStudent(studentId);
+  }
+  return <HistoryRow named entries={entries} onPress={studentId ? goToTheirPage : undefined} />;
+}
+
+/** An action on a whole class takes one row, which opens a row for each student. */
 export function HistoryActionRow({ entries }) {
   const { t } = useLocale();
-  if (entries.length === 1) return <NamedRow entry={entries[0]} />;
+  const byStudent = [...groupBy([...entries].reverse(), (entry) => entry.studentId).values()];
+  if (byStudent.length === 1) return <NamedRow entries={byStudent[0]} />;
   return (
     <HistoryRow
       named
-      entry={entries[0]}
-      more={t('history.andMore', { others: entries.length - 1 })}
-      onPress={() => openSheet(ActionEntriesSheet, { entries })}
+      entries={byStudent[0]}
+      more={t('history.andMore', { others: byStudent.length - 1 })}
+      onPress={() => openSheet(ActionEntriesSheet, { byStudent })}
     />
   );
 }
 
-function ActionEntriesSheet({ entries }) {
+function ActionEntriesSheet({ byStudent }) {
+  const { t } = useLocale();
   return (
-    <SheetFrame title={useLocale().t('more.history')}>
+    <SheetFrame title={t('more.history')} detail={t('students.count', { count: byStudent.length })}>
       <ListGroup>
-        {entries.map((entry) => (
-          <NamedRow key={entry.id} entry={entry} />
+        {byStudent.map((entries) => (
+          <NamedRow key={entries[0].id} entries={entries} />
         ))}
       </ListGroup>
     </SheetFrame>

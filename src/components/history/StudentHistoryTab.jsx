@@ -10,7 +10,7 @@ export function StudentHistoryTab({ student, header }) {
       result={useRead(readStudentHistory, student.id)}
       header={header}
       empty={<NoHistory />}
-      renderRow={(entry) => <HistoryRow entry={entry} />}
+      renderRow={(entry) => <HistoryRow entries={[entry]} />}
     />
   );
 }

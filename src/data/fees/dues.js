@@ -6,9 +6,24 @@ import { dayInMonth, monthOf } from '../../rules/days.js';
 import { chargeSchema, dueEditSchema, pastDueSchema } from '../../rules/dues.js';
 import { parseInput, reasonSchema } from '../../rules/inputs.js';
 import { Refusal } from '../../rules/refusal.js';
+import { addHistory } from '../history/history.js';
 import { createDues } from './billing.js';
 import { trackChanges } from './changeTracking.js';
 import { readDue, updateDues } from './dueChanges.js';
+
+async function createDuesByHand(db, dues) {
+  await createDues(db, dues);
+  await addHistory(
+    db,
+    dues.map(({ studentId, month, name, amount }) => ({
+      studentId,
+      kind: 'dueAdded',
+      due: { month, name },
+      before: 0,
+      after: amount,
+    })),
+  );
+}
 
 export const createPastDue = defineWrite(async (db, studentId, typed) => {
   const { month, amount } = parseInput(pastDueSchema(db.today), typed);
@@ -18,7 +33,8 @@ export const createPastDue = defineWrite(async (db, studentId, typed) => {
   );
   if (billed) throw new Refusal('monthHasFee', { month, field: 'month' });
   const source = month < monthOf(db.today) ? 'past_due' : 'manual';
-  await createDues(db, [{ studentId, month, amount, source, graceFrom: dayInMonth(month, 1) }]);
+  const due = { studentId, month, amount, source, graceFrom: dayInMonth(month, 1) };
+  return trackChanges(db, [studentId], () => createDuesByHand(db, [due]));
 });
 
 export const createCharge = defineWrite(async (db, studentIds, typed) => {
@@ -32,7 +48,7 @@ export const createCharge = defineWrite(async (db, studentIds, typed) => {
   );
   const charge = { month, name, amount, source: 'manual', graceFrom: date };
   return trackChanges(db, studentIds, () =>
-    createDues(
+    createDuesByHand(
       db,
       places.map((place) => ({ ...place, ...charge })),
     ),

@@ -66,7 +66,7 @@ export const repriceThisMonth = defineWrite(async (db, studentIds) => {
     db,
     dues.map((due) => ({
       due,
-      kind: 'repriced',
+      kind: due.newAmount === due.amount ? 'classesChanged' : 'repriced',
       amount: due.newAmount,
       parts: JSON.parse(due.newParts),
     })),

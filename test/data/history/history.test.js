@@ -1,0 +1,89 @@
+// The history, as the sentences that an owner reads.
+import { moveToClass } from '../../../src/data/classes/classActions.js';
+import { undoChanges } from '../../../src/data/fees/changeTracking.js';
+import { createCharge } from '../../../src/data/fees/dues.js';
+import { readAcademyHistory, readStudentHistory } from '../../../src/data/history/history.js';
+import { deleteStudent } from '../../../src/data/students/deleteStudent.js';
+import { describeHistory } from '../../../src/i18n/historyText.js';
+import { createLocale } from '../../../src/i18n/locale.js';
+import { aClass, aPayment, aStudent, databaseAfter } from '../../support/academy.js';
+
+const ALI = [aClass(), aStudent('Ali')];
+const MARCH = { student: 'Ali', month: '2027-03' };
+const english = createLocale('en', { currency: 'Rs' });
+
+/** Oldest first, each entry with its details. */
+async function historyOf(gate) {
+  return (await gate.read(readAcademyHistory))
+    .flat()
+    .reverse()
+    .map((entry) => describeHistory(entry, english))
+    .map(({ sentence, details }) => [sentence, ...details].join(' ').replace(/\s/g, ' '));
+}
+
+test('a waiver and its undoing name the money that moved', async () => {
+  const gate = await databaseAfter([
+    ...ALI,
+    aPayment('Ali', 2500),
+    { on: '2027-04-02', do: 'waive', ...MARCH, whole: true },
+    { do: 'unwaive', ...MARCH },
+  ]);
+  expect(await historyOf(gate)).toEqual([
+    'Rs 2,000 was waived for March 2027. Rs 2,000 paid on it went to April 2027, the advance.',
+    'The waiver of Rs 2,000 for March 2027 was undone. Rs 2,000 came back to it from the advance, April 2027.',
+  ]);
+});
+
+test('what is added by hand is on record, so that its Undo points at nothing else', async () => {
+  const gate = await databaseAfter([
+    ...ALI,
+    { do: 'pastDue', ...MARCH, month: '2027-01', amount: 700 },
+  ]);
+  const { undo } = await gate.write(createCharge, [1], { name: 'Notes', amount: 300 });
+  await gate.write(undoChanges, undo);
+  expect(await historyOf(gate)).toEqual([
+    'Rs 700 was added for January 2027.',
+    'Rs 300 was added for Notes.',
+    'The change before this was undone.',
+  ]);
+});
+
+test('a move at the same price does not read as a new fee', async () => {
+  const gate = await databaseAfter([...ALI, aClass('B')]);
+  await gate.write(moveToClass, { classId: 1, toClassId: 2, studentIds: [1], thisMonth: true });
+  expect(await historyOf(gate)).toEqual([
+    'Moved from A to B.',
+    'March 2027 now counts for their new classes.',
+  ]);
+});
+
+test('a deleted student leaves their name, what they paid and their receipts', async () => {
+  const gate = await databaseAfter([
+    ...ALI,
+    aPayment('Ali', 500),
+    aPayment('Ali', 2500),
+    { do: 'refund', student: 'Ali', amount: 400 },
+  ]);
+  await gate.write(deleteStudent, 1);
+  expect(await historyOf(gate)).toEqual([
+    'Ali was deleted. They had paid Rs 2,600. Receipts: 1, 2',
+  ]);
+});
+
+test('the academy’s history is paged by action, and a student’s holds only theirs', async () => {
+  const gate = await databaseAfter([
+    ...ALI,
+    aStudent('Sana'),
+    { do: 'editMonth', ...MARCH, amount: 900 },
+    { do: 'waiveClass', class: 'A', month: '2027-03' },
+    { do: 'leave', student: 'Sana' },
+  ]);
+  expect(await gate.read(readAcademyHistory, { limit: 2 })).toMatchObject([
+    [{ kind: 'left', studentName: 'Sana' }],
+    [{ kind: 'waived' }, { kind: 'waived' }],
+  ]);
+  expect(await gate.read(readStudentHistory, 1)).toMatchObject([
+    { kind: 'waived' },
+    { kind: 'edited' },
+  ]);
+});
