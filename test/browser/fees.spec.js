@@ -14,7 +14,7 @@ test('Acceptance 1: a fee comes from the class and the discount, and it all surv
   await fill(page, { 'Class name': 'A', 'Monthly fee': '3000' });
   await tap(page, 'Save');
   await tap(page, 'Add student');
-  await tap(page, 'A', 'checkbox');
+  await tap(page, 'A · Rs 3,000', 'checkbox');
   await tap(page, 'Percent', 'radio');
   await fill(page, { Name: 'Ali Raza', 'Percent off each month': '10' });
   await tap(page, 'Save');
@@ -54,3 +54,34 @@ for (const [language, towards, pay] of [
     await expect(control(page, 'Ali Raza', 'dialog')).toBeVisible();
   });
 }
+
+test('a second tap where Save was leaves the receipt open and the payment standing', async ({
+  page,
+}) => {
+  await openApp(page, { database: await databaseAfter(ALI), path: '/student/1' });
+  await tap(page, 'Add payment');
+  const save = control(page, 'Save Rs 2,000 cash');
+  await save.tap({ trial: true });
+  const { x, y, width, height } = await save.boundingBox();
+  // The receipt's Undo comes to lie under this spot.
+  const spot = [x + width / 4, y + height / 2];
+  await Promise.all([
+    page.touchscreen.tap(...spot),
+    page.waitForTimeout(150).then(() => page.touchscreen.tap(...spot)),
+  ]);
+  await tap(page, 'Done');
+  await expect(control(page, 'March 2027 Rs 2,000 Paid')).toBeVisible();
+});
+
+test('a leaving is previewed, saved and undone', async ({ page }) => {
+  const database = await databaseAfter([aClass(), aStudent('Ali Raza', { joined: '2027-01-04' })]);
+  await openApp(page, { database, path: '/student/1' });
+  await tap(page, 'More actions');
+  await tap(page, 'Mark left');
+  await fill(page, { 'Stopped coming on': '2027-02-20' });
+  await expectFigure(page, 'Still owed Rs 4,000');
+  await tap(page, 'Yes, mark left');
+  await expect(control(page, 'March 2027 Rs 2,000 Waived')).toBeVisible();
+  await tap(page, 'Undo');
+  await expect(control(page, 'March 2027 Rs 2,000 Pending')).toBeVisible();
+});

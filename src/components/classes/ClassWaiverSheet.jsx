@@ -41,10 +41,13 @@ export function ClassWaiverSheet({ classGroup, studentIds, onSaved }) {
       initial={{ reason: '' }}
       save={(typed) => runWrite(waiveClassMonth, { ...wanted, ...typed })}
       button={{
-        title: t('classWaiver.confirm', { count: students.length }),
+        title:
+          students.length > 0
+            ? t('classWaiver.confirm', { count: students.length })
+            : t('fees.waiveMonth'),
         disabled: !preview.current || students.length === 0,
       }}
-      done={t('status.waived')}
+      done={t('fees.waiverSaved')}
       onSaved={onSaved}
     >
       {(form) => (
@@ -60,19 +63,19 @@ export function ClassWaiverSheet({ classGroup, studentIds, onSaved }) {
               />
             </FieldFrame>
           )}
+          <FormReason form={form} />
           <ReadResult result={preview}>
             {() =>
               students.length > 0 ? (
                 <>
-                  <LedgerChanges named students={students} />
                   <FigureRow label={t('classWaiver.total')} value={money(total)} />
+                  <LedgerChanges named students={students} />
                 </>
               ) : (
                 <Notice>{t('classWaiver.nothing')}</Notice>
               )
             }
           </ReadResult>
-          <FormReason form={form} />
         </>
       )}
     </FormSheet>

@@ -1,4 +1,5 @@
 // After the phone's date has jumped, the owner types today's. Nothing is saved until the two agree.
+import { useEffect } from 'react';
 import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { FormNumber, FormPicker } from '@/components/common/formFields.jsx';
 import { NOT_SAVED } from '@/components/common/useSchemaForm.js';
@@ -8,8 +9,8 @@ import { typedDateSchema } from '@/rules/clock.js';
 import { parseInput } from '@/rules/inputs.js';
 import { Refusal } from '@/rules/refusal.js';
 import { confirmPhoneDate } from '@/state/clock.js';
-import { runPreview, useToday } from '@/state/database.js';
-import { AppText, HStack, openSheet, showDialog } from '@/ui/index.js';
+import { runPreview, useDatabase, useToday } from '@/state/database.js';
+import { AppText, HStack, closeSheet, openSheet, showDialog } from '@/ui/index.js';
 
 export function askAboutDate() {
   openSheet(ConfirmDateSheet);
@@ -46,6 +47,12 @@ function ConfirmDateSheet() {
     value: index + 1,
     label: t(`calendar.months.${index}`),
   }));
+
+  // The owner may go and put the phone's date right instead.
+  const dateUnconfirmed = useDatabase((state) => state.dateUnconfirmed);
+  useEffect(() => {
+    if (!dateUnconfirmed) closeSheet();
+  }, [dateUnconfirmed]);
 
   async function confirmTyped(typed) {
     const date = parseInput(typedDateSchema, typed);

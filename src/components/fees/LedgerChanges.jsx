@@ -5,8 +5,8 @@ import { useLocale } from '@/i18n/useLocale.js';
 import { sumBy } from '@/lib/lists.js';
 import { FigureRow, VStack } from '@/ui/index.js';
 
-function describeDue({ before, after }, { t, money, dueName }) {
-  const due = dueName(after);
+function describeDue({ before, after }, { t, money, dueName, isolate }) {
+  const due = isolate(dueName(after));
   if (!before) return t('changes.billed', { due, amount: money(after.amount) });
   if (after.waived && !before.waived)
     return t('changes.waived', { due, amount: money(after.amount - after.paid) });
@@ -14,7 +14,11 @@ function describeDue({ before, after }, { t, money, dueName }) {
     return t('changes.reopened', { due, amount: money(after.amount - before.paid) });
   if (before.amount !== after.amount)
     return t('changes.amount', { due, from: money(before.amount), to: money(after.amount) });
-  return before.paid !== after.paid && t('changes.paid', { due, amount: money(after.paid) });
+  const moved = after.paid - before.paid;
+  return (
+    moved !== 0 &&
+    t(moved > 0 ? 'changes.moneyIn' : 'changes.moneyOut', { due, amount: money(Math.abs(moved)) })
+  );
 }
 
 /** `students` come from `trackChanges`. `lead` may give a line to put before each one's dues. */

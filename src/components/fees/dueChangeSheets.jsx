@@ -73,7 +73,7 @@ export function WaiverSheet({ due, way, whole }) {
       initial={{ reason: '' }}
       save={(typed) => runWrite(waiveDue, due.id, { ...typed, whole })}
       button={{ title: way.title, disabled: !preview.ready }}
-      done={useLocale().t('status.waived')}
+      done={useLocale().t('fees.waiverSaved')}
     >
       {(form) => (
         <>

@@ -8,6 +8,10 @@ import { runWrite } from '@/state/database.js';
 import { usePreview } from '@/state/useRead.js';
 import { ListGroup, ListItem } from '@/ui/index.js';
 
+function becomesDue({ before, after }) {
+  return !before || before.waived > after.waived;
+}
+
 export function RestoreStudentSheet({ student }) {
   const { t, list, dueName } = useLocale();
   const [undoWaivers, setUndoWaivers] = useState(false);
@@ -35,7 +39,7 @@ export function RestoreStudentSheet({ student }) {
           )}
           <LedgerPreview
             result={preview}
-            lead={({ dues }) => dues.length === 0 && t('leaving.billsNothing')}
+            lead={({ dues }) => !dues.some(becomesDue) && t('leaving.billsNothing')}
           />
         </>
       )}

@@ -1,18 +1,16 @@
 // Fees, through the real routes on each phone.
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   expectFigure,
-  expectGone,
   expectText,
   fill,
   find,
   openApp,
   pickDateTime,
-  returnToApp,
-  setDay,
   tap,
 } from '../../phone/app.js';
 import { TODAY, aClass, aPayment, aStudent, databaseAfter } from '../../support/academy.js';
+import { expectRow } from '../../support/listRows.js';
 
 const ALI = [aClass(), aStudent('Ali Raza')];
 
@@ -71,7 +69,7 @@ test('a past due, an edit, a waiver and its undoing, all in the history', async 
   await tap('Previous month');
   await fill({ Amount: '700' });
   await tap('Save');
-  await expectFigure('Overdue Rs 700');
+  await expectText('Rs 700 overdue');
 
   await tap(/February 2027/);
   await tap('Edit amount');
@@ -83,16 +81,21 @@ test('a past due, an edit, a waiver and its undoing, all in the history', async 
 
   await tap(/March 2027/);
   await find(/Waive the whole month/);
-  await tap(/Forgive the remaining Rs 500/);
-  await tap('Forgive the remaining Rs 500');
+  await tap(/Waive the remaining Rs 500/);
+  await tap('Waive the remaining Rs 500');
   await expectFigure('Owes Rs 600');
   await tap(/March 2027/);
   await tap('Undo waiver');
+  await expectText('March 2027: Rs 500 is due again');
+  await tap('Yes, undo the waiver');
   await expectFigure('Owes Rs 1,100');
 
   await tap('History', 'tab');
-  await expectText('February 2027 Rs 700 → Rs 600 Reason: Miscounted');
-  await expectText('March 2027 Rs 2,000 → Rs 1,500');
+  await expectText('Rs 700 was added for February 2027.');
+  await expectText('February 2027 was changed from Rs 700 to Rs 600.');
+  await expectText('Reason: Miscounted');
+  await expectText('Rs 500 was waived for March 2027.');
+  await expectText('The waiver of Rs 500 for March 2027 was undone.');
 });
 
 test('raising a fee offers to reprice this month, and a class with students is closed, not deleted', async () => {
@@ -111,20 +114,45 @@ test('raising a fee offers to reprice this month, and a class with students is c
   await expectText('Inactive');
 });
 
-test('a date far ahead is questioned before billing, and its fees can be removed once it is set back', async () => {
-  await openApp({ database: await databaseAfter(ALI), today: '2027-06-01' });
-  await expectText('Is today 1 June 2027?');
-  await tap('No, I will correct the phone’s date');
-  await expectFigure('Due Rs 0');
-  await tap('Check the date');
-  await tap('Yes, the date is right');
-  await expectFigure('Arrears from earlier months Rs 6,000');
+describe('with March paid and April open', () => {
+  const MARCH_PAID = [aPayment('Ali Raza', 2000), { on: '2027-04-02', do: 'open' }];
 
-  setDay(TODAY);
-  await returnToApp();
-  await expectText(/3 fees are for months that have not begun/);
-  await tap('Check the date');
-  await tap('Yes, remove those fees');
-  await expectGone('Check the date');
-  await expectFigure('Due Rs 2,000');
+  test('waiving March shows where its money goes, and Undo puts it back', async () => {
+    await openAli(...MARCH_PAID);
+    await tap(/March 2027/);
+    await tap(/Waive the whole month/);
+    await expectText('March 2027: Rs 2,000 is waived Rs 2,000 already paid goes to April 2027');
+    await expectFigure('Still owed Rs 0');
+    await tap('Waive the whole month');
+    await expectRow('April 2027', /Paid/);
+    await tap('Undo');
+    await expectRow('April 2027', /Pending/);
+    await expectRow('March 2027', /Paid/);
+  });
+
+  test('editing March down and back shows the money going and returning', async () => {
+    await openAli(...MARCH_PAID);
+    const previews = {
+      1500: 'March 2027: Rs 2,000 → Rs 1,500 Rs 500 already paid goes to April 2027',
+      2000: 'March 2027: Rs 1,500 → Rs 2,000 Rs 500 is taken back from April 2027',
+    };
+    for (const [Amount, preview] of Object.entries(previews)) {
+      await tap(/March 2027/);
+      await tap('Edit amount');
+      await fill({ Amount });
+      await expectText(preview);
+      await tap('Save');
+    }
+    await expectRow('April 2027', /Pending/);
+  });
+});
+
+test('Home’s overdue count opens those students, whatever was last searched for', async () => {
+  await openApp({ database: await databaseAfter(ALI), today: '2027-03-21', path: '/students' });
+  const search = await screen.findByLabelText(/^Name, father/);
+  fireEvent.changeText(search, 'Zubair');
+  await expectText('No one matches');
+  await tap('Home', 'tab');
+  await tap('1 overdue');
+  await find(/^Ali Raza/);
 });

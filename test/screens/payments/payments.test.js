@@ -32,7 +32,7 @@ test('from the first run to a payment that is still there after a restart', asyn
 
   await tap('Add student');
   await fill({ Name: 'Ali Raza' });
-  await tap('Class 9', 'checkbox');
+  await tap('Class 9 · Rs 3,000', 'checkbox');
   await tap('Percent', 'radio');
   await fill({ 'Percent off each month': '۱۰' });
   await expectText(/Saving will bill 1 month, Rs 2,700/);
