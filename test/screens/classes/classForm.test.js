@@ -62,7 +62,9 @@ test('"Make it inactive" saves nothing else, and what was typed stays in the for
     active: false,
   });
   expect(screen.getByLabelText('Class name')).toHaveDisplayValue('Half typed');
-  expect(screen.getByLabelText('Active')).toHaveProp('value', false);
+  await tap('Save');
+  await expectText('Saved');
+  expect(await runRead(readClass, 1)).toMatchObject({ name: 'Half typed', active: false });
 });
 
 test('a class takes in several existing students, and says first what each will pay', async () => {
