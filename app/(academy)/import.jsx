@@ -35,7 +35,7 @@ export default function ImportScreen() {
   const followUp = useRead(readImportFollowUp);
   const [opened, setOpened] = useState(null);
   const [pick, picking] = useAction(async () => {
-    const file = await chooseFile();
+    const file = await chooseFile('/import');
     if (!file) return;
 
     setOpened(await withProgress('readingFile', (report) => readPickedFile(file, report)));

@@ -8,7 +8,7 @@ export function FileReadySheet({ file }) {
   const { t, ltr } = useLocale();
   const [share, sharing] = useAction(() => shareFile(file));
   const [save, saving] = useAction(async () => {
-    if (!(await saveToFolder(file))) return;
+    if (!(await saveToFolder(file, t('backup.folderHint')))) return;
     closeSheet();
     showSnackbar(t('common.saved'));
   });
