@@ -44,11 +44,12 @@ export function RegisterForm({ classGroup, date, saved, students, onDate }) {
 
   async function changeDay(day) {
     if (parsePastDay(day, currentDay()) !== date && draft.isChanged()) {
+      const done = t('attendance.savedDay', { day: longDay(date) });
       const settle = await showDialog({
         title: t('attendance.saveFirst'),
         body: t('attendance.saveFirstBody', { day: longDay(date) }),
         choices: [
-          { title: t('common.save'), value: () => saveDraftedSheet({ draft, save, undo }) },
+          { title: t('common.save'), value: () => saveDraftedSheet({ draft, save, undo, done }) },
           { title: t('common.discard'), value: draft.discard, kind: 'warning' },
         ],
         dismiss: t('common.keepEditing'),

@@ -7,9 +7,9 @@ import { confirmWithUndo, runAction, useAction } from './actions.js';
 
 /**
  * Runs `save`, drops the `draft` and confirms, with Undo if there is an `undo(result)`. A row
- * changed while the save was under way is saved too.
+ * changed while the save was under way is saved too. `done` changes the confirmation.
  */
-export async function saveDraftedSheet({ draft, save, undo }) {
+export async function saveDraftedSheet({ draft, save, undo, done }) {
   const results = [];
   let saved;
   while (saved !== draft.changes()) {
@@ -17,7 +17,7 @@ export async function saveDraftedSheet({ draft, save, undo }) {
     results.unshift(await save());
   }
   await draft.discard();
-  const text = getLocale().t('common.saved');
+  const text = done ?? getLocale().t('common.saved');
   async function undoAll() {
     for (const result of results) await undo(result);
   }

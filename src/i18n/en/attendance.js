@@ -23,6 +23,7 @@ export default {
     openStudent: 'Open the student’s page',
     saveFirst: 'Save this day first?',
     saveFirstBody: 'Your changes to this register are not saved: {{day}}.',
+    savedDay: 'Saved: {{day}}',
     move: 'Move to another day',
     rightDay: 'The right day',
     moveButton: 'Move the register',

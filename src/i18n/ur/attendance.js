@@ -23,6 +23,7 @@ export default {
     openStudent: 'طالب علم کا صفحہ کھولیں',
     saveFirst: 'پہلے اس دن کی حاضری محفوظ کریں؟',
     saveFirstBody: 'اس حاضری میں آپ کی تبدیلیاں محفوظ نہیں ہوئیں: {{day}}۔',
+    savedDay: '{{day}} کی حاضری محفوظ ہو گئی',
     move: 'حاضری کی تاریخ بدلیں',
     rightDay: 'صحیح تاریخ',
     moveButton: 'تاریخ بدلیں',

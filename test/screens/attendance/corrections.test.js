@@ -52,6 +52,7 @@ test('correcting yesterday, stepping to today and saving saves both', async () =
   await tap('Next day');
   await expectText('Save this day first?');
   await tap('Save');
+  await expectText('Saved: Tuesday, 9 March');
   await expectText('Present 3');
   await tap('Save');
   await expectText('3 present');
