@@ -21,7 +21,7 @@ function shapeOf({ cells }, meanings) {
   const texts = ['father', 'classes', 'subjects'].map(cell).join('');
   const detailed = Boolean(texts.replace(/^[\d,]{3,}$/, '') || cell('joined'));
   const name = cell('name');
-  const numbered = name && (isNumber(cell('serial')) || cell('roll'));
+  const numbered = name && (isNumber(cell('serial')) || cells[meanings.indexOf('roll')]);
   const hasPhone = /\d{7}/.test(squash(cell('phone')));
   const className = meanings.includes('classes') ? cell('classes') : null;
   return { filled, name, numbered, detailed, hasPhone, className };
