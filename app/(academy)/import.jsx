@@ -37,7 +37,6 @@ export default function ImportScreen() {
   const [pick, picking] = useAction(async () => {
     const file = await chooseFile('/import');
     if (!file) return;
-
     setOpened(await withProgress('readingFile', (report) => readPickedFile(file, report)));
   });
   const title = t('settings.importStudents');

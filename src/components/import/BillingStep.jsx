@@ -5,6 +5,7 @@ import { undoImport } from '@/data/import/imports.js';
 import { importText } from '@/i18n/importText.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { monthOf } from '@/rules/days.js';
+import { saveCopy } from '@/state/copies.js';
 import { runWrite } from '@/state/database.js';
 import { withProgress } from '@/state/progress.js';
 import {
@@ -25,9 +26,10 @@ import { StepFrame } from './StepFrame.jsx';
 export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDone }) {
   const { t } = useLocale();
   const [save] = useAction(async () => {
-    const { id, count } = await withProgress('importing', async (report) => {
-      return runWrite(saveImport, rows, choices, report);
-    });
+    await saveCopy('import');
+    const { id, count } = await withProgress('importing', (report) =>
+      runWrite(saveImport, rows, choices, report),
+    );
     confirmWithUndo(t('import.imported', { count }), () => runWrite(undoImport, id));
     onDone();
   });
@@ -95,7 +97,6 @@ function BillTotals({ plan: { month, figures, students } }) {
             tone={figures[name] > 0 ? 'bad' : 'text'}
           />
         ))}
-
         <FigureRow label={t('import.owedInAll')} value={money(figures.owed)} kind="figure" />
       </Surface>
       {unbilled.length > 0 && (

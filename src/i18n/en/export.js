@@ -35,9 +35,7 @@ export default {
     kind: 'Type',
     payment: 'Payment',
     familyPayment: 'Family payment',
-
     cancelledAmount: 'Cancelled amount',
-
     rate: 'Attendance %',
     test: 'Test',
   },

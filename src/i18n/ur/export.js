@@ -35,9 +35,7 @@ export default {
     kind: 'قسم',
     payment: 'ادائیگی',
     familyPayment: 'گھر کی ادائیگی',
-
     cancelledAmount: 'منسوخ رقم',
-
     rate: 'حاضری فیصد',
     test: 'ٹیسٹ',
   },

@@ -105,6 +105,18 @@ test('the owner says what a column holds, sees the working, and undoes the impor
   await expectGone(/Arrears/);
 });
 
+test('a copy of the records is saved before an import', async () => {
+  await openApp({ database: await databaseAfter([aClass(), aStudent('Ali')]), path: '/import' });
+  willPickFile('list.csv', csvFile('Name,Class', 'Sana,A').bytes);
+  for (const button of ['Choose a file', 'Next', 'Next']) await tap(button);
+  await tap(/^Yes, bill it/, 'radio');
+  await tap('Import 1 student');
+  await expectFigure('Due Rs 4,000');
+  expect(fs.readdirSync(onDisk('document'), { recursive: true })).toContainEqual(
+    expect.stringMatching(/import/),
+  );
+});
+
 test('the free tier says how many fit before anything is saved', async () => {
   const unicodeText = Buffer.from(`\uFEFF${longCsvFile(32).bytes}`, 'utf16le');
   await startImport(pickedFile('list.txt', unicodeText));
