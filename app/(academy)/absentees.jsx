@@ -35,7 +35,7 @@ function AbsenteeList({ classGroup, date, students }) {
   return (
     <PageFrame
       title={t('absentees.title')}
-      detail={joinDetails(classGroup.name, longDay(date))}
+      detail={longDay(date)}
       footer={
         <>
           {untold.length > 1 && (
@@ -52,7 +52,11 @@ function AbsenteeList({ classGroup, date, students }) {
     >
       <VirtualList
         items={absentees}
-        header={absentees.length > 0 && <AppText kind="secondary">{progress}</AppText>}
+        header={
+          absentees.length > 0 && (
+            <AppText kind="secondary">{joinDetails(classGroup.name, progress)}</AppText>
+          )
+        }
         empty={<EmptyMessage icon="checkmark-done" title={t('absentees.none')} />}
         renderRow={(student) => (
           <>

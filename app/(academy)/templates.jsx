@@ -6,15 +6,15 @@ import { AccountsRow } from '@/components/messages/AccountsRow.jsx';
 import { useMessageLanguage } from '@/components/messages/InLanguage.jsx';
 import { TemplatePreview } from '@/components/messages/TemplatePreview.jsx';
 import { TemplateSheet } from '@/components/messages/TemplateSheet.jsx';
+import { LANGUAGE_OPTIONS } from '@/components/settings/LanguagePicker.jsx';
 import {
   readCustomTemplates,
   updateMessageChannel,
   updateMessageLanguage,
 } from '@/data/messages/templates.js';
-import { createLocale } from '@/i18n/locale.js';
 import { defaultTemplate } from '@/i18n/messageText.js';
 import { useLocale } from '@/i18n/useLocale.js';
-import { MESSAGE_CHANNELS, MESSAGE_KINDS, MESSAGE_LANGUAGES } from '@/rules/templates.js';
+import { MESSAGE_CHANNELS, MESSAGE_KINDS } from '@/rules/templates.js';
 import { runWrite, useAcademy } from '@/state/database.js';
 import { getLocale } from '@/state/locale.js';
 import { useRead } from '@/state/useRead.js';
@@ -37,18 +37,14 @@ import {
   showSnackbar,
 } from '@/ui/index.js';
 
-const LANGUAGE_TABS = MESSAGE_LANGUAGES.map((value) => ({
-  value,
-  label: createLocale(value).t('common.thisLanguage'),
-}));
-
 export default function TemplatesScreen() {
   const { t, language: appLanguage } = useLocale();
   const [language, setLanguage] = useState(appLanguage);
+  const tabs = [...LANGUAGE_OPTIONS, { value: 'roman', label: t('templates.languages.roman') }];
   return (
     <PageFrame
       title={t('more.templates')}
-      pinned={<UnderlinedTabs options={LANGUAGE_TABS} value={language} onChange={setLanguage} />}
+      pinned={<UnderlinedTabs options={tabs} value={language} onChange={setLanguage} />}
     >
       <ScrollBody>
         <LanguageInUse language={language} />

@@ -7,8 +7,12 @@ import { REMINDER_LISTS } from '../../src/rules/recipients.js';
 
 export async function fillSampleMessages(db) {
   await updateAccounts(db, { walletANumber: '0300-0000000' });
-  const overdue = (await readStudentsToRemind(db)).filter(REMINDER_LISTS.overdue);
+  const owing = await readStudentsToRemind(db);
+  const promising = [
+    ...owing.filter(REMINDER_LISTS.overdue).slice(1),
+    ...owing.filter(REMINDER_LISTS.pending),
+  ];
   const lastWeek = { ...db, today: shiftDay(db.today, -7) };
-  for (const [index, { id }] of overdue.slice(1, 4).entries())
+  for (const [index, { id }] of promising.slice(0, 3).entries())
     await savePromise(lastWeek, [id], { date: shiftDay(db.today, (index - 1) * 3) });
 }

@@ -64,7 +64,7 @@ test('one reminder covers the family, and a child who has paid cannot be reminde
   await expect(page.getByText('Nothing owed')).toBeVisible();
   await tap(page, /Family owes/);
   await tap(page, 'Send one reminder for the family');
-  expect((await outbox.nextMessage()).text).toMatch(/Rs 3000 is due for Ali, Sara .* Rs 6000/);
+  expect((await outbox.nextMessage()).text).toMatch(/Rs 3000 is due for Ali, Sara .* Rs 6000/s);
 });
 
 test('an unusable number leads to the form, and the PDF can still be shared', async ({
@@ -183,10 +183,10 @@ test('absentees are told one after another', async ({ page, outbox }) => {
 test('a promise takes 3 taps from a reminder’s row', async ({ page }) => {
   await openApp(page, { database: await overdueDatabase(), path: '/reminders', pro: true });
   const taps = await countTaps(page);
-  await tap(page, /^Will pay on…: Ali/);
+  await tap(page, /Will pay on…: Ali/);
   await tap(page, '1 March', 'radio');
   await tap(page, 'Save');
-  await expect(control(page, /^Will pay on 1 March: Ali/)).toBeVisible();
+  await expect(control(page, /Will pay on 1 March: Ali/)).toBeVisible();
   await expect(control(page, /^Ali/, 'checkbox')).not.toBeChecked();
   expect(await taps()).toBe(3);
 });

@@ -14,7 +14,7 @@ export function OwingRow({ student, ...row }) {
   const styles = useStyles();
   const { name, overdue, owes, promisedOn, remindedOn } = student;
   const { title, tone } = usePromiseLabel(promisedOn);
-  const amount = money(overdue || owes);
+
   return (
     <HStack gap="none">
       <VStack grow>
@@ -25,30 +25,28 @@ export function OwingRow({ student, ...row }) {
           {...row}
         />
       </VStack>
-      <Touchable
-        label={`${title}: ${name}, ${amount}`}
-        style={styles.promise}
-        onPress={() => openSheet(PromiseSheet, { studentId: student.id })}
-      >
-        <AppText kind="strong" tone={STATUS_TONES[balanceStatus(student)]}>
-          {amount}
+      <VStack style={styles.end}>
+        <AppText kind="strong" tone={STATUS_TONES[balanceStatus(student)]} style={styles.atEnd}>
+          {money(overdue || owes)}
         </AppText>
-        <AppText kind="small" tone={tone} style={styles.label}>
-          {title}
-        </AppText>
-      </Touchable>
+        <Touchable
+          label={`${title}: ${name}`}
+          style={styles.promise}
+          onPress={() => openSheet(PromiseSheet, { studentId: student.id })}
+        >
+          <AppText kind="small" tone={tone} style={styles.atEnd}>
+            {title}
+          </AppText>
+        </Touchable>
+      </VStack>
     </HStack>
   );
 }
 
 const useStyles = makeStyles((palette, rtl) => ({
   // On a phone 'right' already means the side where writing ends.
-  label: { textAlign: rtl && Platform.OS === 'web' ? 'left' : 'right' },
-  promise: {
-    alignSelf: 'stretch',
-    alignItems: 'flex-end',
-    maxWidth: '42%',
-    paddingEnd: GAP.md,
-    paddingVertical: GAP.sm,
-  },
+  atEnd: { textAlign: rtl && Platform.OS === 'web' ? 'left' : 'right' },
+  end: { maxWidth: '42%', paddingEnd: GAP.md, paddingTop: GAP.sm },
+  // The button reaches up over the amount, so that the two lines are one target.
+  promise: { marginTop: -GAP.xl, paddingTop: GAP.xl, paddingBottom: GAP.sm },
 }));

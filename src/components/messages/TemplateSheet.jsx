@@ -25,12 +25,12 @@ import { TemplatePreview } from './TemplatePreview.jsx';
 
 export function TemplateSheet({ kind, language, body }) {
   const { t } = useLocale();
-  const templateLocale = getLocale(language);
-  const standard = defaultTemplate(kind, templateLocale);
+
+  const standard = defaultTemplate(kind, getLocale(language));
   return (
     <FormSheet
       title={t(`templates.kinds.${kind}`)}
-      detail={templateLocale.t('common.thisLanguage')}
+      detail={t(`templates.languages.${language}`)}
       schema={templateSchema}
       initial={{ body }}
       save={(typed) =>

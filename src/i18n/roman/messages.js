@@ -1,6 +1,5 @@
 // Roman Urdu: only what parents read. Months, and whatever else is not here, are as in English.
 export default {
-  common: { thisLanguage: 'Roman Urdu' },
   calendar: {
     weekdays: ['Itwar', 'Peer', 'Mangal', 'Budh', 'Jumerat', 'Juma', 'Hafta'],
     dayParts: ['raat', 'subah', 'dopahar', 'shaam', 'raat'],

@@ -115,7 +115,7 @@ test('pending fees can be reminded by class, and leavers are listed apart', asyn
 
 test('a promise covers the siblings, unticks them, and is on Home when its day comes', async () => {
   await openReminders([...THREE, aSibling('Sara', 1)]);
-  await tap(/^Will pay on…: Ali/);
+  await tap(/Will pay on…: Ali/);
   await pickDateTime('Will pay on', '2027-02-19');
   await tap('Save');
   await find('Choose today or a later day.', 'alert');
@@ -125,7 +125,7 @@ test('a promise covers the siblings, unticks them, and is on Home when its day c
   await closeApp();
   await openApp({ today: '2027-02-25' });
   await tap(/Promises: 2 today/);
-  await tap(/^Will pay today: Sara/);
+  await tap(/Will pay today: Sara/);
   await tap('Remove the promise');
   await expectText('No promises to follow up');
 });
