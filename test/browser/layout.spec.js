@@ -81,8 +81,8 @@ const TOURS = {
   ],
   parents: [
     ['/absentees?classId=1'],
-    ['/reminders', 'bulkReminders.begin', 'round.skip', 'round.stop'],
-    ['/promises', /^(Will pay today|آج کا وعدہ)/],
+    ['/reminders', 'bulkReminders.begin', 'round.stop', 'round.previous', 'templates.language'],
+    ['/promises', /Was to pay|وعدہ گزر گیا/],
     ['/notice', 'notices.types.time', 'notices.types.other'],
     ['/templates', 'templates.kinds.reminder', 'common.close', 'accounts.title'],
     ['/student/1', 'student.tabs.results', 'resultCards.share'],
