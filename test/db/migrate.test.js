@@ -73,6 +73,7 @@ test.each([
   ['breaks a foreign key', 'UPDATE Test SET classId = 999', /foreignKeys/],
   ['changes a total', 'UPDATE Expense SET amount = amount + 100', /expensesTotal/],
   ['unbalances the ledger', 'UPDATE Payment SET spare = 0', /payments/],
+  ['spoils the class parts', 'UPDATE FeePart SET amount = amount + 100', /classParts/],
   ['fails half way', 'DELETE FROM Expense; SELECT nonsense', /nonsense/],
 ])('a step that %s changes nothing', async (title, sql, message) => {
   const connection = await openReleased('database');

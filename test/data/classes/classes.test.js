@@ -85,6 +85,13 @@ describe('a whole class', () => {
     await expect(gate.write(undoChanges, undo)).rejects.toMatchObject({ code: 'undoTooLate' });
   });
 
+  test('it cannot be moved to a closed class', async () => {
+    const gate = await databaseAfter([...CLASS, { do: 'editClass', class: 'B', active: false }]);
+    await expect(gate.write(moveToClass, { ...TICKED, toClassId: 2 })).rejects.toMatchObject({
+      code: 'choiceMissing',
+    });
+  });
+
   test('moving it bills next month what the preview showed', async () => {
     const gate = await databaseAfter(CLASS);
     const wanted = { ...TICKED, toClassId: 2 };

@@ -100,6 +100,19 @@ test('six weeks back and forward again keeps leavers’ debts, waivers, months a
   expect(await gate.read(describeLedgers)).toEqual(before);
 });
 
+test('removing future fees stops at a month away, however often it is asked for', async () => {
+  const gate = await databaseAfter([
+    ...ALI,
+    { on: '2027-04-20', do: 'leave', student: 'Ali' },
+    { on: '2027-06-01', do: 'restore', student: 'Ali' },
+    { on: TODAY, do: 'removeFuture' },
+    { do: 'removeFuture' },
+  ]);
+  expect(await linesOf(gate)).toEqual(['2027-03 0/2000 pending', '2027-04 0/2000 pending']);
+  await openOn(gate, '2027-06-01');
+  expect((await accountOf(gate)).owes).toBe(6000);
+});
+
 test('a student restored under an earlier date is billed for every month from then on', async () => {
   const gate = await databaseAfter([
     ...ALI,

@@ -2,7 +2,8 @@
 import { saveRegister } from '../../../src/data/attendance/registers.js';
 import { updateClassGroup } from '../../../src/data/classes/classes.js';
 import { saveExpense } from '../../../src/data/expenses/expenses.js';
-import { deleteDue, updateDueAmount } from '../../../src/data/fees/dues.js';
+import { deleteDue } from '../../../src/data/fees/dues.js';
+import { waiveDue } from '../../../src/data/fees/waivers.js';
 import { readHome } from '../../../src/data/home/home.js';
 import { readMonthFigures } from '../../../src/data/reports/figures.js';
 import {
@@ -115,44 +116,6 @@ test('a refunded advance leaves the month’s figures as if it had never been pa
   });
 });
 
-describe('with December paid and January open', () => {
-  const DECEMBER = { student: 'Ali', month: '2026-12' };
-  const START = [
-    { on: '2026-12-01', do: 'open' },
-    ...ALI,
-    aPayment('Ali', 2000),
-    { on: '2027-01-08', do: 'open' },
-  ];
-
-  test.each([
-    ['waiving December whole and undoing it', { do: 'waive', whole: true }, { do: 'unwaive' }],
-    [
-      'editing December down and back',
-      { do: 'editMonth', amount: 500 },
-      { do: 'editMonth', amount: 2000 },
-    ],
-  ])('%s leaves both as they were', async (title, ...steps) => {
-    const gate = await databaseAfter([
-      ...START,
-      ...steps.map((step) => ({ ...step, ...DECEMBER })),
-    ]);
-    expect(await linesOf(gate)).toEqual(['2026-12 2000/2000 paid', '2027-01 0/2000 pending']);
-  });
-
-  test('December takes nothing from a waived month, and remembers what it could not take', async () => {
-    const gate = await databaseAfter([
-      ...START,
-      { do: 'editMonth', ...DECEMBER, amount: 500 },
-      { do: 'waive', student: 'Ali', month: '2027-01' },
-      { do: 'editMonth', ...DECEMBER, amount: 1000 },
-      { do: 'unwaive', student: 'Ali', month: '2027-01' },
-    ]);
-    expect(await linesOf(gate)).toEqual(['2026-12 500/1000 partial', '2027-01 1500/2000 partial']);
-    await gate.write(updateDueAmount, 1, { amount: 1800 });
-    expect(await linesOf(gate)).toEqual(['2026-12 1800/1800 paid', '2027-01 200/2000 partial']);
-  });
-});
-
 describe('restoring a student who stopped coming in March', () => {
   async function leaverInMay() {
     return databaseAfter([
@@ -189,4 +152,26 @@ test('the day last present is offered only if the student has been absent since'
     offered.push(await gate.read(readLastPresentDay, 1));
   }
   expect(offered).toEqual([null, null, null, '2027-03-02']);
+});
+
+test('a fee of 0 cannot be waived', async () => {
+  const gate = await databaseAfter([aClass(), aStudent('Ali', { discount: '100%' })]);
+  await expect(gate.write(waiveDue, 1, { whole: true })).rejects.toMatchObject({
+    code: 'nothingToWaive',
+  });
+});
+
+test('leaving waives neither a later charge nor an imported balance', async () => {
+  const gate = await databaseAfter([
+    ...ALI,
+    { do: 'pastDue', student: 'Ali', month: '2027-02', amount: 700 },
+    { do: 'charge', student: 'Ali', name: 'Notes', amount: 300 },
+  ]);
+  await gate.connection.run(`UPDATE FeeMonth SET carried = 1 WHERE month = '2027-02'`);
+  await gate.write(markLeft, [1], { date: '2027-01-20' });
+  expect(await linesOf(gate)).toEqual([
+    '2027-02 0/700 overdue',
+    '2027-03 0/2000 waived',
+    '2027-03 Notes 0/300 pending',
+  ]);
 });

@@ -178,11 +178,13 @@ describe('refunds', () => {
     await gate.write(correctPayment, 1, { date: '2027-03-04' });
   });
 
-  test('lowering one pays what has been billed since', async () => {
+  test('lowering or deleting one pays what has been billed since', async () => {
     const gate = await databaseAfter([...ADVANCES, { do: 'refund', student: 'Ali', amount: 1200 }]);
     gate.today = '2027-04-02';
     await gate.write(correctRefund, 1, { amount: 200, date: TODAY });
     expect(await linesOf(gate)).toEqual(['2027-03 2000/2000 paid', '2027-04 1000/2000 partial']);
+    await gate.write(deleteRefund, 1);
+    expect(await linesOf(gate)).toContain('2027-04 1200/2000 partial');
   });
 });
 
