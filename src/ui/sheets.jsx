@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { useLocale } from '../i18n/useLocale.js';
 import { AppText, Subheading } from './AppText.jsx';
+import { acceptTap } from './TapShield.jsx';
 import { IconOnlyButton } from './buttons.jsx';
 import { HStack, ListGroup, VStack } from './layout.jsx';
 import { ListItem } from './lists.jsx';
@@ -37,7 +38,7 @@ export function SheetHost({ sheet: { key, Content, props, closing } }) {
       isModal={false}
       closeOnPressBack={false}
       closeOnTouchBackdrop={false}
-      onTouchBackdrop={dismiss}
+      onTouchBackdrop={(event) => acceptTap(event) && dismiss()}
       onClose={() =>
         useOverlays.setState(({ sheet }) => ({ sheet: sheet?.key === key ? null : sheet }))
       }
