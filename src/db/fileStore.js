@@ -11,6 +11,7 @@
  * @property {(folder: string, name: string) => Promise<void>} remove
  * @property {() => Promise<number>} freeBytes
  * @property {(db: Connection, folder: string, name: string) => Promise<void>} copyDatabase a consistent copy, flushed, without WAL
+ * @property {boolean} [copiesPages] whether that copy is page for page
  * @property {(folder: string, name: string) => Promise<Connection>} openDatabase opens such a copy, to read it
  * @property {(pieces: Uint8Array[]) => Promise<Connection>} stage a database that lasts until it is closed
  * @property {(db: Connection, source: Connection) => Promise<void>} overwrite all of `db`, in one transaction

@@ -37,5 +37,8 @@ export async function hasBrokenForeignKey(db) {
 
 /** Checks a table's pages and its indexes. For `sqlite_schema`, SQLite checks the free pages too. */
 export async function isIntact(db, table) {
-  return (await db.first(`PRAGMA integrity_check("${table}")`)).integrity_check === 'ok';
+  return (
+    (await db.first(`PRAGMA integrity_check("${table.replaceAll('"', '""')}")`)).integrity_check ===
+    'ok'
+  );
 }

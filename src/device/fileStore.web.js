@@ -36,6 +36,7 @@ export const fileStore = {
   // The browser's SQLite has no WAL, so its pages are a whole database as they stand.
   copyDatabase: async (db, folder, name) =>
     fileStore.write(folder, name, [await db.database.serializeAsync()]),
+  copiesPages: true,
   openDatabase: async (folder, name) => openInMemory(await fileStore.locate(folder, name)),
   stage: (pieces) => openInMemory(new Blob(pieces)),
   overwrite: overwriteDatabase,

@@ -102,7 +102,8 @@ async function repairSeenDamage() {
 }
 
 function followDatabase(state, before) {
-  if (state.damageSeen && !before.damageSeen) runAlone(repairSeenDamage);
+  const repairing = useProgress.getState().step === 'repairing';
+  if (state.damageSeen && !before.damageSeen && !repairing) runAlone(repairSeenDamage);
   if (state.changes === before.changes) return;
   noteActivity();
   if (useBackupLog.getState().changedOn === currentDay()) return;

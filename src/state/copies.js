@@ -5,6 +5,7 @@ import { deleteUnusedPhotos, findCopies, keepSnapshot } from '../data/backup/cop
 import { SNAPSHOT, checkSnapshot, takeSnapshot, writeSnapshot } from '../data/backup/snapshot.js';
 import { COPIES, STAGING, clearFolder } from '../db/fileStore.js';
 import { fileStore } from '../device/fileStore';
+import { progressRange } from '../lib/progress.js';
 import { copiesToKeep, hasRoomFor } from '../rules/copies.js';
 import { updateBackupLog, useBackupLog } from './backupLog.js';
 import { runAlone } from './backupQueue.js';
@@ -26,8 +27,8 @@ export async function hasRoomForCopies(count) {
 /** Gives a checked snapshot of the records, which are repaired first if they need it. */
 export function takeSoundSnapshot(report) {
   return withRepair(async () => {
-    await runBesideGate(takeSnapshot, fileStore);
-    return checkSnapshot(fileStore, report);
+    await runBesideGate(takeSnapshot, fileStore, progressRange(report, 0, 0.3));
+    return checkSnapshot(fileStore, progressRange(report, 0.4, 1));
   });
 }
 
@@ -82,7 +83,7 @@ export function saveCopy(reason) {
 
 /** The `saveCopy` of `upgradeSchema`. It throws on damage, so that the upgrade waits for a repair. */
 export async function saveCopyBeforeUpgrade(connection, report) {
-  await writeSnapshot(connection, fileStore);
-  const snapshot = await checkSnapshot(fileStore, report);
+  await writeSnapshot(connection, fileStore, progressRange(report, 0, 0.3));
+  const snapshot = await checkSnapshot(fileStore, progressRange(report, 0.4, 1));
   if (snapshot.outline) await addCopy(snapshot, { reason: 'upgrade' }).then(thinCopies);
 }

@@ -61,8 +61,8 @@ export const createBackupFile = defineLongJob(
     const archive = { folder: OUTBOX, name: backupFileName(madeAt), madeAt, preferences };
     await clearFolder(fileStore, OUTBOX);
     try {
-      await takeSnapshot(db, fileStore);
-      const snapshot = await checkSnapshot(fileStore, progressRange(report, 0.05, 0.3));
+      await takeSnapshot(db, fileStore, progressRange(report, 0, 0.1));
+      const snapshot = await checkSnapshot(fileStore, progressRange(report, 0.12, 0.3));
       await saveArchive(fileStore, snapshot, archive, progressRange(report, 0.3, 1));
       return archive.name;
     } finally {

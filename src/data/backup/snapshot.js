@@ -1,7 +1,8 @@
 // A snapshot is the database at one moment, in the staging folder. Every copy and backup starts as one.
 import { STAGING, withConnection } from '../../db/fileStore.js';
 import { defineLongJob } from '../../db/jobs.js';
-import { countRows, isIntact } from '../../db/tableChecks.js';
+import { countRows, isIntact, readTableNames } from '../../db/tableChecks.js';
+import { eachWithProgress, ignoreProgress } from '../../lib/progress.js';
 import { checkDatabase } from './checks.js';
 import { readDatabaseSize, readPhotoNames, readRecordCounts } from './contents.js';
 import { damagedUnless } from './damage.js';
@@ -9,9 +10,14 @@ import { damagedUnless } from './damage.js';
 export const SNAPSHOT = 'snapshot';
 
 /** The only step that reads the live database. */
-export async function writeSnapshot(db, fileStore) {
-  // A snapshot has none of the free pages, so they are checked here.
-  damagedUnless(await isIntact(db, 'sqlite_schema'), 'brokenPages');
+export async function writeSnapshot(db, fileStore, report = ignoreProgress) {
+  // A copy made row by row has new indexes and no free pages, and so can hide damage to either.
+  if (!fileStore.copiesPages)
+    await eachWithProgress(
+      [...(await readTableNames(db)), 'sqlite_schema'],
+      report,
+      async (table) => damagedUnless(await isIntact(db, table), 'brokenPages'),
+    );
   await fileStore.copyDatabase(db, STAGING, SNAPSHOT);
 }
 

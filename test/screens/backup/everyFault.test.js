@@ -63,6 +63,7 @@ async function resetPhone(database) {
 }
 
 beforeAll(failStorageToo);
+afterEach(() => stopCopies());
 
 // A copy, then a payment that it lacks, and some free pages.
 beforeEach(async () => {
@@ -114,7 +115,7 @@ test('whichever page is zeroed, every record is kept or the copy is offered, and
     expect((await contentsOf(fs.readFileSync(outgoing.file.path))).rows).toMatchObject(expected);
     await stop();
   }
-  if (process.env.SHOW) process.stdout.write(JSON.stringify(outcomes));
+
   expect(outcomes.repaired).toBeGreaterThan(20);
   expect(outcomes.paymentListed).toBeGreaterThan(outcomes.fromCopy / 2);
 }, 600_000);

@@ -47,6 +47,8 @@ async function restoreUntil(changes, fault, startingFrom) {
   const file = { size: archive.length, read: async () => new Uint8Array(archive) };
   await Promise.allSettled([restoreBackupFile(file, () => true)]);
   await quitApp();
+  // The fault itself is logged.
+  console.error.mockClear();
   return endFault();
 }
 
