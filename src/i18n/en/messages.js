@@ -5,7 +5,6 @@ export default {
     remindFamily: 'Send one reminder for the family',
     sendReceipt: 'Send message',
     sendResult: 'Send result',
-    sendAllResults: 'Send all results',
     notify: 'Notify',
     opened: 'Opened',
     addPhone: 'Add phone',

@@ -5,7 +5,6 @@ export default {
     remindFamily: 'پورے گھر کی ایک یاد دہانی بھیجیں',
     sendReceipt: 'پیغام بھیجیں',
     sendResult: 'نتیجہ بھیجیں',
-    sendAllResults: 'سب کو نتیجہ بھیجیں',
     notify: 'اطلاع دیں',
     opened: 'کھولا گیا',
     addPhone: 'فون نمبر لکھیں',
