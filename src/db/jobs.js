@@ -1,6 +1,6 @@
 // A job is a function that takes `db` first. One that is not declared here can only read.
 
-function declare(kind, work, traits) {
+function defineJob(kind, work, traits) {
   async function job(db, ...args) {
     if (db.jobKind !== kind) throw new Error(`A ${kind} was called from a ${db.jobKind}`);
     return work(db, ...args);
@@ -10,20 +10,20 @@ function declare(kind, work, traits) {
 
 /** A change to the records: one transaction, which starts by catching billing up. */
 export function defineWrite(work) {
-  return declare('write', work);
+  return defineJob('write', work);
 }
 
 /** A write that may also wait for its progress to be drawn. */
 export function defineLongWrite(work) {
-  return declare('write', work, { long: true });
+  return defineJob('write', work, { long: true });
 }
 
 /** A write that deals with the phone's date itself, so nothing is billed ahead of it. */
 export function defineClockWrite(work) {
-  return declare('write', work, { setsClock: true });
+  return defineJob('write', work, { setsClock: true });
 }
 
 /** Work on the whole database, such as a backup. It has no transaction, and may wait for files. */
 export function defineLongJob(work) {
-  return declare('longJob', work, { long: true });
+  return defineJob('longJob', work, { long: true });
 }
