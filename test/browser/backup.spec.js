@@ -31,7 +31,7 @@ async function downloadBackup(page) {
   const { name, bytes } = await downloadFile(page, 'Back up now');
   expect(name).toMatch(/^Qalamdan-2027-03-10-15\d\d\.zip$/);
   await tap(page, 'Yes, it is safe elsewhere');
-  await expect(page.getByText('A copy last left this phone today')).toBeVisible();
+  await expect(page.getByText('Last backup today')).toBeVisible();
   return bytes;
 }
 
@@ -94,9 +94,9 @@ test('a restore shows the payment it would lose, and Undo brings it back after a
   await expectFigure(page, 'Outstanding Rs 1,000');
 
   await page.goto(BACKUP_SCREEN);
-  await expect(control(page, /Undo restore/)).toBeVisible();
+  await expect(control(page, /Before a restore/)).toBeVisible();
   await expectAccessible(page);
-  await tap(page, /Undo restore/);
+  await tap(page, /Before a restore/);
   await tap(page, 'Replace my records');
   await tap(page, 'Done');
   await expectFigure(page, 'Outstanding Rs 400');
@@ -136,7 +136,7 @@ test('storage that fills while the database is being replaced leaves the old rec
   );
 });
 
-test.describe('records that will not open', () => {
+test.describe('records that are damaged or will not open', () => {
   // Each of these is logged as well as shown.
   test.afterEach(({ faults }) => void faults.splice(0));
 
@@ -166,7 +166,7 @@ test.describe('records that will not open', () => {
   }
 
   for (const [what, at, message] of [
-    ['a damaged database', 0, /The file may be damaged/],
+    ['a damaged database', 0, 'Your records are damaged'],
     ['a newer version’s database', 60, /Update the app to open them/],
   ]) {
     test(`${what} says so, and a backup can take its place`, async ({ page }) => {
@@ -183,6 +183,58 @@ test.describe('records that will not open', () => {
       await expectFigure(page, 'Outstanding Rs 1,000');
     });
   }
+
+  /** Another tab comes in front for a moment, which is when the day's copy is made. */
+  function lookAway(page) {
+    return page.evaluate(() => {
+      for (const value of ['hidden', 'visible']) {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }
+    });
+  }
+
+  /** Makes the day's copy, takes Sana's Rs 1,000, and zeroes the first page of a table or an index. */
+  async function breakAfterCopy(page, name) {
+    const database = await smallAcademy();
+    await openApp(page, { database, path: BACKUP_SCREEN });
+    await expect(page.getByText('Copies on this phone')).toBeVisible();
+    await lookAway(page);
+    await expect(control(page, /Going back loses no payment/)).toBeVisible();
+    await page.goto('/student/2');
+    await tap(page, 'Add payment');
+    await tap(page, /^Save Rs/);
+    await expect(control(page, 'Share receipt')).toBeVisible();
+    const { rootpage } = await database.connection.first(
+      'SELECT rootpage FROM sqlite_schema WHERE name = ?',
+      [name],
+    );
+    await openAfterSpoiling(page, (rootpage - 1) * 4096, Array(4096).fill(0));
+  }
+
+  test('a broken index is repaired with nothing lost', async ({ page }) => {
+    await breakAfterCopy(page, 'FeeMonth_open');
+    await expect(page.getByText(/Your records were repaired/)).toBeVisible();
+    expect((await contentsOf(await downloadBackup(page))).rows.Receipt).toHaveLength(3);
+  });
+
+  test('a broken table leads back to the day’s copy, and lists the later payment', async ({
+    page,
+  }) => {
+    await breakAfterCopy(page, 'Mark');
+    await page.goto(BACKUP_SCREEN);
+    await tap(page, 'Back up now');
+    await expect(page.getByText(/could not repair it/)).toBeVisible();
+    await expectAccessible(page);
+    expect(
+      (await downloadFile(page, 'Share the damaged file')).bytes.includes('SQLite format 3'),
+    ).toBe(true);
+    await tap(page, 'Go back to the copy');
+    await tap(page, 'Replace my records');
+    await tap(page, 'Done');
+    await expectFigure(page, 'Outstanding Rs 1,000');
+    await expect(control(page, '1 payment to enter again')).toBeVisible();
+  });
 
   test('a second tab offers no restore, and opens once the first is closed', async ({
     page,
