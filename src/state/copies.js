@@ -66,7 +66,7 @@ export async function thinCopies() {
  * Saves a copy before a large change: `reason` is 'import' or 'dateJump'. It never rejects, since
  * the change may go ahead without one. Not for use inside a job.
  */
-export function saveCopy(reason) {
+export function saveCopyBefore(reason) {
   async function copyRecords(report) {
     if (!(await hasRoomForCopies(1))) return;
     try {
@@ -87,3 +87,5 @@ export async function saveCopyBeforeUpgrade(connection, report) {
   const snapshot = await checkSnapshot(fileStore, progressRange(report, 0.4, 1));
   if (snapshot.outline) await addCopy(snapshot, { reason: 'upgrade' }).then(thinCopies);
 }
+
+export { saveCopyBefore as saveCopy };

@@ -52,7 +52,7 @@ function markNewestBackup(folder) {
 export async function logAfterRestore(inspection, safetyCopy) {
   const { staged, here, lost, ownCopy, unreadable } = inspection;
   const { outline, manifest } = staged;
-  const { folder, paymentsToEnter } = useBackupLog.getState();
+  const { folder, paymentsToEnter, lastReceiptUnknown } = useBackupLog.getState();
   const copies = await markIrreplaceableCopies(staged);
   const replacedAcademies = rememberAcademies(inspection);
   const newPhone = !ownCopy && here?.uuid !== outline.uuid;
@@ -65,7 +65,10 @@ export async function logAfterRestore(inspection, safetyCopy) {
       replacedAcademies[outline.uuid]?.lastCopy ??
       lastCopyEntry(outline, manifest.madeAt.slice(0, 10), !ownCopy),
     justRestored: { newPhone, safetyCopy },
-    lastReceiptUnknown: newPhone || (unreadable && !inspection.academy),
+    lastReceiptUnknown:
+      newPhone ||
+      (unreadable && !inspection.academy) ||
+      (lastReceiptUnknown && here?.uuid === outline.uuid),
     paymentsToEnter: unreadable && lost?.count > 0 ? lost : paymentsToEnter,
     changedOn: currentDay(),
     problem: null,

@@ -20,15 +20,17 @@ export function BackupComparison({ staged, here, lost, unreadable, ownCopy }) {
       {here && here.uuid !== outline.uuid && !heldBefore ? (
         <Notice tone="warn">{t('restore.otherAcademy')}</Notice>
       ) : null}
-      {unreadable ? (
-        <Notice tone="warn">{t(lost ? 'restore.partlyReadable' : 'restore.unreadable')}</Notice>
+      {loss && unreadable && <LostPaymentList lost={lost} />}
+      {unreadable && !lost ? <Notice tone="warn">{t('restore.unreadable')}</Notice> : null}
+      {unreadable && lost ? (
+        <AppText kind="secondary">{t('restore.partlyReadable')}</AppText>
       ) : null}
       {missingPhotos > 0 && (
         <Notice tone="warn">{t('restore.missingPhotos', { count: missingPhotos })}</Notice>
       )}
       <HStack even gap="lg">
         <Side
-          side="backup"
+          side={ownCopy ? 'copy' : 'backup'}
           outline={outline}
           against={here}
           when={formatBackupTime(locale, manifest.madeAt)}
@@ -38,12 +40,7 @@ export function BackupComparison({ staged, here, lost, unreadable, ownCopy }) {
       {here ? (
         <AppText kind="secondary">{t(loss ? 'restore.canUndo' : 'restore.losesNone')}</AppText>
       ) : null}
-      {loss && (
-        <LostPaymentList
-          title={t(unreadable ? 'damage.enterAgain' : 'restore.lostPayments')}
-          lost={lost}
-        />
-      )}
+      {loss && !unreadable && <LostPaymentList title={t('restore.lostPayments')} lost={lost} />}
     </>
   );
 }

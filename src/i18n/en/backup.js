@@ -61,9 +61,10 @@ export default {
     askCopy: 'Go back to this copy?',
     partlyReadable:
       'Attendance and anything else entered after this will be missing. The damaged file is kept.',
-    missingPhotos_one: '{{count}} photo is missing from this backup.',
-    missingPhotos_other: '{{count}} photos are missing from this backup.',
+    missingPhotos_one: '{{count}} of its photos is missing.',
+    missingPhotos_other: '{{count}} of its photos are missing.',
     lastReceiptHint: 'A slip can be put right in Settings.',
+    copy: 'In the copy',
   },
   daily: {
     title: 'Daily backup to a folder',

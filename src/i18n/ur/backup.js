@@ -61,9 +61,10 @@ export default {
     askCopy: 'اس نقل پر واپس جائیں؟',
     partlyReadable:
       'اس کے بعد درج ہونے والی حاضری اور باقی چیزیں نہیں ملیں گی۔ خراب فائل رکھ لی جائے گی۔',
-    missingPhotos_one: 'اس بیک اپ میں {{count}} تصویر موجود نہیں۔',
-    missingPhotos_other: 'اس بیک اپ میں {{count}} تصویریں موجود نہیں۔',
+    missingPhotos_one: 'اس کی {{count}} تصویر موجود نہیں۔',
+    missingPhotos_other: 'اس کی {{count}} تصویریں موجود نہیں۔',
     lastReceiptHint: 'غلطی ہو جائے تو سیٹنگز میں ٹھیک ہو سکتی ہے۔',
+    copy: 'نقل میں',
   },
   daily: {
     title: 'فولڈر میں روزانہ بیک اپ',

@@ -1,16 +1,19 @@
 // Finding damage, and rebuilding what can be derived with nothing lost.
 import fs from 'node:fs';
 import path from 'node:path';
+import * as fc from 'fast-check';
 import { openNodeConnection, openNodeDatabase } from '../../../dev/nodeDatabase.js';
 import { openNodeFileStore } from '../../../dev/nodeFileStore.js';
-import { playHistory, replayFile } from '../../../dev/replay/history.js';
+import { describeLedgers, playHistory, replayFile } from '../../../dev/replay/history.js';
 import { checkDatabase } from '../../../src/data/backup/checks.js';
-import { repairDatabase } from '../../../src/data/backup/repair.js';
+import { rebuildDatabase, repairDatabase } from '../../../src/data/backup/repair.js';
+import { openAcademyGate } from '../../../src/data/gate.js';
 import { STAGING } from '../../../src/db/fileStore.js';
 import { readSchema } from '../../../src/db/tableChecks.js';
 import { ignoreProgress } from '../../../src/lib/progress.js';
 import { TODAY, everyRow, sampleDatabase } from '../../support/academy.js';
 import { temporaryFolder, withBroken } from '../../support/backups.js';
+import { histories, seededRuns } from '../../support/histories.js';
 
 const RELEASED = 'test/cases/released';
 
@@ -117,6 +120,19 @@ test('no written history ends in a state that is taken for damage', async () => 
     ]);
   }
 });
+
+test('nor does a random one, and rebuilding it changes no ledger', () =>
+  fc.assert(
+    fc.asyncProperty(histories(40), async (history) => {
+      const { gate } = await playHistory(history);
+      await check(gate.connection);
+      const connection = await rebuildDatabase(gate.connection, fileStore, ignoreProgress);
+      const rebuilt = openAcademyGate(connection, () => ({ today: gate.today }));
+      expect(await rebuilt.read(describeLedgers)).toEqual(await gate.read(describeLedgers));
+      await rebuilt.close();
+    }),
+    seededRuns(40),
+  ));
 
 test.each([
   ['a damaged index', (connection) => withBroken({ connection }, 'FeeMonth_open')],

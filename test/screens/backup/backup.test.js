@@ -306,7 +306,7 @@ describe('restoring over the records', () => {
     await pickBackup(
       await rezipped(archive, (zip) => zip.remove('photos/ali.jpg').remove('photos/sana.jpg')),
     );
-    await expectText('2 photos are missing from this backup.');
+    await expectText('2 of its photos are missing.');
   });
 
   test('each kind of bad file, and a full disk, has its own message and changes nothing', async () => {

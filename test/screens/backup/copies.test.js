@@ -9,7 +9,7 @@ import { withConnection } from '../../../src/db/fileStore.js';
 import { fileStore } from '../../../src/device/fileStore';
 import { shiftDay } from '../../../src/rules/days.js';
 import { noteActivity } from '../../../src/state/backupQueue.js';
-import { saveCopy } from '../../../src/state/copies.js';
+import { saveCopyBefore } from '../../../src/state/copies.js';
 import { runRead, runWrite } from '../../../src/state/database.js';
 import { writeWithPhoto } from '../../../src/state/studentPhotos.js';
 import {
@@ -110,7 +110,7 @@ test('when storage is short no copy is made, and Home says so until there is roo
   disk.freeBytes = 50e6;
   await openApp({ database: await smallAcademy() });
   await stepAway();
-  await act(() => saveCopy('import'));
+  await act(() => saveCopyBefore('import'));
   expect(filesInFolder('copies')).toEqual({});
   await tap(STOPPED);
   await expectText(/phone is nearly full/);
@@ -118,7 +118,7 @@ test('when storage is short no copy is made, and Home says so until there is roo
   await tap('Try again');
   await expectText('Going back loses no payment');
   await expectGone(/phone is nearly full/);
-  await act(() => saveCopy('import'));
+  await act(() => saveCopyBefore('import'));
   await expectText(/Before an import/);
 });
 

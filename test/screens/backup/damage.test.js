@@ -143,7 +143,7 @@ test('a copy that is damaged too is passed over for the one before it', async ()
   fs.truncateSync(liveFile(), 50_000);
   await openApp({ today: '2027-03-11' });
   await tap('Go back to the copy');
-  await expectFigure('In the backup: Payments 2');
+  await expectFigure('In the copy: Payments 2');
   await agreeToRestore();
   await expectText('Last receipt number issued');
   await closeFollowUp();
