@@ -1,6 +1,6 @@
 // Starting each day: billing what is due, unless the phone’s date has to be confirmed first.
 import { catchUpBilling, confirmDate } from '../data/fees/clock.js';
-import { saveCopy } from './copies.js';
+import { saveCopyBefore } from './copies.js';
 import { currentDay, refreshScreens, runWrite, useDatabase } from './database.js';
 
 /** Bills what is due, and tells whether the phone's date has to be confirmed first. */
@@ -29,7 +29,7 @@ export function isNewDay() {
 }
 
 export async function confirmPhoneDate(options) {
-  await saveCopy('dateJump');
+  await saveCopyBefore('dateJump');
   await runWrite(confirmDate, options);
   useDatabase.setState({ dateUnconfirmed: false });
 }
