@@ -81,11 +81,11 @@ export function saveCopyBefore(reason) {
   );
 }
 
-/** The `saveCopyBefore` of `upgradeSchema`. It throws on damage, so that the upgrade waits for a repair. */
+/** The `saveCopy` of `upgradeSchema`. It throws on damage, so that the upgrade waits for a repair. */
 export async function saveCopyBeforeUpgrade(connection, report) {
   await writeSnapshot(connection, fileStore, progressRange(report, 0, 0.3));
   const snapshot = await checkSnapshot(fileStore, progressRange(report, 0.4, 1));
   if (snapshot.outline) await addCopy(snapshot, { reason: 'upgrade' }).then(thinCopies);
 }
 
-export { saveCopyBefore as saveCopyBefore };
+export { saveCopyBefore as saveCopy };
