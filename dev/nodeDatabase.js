@@ -38,7 +38,7 @@ export function openNodeConnection(source = ':memory:', { integers = false } = {
 }
 
 /**
- * The database with no app around it: the gate, over a migrated `connection`. Set `today` or `pro`
+ * The database with no app around it: the gate, over a migrated `connection`. Set `today`, `pro` or `locked`
  * on the result to change what the next job sees.
  */
 export async function openNodeDatabase({ today, pro = true, connection = openNodeConnection() }) {
@@ -47,6 +47,6 @@ export async function openNodeDatabase({ today, pro = true, connection = openNod
   const gate = { today, pro, connection };
   return Object.assign(
     gate,
-    openAcademyGate(connection, () => ({ today: gate.today, pro: gate.pro })),
+    openAcademyGate(connection, () => ({ today: gate.today, pro: gate.pro, locked: gate.locked })),
   );
 }

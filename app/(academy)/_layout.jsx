@@ -2,6 +2,7 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { BackgroundTasks } from '@/components/common/BackgroundTasks.jsx';
+import { guardRoute } from '@/components/pin/RouteGuard.jsx';
 import { CARTOONS } from '@/components/students/cartoons.js';
 import { preloadImages } from '@/device/images';
 
@@ -12,7 +13,7 @@ export default function AcademyLayout() {
   useEffect(() => void preloadImages(CARTOONS).catch(console.warn), []);
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }} screenLayout={guardRoute} />
       <BackgroundTasks />
     </>
   );

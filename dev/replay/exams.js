@@ -25,7 +25,7 @@ async function findOrSetTest(db, step) {
   return set ?? readTest(db, await addExamTest(db, examId, classId, subject));
 }
 
-const saveExamPaper = defineWrite(async (db, step) => {
+const saveExamPaper = defineWrite('owner', async (db, step) => {
   const test = await findOrSetTest(db, step);
   const typed = {};
   for (const [name, marks] of Object.entries(step.marks ?? {}))

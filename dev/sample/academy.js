@@ -28,6 +28,7 @@ const METHODS = ['cash', 'cash', 'cash', 'cash', 'wallet_a', 'wallet_b', 'bank']
 
 /** Fills an empty database with `students` active students and `months` of history up to today. */
 export const fillSampleAcademy = defineWrite(
+  'owner',
   async (db, { students, months, seed = 1, language = 'en' }) => {
     const first = dayInMonth(shiftMonth(monthOf(db.today), 1 - months), 1);
     const gate = { ...db, today: first, pro: true };

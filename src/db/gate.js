@@ -4,8 +4,8 @@ import { inTransaction } from './connection.js';
 import { startJobSession } from './jobSession.js';
 
 /**
- * Each job's `db` also has what `context()` gives as it starts (`today` and `pro`), so a job sees
- * one date even across midnight. `beforeWrite` is the job that every write starts with.
+ * Each job's `db` also has what `context()` gives as it starts (`today`, `pro` and `locked`), so
+ * a job sees one date even across midnight. `beforeWrite` is the job that every write starts with.
  */
 export function openGate(connection, { context, beforeWrite }) {
   const listeners = new Set();
@@ -38,7 +38,8 @@ export function openGate(connection, { context, beforeWrite }) {
     return runInQueue('write', job, async (session, db) => {
       const work = async () => {
         if (!job.setsClock) await beforeWrite(db);
-        return job(db, ...args);
+        // A preview saves nothing, so the PIN is not asked for until Save.
+        return job(commit ? db : { ...db, locked: false }, ...args);
       };
       const result = await inTransaction(connection, () => session.run(work), { commit });
       if (commit && session.changed) listeners.forEach((listener) => listener());

@@ -1,9 +1,8 @@
 // How amounts, dates and errors are written in each language. Digits are always Western.
-import { keepNumbersInOrder } from '../lib/scripts.js';
+import { URDU_LETTER, keepNumbersInOrder } from '../lib/scripts.js';
 import { monthOf, weekdayOf } from '../rules/days.js';
 import { formatAmount } from '../rules/money.js';
 import { Refusal } from '../rules/refusal.js';
-import { URDU_LETTER } from '../rules/text.js';
 import { i18n } from './i18n.js';
 
 export function isRightToLeft(language) {

@@ -19,13 +19,11 @@ export function compactNumber(text) {
 export function runsOf(words) {
   return words
     .flatMap((word, first) =>
-      words
-        .slice(first, first + LONGEST_RUN)
-        .map((end, more) => ({
-          text: words.slice(first, first + more + 1).join(''),
-          first,
-          last: first + more,
-        })),
+      words.slice(first, first + LONGEST_RUN).map((end, more) => ({
+        text: words.slice(first, first + more + 1).join(''),
+        first,
+        last: first + more,
+      })),
     )
     .filter(({ text }) => text.length > 1 && /^[a-z\u00C0-\u024F\u0600-\u06FF]+$/.test(text));
 }

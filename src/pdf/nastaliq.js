@@ -1,5 +1,5 @@
 // Puts Noto Nastaliq Urdu inside a document. Latin letters and digits keep the plain font.
-import { URDU_LETTER } from '../rules/text.js';
+import { URDU_LETTER } from '../lib/scripts.js';
 
 const URDU_RANGE = 'U+0600-06FF, U+0750-077F, U+200C-200D, U+FB50-FDFF, U+FE70-FEFC';
 

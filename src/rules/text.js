@@ -1,6 +1,5 @@
 // Text as people type it: digits in three scripts, stray spaces, and look-alike letters.
 
-export { URDU_LETTER } from '../lib/scripts.js';
 const INVISIBLE = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 const VOWEL_MARKS = /[\u064B-\u065F]|\u0670|\u0640|\u200C|\u200D/g;
 const URDU_FORM = { ي: 'ی', ى: 'ی', ك: 'ک', ه: 'ہ', ة: 'ہ', ۃ: 'ہ', ۂ: 'ہ', أ: 'ا', إ: 'ا' };

@@ -3,8 +3,8 @@
 import { AppState } from 'react-native';
 import { isDamage } from '../data/backup/damage.js';
 import { STAGING, clearFolder } from '../db/fileStore.js';
-import { clearOldCache } from '../device/files';
 import { fileStore } from '../device/fileStore';
+import { clearOldCache } from '../device/files';
 import { progressRange } from '../lib/progress.js';
 import { dailyCopyTime, needsCopy } from '../rules/copies.js';
 import { updateBackupLog, useBackupLog } from './backupLog.js';

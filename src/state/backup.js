@@ -8,6 +8,7 @@ import { updateBackupLog, useBackupLog } from './backupLog.js';
 import { runAlone } from './backupQueue.js';
 import { currentMoment } from './copies.js';
 import { runLongJob, useDatabase } from './database.js';
+import { requireUnlock } from './pin.js';
 import { usePreferences } from './preferences.js';
 import { withProgress } from './progress.js';
 import { reportDamage, withRepair } from './repair.js';
@@ -19,6 +20,7 @@ export function lastCopyEntry({ uuid, nextReceiptNo }, since, left = true) {
 
 /** `write(report)` puts a zip in the outbox and gives its name. */
 async function createOutgoingZip(write) {
+  await requireUnlock();
   const name = await withProgress('backingUp', (report) => runAlone(() => write(report)));
   return { name, mimeType: 'application/zip', file: await fileStore.locate(OUTBOX, name) };
 }

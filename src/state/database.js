@@ -6,12 +6,14 @@ import { damageError, isDamage } from '../data/backup/damage.js';
 import { openAcademyGate } from '../data/gate.js';
 import { readAcademy } from '../data/settings/academy.js';
 import { LIVE_FILE, openExpoConnection } from '../db/expoConnection.js';
+import { LockedError } from '../db/jobs.js';
 import { openLiveDatabase } from '../db/liveDatabase.js';
 import { NewerSchemaError } from '../db/migrate.js';
 import { completeSwap } from '../device/databaseSwap';
 import { dayOf } from '../rules/days.js';
 import { Refusal } from '../rules/refusal.js';
 import { logAppError } from './errorLog.js';
+import { requireUnlock, usePin } from './pin.js';
 import { useEntitlement } from './pro.js';
 
 /** The app's one clock. */
@@ -44,14 +46,26 @@ export function useAcademy() {
   return useDatabase((state) => state.academy);
 }
 
+/** A job that turns out to need the PIN asks for it, and is then run again. */
+async function runOnGate(method, job, args) {
+  const run = () => useDatabase.getState().gate[method](job, ...args);
+  try {
+    return await run();
+  } catch (error) {
+    if (!(error instanceof LockedError)) throw error;
+    await requireUnlock();
+    return run();
+  }
+}
+
 /** Runs a function of `src/data` once. A screen that shows the result uses `useRead` instead. */
 export function runRead(job, ...args) {
-  return useDatabase.getState().gate.read(job, ...args);
+  return runOnGate('read', job, args);
 }
 
 /** Runs a function of `src/data` as one transaction. */
 export function runWrite(job, ...args) {
-  return useDatabase.getState().gate.write(job, ...args);
+  return runOnGate('write', job, args);
 }
 
 /** Gives what a write would give, and saves nothing. */
@@ -61,11 +75,15 @@ export function runPreview(job, ...args) {
 
 /** Runs a backup, an export or other work on the whole database. */
 export function runLongJob(job, ...args) {
-  return useDatabase.getState().gate.longJob(job, ...args);
+  return runOnGate('longJob', job, args);
 }
 
 function jobContext() {
-  return { today: currentDay(), pro: useEntitlement.getState().active };
+  return {
+    today: currentDay(),
+    pro: useEntitlement.getState().active,
+    locked: usePin.getState().locked,
+  };
 }
 
 async function runOnOwnConnection(job, ...args) {

@@ -1,6 +1,6 @@
 // Draws the sheet, the dialog and the confirmation over the screens.
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../i18n/useLocale.js';
 import { ActiveContext } from '../lib/activeContext.js';
@@ -45,10 +45,14 @@ function ChoiceDialog({ question: { title, body, content, choices, dismiss, answ
   const styles = useStyles();
   useBackKey(() => answer());
   return (
-    <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.scrim]}>
       <View role="alertdialog" aria-label={title} aria-modal style={styles.dialog}>
         <Subheading>{title}</Subheading>
-        <ScrollView contentContainerStyle={styles.body} tabIndex={0}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+          tabIndex={0}
+        >
           {body ? <AppText>{body}</AppText> : null}
           {content}
         </ScrollView>
@@ -63,7 +67,7 @@ function ChoiceDialog({ question: { title, body, content, choices, dismiss, answ
           />
         </VStack>
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

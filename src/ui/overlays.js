@@ -28,8 +28,9 @@ export function closeAllOverlays() {
 /**
  * Asks in a dialog, and gives the `value` of the choice made, or undefined for none. `choices` are
  * `{ title, value, kind }`. `body` is text, `content` any element, and `dismiss` names the way out.
+ * It also closes, with no choice, when the promise `closesWith` settles.
  */
-export function showDialog({ choices = [], ...wording }) {
+export function showDialog({ choices = [], closesWith, ...text }) {
   Keyboard.dismiss();
   return new Promise((resolve) => {
     const key = (serial += 1);
@@ -40,8 +41,9 @@ export function showDialog({ choices = [], ...wording }) {
       resolve(value);
     }
     useOverlays.setState(({ questions }) => ({
-      questions: [...questions, { ...wording, key, choices, answer }],
+      questions: [...questions, { ...text, key, choices, answer }],
     }));
+    closesWith?.then(() => answer());
   });
 }
 

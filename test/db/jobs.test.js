@@ -38,7 +38,7 @@ test.each([
     'a write that calls the gate half way',
     () =>
       gate.write(
-        defineWrite(async (db) => [
+        defineWrite('desk', async (db) => [
           await pay(db),
           await gate.write(createPayment, [1], { amount: 7 }),
         ]),

@@ -35,7 +35,7 @@ export async function smallAcademy(connection = undefined) {
     ],
     connection,
   );
-  const addOtherRecords = defineWrite(async (db) => {
+  const addOtherRecords = defineWrite('desk', async (db) => {
     await updateStudentDetails(db, 1, { photoUri: 'ali.jpg' });
     await updateStudentDetails(db, 2, { photoUri: 'sana.jpg' });
     await saveRegister(db, 1, db.today, { 1: 'present', 2: 'absent', 3: 'leave' });

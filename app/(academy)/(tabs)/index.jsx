@@ -8,12 +8,14 @@ import { CollectedToday, ThisMonth } from '@/components/home/HomeTotals.jsx';
 import { QuickTiles } from '@/components/home/QuickTiles.jsx';
 import { TodaysClasses } from '@/components/home/TodaysClasses.jsx';
 import { DuePromises } from '@/components/messages/DuePromises.jsx';
+import { LockedTotals, PinResetNotice, useLockActions } from '@/components/pin/PinNotices.jsx';
 import { FeesDueToday } from '@/components/students/FeesDueToday.jsx';
 import { TodaysLessons } from '@/components/students/TodaysLessons.jsx';
 import { readHome } from '@/data/home/home.js';
 import { AdSlot } from '@/device/AdSlot.jsx';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useDatabase, useToday } from '@/state/database.js';
+import { useLocked } from '@/state/pin.js';
 import { usePro } from '@/state/pro.js';
 import { useRead } from '@/state/useRead.js';
 import { PageFrame, ScrollBody } from '@/ui/index.js';
@@ -26,9 +28,10 @@ export default function HomeScreen() {
   const inDoubt = useDatabase((state) => state.dateUnconfirmed);
   const day = inDoubt ? undefined : weekday(today) + t('common.comma') + dayAndMonth(today);
   return (
-    <PageFrame tab title={name} detail={day}>
+    <PageFrame tab title={name} detail={day} actions={useLockActions()}>
       <ScrollBody>
         <ClockNotice />
+        <PinResetNotice />
         <ReadResult result={useRead(readHome)}>{(home) => <HomeSections home={home} />}</ReadResult>
       </ScrollBody>
       <AdSlot pro={usePro()} />
@@ -37,13 +40,11 @@ export default function HomeScreen() {
 }
 
 function HomeSections({ home }) {
+  const showsTotals = !useLocked() && Boolean(home.figures);
+  const collected = showsTotals ? <CollectedToday {...home} /> : <LockedTotals />;
   return (
     <>
-      {home.hasStudents ? (
-        <CollectedToday {...home} />
-      ) : (
-        <FirstSteps hasClasses={home.hasClasses} />
-      )}
+      {home.hasStudents ? collected : <FirstSteps hasClasses={home.hasClasses} />}
       <QuickTiles />
       <FeesDueToday />
       {home.hasStudents && <TodaysLessons />}
@@ -52,8 +53,8 @@ function HomeSections({ home }) {
 
       <DuePromises />
       <BackupNotice />
-      {!home.hasStudents && <CollectedToday {...home} />}
-      <ThisMonth {...home} />
+      {!home.hasStudents && collected}
+      {showsTotals && <ThisMonth {...home} />}
     </>
   );
 }

@@ -7,10 +7,12 @@ import { ClassStudentsTab, TickedActions } from '@/components/classes/ClassStude
 import { formatTimetable } from '@/components/classes/timetable.js';
 import { ReadPage } from '@/components/common/ReadResult.jsx';
 import { ClassTestsTab } from '@/components/exams/TestList.jsx';
+import { LockedTotals } from '@/components/pin/PinNotices.jsx';
 import { ClassTeachers } from '@/components/teachers/ClassTeachers.jsx';
 import { readClassPage } from '@/data/classes/classActions.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useToday } from '@/state/database.js';
+import { useLocked } from '@/state/pin.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppText,
@@ -43,9 +45,10 @@ function ClassPage({ classGroup, students, former, totals }) {
   // Null until the owner starts to choose students.
   const [tickedIds, setTickedIds] = useState(null);
   const Tab = TABS[tab];
+  const locked = useLocked();
   const header = (
     <>
-      <ClassTotals totals={totals} />
+      {totals && !locked ? <ClassTotals totals={totals} /> : <LockedTotals />}
       <ClassTeachers classId={classGroup.id} />
       <UnderlinedTabs
         options={Object.keys(TABS).map((value) => ({ value, label: t(`classes.tabs.${value}`) }))}

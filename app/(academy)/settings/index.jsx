@@ -1,8 +1,9 @@
-// Settings: the academy, backups, the theme, reminders, the records and Pro.
+// Settings, with what is needed most often first.
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useLastBackupText } from '@/components/backup/lastBackup.jsx';
 import { AccountsRow } from '@/components/messages/AccountsRow.jsx';
+import { PinRow } from '@/components/pin/PinSettings.jsx';
 import { ProStatus } from '@/components/pro/ProStatus.jsx';
 import { ErrorLogRow } from '@/components/settings/ErrorLogRow.jsx';
 import { LanguagePicker } from '@/components/settings/LanguagePicker.jsx';
@@ -28,6 +29,24 @@ export default function SettingsScreen() {
       <ScrollBody>
         <ListGroup>
           <ListItem
+            icon="cloud-upload-outline"
+            title={t('backup.title')}
+            detail={useLastBackupText()}
+            onPress={() => router.push('/settings/backup')}
+          />
+          <ListItem
+            icon="grid-outline"
+            title={t('settings.importStudents')}
+            onPress={() => router.push('/import')}
+          />
+          <ListItem
+            icon="download-outline"
+            title={t('settings.exportRecords')}
+            onPress={() => router.push('/export')}
+          />
+        </ListGroup>
+        <ListGroup>
+          <ListItem
             icon="business-outline"
             title={t('academy.title')}
             detail={joinDetails(
@@ -36,39 +55,20 @@ export default function SettingsScreen() {
             )}
             onPress={() => router.push('/settings/academy')}
           />
+          <AccountsRow />
           <ListItem
             icon="document-text-outline"
             title={t('letterhead.title')}
             detail={t('letterhead.hint')}
             onPress={() => router.push('/settings/letterhead')}
           />
-          <AccountsRow />
-          <ListItem
-            icon="cloud-upload-outline"
-            title={t('backup.title')}
-            detail={useLastBackupText()}
-            onPress={() => router.push('/settings/backup')}
-          />
+          <PinRow />
         </ListGroup>
         <Surface>
           <LanguagePicker />
           <ThemeSettings />
         </Surface>
         <NotificationToggles />
-        <TitledSection title={t('settings.records')}>
-          <ListGroup>
-            <ListItem
-              icon="grid-outline"
-              title={t('settings.importStudents')}
-              onPress={() => router.push('/import')}
-            />
-            <ListItem
-              icon="download-outline"
-              title={t('settings.exportRecords')}
-              onPress={() => router.push('/export')}
-            />
-          </ListGroup>
-        </TitledSection>
         <TitledSection title={t('pro.title')}>
           <ProStatus />
         </TitledSection>

@@ -10,6 +10,7 @@ import { startDay } from '@/state/clock.js';
 import { refreshCopies } from '@/state/copies.js';
 import { useDatabase } from '@/state/database.js';
 import { acceptDamage, openRecords, startAgain } from '@/state/openRecords.js';
+import { requireUnlock } from '@/state/pin.js';
 import { resumeRestore } from '@/state/restore.js';
 import { AppButton, Notice, closeSheet } from '@/ui/index.js';
 import { shareDamagedFiles } from './backupActions.jsx';
@@ -53,7 +54,7 @@ export function DatabaseErrorScreen({ failure }) {
       </NewestCopy>
       {button(t('restore.start'), restorePickedFile)}
       {code === 'recordsMissing'
-        ? button(t('damage.startAgain'), startAgain, 'quiet')
+        ? button(t('damage.startAgain'), () => requireUnlock().then(startAgain), 'quiet')
         : button(t('damage.share'), shareDamagedFiles)}
       {code === 'recordsDamaged' &&
         (canCarryOn

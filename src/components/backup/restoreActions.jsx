@@ -4,6 +4,7 @@ import { chooseFile } from '@/device/files';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useBackupLog } from '@/state/backupLog.js';
 import { getLocale } from '@/state/locale.js';
+import { requireUnlock } from '@/state/pin.js';
 import { restoreBackupFile, restoreCopy } from '@/state/restore.js';
 import { AppButton, showDialog } from '@/ui/index.js';
 import { BackupComparison } from './BackupComparison.jsx';
@@ -23,11 +24,13 @@ function confirmRestore(inspection) {
 
 /** `returnTo` is `chooseFile`'s. */
 export async function restorePickedFile(returnTo) {
+  await requireUnlock();
   const file = await chooseFile(returnTo);
   if (file) await restoreBackupFile(file, confirmRestore);
 }
 
-export function goBackToCopy(copy) {
+export async function goBackToCopy(copy) {
+  await requireUnlock();
   return restoreCopy(copy, confirmRestore);
 }
 

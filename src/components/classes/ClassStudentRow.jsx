@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { goToNewStudent } from '@/components/pro/paywall.js';
 import { StudentAvatar } from '@/components/students/StudentAvatar.jsx';
 import { useLocale } from '@/i18n/useLocale.js';
-import { URDU_LETTER } from '@/rules/text.js';
+import { URDU_LETTER } from '@/lib/scripts.js';
 import {
   AppButton,
   AppText,

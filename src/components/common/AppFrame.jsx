@@ -6,9 +6,11 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Platform, View, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAutoLock } from '@/components/pin/useAutoLock.js';
+import { usePinPrompt } from '@/components/pin/usePinPrompt.jsx';
 import { applySystemTheme } from '@/device/systemTheme';
-import { noteActivity } from '@/state/backupQueue.js';
 import { LocaleContext } from '@/i18n/useLocale.js';
+import { noteActivity } from '@/state/backupQueue.js';
 import { useAppLocale } from '@/state/locale.js';
 import { usePreferences } from '@/state/preferences.js';
 import { COLUMN_WIDTH, OverlayHost, ThemeProvider, makeStyles, useTheme } from '@/ui/index.js';
@@ -41,6 +43,8 @@ function PhoneColumn({ children }) {
   const styles = useStyles();
   const direction = rtl ? 'rtl' : 'ltr';
   useDirection(rtl);
+  usePinPrompt();
+  useAutoLock();
   useEffect(() => void runAction(() => setBackgroundColorAsync(palette.page)), [palette.page]);
   useEffect(() => void hideAsync(), []);
   return (

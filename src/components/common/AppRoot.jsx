@@ -11,6 +11,7 @@ import { useDatabase } from '@/state/database.js';
 import { loadDrafts } from '@/state/drafts.js';
 import { loadErrorLog, logAppError } from '@/state/errorLog.js';
 import { openRecords } from '@/state/openRecords.js';
+import { loadPin } from '@/state/pin.js';
 import { loadPreferences } from '@/state/preferences.js';
 import { loadEntitlement } from '@/state/pro.js';
 import { useProgress } from '@/state/progress.js';
@@ -23,7 +24,7 @@ import { useInterruptedPick } from './useInterruptedPick.js';
 preventAutoHideAsync();
 
 async function startUp() {
-  const loads = [loadErrorLog, loadPreferences, loadEntitlement, loadDrafts];
+  const loads = [loadErrorLog, loadPreferences, loadPin, loadEntitlement, loadDrafts];
   await Promise.all([...loads.map(runAction), openRecords()]);
   await runAction(resumeRestore);
   // Damage that billing meets is repaired as soon as the app has started, and billed after that.

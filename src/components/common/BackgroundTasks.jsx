@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useRestoreFollowUp } from '@/components/backup/useRestoreFollowUp.js';
 import { askAboutDate } from '@/components/fees/ConfirmDateSheet.jsx';
+import { usePinFollowUp } from '@/components/pin/useAutoLock.js';
 import { useNotificationSchedule } from '@/components/settings/useNotificationSchedule.js';
 import { initLastCopy } from '@/state/backup.js';
 import { isNewDay, startDay } from '@/state/clock.js';
@@ -32,6 +33,7 @@ export function BackgroundTasks() {
   const dateUnconfirmed = useDatabase((state) => state.dateUnconfirmed);
   useNotificationSchedule();
   useRestoreFollowUp();
+  usePinFollowUp();
 
   useEffect(() => {
     runAction(recheckEntitlement);

@@ -9,7 +9,7 @@ import { parseInput } from '../../rules/inputs.js';
  * Marks the days from `first` to `last`, or `first` alone. With no `classIds` it is for every active
  * class. Gives the holidays that it added, each as `{ date, classId }`.
  */
-export const markHoliday = defineWrite(async (db, typed) => {
+export const markHoliday = defineWrite('desk', async (db, typed) => {
   const { first, last, classIds } = parseInput(holidaySchema, typed);
   const active = await db.all('SELECT id FROM ClassGroup WHERE active');
   const chosen = classIds.length > 0 ? classIds : active.map(({ id }) => id);
@@ -20,7 +20,7 @@ export const markHoliday = defineWrite(async (db, typed) => {
 });
 
 /** Takes back these `holidays`, each `{ date, classId }`. */
-export const deleteHolidays = defineWrite(async (db, holidays) => {
+export const deleteHolidays = defineWrite('desk', async (db, holidays) => {
   await db.run(
     `DELETE FROM Holiday
      WHERE (date, classId) IN (SELECT value ->> 'date', value ->> 'classId' FROM json_each(?))`,

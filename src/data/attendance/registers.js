@@ -56,7 +56,7 @@ async function readSavedMarks(db, classId, day) {
  * `marks` gives a mark by student id, or null to clear one. Anyone else is left as they are.
  * Gives these students' marks as they were, which saved again undo this.
  */
-export const saveRegister = defineWrite(async (db, classId, date, marks) => {
+export const saveRegister = defineWrite('desk', async (db, classId, date, marks) => {
   const day = packDay(parsePastDay(date, db.today));
   const before = await readSavedMarks(db, classId, day);
   const ids = Object.keys(marks).map(Number);
@@ -80,7 +80,7 @@ export const saveRegister = defineWrite(async (db, classId, date, marks) => {
 });
 
 /** Gives the marks that it had, by student id. */
-export const deleteRegister = defineWrite(async (db, classId, date) => {
+export const deleteRegister = defineWrite('owner', async (db, classId, date) => {
   const day = packDay(date);
   const marks = await readSavedMarks(db, classId, day);
   requireRecord(
@@ -90,7 +90,7 @@ export const deleteRegister = defineWrite(async (db, classId, date) => {
 });
 
 /** Moves the register of the day `from` to the `date` typed, which must not have one. */
-export const moveRegister = defineWrite(async (db, classId, from, typed) => {
+export const moveRegister = defineWrite('desk', async (db, classId, from, typed) => {
   const { date } = parseInput(registerMoveSchema(db.today), typed);
   if (date === from) throw new Refusal('sameDay', { field: 'date' });
   if (await db.first(MARKS_OF_REGISTER, { classId, day: packDay(date) }))

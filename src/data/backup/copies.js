@@ -1,11 +1,11 @@
 // The files of the automatic copies. A copy is `{ name, madeAt, reason, size, outline }`.
 import { v4 as uuid } from 'uuid';
 import { COPIES, OLD_PHOTOS, STAGING, withConnection } from '../../db/fileStore.js';
+import { readSchemaVersion } from '../../db/migrate.js';
 import { readDatabaseSize, readPhotoNames, readRecordCounts } from './contents.js';
 import { unlessDamaged } from './damage.js';
 import { readPaymentsNotIn } from './lostPayments.js';
 import { SNAPSHOT } from './snapshot.js';
-import { readSchemaVersion } from '../../db/migrate.js';
 
 const COPY_NAME = /^(\d{4}-\d\d-\d\d)-(\d\d)(\d\d)-(\w+)-\w+\.db$/;
 

@@ -57,6 +57,7 @@ export async function saveArchive(fileStore, snapshot, archive, report) {
 
 /** Makes a backup in the outbox, and gives its name. Records that a restore would refuse get none. */
 export const createBackupFile = defineLongJob(
+  'owner',
   async (db, fileStore, { madeAt, preferences, report = ignoreProgress }) => {
     const archive = { folder: OUTBOX, name: backupFileName(madeAt), madeAt, preferences };
     await clearFolder(fileStore, OUTBOX);

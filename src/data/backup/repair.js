@@ -10,8 +10,8 @@ import { ignoreProgress, progressRange } from '../../lib/progress.js';
 import { checkDatabase } from './checks.js';
 import { copyTable } from './copyTable.js';
 import { damagedUnless, unlessDamaged } from './damage.js';
-import { mendPrices } from './prices.js';
 import { readOwnSchema } from './ownSchema.js';
+import { mendPrices } from './prices.js';
 import { hasUnreadableValue } from './values.js';
 
 /** Whether a table of our own schema can be made again from the others. */
@@ -73,11 +73,15 @@ export async function rebuildDatabase(source, fileStore, report) {
 }
 
 /** Throws an error that `isDamage` if some record cannot be read. */
-export const repairDatabase = defineLongJob(async (db, fileStore, report = ignoreProgress) => {
-  await withConnection(rebuildDatabase(db, fileStore, progressRange(report, 0, 0.75)), (rebuilt) =>
-    fileStore.overwrite(db, rebuilt),
-  );
-  // expo-sqlite does not look at how its copying ended.
-  const checking = checkDatabase(db, fileStore, progressRange(report, 0.8, 1));
-  if ((await unlessDamaged(checking)) === null) throw new Error('Unable to write the database');
-});
+export const repairDatabase = defineLongJob(
+  'desk',
+  async (db, fileStore, report = ignoreProgress) => {
+    await withConnection(
+      rebuildDatabase(db, fileStore, progressRange(report, 0, 0.75)),
+      (rebuilt) => fileStore.overwrite(db, rebuilt),
+    );
+    // expo-sqlite does not look at how its copying ended.
+    const checking = checkDatabase(db, fileStore, progressRange(report, 0.8, 1));
+    if ((await unlessDamaged(checking)) === null) throw new Error('Unable to write the database');
+  },
+);

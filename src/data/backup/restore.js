@@ -13,7 +13,7 @@ import { readPaymentsNotIn } from './lostPayments.js';
 const RECEIPT_COUNTERS = ['nextReceiptNo', 'lastIssuedNo'];
 
 /** The `academy` that is here and the payments that would be `lost`, each null if it cannot be read. */
-export const compareWithStaged = defineLongJob(async (db, staged) => ({
+export const compareWithStaged = defineLongJob('owner', async (db, staged) => ({
   academy: await unlessDamaged(readAcademy(db)),
   lost: await readPaymentsNotIn(db, staged.connection),
 }));
@@ -45,6 +45,7 @@ export async function prepareStaged(fileStore, { connection }, counters, report)
 }
 
 export const replaceDatabase = defineLongJob(
+  'owner',
   async (db, fileStore, staged, { counters = {}, report = ignoreProgress } = {}) => {
     const here = await readAcademy(db);
     const reached = here?.uuid === staged.outline.uuid ? here : counters;
@@ -57,7 +58,7 @@ export const replaceDatabase = defineLongJob(
 );
 
 /** After a restore, finished or not: puts away the photos that the records do not use. */
-export const clearLeftovers = defineLongJob(async (db, fileStore) => {
+export const clearLeftovers = defineLongJob('desk', async (db, fileStore) => {
   const used = new Set(await readPhotoNames(db));
   for (const name of await fileStore.list(PHOTOS)) {
     if (!used.has(name)) await fileStore.move(PHOTOS, name, OLD_PHOTOS);

@@ -21,7 +21,7 @@ export async function writeSnapshot(db, fileStore, report = ignoreProgress) {
   await fileStore.copyDatabase(db, STAGING, SNAPSHOT);
 }
 
-export const takeSnapshot = defineLongJob(writeSnapshot);
+export const takeSnapshot = defineLongJob('desk', writeSnapshot);
 
 export function readSnapshot(fileStore, read) {
   return withConnection(fileStore.openDatabase(STAGING, SNAPSHOT), read);

@@ -19,16 +19,19 @@ export async function readStudentsOutside(db, { classId, query, limit }) {
  * They keep their other classes. A new fee applies from the next month billed or, with `thisMonth`,
  * from this one. See `trackChanges`; the `result` is this month's fees that can be repriced.
  */
-export const addToClass = defineWrite(async (db, { classId, studentIds, thisMonth = false }) => {
-  requireRecord((await readClass(db, classId)).active);
-  return trackChanges(db, studentIds, async () => {
-    await createEnrollments(db, studentIds, [classId]);
-    const repricings = await updateFeePlans(db, studentIds);
-    if (thisMonth)
-      await repriceThisMonth(
-        db,
-        repricings.map((due) => due.studentId),
-      );
-    return repricings;
-  });
-});
+export const addToClass = defineWrite(
+  'desk',
+  async (db, { classId, studentIds, thisMonth = false }) => {
+    requireRecord((await readClass(db, classId)).active);
+    return trackChanges(db, studentIds, async () => {
+      await createEnrollments(db, studentIds, [classId]);
+      const repricings = await updateFeePlans(db, studentIds);
+      if (thisMonth)
+        await repriceThisMonth(
+          db,
+          repricings.map((due) => due.studentId),
+        );
+      return repricings;
+    });
+  },
+);

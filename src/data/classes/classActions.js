@@ -36,7 +36,7 @@ export async function readClassPage(db, classId) {
     classGroup,
     students,
     former: former.map((student) => ({ ...student, unpaid: unpaid.get(student.id) })),
-    totals: { due, paid, outstanding: due - paid },
+    totals: db.locked ? null : { due, paid, outstanding: due - paid },
   };
 }
 
@@ -45,6 +45,7 @@ export async function readClassPage(db, classId) {
  * is this month's fees that can be repriced.
  */
 export const moveToClass = defineWrite(
+  'desk',
   async (db, { classId, toClassId, studentIds, thisMonth = false }) => {
     const [from, to] = [await readClass(db, classId), await readClass(db, toClassId)];
     if (!to.active || classId === toClassId) throw new Refusal('choiceMissing');

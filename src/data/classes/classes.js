@@ -61,7 +61,7 @@ async function parseClassGroup(db, classId, typed) {
 }
 
 /** Gives the new class's id. */
-export const createClassGroup = defineWrite(async (db, typed) => {
+export const createClassGroup = defineWrite('owner', async (db, typed) => {
   const classGroup = await parseClassGroup(db, null, typed);
   const [{ id }] = await insertRows(
     db,
@@ -77,26 +77,29 @@ export const createClassGroup = defineWrite(async (db, typed) => {
  * have at its old fee, and are given as `kept`.
  * See `trackChanges`; the `result` is what `updateFeePlans` gives.
  */
-export const updateClassGroup = defineWrite(async (db, classId, { keepOldFee, ...typed }) => {
-  const before = await readClass(db, classId);
-  const classGroup = await parseClassGroup(db, classId, { ...classFormValues(before), ...typed });
-  const studentIds = await readEnrolledIds(db, classId);
-  async function saveAt(monthlyFee) {
-    await updateRows(db, 'ClassGroup', [{ ...classGroup, id: classId, monthlyFee }]);
-    return updateFeePlans(db, studentIds);
-  }
-  if (!keepOldFee || !feeRises(before, classGroup))
-    return trackChanges(db, studentIds, () => saveAt(classGroup.monthlyFee));
+export const updateClassGroup = defineWrite(
+  'owner',
+  async (db, classId, { keepOldFee, ...typed }) => {
+    const before = await readClass(db, classId);
+    const classGroup = await parseClassGroup(db, classId, { ...classFormValues(before), ...typed });
+    const studentIds = await readEnrolledIds(db, classId);
+    async function saveAt(monthlyFee) {
+      await updateRows(db, 'ClassGroup', [{ ...classGroup, id: classId, monthlyFee }]);
+      return updateFeePlans(db, studentIds);
+    }
+    if (!keepOldFee || !feeRises(before, classGroup))
+      return trackChanges(db, studentIds, () => saveAt(classGroup.monthlyFee));
 
-  let kept;
-  const changes = await trackChanges(db, studentIds, async () => {
-    const repricings = await saveAt(before.monthlyFee);
-    kept = await agreePresentFees(db, studentIds);
-    await saveAt(classGroup.monthlyFee);
-    return repricings;
-  });
-  return { ...changes, kept };
-});
+    let kept;
+    const changes = await trackChanges(db, studentIds, async () => {
+      const repricings = await saveAt(before.monthlyFee);
+      kept = await agreePresentFees(db, studentIds);
+      await saveAt(classGroup.monthlyFee);
+      return repricings;
+    });
+    return { ...changes, kept };
+  },
+);
 
 /** Makes what each active student pays now their agreed fee. Nothing to pay becomes a full discount. */
 function agreePresentFees(db, studentIds) {
@@ -112,7 +115,7 @@ function agreePresentFees(db, studentIds) {
 }
 
 /** The class's registers and tests stay on its students' pages. */
-export const deleteClassGroup = defineWrite(async (db, classId) => {
+export const deleteClassGroup = defineWrite('owner', async (db, classId) => {
   const { length: count } = await readEnrolledIds(db, classId);
   if (count > 0) throw new Refusal('classHasStudents', { count });
   await db.run('UPDATE ClassGroup SET deleted = 1, active = 0 WHERE id = ?', [classId]);

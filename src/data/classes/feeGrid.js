@@ -1,4 +1,5 @@
 // A class's fees for twelve months: its students against the months.
+import { defineOwnerRead } from '../../db/jobs.js';
 import { groupBy, sumBy } from '../../lib/lists.js';
 import { monthSpan, monthsFrom, shiftMonth } from '../../rules/days.js';
 import { withDueStatus } from '../../rules/fees.js';
@@ -35,7 +36,7 @@ function totalsOf(fees) {
  * for it, whose `fees` has a fee or null for each month. Each month, each student and the `total`
  * have their `due`, `paid` and `outstanding`.
  */
-export async function readFeeGrid(db, { classId, lastMonth }) {
+export const readFeeGrid = defineOwnerRead(async (db, { classId, lastMonth }) => {
   const classGroup = await readClass(db, classId);
   const months = monthsFrom(shiftMonth(lastMonth, 1 - MONTHS_IN_GRID), lastMonth);
   const fees = await readClassFees(db, classId, months);
@@ -59,4 +60,4 @@ export async function readFeeGrid(db, { classId, lastMonth }) {
       return { ...student, ...totalsOf(own), fees: months.map(feeOf) };
     }),
   };
-}
+});

@@ -15,7 +15,7 @@ function clash(one, other) {
 }
 
 /** Gives the new exam's id. */
-export const combineTests = defineWrite(async (db, typed) => {
+export const combineTests = defineWrite('desk', async (db, typed) => {
   const { name, tests: chosen } = parseInput(combinedTestsSchema, typed);
   const stored = await db.all(
     `SELECT id, classId, (SELECT json_group_array(studentId) FROM Mark WHERE testId = id) AS studentIds

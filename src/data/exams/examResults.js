@@ -49,7 +49,7 @@ export async function readExamResult(db, which, studentId) {
 }
 
 /** A blank removes it. */
-export const saveExamRemark = defineWrite(async (db, examId, studentId, typed) => {
+export const saveExamRemark = defineWrite('desk', async (db, examId, studentId, typed) => {
   const { text } = parseInput(remarkSchema, typed);
   if (text === null)
     await db.run('DELETE FROM ExamRemark WHERE examId = ? AND studentId = ?', [examId, studentId]);

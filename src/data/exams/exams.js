@@ -65,7 +65,7 @@ export async function insertExam(db, name) {
 }
 
 /** Gives the new exam's id. */
-export const createExam = defineWrite(async (db, typed) => {
+export const createExam = defineWrite('desk', async (db, typed) => {
   const { name, classIds, subjects } = parseInput(examSchema, typed);
   const examId = await insertExam(db, name);
   await insertRows(
@@ -77,7 +77,7 @@ export const createExam = defineWrite(async (db, typed) => {
 });
 
 /** Sets one more subject for one class. Gives the test's id. */
-export const addExamTest = defineWrite(async (db, examId, classId, typed) => {
+export const addExamTest = defineWrite('desk', async (db, examId, classId, typed) => {
   const subject = parseInput(subjectSchema, typed);
   const { tests } = await readExam(db, examId);
   if (tests.some((test) => test.classId === classId && subjectKey(test) === subjectKey(subject)))
@@ -94,7 +94,7 @@ async function updateSubject(db, tests, { before, after, index }) {
 }
 
 /** Gives the tests that went with the classes and subjects that were removed. */
-export const updateExam = defineWrite(async (db, examId, typed) => {
+export const updateExam = defineWrite('owner', async (db, examId, typed) => {
   const { name, classIds, subjects } = parseInput(examSchema, typed);
   const { tests } = await readExam(db, examId);
   const stays = (test) =>
@@ -119,7 +119,7 @@ export const updateExam = defineWrite(async (db, examId, typed) => {
 });
 
 /** With `keepTests`, its subjects stay as single tests with their marks. Gives the tests that went. */
-export const deleteExam = defineWrite(async (db, examId, { keepTests = false } = {}) => {
+export const deleteExam = defineWrite('owner', async (db, examId, { keepTests = false } = {}) => {
   const { tests } = await readExam(db, examId);
   if (keepTests) await db.run('UPDATE Test SET examId = NULL WHERE examId = ?', [examId]);
   await db.run('DELETE FROM Exam WHERE id = ?', [examId]);

@@ -9,7 +9,7 @@ export async function readGradeBands(db) {
   return JSON.parse(gradeBands) ?? DEFAULT_GRADE_BANDS;
 }
 
-export const saveGradeBands = defineWrite(async (db, typed) => {
+export const saveGradeBands = defineWrite('owner', async (db, typed) => {
   const { bands } = parseInput(gradeBandsSchema, typed);
   await updateRows(db, 'Academy', [{ id: 1, gradeBands: JSON.stringify(bands) }]);
 });

@@ -54,13 +54,13 @@ export function readTests(db, { classId = null, limit = -1 }) {
 }
 
 /** Gives the new test's id. */
-export const createTest = defineWrite(async (db, typed) => {
+export const createTest = defineWrite('desk', async (db, typed) => {
   const test = { ...parseInput(testSchema, typed), uuid: uuid() };
   return (await insertRows(db, 'Test', [test], 'RETURNING id'))[0].id;
 });
 
 /** The same test for each of several classes. Gives their ids. */
-export const createTests = defineWrite(async (db, typed) => {
+export const createTests = defineWrite('desk', async (db, typed) => {
   const { classIds, ...test } = parseInput(newTestsSchema, typed);
   const ids = [];
   for (const classId of classIds) ids.push(await createTest(db, { ...test, classId }));
@@ -98,7 +98,7 @@ export async function changeTests(db, tests, changes, field) {
 }
 
 /** The subject and the class of an exam's test are changed through the exam. */
-export const updateTest = defineWrite(async (db, testId, typed) => {
+export const updateTest = defineWrite('desk', async (db, testId, typed) => {
   const { title, classId, ...changes } = parseInput(testSchema, typed);
   const test = await readTest(db, testId);
   if (test.entered > 0 && classId !== test.classId)
@@ -119,7 +119,7 @@ export async function deleteTests(db, tests) {
 }
 
 /** An exam goes with its last test. Gives the `tests` and the `examId` that went. */
-export const deleteTest = defineWrite(async (db, testId) => {
+export const deleteTest = defineWrite('owner', async (db, testId) => {
   const test = await readTest(db, testId);
   await deleteTests(db, [test]);
   const emptied = await db.run(
@@ -149,7 +149,7 @@ export async function readRanking(db, testId) {
 }
 
 /** `typed` gives text or WAS_ABSENT by student id. A blank clears a mark; others are untouched. */
-export const saveTestMarks = defineWrite(async (db, testId, typed) => {
+export const saveTestMarks = defineWrite('desk', async (db, testId, typed) => {
   const test = await readTest(db, testId);
   const stored = new Map((await readTestMarks(db, testId)).map((row) => [row.studentId, row]));
   const changed = Object.entries(typed)

@@ -1,7 +1,7 @@
 // What the academy spends. A teacher's payout is one of these, with a `teacherId`.
 import { v4 as uuid } from 'uuid';
 import { insertRows, jsonList, updateRows } from '../../db/bulk.js';
-import { defineWrite } from '../../db/jobs.js';
+import { defineOwnerRead, defineWrite } from '../../db/jobs.js';
 import { monthOf, monthSpan, shiftMonth } from '../../rules/days.js';
 import { expenseSchema, expensesToRepeat, repeatSchema } from '../../rules/expenses.js';
 import { parseInput } from '../../rules/inputs.js';
@@ -43,20 +43,20 @@ async function readExpensesToRepeat(db, month) {
 }
 
 /** A month's `expenses`, newest first, its `figures`, and the last month's that are left `toRepeat`. */
-export async function readExpenses(db, month) {
+export const readExpenses = defineOwnerRead(async (db, month) => {
   return {
     expenses: await selectExpenses(db, 'date BETWEEN ? AND ?', monthSpan(month)),
     figures: await readMonthFigures(db, month),
     toRepeat: await readExpensesToRepeat(db, month),
   };
-}
+});
 
 async function readExpense(db, expenseId) {
   return requireRecord(await db.first('SELECT * FROM Expense WHERE id = ?', [expenseId]));
 }
 
 /** Adds an expense, or with an `expenseId` changes that one. A payout stays a salary. */
-export const saveExpense = defineWrite(async (db, typed, expenseId = null) => {
+export const saveExpense = defineWrite('owner', async (db, typed, expenseId = null) => {
   const expense = parseInput(expenseSchema(db.today), typed);
   if (!expenseId) {
     await insertExpenses(db, [expense]);
@@ -67,7 +67,7 @@ export const saveExpense = defineWrite(async (db, typed, expenseId = null) => {
 });
 
 /** Takes what `repeatSchema` does, and gives the new expenses' ids. */
-export const repeatExpenses = defineWrite(async (db, typed) => {
+export const repeatExpenses = defineWrite('owner', async (db, typed) => {
   const { expenses, date } = parseInput(repeatSchema(db.today), typed);
   const copies = [];
   for (const { id, amount } of expenses.filter(({ ticked }) => ticked)) {
@@ -77,6 +77,6 @@ export const repeatExpenses = defineWrite(async (db, typed) => {
   return insertExpenses(db, copies);
 });
 
-export const deleteExpenses = defineWrite(async (db, expenseIds) => {
+export const deleteExpenses = defineWrite('owner', async (db, expenseIds) => {
   await db.run(`DELETE FROM Expense WHERE id IN ${jsonList('?')}`, [JSON.stringify(expenseIds)]);
 });

@@ -124,7 +124,7 @@ const SHEETS = {
 };
 
 /** Calls `add(sheet, records)` for each piece. Only Students is there even if empty. Gives the day. */
-export const exportRecords = defineLongJob(async (db, add, report = ignoreProgress) => {
+export const exportRecords = defineLongJob('owner', async (db, add, report = ignoreProgress) => {
   const steps = [];
   for (const [sheet, { pieces, read }] of Object.entries(SHEETS))
     for (const piece of await db.all(pieces))

@@ -112,7 +112,7 @@ async function deleteRows(db, { name, key }, rows) {
 }
 
 /** Puts back exactly what was there. Refused once anything else has changed for those students. */
-export const undoChanges = defineWrite(async (db, { studentIds, before, after }) => {
+export const undoChanges = defineWrite('owner', async (db, { studentIds, before, after }) => {
   const now = await readSnapshot(db, studentIds);
   if (TABLES.some(({ name }) => now[name] !== after[name])) throw new Refusal('undoTooLate');
   for (const table of [...TABLES].reverse()) {

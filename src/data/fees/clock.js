@@ -1,20 +1,20 @@
 // Billing as the days pass, guarded against a wrong date on the phone.
 import { jsonList, updateRows } from '../../db/bulk.js';
 import { IS_MONTHLY_FEE } from '../../db/dueKinds.js';
-import { defineClockWrite, defineWrite } from '../../db/jobs.js';
+import { defineClockWrite, defineWrite, requireOwner } from '../../db/jobs.js';
 import { groupBy, sumBy } from '../../lib/lists.js';
 import { dateJump } from '../../rules/clock.js';
 import { LATEST_DAY, laterOf, monthOf, shiftDay, shiftMonth } from '../../rules/days.js';
 import { Refusal } from '../../rules/refusal.js';
 import { addHistory } from '../history/history.js';
-import { readCollection } from '../payments/collection.js';
+import { readCollectionEntries } from '../payments/collection.js';
 import { readAcademy } from '../settings/academy.js';
 import { billNewMonths } from './billing.js';
 import { IS_AT_PLAN_PRICE, IS_UNTOUCHED } from './classParts.js';
 import { applyCredit } from './credit.js';
 
 /** Bills every month that has begun since the app was last used. The gate starts each write with it. */
-export const catchUpBilling = defineClockWrite(async (db) => {
+export const catchUpBilling = defineClockWrite('desk', async (db) => {
   const academy = await db.first('SELECT lastUsedOn, billedOn FROM Academy');
   if (!academy || academy.billedOn === db.today) return;
   if (dateJump(academy.lastUsedOn, db.today)) throw new Refusal('dateUnconfirmed');
@@ -34,10 +34,13 @@ function readBilledTotal(db) {
  * `fromThisMonth`, the months between are not billed. Gives the `count` and `amount` billed.
  */
 export const confirmDate = defineClockWrite(
+  'desk',
   async (db, { date = db.today, fromThisMonth = false } = {}) => {
     if (date !== db.today) throw new Refusal('dateDiffers', { date: db.today });
     const { lastUsedOn, clockSetBackFrom } = await readAcademy(db);
     const jump = dateJump(lastUsedOn, db.today);
+    // Setting the clock back would back-date whatever is saved next.
+    if (jump === 'back' || fromThisMonth) requireOwner(db);
     const before = await readBilledTotal(db);
     await updateRows(db, 'Academy', [
       {
@@ -84,7 +87,10 @@ async function readRemovableFees(db) {
 /** What a clock that was set back has left in the future: `fees`, `payments` and `students` who joined. */
 export async function readFutureRecords(db) {
   const fees = await readRemovableFees(db);
-  const { entries } = await readCollection(db, { first: shiftDay(db.today, 1), last: LATEST_DAY });
+  const entries = await readCollectionEntries(db, {
+    first: shiftDay(db.today, 1),
+    last: LATEST_DAY,
+  });
   return {
     fees: { count: fees.length, amount: sumBy(fees, (fee) => fee.amount) },
     payments: entries.filter((entry) => !entry.cancelled),
@@ -97,7 +103,7 @@ export async function readFutureRecords(db) {
 }
 
 /** What they held becomes credit, and they are billed again when their time comes. */
-export const deleteFutureFees = defineWrite(async (db) => {
+export const deleteFutureFees = defineWrite('owner', async (db) => {
   const fees = await readRemovableFees(db);
   if (fees.length === 0) return;
   const ids = [JSON.stringify(fees.map(({ id }) => id))];
@@ -123,6 +129,6 @@ export const deleteFutureFees = defineWrite(async (db) => {
 });
 
 /** The owner has seen what lies in the future, and leaves it as it is. */
-export const dismissFutureRecords = defineWrite(async (db) => {
+export const dismissFutureRecords = defineWrite('owner', async (db) => {
   await updateRows(db, 'Academy', [{ id: 1, clockSetBackFrom: null }]);
 });

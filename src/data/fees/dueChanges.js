@@ -1,5 +1,6 @@
 // The one path by which a due's amount or waiver changes, with the money that then has to move.
 import { updateRows } from '../../db/bulk.js';
+import { requireOwner } from '../../db/jobs.js';
 import { groupBy, sumBy } from '../../lib/lists.js';
 import { scaleParts } from '../../rules/fees.js';
 import { requireRecord } from '../../rules/refusal.js';
@@ -61,6 +62,7 @@ export async function updateDues(db, wanted) {
       entry,
     }),
   );
+  if (changes.some(({ due, amount, waived }) => waived || amount < due.amount)) requireOwner(db);
   await releaseSurplus(db, changes);
   await updateRows(
     db,

@@ -1,7 +1,7 @@
 // Changes made by hand to what a student owes: past dues, charges and edits.
 import { jsonList } from '../../db/bulk.js';
 import { IS_MONTHLY_FEE } from '../../db/dueKinds.js';
-import { defineWrite } from '../../db/jobs.js';
+import { defineWrite, requireOwner } from '../../db/jobs.js';
 import { dayInMonth, monthOf } from '../../rules/days.js';
 import { chargeSchema, dueEditSchema, pastDueSchema } from '../../rules/dues.js';
 import { parseInput, reasonSchema } from '../../rules/inputs.js';
@@ -25,7 +25,7 @@ async function createDuesByHand(db, dues) {
   );
 }
 
-export const createPastDue = defineWrite(async (db, studentId, typed) => {
+export const createPastDue = defineWrite('owner', async (db, studentId, typed) => {
   const { month, amount } = parseInput(pastDueSchema(db.today), typed);
   const billed = await db.first(
     `SELECT 1 FROM FeeMonth WHERE studentId = ? AND month = ? AND ${IS_MONTHLY_FEE}`,
@@ -37,8 +37,9 @@ export const createPastDue = defineWrite(async (db, studentId, typed) => {
   return trackChanges(db, [studentId], () => createDuesByHand(db, [due]));
 });
 
-export const createCharge = defineWrite(async (db, studentIds, typed) => {
+export const createCharge = defineWrite('desk', async (db, studentIds, typed) => {
   const { name, amount, date } = parseInput(chargeSchema(db.today), typed);
+  if (date < db.today) requireOwner(db);
   const month = monthOf(date);
   const places = await db.all(
     `SELECT id AS studentId,
@@ -55,7 +56,7 @@ export const createCharge = defineWrite(async (db, studentIds, typed) => {
   );
 });
 
-export const updateDueAmount = defineWrite(async (db, dueId, typed) => {
+export const updateDueAmount = defineWrite('owner', async (db, dueId, typed) => {
   const { amount, reason } = parseInput(dueEditSchema, typed);
   const due = await readDue(db, dueId);
   if (due.waived) throw new Refusal('editWaived');
@@ -65,7 +66,7 @@ export const updateDueAmount = defineWrite(async (db, dueId, typed) => {
 });
 
 /** Only for a due or charge added by hand. What it held becomes credit. */
-export const deleteDue = defineWrite(async (db, dueId, typed = {}) => {
+export const deleteDue = defineWrite('owner', async (db, dueId, typed = {}) => {
   const { reason } = parseInput(reasonSchema, typed);
   const due = await readDue(db, dueId);
   if (due.source === 'auto') throw new Refusal('automaticFee');

@@ -1,6 +1,6 @@
 // Each student's monthly price, kept in step with their classes, discount and agreed fee.
 import { jsonList, updateRows } from '../../db/bulk.js';
-import { defineWrite } from '../../db/jobs.js';
+import { defineWrite, requireOwner } from '../../db/jobs.js';
 import { monthOf } from '../../rules/days.js';
 import { studentPrice } from '../../rules/fees.js';
 import { startBilling } from './billing.js';
@@ -37,6 +37,7 @@ export async function savePrices(db, studentIds) {
  */
 export async function updateFeePlans(db, studentIds) {
   const changed = await savePrices(db, studentIds);
+  if (changed.some(({ amount, was }) => (amount ?? 0) < was)) requireOwner(db);
   await startBilling(
     db,
     changed.filter(({ was }) => was === null).map(({ id }) => id),
@@ -60,7 +61,7 @@ function readRepricings(db, studentIds) {
 }
 
 /** Brings this month's automatic, untouched fees to today's prices and classes. */
-export const repriceThisMonth = defineWrite(async (db, studentIds) => {
+export const repriceThisMonth = defineWrite('desk', async (db, studentIds) => {
   const dues = await readRepricings(db, studentIds);
   await updateDues(
     db,

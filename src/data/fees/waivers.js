@@ -41,19 +41,22 @@ export async function createPartialWaivers(db, waivers, entry) {
   );
 }
 
-export const waiveDue = defineWrite(async (db, dueId, { whole = false, ...typed } = {}) => {
-  const { reason } = parseInput(reasonSchema, typed);
-  const due = await readDue(db, dueId);
-  if (due.waived) throw new Refusal('alreadyWaived');
-  if (due.amount === 0) throw new Refusal('nothingToWaive');
-  if (!whole && due.paid === due.amount) throw new Refusal('fullyPaid');
-  return trackChanges(db, [due.studentId], () =>
-    updateDues(db, [waiverOf(due, { whole, reason })]),
-  );
-});
+export const waiveDue = defineWrite(
+  'owner',
+  async (db, dueId, { whole = false, ...typed } = {}) => {
+    const { reason } = parseInput(reasonSchema, typed);
+    const due = await readDue(db, dueId);
+    if (due.waived) throw new Refusal('alreadyWaived');
+    if (due.amount === 0) throw new Refusal('nothingToWaive');
+    if (!whole && due.paid === due.amount) throw new Refusal('fullyPaid');
+    return trackChanges(db, [due.studentId], () =>
+      updateDues(db, [waiverOf(due, { whole, reason })]),
+    );
+  },
+);
 
 /** Undoes the due's own waiver or, if it has none, its latest partial one. */
-export const undoWaiver = defineWrite(async (db, dueId) => {
+export const undoWaiver = defineWrite('owner', async (db, dueId) => {
   const due = await readDue(db, dueId);
   const kind = 'waiverUndone';
   return trackChanges(db, [due.studentId], async () => {
@@ -73,6 +76,7 @@ export const undoWaiver = defineWrite(async (db, dueId) => {
  * `studentIds`. With `whole`, what was paid for the class becomes credit; otherwise it stays.
  */
 export const waiveClassMonth = defineWrite(
+  'owner',
   async (db, { classId, month, studentIds = null, whole = false, ...typed }) => {
     const entry = {
       ...parseInput(reasonSchema, typed),

@@ -1,5 +1,6 @@
 // The history: what was changed by hand, when and why, for a student and for the whole academy.
 import { insertRows } from '../../db/bulk.js';
+import { defineClockWrite, defineOwnerRead } from '../../db/jobs.js';
 import { groupBy } from '../../lib/lists.js';
 
 /**
@@ -35,7 +36,12 @@ export function readStudentHistory(db, studentId) {
 }
 
 /** The newest `limit` actions, each as the list of its entries. */
-export async function readAcademyHistory(db, { limit = -1 } = {}) {
+export const readAcademyHistory = defineOwnerRead(async (db, { limit = -1 } = {}) => {
   const newest = 'batch IN (SELECT DISTINCT batch FROM Correction ORDER BY batch DESC LIMIT ?)';
   return [...groupBy(await selectEntries(db, newest, [limit]), ({ batch }) => batch).values()];
-}
+});
+
+/** `how` is 'code' or 'request'. A changed clock can hurry a request, so no date stops this. */
+export const recordPinCleared = defineClockWrite('desk', (db, how) =>
+  addHistory(db, [{ kind: how === 'code' ? 'pinClearedByCode' : 'pinClearedByRequest' }]),
+);

@@ -17,6 +17,7 @@ async function readTotals(db) {
   return { ...day, figures: await readMonthFigures(db, monthOf(db.today)) };
 }
 
+/** The totals are left out while the app is locked. */
 export async function readHome(db) {
   const { hasStudents, hasClasses } = await db.first(
     `SELECT EXISTS (SELECT 1 FROM Student) AS hasStudents,
@@ -26,6 +27,6 @@ export async function readHome(db) {
     hasStudents: Boolean(hasStudents),
     hasClasses: Boolean(hasClasses),
     classes: await readClassesOn(db, db.today, { timetabledOnly: true }),
-    ...(await readTotals(db)),
+    ...(!db.locked && (await readTotals(db))),
   };
 }

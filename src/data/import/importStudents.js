@@ -48,51 +48,54 @@ export async function readAcademyForImport(db) {
  * Plans again from the `rows` and the owner's `choices`, so that saving twice adds no one. Gives
  * the import's `id` and the `count` of students added.
  */
-export const saveImport = defineLongWrite(async (db, rows, choices, report = ignoreProgress) => {
-  const academy = await readAcademyForImport(db);
-  const { newStudents, questions } = findNewStudents(rows, academy, choices);
-  if (choices.includesThisMonth === null || questions.some(({ answer }) => !answer))
-    throw new Refusal('importUnanswered');
-  await report(0.1);
-  const plan = planImport(newStudents, academy, choices);
-  if (plan.students.length === 0) return { id: null, count: 0 };
-  const classIds = new Map(academy.classes.map(({ name, id }) => [name, id]));
-  for (const { name, typedFee } of plan.newClasses)
-    classIds.set(
-      name,
-      await createClassGroup(db, { ...DEFAULT_TIMETABLE, name, monthlyFee: typedFee }),
-    );
+export const saveImport = defineLongWrite(
+  'owner',
+  async (db, rows, choices, report = ignoreProgress) => {
+    const academy = await readAcademyForImport(db);
+    const { newStudents, questions } = findNewStudents(rows, academy, choices);
+    if (choices.includesThisMonth === null || questions.some(({ answer }) => !answer))
+      throw new Refusal('importUnanswered');
+    await report(0.1);
+    const plan = planImport(newStudents, academy, choices);
+    if (plan.students.length === 0) return { id: null, count: 0 };
+    const classIds = new Map(academy.classes.map(({ name, id }) => [name, id]));
+    for (const { name, typedFee } of plan.newClasses)
+      classIds.set(
+        name,
+        await createClassGroup(db, { ...DEFAULT_TIMETABLE, name, monthlyFee: typedFee }),
+      );
 
-  const saved = await inBatches(plan.students, progressRange(report, 0.1, 1), async (batch) => {
-    const ids = await createStudents(
+    const saved = await inBatches(plan.students, progressRange(report, 0.1, 1), async (batch) => {
+      const ids = await createStudents(
+        db,
+        batch.map((student) => ({
+          ...admissionOf(student, classIds, choices),
+          billFrom: plan.billFrom,
+        })),
+      );
+      const students = batch.map((student, at) => ({ ...student, id: ids[at] }));
+      await createDues(
+        db,
+        students.flatMap((student) => openingDues(student, plan)),
+      );
+      await createAdvances(
+        db,
+        students.filter(({ advance }) => advance > 0),
+        choices,
+      );
+      return students;
+    });
+    await addHistory(db, [
+      { kind: 'imported', count: saved.length, before: 0, after: plan.figures.owed },
+    ]);
+    const id = await createImportRecord(
       db,
-      batch.map((student) => ({
-        ...admissionOf(student, classIds, choices),
-        billFrom: plan.billFrom,
-      })),
+      saved,
+      plan.newClasses.map(({ name }) => classIds.get(name)),
     );
-    const students = batch.map((student, at) => ({ ...student, id: ids[at] }));
-    await createDues(
-      db,
-      students.flatMap((student) => openingDues(student, plan)),
-    );
-    await createAdvances(
-      db,
-      students.filter(({ advance }) => advance > 0),
-      choices,
-    );
-    return students;
-  });
-  await addHistory(db, [
-    { kind: 'imported', count: saved.length, before: 0, after: plan.figures.owed },
-  ]);
-  const id = await createImportRecord(
-    db,
-    saved,
-    plan.newClasses.map(({ name }) => classIds.get(name)),
-  );
-  return { id, count: saved.length };
-});
+    return { id, count: saved.length };
+  },
+);
 
 /** The rows' own notes, any cell that was not read in full, and the unused columns if they are kept. */
 function notesOf({ rows, phones }, { keepsExtras }) {

@@ -78,7 +78,7 @@ export async function readImportFollowUp(db) {
 }
 
 /** Removes the import's students, and its classes if no one else is in them. No receipt number is reused. */
-export const undoImport = defineWrite(async (db, id) => {
+export const undoImport = defineWrite('owner', async (db, id) => {
   const { classIds, receiptNos } = requireRecord(
     await db.first('SELECT * FROM Import WHERE id = ?', [id]),
   );

@@ -5,7 +5,7 @@ import { accountsSchema } from '../../rules/accounts.js';
 import { parseInput } from '../../rules/inputs.js';
 import { readAcademy } from '../settings/academy.js';
 
-export const updateAccounts = defineWrite(async (db, typed) => {
+export const updateAccounts = defineWrite('owner', async (db, typed) => {
   const academy = await readAcademy(db);
   await updateRows(db, 'Academy', [
     { id: academy.id, ...parseInput(accountsSchema, { ...academy, ...typed }) },

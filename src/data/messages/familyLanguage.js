@@ -17,7 +17,7 @@ export async function readFamilyLanguage(db, studentId) {
   return chosen?.messageLanguage ?? null;
 }
 
-export const updateFamilyLanguage = defineWrite(async (db, studentId, language) => {
+export const updateFamilyLanguage = defineWrite('desk', async (db, studentId, language) => {
   await db.run(`UPDATE Student SET messageLanguage = ? WHERE id IN ${jsonList('?')}`, [
     language,
     await readFamilyIds(db, studentId),

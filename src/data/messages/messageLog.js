@@ -12,7 +12,7 @@ function aboutOf({ round, receiptNo, testId, examId, classId, date }) {
 }
 
 /** `subject` is as `readMessageData` takes it, and `time` is 'HH:mm'. */
-export const logOpenedMessage = defineWrite(async (db, subject, channel, time) => {
+export const logOpenedMessage = defineWrite('desk', async (db, subject, channel, time) => {
   const opening = {
     kind: subject.kind,
     about: aboutOf(subject),

@@ -10,7 +10,7 @@ import { selectStudents } from '../students/studentList.js';
 import { withMessageDetails } from './recipients.js';
 
 /** Notes the day for those of these students who owe, in place of any earlier promise. */
-export const savePromise = defineWrite(async (db, studentIds, typed) => {
+export const savePromise = defineWrite('desk', async (db, studentIds, typed) => {
   const { date } = parseInput(promiseSchema(db.today), typed);
   const owingIds = new Set((await readOpenDues(db, studentIds)).map((due) => due.studentId));
   if (owingIds.size === 0) throw new Refusal('nothingToPromise');
@@ -22,7 +22,7 @@ export const savePromise = defineWrite(async (db, studentIds, typed) => {
   );
 });
 
-export const deletePromise = defineWrite(async (db, studentIds) => {
+export const deletePromise = defineWrite('desk', async (db, studentIds) => {
   await db.run(`DELETE FROM PaymentPromise WHERE studentId IN ${jsonList('?')}`, [
     JSON.stringify(studentIds),
   ]);

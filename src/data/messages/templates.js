@@ -9,7 +9,7 @@ export async function readCustomTemplates(db, language) {
   return Object.fromEntries(rows.map(({ kind, body }) => [kind, body]));
 }
 
-export const saveCustomTemplate = defineWrite(async (db, { kind, language }, typed) => {
+export const saveCustomTemplate = defineWrite('owner', async (db, { kind, language }, typed) => {
   await db.run(
     `INSERT INTO Template (kind, language, body) VALUES (?, ?, ?)
      ON CONFLICT DO UPDATE SET body = excluded.body`,
@@ -17,15 +17,15 @@ export const saveCustomTemplate = defineWrite(async (db, { kind, language }, typ
   );
 });
 
-export const deleteCustomTemplate = defineWrite(async (db, { kind, language }) => {
+export const deleteCustomTemplate = defineWrite('owner', async (db, { kind, language }) => {
   await db.run('DELETE FROM Template WHERE kind = ? AND language = ?', [kind, language]);
 });
 
 /** Null follows the app's language. */
-export const updateMessageLanguage = defineWrite(async (db, language) => {
+export const updateMessageLanguage = defineWrite('owner', async (db, language) => {
   await db.run('UPDATE Academy SET messageLanguage = ?', [language]);
 });
 
-export const updateMessageChannel = defineWrite(async (db, channel) => {
+export const updateMessageChannel = defineWrite('owner', async (db, channel) => {
   await db.run('UPDATE Academy SET messageChannel = ?', [channel]);
 });

@@ -1,4 +1,5 @@
 // What came in over some days, and what was refunded, by method.
+import { defineOwnerRead } from '../../db/jobs.js';
 import { sumBy } from '../../lib/lists.js';
 import { PAYMENT_METHODS } from '../../rules/payments.js';
 import { NEWEST_FIRST, paymentsAndRefundsSql, withCancelledSql } from './paymentsAndRefunds.js';
@@ -9,7 +10,7 @@ const IN_PERIOD = 'date BETWEEN $first AND $last';
  * The totals from the `first` day to the `last`. `cash.inHand` is the cash `received`, less that
  * `refunded` and `spent`.
  */
-export async function readCollectionTotals(db, { first, last }) {
+export const readCollectionTotals = defineOwnerRead(async (db, { first, last }) => {
   const sums = await db.all(
     `SELECT method, sum(amount) AS amount, sum(max(-amount, 0)) AS refunded, count(DISTINCT receiptNo) AS payments
      FROM (${paymentsAndRefundsSql(IN_PERIOD)}) GROUP BY method`,
@@ -27,7 +28,7 @@ export async function readCollectionTotals(db, { first, last }) {
     payments: sumBy(sums, (sum) => sum.payments),
     cash: { received: kept + refunded, refunded, spent, inHand: kept - spent },
   };
-}
+});
 
 /**
  * The newest `limit` entries of those days, with no total. A family's receipt is one entry with

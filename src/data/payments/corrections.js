@@ -75,7 +75,7 @@ async function cancelReceipt(db, receiptNo, entry) {
  * Reopens all that the receipt paid, and undoes the waiver of any rest. Its number is never used
  * again. Gives its `students` with their new balances, and the `reopened` dues that were waived.
  */
-export const deletePayment = defineWrite(async (db, receiptNo, typed = {}) => {
+export const deletePayment = defineWrite('owner', async (db, receiptNo, typed = {}) => {
   const entry = { ...parseInput(reasonSchema, typed), kind: 'paymentDeleted' };
   const { studentIds, waivedDues } = await cancelReceipt(db, receiptNo, entry);
   await updateDues(
@@ -137,38 +137,41 @@ async function keepingWaivers(db, waivedDues, takePayment) {
  * Corrects a receipt. Most changes keep its number. A new amount, or other
  * `studentIds`, cancels it and issues another. Gives the receipt as it then is.
  */
-export const correctPayment = defineWrite(async (db, receiptNo, { studentIds, ...typed }) => {
-  const old = await readReceipt(db, receiptNo);
-  const given = { ...old, amount: old.amount / MINOR, ...typed };
-  const { amount, reason, ...details } = parseInput(
-    withTransactionNo(paymentCorrectionSchema(db.today)),
-    given,
-  );
-  const oldIds = old.parts.map((part) => part.studentId);
-  const newIds = studentIds ?? oldIds;
-  if (amount === old.amount && String(newIds) === String(oldIds)) {
-    await updateDetails(db, await readReceiptPayments(db, receiptNo), details, reason);
-    return readReceipt(db, receiptNo);
-  }
+export const correctPayment = defineWrite(
+  'owner',
+  async (db, receiptNo, { studentIds, ...typed }) => {
+    const old = await readReceipt(db, receiptNo);
+    const given = { ...old, amount: old.amount / MINOR, ...typed };
+    const { amount, reason, ...details } = parseInput(
+      withTransactionNo(paymentCorrectionSchema(db.today)),
+      given,
+    );
+    const oldIds = old.parts.map((part) => part.studentId);
+    const newIds = studentIds ?? oldIds;
+    if (amount === old.amount && String(newIds) === String(oldIds)) {
+      await updateDetails(db, await readReceiptPayments(db, receiptNo), details, reason);
+      return readReceipt(db, receiptNo);
+    }
 
-  const { nextReceiptNo: replacedBy } = await readAcademy(db);
-  const { waivedDues } = await cancelReceipt(db, receiptNo, {
-    kind: 'paymentReplaced',
-    replacedBy,
-    after: amount,
-    reason,
-  });
-  await db.run('UPDATE CancelledPayment SET replacedBy = ? WHERE date = ? AND receiptNo = ?', [
-    replacedBy,
-    old.date,
-    receiptNo,
-  ]);
-  await keepingWaivers(db, waivedDues, async () => {
-    await applyCredit(db, oldIds);
-    await createPayment(db, newIds, given);
-  });
-  return readReceipt(db, replacedBy);
-});
+    const { nextReceiptNo: replacedBy } = await readAcademy(db);
+    const { waivedDues } = await cancelReceipt(db, receiptNo, {
+      kind: 'paymentReplaced',
+      replacedBy,
+      after: amount,
+      reason,
+    });
+    await db.run('UPDATE CancelledPayment SET replacedBy = ? WHERE date = ? AND receiptNo = ?', [
+      replacedBy,
+      old.date,
+      receiptNo,
+    ]);
+    await keepingWaivers(db, waivedDues, async () => {
+      await applyCredit(db, oldIds);
+      await createPayment(db, newIds, given);
+    });
+    return readReceipt(db, replacedBy);
+  },
+);
 
 /** A cancelled receipt: what it was for, and when and why it went. */
 export async function readCancelledReceipt(db, receiptNo) {

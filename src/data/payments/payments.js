@@ -1,7 +1,7 @@
 // Taking payments. A family's goes the same way as one student's.
 import { v4 as uuid } from 'uuid';
 import { insertRows, jsonList } from '../../db/bulk.js';
-import { defineWrite } from '../../db/jobs.js';
+import { defineWrite, requireOwner } from '../../db/jobs.js';
 import { sumBy } from '../../lib/lists.js';
 import { previewPayment } from '../../rules/allocation.js';
 import { parseInput } from '../../rules/inputs.js';
@@ -9,13 +9,16 @@ import { paymentSchema, withRestWaived, withTransactionNo } from '../../rules/pa
 import { applyCredit, readCreditPayments, readOpenDues } from '../fees/credit.js';
 import { selectDues, updateDues } from '../fees/dueChanges.js';
 import { waiverOf } from '../fees/waivers.js';
+import { readAcademy } from '../settings/academy.js';
 
 /**
  * One receipt for these students. The first one keeps any excess. With `waiveRest`, all
  * that they would still owe is waived. Gives the receipt's number.
  */
-export const createPayment = defineWrite(async (db, studentIds, typed) => {
+export const createPayment = defineWrite('desk', async (db, studentIds, typed) => {
   const { amount, ...details } = parseInput(withTransactionNo(paymentSchema(db.today)), typed);
+  // The last use is later than today if the clock has been put back a day.
+  if (db.locked && details.date < (await readAcademy(db)).lastUsedOn) requireOwner(db);
   const spare = await readCreditPayments(db, studentIds);
   const students = [...new Set(studentIds)].map((id) => ({
     id,

@@ -40,7 +40,7 @@ export async function readRefund(db, refundId) {
 }
 
 /** Gives the refund's id. */
-export const createRefund = defineWrite(async (db, studentId, typed) => {
+export const createRefund = defineWrite('owner', async (db, studentId, typed) => {
   const refund = parseInput(paymentSchema(db.today), typed);
   const [{ id }] = await insertRows(
     db,
@@ -56,7 +56,7 @@ export const createRefund = defineWrite(async (db, studentId, typed) => {
   return id;
 });
 
-export const correctRefund = defineWrite(async (db, refundId, typed) => {
+export const correctRefund = defineWrite('owner', async (db, refundId, typed) => {
   const { reason, ...after } = parseInput(paymentCorrectionSchema(db.today), typed);
   const { studentId, amount, method, date, note } = await readRefund(db, refundId);
   const before = { amount, method, date, note };
@@ -70,7 +70,7 @@ export const correctRefund = defineWrite(async (db, refundId, typed) => {
   await addHistory(db, [{ studentId, kind: 'refundCorrected', before, after, reason }]);
 });
 
-export const deleteRefund = defineWrite(async (db, refundId, typed = {}) => {
+export const deleteRefund = defineWrite('owner', async (db, refundId, typed = {}) => {
   const { reason } = parseInput(reasonSchema, typed);
   const { studentId, amount, ...money } = requireRecord(
     await db.first('DELETE FROM Refund WHERE id = ? RETURNING studentId, amount, method, date', [

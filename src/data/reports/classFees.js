@@ -1,4 +1,5 @@
 // A month's fees by class. What belongs to no class has a null `classId`.
+import { defineOwnerRead } from '../../db/jobs.js';
 import { sumBy } from '../../lib/lists.js';
 import { requireRecord } from '../../rules/refusal.js';
 import { BILLED } from './figures.js';
@@ -11,7 +12,7 @@ function withOutstanding(fees) {
 }
 
 /** `{ classId, name, due, paid, outstanding }` wherever something is due. They add up to the academy's. */
-export async function readFeesByClass(db, month) {
+export const readFeesByClass = defineOwnerRead(async (db, month) => {
   const classes = await db.all(
     `SELECT c.id AS classId, c.name, fees.due, coalesce(p.paid, 0) AS paid
      FROM (SELECT classId, sum(due) AS due FROM ClassFee WHERE month = $month GROUP BY classId) AS fees
@@ -25,10 +26,10 @@ export async function readFeesByClass(db, month) {
     { month },
   );
   return [...classes, noClass].filter(({ due }) => due > 0).map(withOutstanding);
-}
+});
 
 /** The `students` behind one of those lines, who owes most first, with its `name` and `totals`. */
-export async function readClassFees(db, { classId, month }) {
+export const readClassFees = defineOwnerRead(async (db, { classId, month }) => {
   const { name } = classId
     ? requireRecord(await db.first('SELECT name FROM ClassGroup WHERE id = ?', [classId]))
     : { name: null };
@@ -44,4 +45,4 @@ export async function readClassFees(db, { classId, month }) {
   );
   const [due, paid] = ['due', 'paid'].map((figure) => sumBy(students, (each) => each[figure]));
   return { name, students: students.map(withOutstanding), totals: withOutstanding({ due, paid }) };
-}
+});

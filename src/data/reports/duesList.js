@@ -1,10 +1,11 @@
 // Everyone who owes, in one class or in all, leavers included.
+import { defineOwnerRead } from '../../db/jobs.js';
 import { readClass } from '../classes/classes.js';
 import { IS_OVERDUE } from '../fees/overdue.js';
 import { selectStudents } from '../students/studentList.js';
 
 /** The first `limit` students by name, with the `count` of them all and what they `owe` together. */
-export async function readDuesList(db, { classId = null, limit = -1 } = {}) {
+export const readDuesList = defineOwnerRead(async (db, { classId = null, limit = -1 } = {}) => {
   const theirDues = `FROM OpenDue WHERE $classId IS NULL
     OR studentId IN (SELECT studentId FROM Enrollment WHERE classId = $classId)`;
   const totals = await db.first(
@@ -20,4 +21,4 @@ export async function readDuesList(db, { classId = null, limit = -1 } = {}) {
     { classId, limit },
   );
   return { ...totals, students, className: classId && (await readClass(db, classId)).name };
-}
+});

@@ -1,4 +1,5 @@
 // A month's figures. Home, Expenses and Reports all read them here.
+import { defineOwnerRead } from '../../db/jobs.js';
 import { monthSpan } from '../../rules/days.js';
 import { collectedSql } from '../payments/paymentsAndRefunds.js';
 
@@ -9,7 +10,7 @@ export const BILLED = 'iif(waived, paid, amount)';
  * `due` is billed less waived, of which `paid` is paid and `outstanding` is not. `arrears` is unpaid
  * from before. `collected` is the payments dated in the month less its refunds, whatever they paid.
  */
-export async function readMonthFigures(db, month) {
+export const readMonthFigures = defineOwnerRead(async (db, month) => {
   const [first, last] = monthSpan(month);
   const figures = await db.first(
     `SELECT
@@ -28,7 +29,7 @@ export async function readMonthFigures(db, month) {
     paid: figures.due - figures.outstanding,
     net: figures.collected - figures.expenses,
   };
-}
+});
 
 const BEHIND = {
   due: `SELECT studentId, ${BILLED} AS part FROM FeeMonth WHERE month = $month`,
@@ -40,7 +41,7 @@ const BEHIND = {
 export const DUE_FIGURES = Object.keys(BEHIND);
 
 /** The first `limit` students behind one of `DUE_FIGURES`, each with their `part` of its `total`. */
-export async function readStudentsInFigure(db, { figure, month, limit = -1 }) {
+export const readStudentsInFigure = defineOwnerRead(async (db, { figure, month, limit = -1 }) => {
   const parts = `SELECT studentId, sum(part) AS part FROM (${BEHIND[figure]}) WHERE part > 0 GROUP BY studentId`;
   const students = await db.all(
     `SELECT s.id, s.name, s.fatherName, s.rollNo, s.photoUri, s.avatarIndex, s.status, part
@@ -53,4 +54,4 @@ export async function readStudentsInFigure(db, { figure, month, limit = -1 }) {
     { month },
   );
   return { students, ...whole };
-}
+});

@@ -1,6 +1,7 @@
 // The monthly report, and the lists behind those of its figures that no other screen shows.
 import { packDay } from '../../db/attendanceFormat.js';
 import { IS_MONTHLY_FEE } from '../../db/dueKinds.js';
+import { defineOwnerRead } from '../../db/jobs.js';
 import { NO_CLASS_ID } from '../../rules/classes.js';
 import { monthSpan, monthsFrom, shiftMonth } from '../../rules/days.js';
 import { readCollectionTotals } from '../payments/collection.js';
@@ -28,7 +29,7 @@ const ADJUSTED = {
 export const ADJUSTMENT_KINDS = Object.keys(ADJUSTED);
 
 /** `trend` is collected and expenses for the six months up to this one, oldest first. */
-export async function readMonthReport(db, month) {
+export const readMonthReport = defineOwnerRead(async (db, month) => {
   const [first, last] = monthSpan(month);
   const adjustments = ADJUSTMENT_KINDS.map(
     (kind) => `(SELECT coalesce(sum(part), 0) FROM (${ADJUSTED[kind]})) AS ${kind}`,
@@ -54,7 +55,7 @@ export async function readMonthReport(db, month) {
     ),
     trend: await readTrend(db, month),
   };
-}
+});
 
 function readTrend(db, month) {
   return db.all(
@@ -66,11 +67,11 @@ function readTrend(db, month) {
 }
 
 /** The first `limit` entries behind one of `ADJUSTMENT_KINDS`, each with its `part` of the figure. */
-export function readAdjustments(db, { kind, month, limit = -1 }) {
+export const readAdjustments = defineOwnerRead((db, { kind, month, limit = -1 }) => {
   return db.all(
     `SELECT a.*, s.name, s.photoUri, s.avatarIndex
      FROM (${ADJUSTED[kind]}) AS a CROSS JOIN Student s ON s.id = a.studentId
      WHERE part > 0 ORDER BY s.nameKey, a.id LIMIT $limit`,
     { month, limit },
   );
-}
+});

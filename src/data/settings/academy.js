@@ -13,7 +13,7 @@ export function readAcademy(db) {
 }
 
 /** A tutor starts with fees due on each student's joining day. */
-export const createAcademy = defineWrite(async (db, typed) => {
+export const createAcademy = defineWrite('desk', async (db, typed) => {
   const academy = parseInput(onboardingSchema, typed);
   await insertRows(db, 'Academy', [
     {
@@ -37,7 +37,7 @@ function createNoClassRow(db) {
 }
 
 /** Changes the settings given, and keeps the rest. */
-export const updateAcademy = defineWrite(async (db, typed) => {
+export const updateAcademy = defineWrite('owner', async (db, typed) => {
   const before = await readAcademy(db);
   const academy = parseInput(academySchema(before), { ...before, ...typed });
   await updateRows(db, 'Academy', [{ id: before.id, ...academy }]);
@@ -50,7 +50,7 @@ export async function raiseReceiptCounter(db, next) {
   await db.run('UPDATE Academy SET nextReceiptNo = $next WHERE nextReceiptNo < $next', { next });
 }
 
-export const raiseReceiptNumber = defineWrite(raiseReceiptCounter);
+export const raiseReceiptNumber = defineWrite('owner', raiseReceiptCounter);
 
 async function updatePhoneKeys(db, country) {
   const students = await db.all('SELECT id, phone, phone2 FROM Student');

@@ -5,6 +5,6 @@ import { parseInput } from '../../rules/inputs.js';
 import { letterheadSchema } from '../../rules/letterhead.js';
 
 /** `logoUri` is the name of a file among the photos. */
-export const saveLetterhead = defineWrite(async (db, typed) => {
+export const saveLetterhead = defineWrite('owner', async (db, typed) => {
   await updateRows(db, 'Academy', [{ id: 1, ...parseInput(letterheadSchema, typed) }]);
 });

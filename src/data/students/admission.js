@@ -20,7 +20,7 @@ import { createStudentWithCharge } from './students.js';
  * month's fee, and `admissionFee` is a charge called `chargeName`. Gives what `readStudent` does,
  * with the `dues` that were billed.
  */
-export const admitNewStudent = defineWrite(async (db, { chargeName, ...typed }) => {
+export const admitNewStudent = defineWrite('desk', async (db, { chargeName, ...typed }) => {
   const { firstFee, admissionFee, joinDate } = parseInput(admissionSchema, typed);
   const id = await createStudentWithCharge(
     db,
@@ -39,7 +39,7 @@ export const admitNewStudent = defineWrite(async (db, { chargeName, ...typed }) 
 });
 
 /** Waives the `feesBeforeJoining` that `updateStudentDetails` gave. What they held becomes credit. */
-export const waiveFeesBeforeJoining = defineWrite(async (db, studentId, dueIds) => {
+export const waiveFeesBeforeJoining = defineWrite('owner', async (db, studentId, dueIds) => {
   const dues = await selectDues(db, `id IN ${jsonList('?')} AND NOT waived`, [
     JSON.stringify(dueIds),
   ]);

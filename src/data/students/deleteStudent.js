@@ -9,7 +9,7 @@ import { collectedSql } from '../payments/paymentsAndRefunds.js';
  * Removes the student with all their records. A family's receipt keeps the others' shares. The
  * academy's history keeps the name, what they had paid and the receipt numbers.
  */
-export const deleteStudent = defineWrite(async (db, studentId) => {
+export const deleteStudent = defineWrite('owner', async (db, studentId) => {
   const { name, collected } = requireRecord(
     await db.first(
       `SELECT name, ${collectedSql('studentId = $studentId')} AS collected FROM Student WHERE id = $studentId`,

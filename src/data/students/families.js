@@ -39,6 +39,6 @@ export async function readFamilyDues(db, studentId) {
 }
 
 /** Takes a student out of the family that their number would put them in, or puts them back. */
-export const updateNotSibling = defineWrite(async (db, studentId, notSibling) => {
+export const updateNotSibling = defineWrite('desk', async (db, studentId, notSibling) => {
   await db.run('UPDATE Student SET notSibling = ? WHERE id = ?', [Number(notSibling), studentId]);
 });

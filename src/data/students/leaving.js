@@ -30,6 +30,7 @@ export async function readLastPresentDay(db, studentId) {
  * `waiveLastMonth`, so is what is unpaid of that day's month. The `result` is that unpaid amount.
  */
 export const markLeft = defineWrite(
+  'owner',
   async (db, studentIds, { waiveLastMonth = false, date = db.today } = {}) => {
     const month = monthOf(parsePastDay(date, db.today));
     const ids = JSON.stringify(studentIds);
@@ -72,32 +73,35 @@ export const markLeft = defineWrite(
  * Bills this month if it has no fee, and never the months away. The free limit does not apply.
  * With `undoWaivers`, the waivers that leaving made are undone. The `result` is those dues.
  */
-export const restoreStudent = defineWrite(async (db, studentId, { undoWaivers = false } = {}) => {
-  const { status, classIds, leftDate } = await readStudent(db, studentId);
-  if (status === 'active') throw new Refusal('alreadyActive');
-  return trackChanges(db, [studentId], async () => {
-    if (leftDate < db.today) await endEnrollments(db, [studentId], classIds);
-    await updateRows(db, 'Student', [{ id: studentId, status: 'active', leftDate: null }]);
-    await createEnrollments(db, [studentId], classIds);
-    await addHistory(db, [{ studentId, kind: 'restored' }]);
+export const restoreStudent = defineWrite(
+  'desk',
+  async (db, studentId, { undoWaivers = false } = {}) => {
+    const { status, classIds, leftDate } = await readStudent(db, studentId);
+    if (status === 'active') throw new Refusal('alreadyActive');
+    return trackChanges(db, [studentId], async () => {
+      if (leftDate < db.today) await endEnrollments(db, [studentId], classIds);
+      await updateRows(db, 'Student', [{ id: studentId, status: 'active', leftDate: null }]);
+      await createEnrollments(db, [studentId], classIds);
+      await addHistory(db, [{ studentId, kind: 'restored' }]);
 
-    const waived = await selectDues(
-      db,
-      'month IN BilledMonth AND studentId = ? AND waivedByLeaving',
-      [studentId],
-    );
-    if (undoWaivers)
-      await updateDues(
+      const waived = await selectDues(
         db,
-        waived.map((due) => ({ due, kind: 'waiverUndone' })),
+        'month IN BilledMonth AND studentId = ? AND waivedByLeaving',
+        [studentId],
       );
-    else
-      await updateRows(
-        db,
-        'FeeMonth',
-        waived.map(({ id }) => ({ id, waivedByLeaving: 0 })),
-      );
-    await startBilling(db, [studentId]);
-    return waived;
-  });
-});
+      if (undoWaivers)
+        await updateDues(
+          db,
+          waived.map((due) => ({ due, kind: 'waiverUndone' })),
+        );
+      else
+        await updateRows(
+          db,
+          'FeeMonth',
+          waived.map(({ id }) => ({ id, waivedByLeaving: 0 })),
+        );
+      await startBilling(db, [studentId]);
+      return waived;
+    });
+  },
+);

@@ -36,6 +36,6 @@ export async function readLessons(db, { date, limit = -1 }) {
 }
 
 /** Marks one student for one day, or with a `mark` of null clears it. */
-export const saveLesson = defineWrite((db, studentId, date, mark) =>
+export const saveLesson = defineWrite('desk', (db, studentId, date, mark) =>
   saveRegister(db, NO_CLASS_ID, date, { [studentId]: mark }),
 );

@@ -1,9 +1,10 @@
 // Admitting, changing and deleting students.
 import { v4 as uuid } from 'uuid';
 import { insertRows, updateRows } from '../../db/bulk.js';
-import { defineWrite } from '../../db/jobs.js';
+import { defineWrite, requireOwner } from '../../db/jobs.js';
 import { searchKeysOf } from '../../lib/searchKeys.js';
 import { laterOf, monthOf, parseMonth, shiftMonth } from '../../rules/days.js';
+import { studentPrice } from '../../rules/fees.js';
 import { parseInput } from '../../rules/inputs.js';
 import { internationalPhone } from '../../rules/phones.js';
 import { FREE_STUDENTS, placesLeft } from '../../rules/pro.js';
@@ -29,6 +30,13 @@ export async function readPlacesLeft(db) {
   return placesLeft(active, db.pro);
 }
 
+/** Whether a new student is let off anything: part of their classes' fees, or some months. */
+function paysLess({ student, classIds, billFrom }, classesById) {
+  const classes = classIds.map((id) => classesById.get(id));
+  const fullPrice = studentPrice({ discountValue: 0 }, classes).amount;
+  return studentPrice(student, classes).amount < fullPrice || billFrom > monthOf(student.joinDate);
+}
+
 function withKeys(student, country) {
   return {
     ...student,
@@ -43,7 +51,7 @@ function withKeys(student, country) {
  * The one place where students are added, and so where the free limit is held. Besides the form's
  * fields, each may have `billFrom`, a month later than the join month, and `left`. Gives the ids.
  */
-export const createStudents = defineWrite(async (db, typedList) => {
+export const createStudents = defineWrite('desk', async (db, typedList) => {
   const admissions = typedList.map(({ billFrom, left = false, ...typed }) => {
     const { classIds, ...student } = parseInput(studentSchema, typed);
     const joinMonth = monthOf(student.joinDate);
@@ -59,8 +67,9 @@ export const createStudents = defineWrite(async (db, typedList) => {
   }
 
   const { country } = await readAcademy(db);
-  const known = new Set((await readClasses(db)).map(({ id }) => id));
+  const known = new Map((await readClasses(db)).map((classGroup) => [classGroup.id, classGroup]));
   requireRecord(admissions.every(({ classIds }) => classIds.every((id) => known.has(id))));
+  if (admissions.some((admission) => paysLess(admission, known))) requireOwner(db);
   const { taken } = await db.first(
     `SELECT coalesce(max(seq), 0) AS taken FROM sqlite_sequence WHERE name = 'Student'`,
   );
@@ -102,7 +111,7 @@ export const createStudents = defineWrite(async (db, typedList) => {
 });
 
 /** `charge` is an admission fee to add with them, as `createCharge` takes it. Gives the id. */
-export const createStudentWithCharge = defineWrite(async (db, typed, charge = null) => {
+export const createStudentWithCharge = defineWrite('desk', async (db, typed, charge = null) => {
   const ids = await createStudents(db, [typed]);
   if (charge) await createCharge(db, ids, charge);
   return ids[0];
@@ -112,7 +121,7 @@ export const createStudentWithCharge = defineWrite(async (db, typed, charge = nu
  * Changes the fields given. See `trackChanges`; the `result` has the `repricings` that
  * `updateFeePlans` gives, and the `feesBeforeJoining` that a later join date has passed.
  */
-export const updateStudentDetails = defineWrite(async (db, studentId, typed) => {
+export const updateStudentDetails = defineWrite('desk', async (db, studentId, typed) => {
   const before = await readStudent(db, studentId);
   const { classIds, ...student } = parseInput(studentSchema, {
     ...studentFormValues(before),
@@ -143,6 +152,7 @@ export const updateStudentDetails = defineWrite(async (db, studentId, typed) => 
 /** A join date that lies ahead, or did, moves the first bill too, but never into the past. Tells whether it did. */
 async function followJoinDate(db, { id, joinDate: was }, joinDate) {
   if (joinDate === was) return false;
+  requireOwner(db);
   await db.run(
     'UPDATE Enrollment SET since = $joinDate WHERE studentId = $id AND (since = $was OR since < $joinDate)',
     { id, was, joinDate },

@@ -1,6 +1,6 @@
 // What each teacher has earned, what was paid out, and what remains.
 import { jsonList } from '../../db/bulk.js';
-import { defineWrite } from '../../db/jobs.js';
+import { defineOwnerRead, defineWrite } from '../../db/jobs.js';
 import { sumBy } from '../../lib/lists.js';
 import { monthOf, monthsFrom } from '../../rules/days.js';
 import { expenseSchema } from '../../rules/expenses.js';
@@ -40,19 +40,19 @@ async function withAccounts(db, teachers) {
 }
 
 /** Every teacher's account, by name. Those who have left come last. */
-export async function readTeacherAccounts(db) {
+export const readTeacherAccounts = defineOwnerRead(async (db) => {
   const accounts = await withAccounts(db, await selectTeachers(db));
   return [...accounts.filter((each) => !leftFrom(each)), ...accounts.filter(leftFrom)];
-}
+});
 
 /** One teacher's account, with their `payouts`, newest first. */
-export async function readTeacherAccount(db, teacherId) {
+export const readTeacherAccount = defineOwnerRead(async (db, teacherId) => {
   const [account] = await withAccounts(db, [await readTeacher(db, teacherId)]);
   return { ...account, payouts: await selectExpenses(db, 'teacherId = ?', [teacherId]) };
-}
+});
 
 /** The same, where each share also says how many `students` were billed and their `feesDue`. */
-export async function readTeacherStatement(db, teacherId) {
+export const readTeacherStatement = defineOwnerRead(async (db, teacherId) => {
   const account = await readTeacherAccount(db, teacherId);
 
   const billed = await db.all(
@@ -68,10 +68,10 @@ export async function readTeacherStatement(db, teacherId) {
     })),
   }));
   return { ...account, months };
-}
+});
 
 /** Writes a salary expense that names the teacher, and gives its id. It may exceed what remains. */
-export const createPayout = defineWrite(async (db, teacherId, typed) => {
+export const createPayout = defineWrite('owner', async (db, teacherId, typed) => {
   await readTeacher(db, teacherId);
   const payout = parseInput(expenseSchema(db.today), { ...typed, category: 'salary' });
   const [id] = await insertExpenses(db, [{ ...payout, teacherId }]);

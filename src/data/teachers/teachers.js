@@ -1,7 +1,7 @@
 // Teachers and their terms.
 import { v4 as uuid } from 'uuid';
 import { insertRows, updateRows } from '../../db/bulk.js';
-import { defineWrite } from '../../db/jobs.js';
+import { defineOwnerRead, defineWrite } from '../../db/jobs.js';
 import { groupBy } from '../../lib/lists.js';
 import { monthOf } from '../../rules/days.js';
 import { parseInput } from '../../rules/inputs.js';
@@ -47,10 +47,10 @@ export async function selectTeachers(db, teacherId = null) {
   }));
 }
 
-export async function readTeacher(db, teacherId) {
+export const readTeacher = defineOwnerRead(async (db, teacherId) => {
   const teachers = await selectTeachers(db, teacherId);
   return requireRecord(teachers.find(({ id }) => id === teacherId));
-}
+});
 
 /** Who teaches a class this month. It says nothing of their pay. */
 export async function readClassTeachers(db, classId) {
@@ -60,14 +60,14 @@ export async function readClassTeachers(db, classId) {
 }
 
 /** The form's `initial` values, and the `classes` that it offers. */
-export async function readTeacherForm(db, teacherId) {
+export const readTeacherForm = defineOwnerRead(async (db, teacherId) => {
   const initial = teacherId
     ? teacherFormValues(await readTeacher(db, teacherId), db.today)
     : NEW_TEACHER;
   const isOffered = ({ id, active }) =>
     active || initial.shares.some(({ classId }) => classId === id);
   return { initial, classes: (await readClasses(db)).filter(isOffered) };
-}
+});
 
 /** The terms hold from `start`, and replace any later ones. */
 async function saveTerms(db, teacherId, { start, salary, shares }) {
@@ -109,7 +109,7 @@ async function parseTeacher(db, teacherId, typed) {
 }
 
 /** Gives the new teacher's id. */
-export const createTeacher = defineWrite(async (db, typed) => {
+export const createTeacher = defineWrite('owner', async (db, typed) => {
   const { teacher, terms } = await parseTeacher(db, null, typed);
   const [{ id }] = await insertRows(db, 'Teacher', [{ ...teacher, uuid: uuid() }], 'RETURNING id');
   await saveTerms(db, id, terms);
@@ -117,19 +117,19 @@ export const createTeacher = defineWrite(async (db, typed) => {
 });
 
 /** This also brings back a teacher who has left. */
-export const updateTeacher = defineWrite(async (db, teacherId, typed) => {
+export const updateTeacher = defineWrite('owner', async (db, teacherId, typed) => {
   await readTeacher(db, teacherId);
   const { teacher, terms } = await parseTeacher(db, teacherId, typed);
   await updateRows(db, 'Teacher', [{ id: teacherId, ...teacher }]);
   await saveTerms(db, teacherId, terms);
 });
 
-export const markTeacherLeft = defineWrite(async (db, teacherId, typed = {}) => {
+export const markTeacherLeft = defineWrite('owner', async (db, teacherId, typed = {}) => {
   await readTeacher(db, teacherId);
   await saveTerms(db, teacherId, { ...EMPTY_TERMS, ...parseInput(teacherLeavingSchema, typed) });
 });
 
-export const deleteTeacher = defineWrite(async (db, teacherId) => {
+export const deleteTeacher = defineWrite('owner', async (db, teacherId) => {
   if (await db.first('SELECT 1 FROM Expense WHERE teacherId = ?', [teacherId]))
     throw new Refusal('teacherHasPayouts');
   await db.run('DELETE FROM Teacher WHERE id = ?', [teacherId]);

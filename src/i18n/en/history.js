@@ -39,6 +39,8 @@ export default {
       dateConfirmed: 'The phone’s date jumped from {{date}}, and was confirmed.',
       monthsSkipped: 'The months after {{date}} were not billed, up to this one.',
       futureFeesDeleted: 'Fees of {{amount}} for months that had not begun were removed.',
+      pinClearedByCode: 'The PIN was cleared with its recovery code.',
+      pinClearedByRequest: 'The PIN was cleared without its code, after someone asked and waited.',
     },
   },
 };

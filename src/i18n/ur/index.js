@@ -13,6 +13,7 @@ import importText from './import.js';
 import messages from './messages.js';
 import payments from './payments.js';
 import pdf from './pdf.js';
+import pin from './pin.js';
 import pro from './pro.js';
 import reports from './reports.js';
 import settings from './settings.js';
@@ -34,6 +35,7 @@ export const URDU = [
   messages,
   payments,
   pdf,
+  pin,
   pro,
   reports,
   settings,

@@ -55,7 +55,7 @@ test('a failed write says so, changes nothing and keeps what was typed', async (
   await tap('Add payment');
   await fill({ Amount: '700' });
   await runLongJob(
-    defineLongJob((db) =>
+    defineLongJob('desk', (db) =>
       db.script(
         `CREATE TEMP TRIGGER broken AFTER INSERT ON Allocation BEGIN SELECT RAISE(FAIL, 'disk I/O error'); END`,
       ),
@@ -66,7 +66,7 @@ test('a failed write says so, changes nothing and keeps what was typed', async (
   expect(console.error).toHaveBeenCalledWith(new Error('disk I/O error'));
   console.error.mockClear();
   await tap('OK');
-  await runLongJob(defineLongJob((db) => db.script('DROP TRIGGER broken')));
+  await runLongJob(defineLongJob('desk', (db) => db.script('DROP TRIGGER broken')));
   await tap('Save Rs 700 cash');
   await expectText(/Receipt 1 /);
   await tap('Done');

@@ -1,0 +1,38 @@
+// English: the owner’s PIN.
+export default {
+  pin: {
+    title: 'Owner’s PIN',
+    on: 'On',
+    off: 'Off. Set one if others use this phone',
+    explained:
+      'Anyone can still admit students, take payments and mark attendance. Totals, reports, settings, and deleting or changing money will need the PIN. It locks from Home, or after {{minutes}} minutes away.',
+    new: 'PIN ({{digits}} digits)',
+    again: 'PIN again',
+    change: 'Change the PIN',
+    turnOff: 'Turn the PIN off',
+    turnedOff: 'The PIN is off',
+    writeDown: 'Write down this recovery code',
+    writeDownWhy: 'It clears a forgotten PIN. Keep it away from the phone; it is not shown again.',
+    writtenDown: 'I have written it down',
+    needed: 'Enter the PIN',
+    field: 'Owner’s PIN',
+    forgot: 'Forgot the PIN?',
+    code: 'Recovery code',
+    codeHint: 'The code shown when the PIN was set.',
+    requestReset: 'No code: clear the PIN in {{days}} days',
+    willClear: 'Someone asked to clear the PIN. It goes on {{date}}.',
+    tapToStop: 'Tap to stop that.',
+    resetCancelled: 'The PIN stays',
+    lock: 'Lock',
+    showTotals: 'Unlock to see totals',
+  },
+  refused: {
+    pinLength: 'Use {{digits}} digits.',
+    pinsDiffer: 'The two are not the same.',
+    pinWrong: 'That is not the PIN.',
+    pinWait_one: 'Too many wrong tries. Try again in {{count}} minute.',
+    pinWait_other: 'Too many wrong tries. Try again in {{count}} minutes.',
+    recoveryCodeWrong: 'That is not the recovery code.',
+    pinNeeded: 'This needs the owner’s PIN.',
+  },
+};
