@@ -33,7 +33,7 @@ export function importText({ t, isolate, ltr, list, money, errorText }) {
     return found.map(({ field, refusal }) => labelOf(field) + errorText(refusal)).join('\n');
   }
 
-  /** "Total less Received", or "Arrears + the fee less what was paid in Oct to Dec". */
+  /** "Total minus Received", or "Arrears + the fee minus what was paid in Oct to Dec". */
   function formulaName(formula) {
     const span = (op) => {
       const all = formula.filter((step) => step.op === op).map(columnName);

@@ -99,7 +99,7 @@ export function createLocale(language, { currency = '', walletA, walletB, today 
     percent: (number) => (number === null ? '—' : ltr(`${number}%`)),
     method: (method) =>
       ({ wallet_a: walletA, wallet_b: walletB })[method] ?? t(`methods.${method}`),
-    /** A ledger row's title: a charge's name, "Previous balance", or its month. */
+    /** A ledger row's title: a charge's name, "Old dues", or its month. */
     dueName: (due) => due.name ?? (due.carried ? t('fees.previousBalance') : month(due.month)),
     /** One student's name, or how many there are. */
     who: (students) =>

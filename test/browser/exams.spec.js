@@ -18,7 +18,7 @@ test('Acceptance 7: ties share a rank, and the absentee is last and unranked', a
   await tap(page, 'Marks: Ali', 'textbox');
   await page.keyboard.type('30\n40\n40\n');
   await tap(page, 'Save');
-  const rows = control(page, /^(Rank \d|Unranked)/);
+  const rows = control(page, /^(Position \d|No position)/);
   await expect(rows).toHaveText(['1Omar40/5080%', '1Sana40/5080%', '3Ali30/5060%', '—HiraAbsent']);
   await expectFigure(page, 'Class average 36.67/50 · 73%');
   await tap(page, 'Back');

@@ -28,7 +28,7 @@ async function moveInAndOut(page, file) {
   await tap(page, 'Next');
   await expect(control(page, 'Import 150 students')).toBeDisabled();
   await tap(page, /^Yes, included/, 'radio');
-  const figures = ['Outstanding Rs 97,500', 'Arrears from earlier months Rs 52,500'];
+  const figures = ['Outstanding Rs 97,500', 'Old dues Rs 52,500'];
   for (const figure of ['Due for March Rs 97,500', 'Fees each month Rs 292,500', ...figures])
     await expectFigure(page, figure);
   await tap(page, 'Import 150 students');
@@ -56,7 +56,7 @@ test('a register with a column for each month is imported, and then undone', asy
   await openApp(page, { database: await databaseAfter([]), path: '/import' });
   await pickFile(page, 'Choose a file', importCase('registers/column-a-month.xlsx'));
   await expect(control(page, 'Next')).toBeDisabled();
-  await tap(page, /^Fee less payment, for Oct to Dec/, 'radio');
+  await tap(page, /^Fee minus payment, for Oct to Dec/, 'radio');
   for (const step of ['Oct: 1500 Rs 0', 'Nov: blank Rs 1,500', 'Balance Rs 3,000'])
     await expectFigure(page, step);
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
@@ -67,7 +67,7 @@ test('a register with a column for each month is imported, and then undone', asy
   await tap(page, /^No, add it/, 'radio');
   await expectFigure(page, 'Owed in all Rs 7,000');
   await tap(page, 'Import 2 students');
-  await expectFigure(page, 'Arrears from earlier months Rs 4,000');
+  await expectFigure(page, 'Old dues Rs 4,000');
   await page.goto('/students');
   await expect(control(page, /Ali.*4,500/)).toBeVisible();
   await expect(control(page, /Sana.*2,500/)).toBeVisible();
@@ -97,7 +97,7 @@ test('a row is corrected or left out, and leaving the preview asks first', async
   await tap(page, 'Use this row');
   await tap(page, /^Row 4/);
   await tap(page, 'Leave this row out');
-  for (const chip of ['To add 5', 'To mend later 2', 'Skipped 1'])
+  for (const chip of ['To add 5', 'To fix later 2', 'Skipped 1'])
     await expect(control(page, chip, 'radio')).toBeVisible();
   await tap(page, 'Back');
   await expect(control(page, 'Leave without saving?', 'alertdialog')).toBeVisible();

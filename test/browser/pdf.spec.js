@@ -110,7 +110,7 @@ test('result cards need Pro, and come for a class, a student or a period', async
   await tap(page, 'Result card PDF: Ali');
   expect((await outbox.nextPdf()).text).not.toMatch(/Sara|Sets/);
 
-  await tap(page, /^Rank 2 Ali/);
+  await tap(page, /^Position 2 Ali/);
   await tap(page, 'Results', 'tab');
   await tap(page, 'Share result card');
   await tap(page, 'This month', 'radio');
@@ -251,7 +251,7 @@ test('a logo that is not a picture is refused, and a large one is scaled down an
   await fill(page, {
     Address: 'Mall Road',
     Phone: '042-111',
-    'Line at the foot': 'Admissions open',
+    'Line at the bottom': 'Admissions open',
   });
   await tap(page, 'Save');
   await expect(page.getByText('Saved')).toBeVisible();

@@ -37,7 +37,7 @@ export default {
     selectShort: 'Select',
     tabs: {
       students: 'Students',
-      registers: 'Registers',
+      registers: 'Attendance',
       tests: 'Tests',
     },
     formerOwing: 'No longer in this class, and still owing',
@@ -58,7 +58,7 @@ export default {
     alreadyPaid: 'Money already paid',
     toAdvance: 'Becomes advance',
     stays: 'Stays paid',
-    total: 'Taken off in all',
+    total: 'Total waived',
     confirm_one: 'Waive for {{count}} student',
     confirm_other: 'Waive for {{count}} students',
     nothing: 'There is nothing to waive for this class in that month.',
@@ -77,7 +77,7 @@ export default {
   refused: {
     endsBeforeStart: 'A class must end after it starts.',
     classNameTaken: 'There is already a class with this name.',
-    classHasStudents_one: '{{count}} student is enrolled in it, counting any who left.',
-    classHasStudents_other: '{{count}} students are enrolled in it, counting any who left.',
+    classHasStudents_one: '{{count}} student is in it, counting any who left.',
+    classHasStudents_other: '{{count}} students are in it, counting any who left.',
   },
 };

@@ -5,7 +5,7 @@ export default {
     owes: 'Owes {{amount}}',
     hasAdvance: 'Advance {{amount}}',
     nothingOwed: 'Nothing owed',
-    previousBalance: 'Previous balance',
+    previousBalance: 'Old dues',
     none: 'No fees yet',
     startsIn: 'Billing starts in {{month}}.',
     needsClass: 'No fee is billed without a monthly fee or an active class.',
@@ -92,6 +92,6 @@ export default {
     dateDiffers:
       'The phone says today is {{date}}. If that is wrong, correct it in the phone’s settings and come back.',
     undoTooLate:
-      'Something else has changed for these students since, so this can no longer be undone in one tap.',
+      'Something else has changed for these students since, so this can no longer be undone.',
   },
 };

@@ -2,8 +2,7 @@
 export default {
   import: {
     intro: 'Bring in the list you already have',
-    introHint:
-      'An Excel, LibreOffice or CSV file with a Name column, in English or Urdu. You check everything before it is saved.',
+    introHint: 'An Excel or CSV file with a Name column. You check everything before it is saved.',
     choose: 'Choose a file',
     templateHint: 'No list yet? Fill this in. Only the name is required.',
     template: 'Get a blank template',
@@ -74,8 +73,8 @@ export default {
     formulas: {
       none: 'No one brings a balance',
       add: 'Only {{columns}}',
-      subtract: '{{owed}} less {{columns}}',
-      month: 'Fee less payment, for {{columns}}',
+      subtract: '{{owed}} minus {{columns}}',
+      month: 'Fee minus payment, for {{columns}}',
       paidUntil: 'The fee for each month after {{columns}}',
       unpaidMonths: 'Fee × {{columns}}',
     },
@@ -89,13 +88,13 @@ export default {
     groups: {
       toCheck: 'To check',
       toAdd: 'To add',
-      toMend: 'To mend later',
+      toMend: 'To fix later',
       alreadyHere: 'Already here',
       noRoom: 'No room',
       skipped: 'Skipped',
     },
     groupHints: {
-      toMend: 'They are added all the same. What could not be read is kept in their notes.',
+      toMend: 'They are still added. What could not be read is kept in their notes.',
       alreadyHere: 'Their classes, fees and balances stay as they are.',
       skipped: 'Totals, expenses and hidden rows are not added. Tap one that is a student.',
     },
@@ -147,7 +146,7 @@ export default {
     },
     forAll: 'Answer the other {{others}} like this too',
     classesHint:
-      'Each class is offered at its commonest fee. Whoever pays another keeps it as their agreed fee.',
+      'Each class gets the fee that most of it pay. The rest keep theirs as an agreed fee.',
     bySection: 'A class for each section',
     keepWhole: '{{name}} is one class',
     feesWrong: 'Check the fee of these classes',
@@ -194,7 +193,7 @@ export default {
     undoBody:
       'Their balances and advances go too, and so do the new classes that no one else is in.',
     undone: 'Import undone',
-    toMend: 'Details to mend',
+    toMend: 'Details to fix',
   },
   refused: {
     importTooLarge:
@@ -226,7 +225,7 @@ export default {
       'Excel turned this number into {{value}}, and its last digits are lost. Type it again.',
     phoneUnusable: '“{{value}}” is not a full phone number.',
     dateUnclear: '“{{value}}” is not a full, real date.',
-    owesBeforeJoining: 'It lies ahead, but there is a balance already.',
+    owesBeforeJoining: 'This date has not come yet, but there is a balance already.',
     belowZero: '“{{value}}” is negative. Money paid ahead goes under Advance, with no minus.',
     amountUnclear: '“{{value}}” is not a whole amount. Write it in digits, like 1500.',
     discountUnclear: '“{{value}}” could be rupees or per cent. Write Rs {{value}} or {{value}}%.',

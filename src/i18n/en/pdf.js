@@ -49,7 +49,7 @@ export default {
     changeLogo: 'Change logo',
     removeLogo: 'Remove logo',
     address: 'Address',
-    footLine: 'Line at the foot',
+    footLine: 'Line at the bottom',
     footLineHint: 'For example: Admissions are open for Class 9.',
   },
   refused: {

@@ -4,7 +4,7 @@ export default {
     due: 'Due',
     collected: 'Collected',
     outstanding: 'Outstanding',
-    arrears: 'Arrears from earlier months',
+    arrears: 'Old dues',
     expenses: 'Expenses',
     net: 'Net',
     paidShare: 'Share of the month’s fees paid',

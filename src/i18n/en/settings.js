@@ -65,7 +65,6 @@ export default {
       purple: 'Purple',
       charcoal: 'Charcoal',
     },
-    records: 'Your records',
     importStudents: 'Import students',
     exportRecords: 'Export to Excel',
     version: 'Qalamdan {{version}}',
@@ -87,7 +86,7 @@ export default {
       when: 'Every {{weekday}}',
       time: 'Time on backup day',
       title: 'Time for this week’s backup',
-      body: 'Send a copy of your records to a cloud drive or WhatsApp.',
+      body: 'Send it to a cloud drive, or to yourself on WhatsApp.',
     },
   },
   refused: {

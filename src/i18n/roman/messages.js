@@ -5,7 +5,7 @@ export default {
     dayParts: ['raat', 'subah', 'dopahar', 'shaam', 'raat'],
     time: '{{part}} {{time}}',
   },
-  fees: { previousBalance: 'Pichla baqaya' },
+  fees: { previousBalance: 'Purana baqaya' },
   accounts: { name: 'Account ka naam' },
   templates: {
     absent: 'ghair hazir',

@@ -33,8 +33,8 @@ export default {
     inactiveInstead: 'آپ اسے بند کر سکتے ہیں۔',
     madeInactive: 'کلاس بند ہو گئی',
     noStudents: 'اس کلاس میں کوئی طالب علم نہیں',
-    select: 'طلبہ منتخب کریں',
-    selectShort: 'منتخب کریں',
+    select: 'طلبہ چنیں',
+    selectShort: 'چنیں',
     tabs: {
       students: 'طلبہ',
       registers: 'حاضری',
@@ -77,7 +77,7 @@ export default {
   refused: {
     endsBeforeStart: 'ختم ہونے کا وقت شروع کے بعد ہونا چاہیے۔',
     classNameTaken: 'اس نام کی کلاس پہلے سے موجود ہے۔',
-    classHasStudents_one: 'چھوڑ جانے والوں سمیت اس میں {{count}} طالب علم درج ہے۔',
-    classHasStudents_other: 'چھوڑ جانے والوں سمیت اس میں {{count}} طلبہ درج ہیں۔',
+    classHasStudents_one: 'خارج طلبہ سمیت اس میں {{count}} طالب علم درج ہے۔',
+    classHasStudents_other: 'خارج طلبہ سمیت اس میں {{count}} طلبہ درج ہیں۔',
   },
 };

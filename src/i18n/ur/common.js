@@ -25,8 +25,8 @@ export default {
     tryAgain: 'دوبارہ کوشش کریں',
     waiting: 'انتظار کریں',
     moreActions: 'مزید کام',
-    selectAll: 'سب منتخب کریں',
-    selected: '{{students}} منتخب',
+    selectAll: 'سب چنیں',
+    selected: '{{students}} چنے گئے',
     amount: 'رقم',
     date: 'تاریخ',
     month: 'مہینہ',
@@ -42,7 +42,7 @@ export default {
   crash: {
     title: 'یہ صفحہ نہیں کھل سکا',
     detail:
-      'آپ کا محفوظ کیا ہوا سب کچھ موجود ہے۔ دوبارہ ایسا ہو تو بیک اپ بنائیں اور خرابیوں کی فہرست بھیجیں۔',
+      'آپ کا محفوظ کیا ہوا سب کچھ موجود ہے۔ دوبارہ ایسا ہو تو بیک اپ لیں اور خرابیوں کی فہرست بھیجیں۔',
   },
   errorLog: {
     share: 'خرابیوں کی فہرست بھیجیں',
@@ -95,7 +95,7 @@ export default {
     attendance: 'حاضری',
     tests: 'ٹیسٹ',
     expenses: 'اخراجات',
-    duesList: 'بقایا جات کی فہرست',
+    duesList: 'بقایا کی فہرست',
     reports: 'رپورٹیں',
     reminders: 'سب کو یاد دہانی',
     notice: 'والدین کے لیے اعلان',
@@ -105,13 +105,13 @@ export default {
   },
   status: {
     all: 'سب',
-    pending: 'باقی',
+    pending: 'پینڈنگ',
     partial: 'کچھ ادا',
     paid: 'ادا شدہ',
     overdue: 'لیٹ',
     waived: 'معاف',
     advance: 'ایڈوانس',
-    left: 'چھوڑ گئے',
+    left: 'خارج',
   },
   refused: {
     unexpected:
@@ -119,7 +119,7 @@ export default {
     gone: 'یہ ریکارڈ اب موجود نہیں۔',
     nameMissing: 'نام لکھیں۔',
     tooLong: 'زیادہ سے زیادہ {{most}} حروف لکھیں۔',
-    choiceMissing: 'کوئی ایک منتخب کریں۔',
+    choiceMissing: 'کوئی ایک چنیں۔',
     numberMissing: 'عدد لکھیں۔',
     notNumber: 'صرف ہندسے لکھیں۔',
     notWhole: 'اعشاریہ کے بغیر پورا عدد لکھیں۔',

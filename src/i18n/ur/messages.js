@@ -30,7 +30,7 @@ export default {
   },
   bulkReminders: {
     none: 'کسی کا کوئی بقایا نہیں',
-    noneHint: 'جن کی فیس باقی ہوگی وہ یہاں نظر آئیں گے۔',
+    noneHint: 'جن کی فیس بقایا ہوگی وہ یہاں نظر آئیں گے۔',
     noneHere: 'اس فہرست میں کوئی نہیں',
     remindedOn: 'یاد دہانی: {{day}}',
     begin: 'یاد دہانی شروع کریں',
@@ -39,7 +39,7 @@ export default {
     titles: {
       reminder: 'فیس کی یاد دہانی',
       absence: 'غیر حاضری کی اطلاع',
-      result: 'نتیجے بھیجیں',
+      result: 'نتائج بھیجیں',
       notice: 'والدین کے لیے اعلان',
     },
     turn: '{{parents}} میں سے پیغام {{turn}}',
@@ -50,7 +50,11 @@ export default {
     next: 'اگلا',
     skip: 'چھوڑ دیں',
     stop: 'ختم کریں',
-    states: { opened: 'کھولا گیا', skipped: 'چھوڑا گیا', withoutPhone: 'نمبر نہیں' },
+    states: {
+      opened: 'کھولا گیا',
+      skipped: 'چھوڑا گیا',
+      withoutPhone: 'نمبر نہیں',
+    },
     finished: 'سب پیغام کھول لیے گئے',
     leftOut: 'یہ والدین رہ گئے',
     leftOutHint: 'پیغام کھولنے یا نمبر لکھنے کے لیے نام دبائیں۔',
@@ -70,7 +74,11 @@ export default {
     alsoFor: '{{names}} کے لیے بھی',
     remove: 'وعدہ ہٹا دیں',
     removed: 'وعدہ ہٹا دیا گیا',
-    states: { coming: '{{day}} کا وعدہ', today: 'آج کا وعدہ', missed: 'وعدہ گزر گیا: {{day}}' },
+    states: {
+      coming: '{{day}} کا وعدہ',
+      today: 'آج کا وعدہ',
+      missed: 'وعدہ گزر گیا: {{day}}',
+    },
     home: 'فیس کے وعدے: {{counts}}',
     countToday: 'آج کے {{students}}',
     countMissed: '{{students}} گزر گئے',
@@ -80,7 +88,12 @@ export default {
   notices: {
     title: 'والدین کے لیے اعلان',
     type: 'کس بارے میں',
-    types: { holiday: 'چھٹی', time: 'نیا وقت', test: 'ٹیسٹ', other: 'دوسری بات' },
+    types: {
+      holiday: 'چھٹی',
+      time: 'نیا وقت',
+      test: 'ٹیسٹ',
+      other: 'دوسری بات',
+    },
     for: 'کن کے لیے',
     everyone: 'سب',
     from: 'کب سے',
@@ -117,7 +130,11 @@ export default {
   },
   templates: {
     language: 'پیغامات کی زبان',
-    languages: { en: 'انگریزی', ur: 'اردو', roman: 'رومن اردو' },
+    languages: {
+      en: 'انگریزی',
+      ur: 'اردو',
+      roman: 'رومن اردو',
+    },
     inUse: 'والدین کو پیغام {{language}} میں جاتے ہیں۔',
     use: 'پیغام {{language}} میں بھیجیں',
     likeOthers: 'جو سب کی ہے ({{language}})',

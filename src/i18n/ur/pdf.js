@@ -49,7 +49,7 @@ export default {
     changeLogo: 'لوگو بدلیں',
     removeLogo: 'لوگو ہٹائیں',
     address: 'پتہ',
-    footLine: 'آخر میں لکھی جانے والی سطر',
+    footLine: 'سب سے نیچے کی لائن',
     footLineHint: 'مثلاً: جماعت نہم میں داخلے جاری ہیں۔',
   },
   refused: {

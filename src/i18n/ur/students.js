@@ -15,13 +15,13 @@ export default {
     noMatchHint: 'کم حروف، رول نمبر یا فون نمبر لکھ کر دیکھیں۔',
     clearSearch: 'تلاش صاف کریں',
     showAll: 'سب طلبہ دکھائیں',
-    showLeft: 'چھوڑ جانے والے دکھائیں',
+    showLeft: 'خارج طلبہ دکھائیں',
     noneUnder: {
       all: 'یہاں کوئی زیرِ تعلیم طالب علم نہیں',
-      pending: 'کسی کی فیس باقی نہیں',
+      pending: 'کسی کی فیس پینڈنگ نہیں',
       paid: 'ابھی کسی کی پوری فیس ادا نہیں ہوئی',
       overdue: 'کسی کی فیس لیٹ نہیں',
-      left: 'کوئی چھوڑ کر نہیں گیا',
+      left: 'کسی کا نام خارج نہیں',
     },
   },
   student: {
@@ -53,7 +53,7 @@ export default {
     gallery: 'گیلری',
     cartoon: 'کارٹون',
     chooseCartoon: 'کارٹون چنیں',
-    leftOn: '{{date}} کو چھوڑا',
+    leftOn: '{{date}} سے خارج',
     tabs: {
       fees: 'فیس',
       payments: 'ادائیگیاں',

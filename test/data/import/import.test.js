@@ -94,19 +94,19 @@ describe('importing', () => {
 
   test('balances that include this month are split, and billing starts next month', async () => {
     expect(await ledgersInApril(INCLUDED)).toEqual([
-      ['Previous balance 0/3000', 'March 2027 0/2000', 'April 2027 0/2000'],
+      ['Old dues 0/3000', 'March 2027 0/2000', 'April 2027 0/2000'],
       ['March 2027 0/700', 'April 2027 0/1500'],
       ['April 2027 0/2000'],
-      ['Previous balance 0/900'],
+      ['Old dues 0/900'],
     ]);
   });
 
   test('otherwise this month is billed on top, and nothing back to the join date', async () => {
     expect(await ledgersInApril(NOT_INCLUDED)).toEqual([
-      ['Previous balance 0/5000', 'March 2027 0/2000', 'April 2027 0/2000'],
-      ['Previous balance 0/700', 'March 2027 0/1500', 'April 2027 0/1500'],
+      ['Old dues 0/5000', 'March 2027 0/2000', 'April 2027 0/2000'],
+      ['Old dues 0/700', 'March 2027 0/1500', 'April 2027 0/1500'],
       ['March 2027 0/2000', 'April 2027 0/2000'],
-      ['Previous balance 0/900'],
+      ['Old dues 0/900'],
     ]);
   });
 

@@ -113,7 +113,7 @@ test('a saved register keeps its Notify button', async () => {
 test('a register is deleted, and Undo brings it back', async () => {
   await openClass('/register?classId=1', { [TODAY]: { 1: 'present', 2: 'absent' } });
   await tap('More actions');
-  await tap('Delete this register');
+  await tap('Delete this day’s attendance');
   await expectText('Not marked');
   await tap('Undo');
   await expectText('1 present');
@@ -129,10 +129,10 @@ test('a register moves to a day that has none, with its unsaved changes', async 
   await tap('More actions');
   await tap('Move to another day');
   await pickDateTime('The right day', YESTERDAY);
-  await tap('Move the register');
-  await expectText(/already has a register for 9 March/);
+  await tap('Move attendance');
+  await expectText(/already has attendance for 9 March/);
   await pickDateTime('The right day', '2027-03-08');
-  await tap('Move the register');
+  await tap('Move attendance');
   await expectText('Monday, 8 March');
   await expectText('Leave 1');
   expect(await savedMarks()).toEqual(['08 1 absent', '09 2 present']);
@@ -174,12 +174,12 @@ test('Home has one line for what is not saved, until it is saved or discarded', 
   await closeApp();
 
   await openApp();
-  await tap('Not saved: 2 registers or marks sheets');
+  await tap('Not saved: 2 attendance or marks sheets');
   await tap(/^Algebra marks/);
   await screen.findByDisplayValue('40');
   await tap('Back');
   await tap('Discard changes');
-  await tap('Not saved: A register');
+  await tap('Not saved: A attendance');
   await expectText('Leave 1');
   await tap('Save');
   await expectText('Not marked');

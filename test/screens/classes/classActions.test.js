@@ -39,7 +39,7 @@ test('waiving the month shows who is waived and who is lowered, and can be undon
   await tap('Waive a month');
   await expectText('March 2027: Rs 3,000 → Rs 1,000');
   await expectText('March 2027: Rs 1,500 is waived');
-  await expectFigure('Taken off in all Rs 5,500');
+  await expectFigure('Total waived Rs 5,500');
   await tap('Waive for 3 students');
   await expectFigure('Due Rs 0');
   await expectRow('Hira', /Rs 1,000/);
@@ -55,7 +55,7 @@ test('waiving a month that holds money asks what becomes of it, and an unbilled 
   await expectText(/nothing to waive/);
   expect(await find('Waive this month')).toBeDisabled();
   await tap('Next month');
-  await expectFigure('Taken off in all Rs 3,000');
+  await expectFigure('Total waived Rs 3,000');
   await tap('Waive for 2 students');
   await expectFigure('Due Rs 2,500');
 });

@@ -76,7 +76,7 @@ test('the owner mends a column and a row, answers a question, and Home agrees', 
   await expectFigure('Due for March Rs 4,500');
   await tap('Import 2 students');
   await expectFigure('Due Rs 4,500');
-  await expectFigure('Arrears from earlier months Rs 3,800');
+  await expectFigure('Old dues Rs 3,800');
 });
 
 test('the owner says what a column holds, sees the working, and undoes the import', async () => {
@@ -89,10 +89,10 @@ test('the owner says what a column holds, sees the working, and undoes the impor
   );
   expect(await find('Next')).toBeDisabled();
   await tap('Balance', 'radio');
-  await tap(/^Udhaar \+ Fee less payment/, 'radio');
+  await tap(/^Udhaar \+ Fee minus payment/, 'radio');
   await expectFigure('Balance Rs 4,000');
   await tap('Next');
-  await find('To mend later 1', 'radio');
+  await find('To fix later 1', 'radio');
   await tap('Next');
   await tap('Has left');
   await tap('Next');
@@ -100,9 +100,9 @@ test('the owner says what a column holds, sees the working, and undoes the impor
   await tap(/^Yes, included/, 'radio');
   await expectFigure('Owed in all Rs 4,000');
   await tap('Import 2 students');
-  await expectFigure('Arrears from earlier months Rs 2,500');
+  await expectFigure('Old dues Rs 2,500');
   await tap('Undo');
-  await expectGone(/Arrears/);
+  await expectGone(/Old dues/);
 });
 
 test('a copy of the records is saved before an import', async () => {

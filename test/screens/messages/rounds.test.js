@@ -55,7 +55,7 @@ test('five weeks later the list is today’s, and the old round says when it beg
   await closeApp();
   await openApp({ path: '/reminders', today: '2027-03-27' });
   await expectTicks({ Ali: true, Bilal: true, Hira: true, Omar: true });
-  await expectText('Unfinished: 1 of 3 opened. Begun: 20 February.');
+  await expectText('Unfinished: 1 of 3 opened. Started: 20 February.');
   await tap('Continue');
   await expectText('This list was made on 20 February.');
   await tap('See today’s list');
