@@ -16,8 +16,8 @@ function movedMoney({ amount, from, to }, { t, money, list, dueName }) {
 }
 
 /** Every value that a sentence under `history.kinds` may mention. */
-function sentenceValues(entry, { money, method, date, isolate, dueName }) {
-  const { before, after, due, day, money: payment } = entry;
+function sentenceValues(entry, { money, method, date, isolate, list, dueName }) {
+  const { before, after, due, day, toDay, money: payment } = entry;
   const names = ['name', 'className', 'toClassName']
     .filter((key) => entry[key])
     .map((key) => [key, isolate(entry[key])]);
@@ -30,6 +30,8 @@ function sentenceValues(entry, { money, method, date, isolate, dueName }) {
     }),
     ...(payment && { method: method(payment.method), date: date(payment.date) }),
     ...(day && { date: date(day) }),
+    ...(toDay && { toDate: date(toDay) }),
+    names: entry.names && list(entry.names),
     due: due && isolate(dueName(due)),
     number: entry.receiptNo,
     next: entry.replacedBy,
@@ -38,8 +40,8 @@ function sentenceValues(entry, { money, method, date, isolate, dueName }) {
 }
 
 export function describeHistory(entry, locale) {
-  const { t, isolate, list } = locale;
-  const { kind, className, moved, receipts, reason } = entry;
+  const { t, isolate, list, joinDetails } = locale;
+  const { kind, className, moved, receipts, expense, reason } = entry;
   return {
     sentence: t(
       `history.kinds.${kind === 'waived' && className ? 'classWaived' : kind}`,
@@ -49,6 +51,7 @@ export function describeHistory(entry, locale) {
       ...changedFields(entry, locale),
       moved && movedMoney(moved, locale),
       receipts?.length > 0 && t('history.receipts', { numbers: list(receipts.map(String)) }),
+      expense && joinDetails(t(`expenses.kinds.${expense.category}`), expense.note),
       reason && t('history.reason', { reason: isolate(reason) }),
     ].filter(Boolean),
   };

@@ -2,7 +2,7 @@
 import { FormSheet } from '@/components/common/FormSheet.jsx';
 import { confirmWithUndo, useAction } from '@/components/common/actions.js';
 import { FormDay } from '@/components/common/formFields.jsx';
-import { deleteRegister, moveRegister, saveRegister } from '@/data/attendance/registers.js';
+import { deleteRegister, moveRegister, restoreRegister } from '@/data/attendance/registers.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { registerMoveSchema } from '@/rules/attendance.js';
 import { runWrite, useToday } from '@/state/database.js';
@@ -19,7 +19,7 @@ export function RegisterMenu(register) {
     closeSheet();
     goBack();
     confirmWithUndo(t('attendance.deleted'), () =>
-      runWrite(saveRegister, classGroup.id, date, marks),
+      runWrite(restoreRegister, classGroup.id, date, marks),
     );
   });
   return (

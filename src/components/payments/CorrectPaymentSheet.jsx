@@ -14,7 +14,7 @@ import { formatAmount, parseAmount } from '@/rules/money.js';
 import { paymentCorrectionSchema, withTransactionNo } from '@/rules/payments.js';
 import { runWrite, useToday } from '@/state/database.js';
 import { usePreview, useRead } from '@/state/useRead.js';
-import { AppText, ListGroup, ListItem, Notice, SearchInput } from '@/ui/index.js';
+import { AppText, FigureRow, ListGroup, ListItem, Notice, SearchInput } from '@/ui/index.js';
 import { AllocationList } from './AllocationList.jsx';
 import { PaymentDetailFields, confirmTransactionNo } from './PaymentDetailFields.jsx';
 
@@ -123,10 +123,10 @@ function Reissue({ form, receipt, studentIds }) {
 
 // What a payment pays does not depend on its date, so the preview takes today's.
 function NewReceipt({ receiptNo, ...typed }) {
-  const { t } = useLocale();
+  const { t, money, isolate } = useLocale();
   return (
     <ReadResult result={usePreview(correctPayment, receiptNo, { ...typed, date: '' })}>
-      {({ receiptNo: next, parts }) =>
+      {({ receiptNo: next, parts, formerPayers }) =>
         next !== receiptNo && (
           <>
             <Notice>{t('payments.willReissue', { number: receiptNo, next })}</Notice>
@@ -135,6 +135,14 @@ function NewReceipt({ receiptNo, ...typed }) {
               parts={parts}
               students={parts.map((part) => part.student)}
             />
+            {formerPayers.map(({ id, name, owes }) => (
+              <FigureRow
+                key={id}
+                label={t('payments.willOwe', { name: isolate(name) })}
+                value={money(owes)}
+                tone={owes ? 'bad' : 'good'}
+              />
+            ))}
           </>
         )
       }

@@ -8,6 +8,7 @@ import { parseInput } from '../../rules/inputs.js';
 import { Refusal, requireRecord } from '../../rules/refusal.js';
 import { CLASS_STUDENT_COLUMNS, classStudentsSql } from '../classes/classStudents.js';
 import { IS_LISTED_CLASS, readClass } from '../classes/classes.js';
+import { addHistory } from '../history/history.js';
 
 const MARKS_OF_REGISTER =
   'SELECT studentId, mark FROM AttendanceRecord WHERE date = $day AND classId = $classId';
@@ -79,14 +80,28 @@ export const saveRegister = defineWrite('desk', async (db, classId, date, marks)
   return Object.fromEntries(ids.map((id) => [id, before[id] ?? null]));
 });
 
-/** Gives the marks that it had, by student id. */
-export const deleteRegister = defineWrite('owner', async (db, classId, date) => {
+async function removeMarks(db, classId, date) {
   const day = packDay(date);
   const marks = await readSavedMarks(db, classId, day);
   requireRecord(
     await db.run('DELETE FROM AttendanceRecord WHERE date = ? AND classId = ?', [day, classId]),
   );
   return marks;
+}
+
+async function addRegisterHistory(db, classId, entry) {
+  await addHistory(db, [{ ...entry, className: (await readClass(db, classId)).name }]);
+}
+
+/** Gives the marks that it had, by student id, which `restoreRegister` takes. */
+export const deleteRegister = defineWrite('owner', async (db, classId, date) => {
+  await addRegisterHistory(db, classId, { kind: 'registerDeleted', day: date });
+  return removeMarks(db, classId, date);
+});
+
+export const restoreRegister = defineWrite('owner', async (db, classId, date, marks) => {
+  await saveRegister(db, classId, date, marks);
+  await addHistory(db, [{ kind: 'undone' }]);
 });
 
 /** Moves the register of the day `from` to the `date` typed, which must not have one. */
@@ -95,7 +110,8 @@ export const moveRegister = defineWrite('desk', async (db, classId, from, typed)
   if (date === from) throw new Refusal('sameDay', { field: 'date' });
   if (await db.first(MARKS_OF_REGISTER, { classId, day: packDay(date) }))
     throw new Refusal('dayHasRegister', { field: 'date', date });
-  await saveRegister(db, classId, date, await deleteRegister(db, classId, from));
+  await saveRegister(db, classId, date, await removeMarks(db, classId, from));
+  await addRegisterHistory(db, classId, { kind: 'registerMoved', day: from, toDay: date });
 });
 
 /** A class's newest `limit` registers, in one `month` or in any, each with its date and counts. */

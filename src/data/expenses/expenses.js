@@ -7,6 +7,7 @@ import { expenseSchema, expensesToRepeat, repeatSchema } from '../../rules/expen
 import { parseInput } from '../../rules/inputs.js';
 import { requireRecord } from '../../rules/refusal.js';
 import { normalizeText } from '../../rules/text.js';
+import { addHistory } from '../history/history.js';
 import { readMonthFigures } from '../reports/figures.js';
 
 /** The expenses that match `where`, newest first. A payout has its `teacherName`. */
@@ -52,7 +53,14 @@ export const readExpenses = defineOwnerRead(async (db, month) => {
 });
 
 async function readExpense(db, expenseId) {
-  return requireRecord(await db.first('SELECT * FROM Expense WHERE id = ?', [expenseId]));
+  const [expense] = await selectExpenses(db, 'e.id = ?', [expenseId]);
+  return requireRecord(expense);
+}
+
+/** The history's entry for an expense that goes from its amount to `after`. */
+function historyEntry({ amount, method, date, category, note, teacherName }, kind, after) {
+  const expense = { category, note: teacherName ?? note };
+  return { kind, expense, money: { method, date }, before: amount, after };
 }
 
 /** Adds an expense, or with an `expenseId` changes that one. A payout stays a salary. */
@@ -62,8 +70,11 @@ export const saveExpense = defineWrite('owner', async (db, typed, expenseId = nu
     await insertExpenses(db, [expense]);
     return;
   }
-  if ((await readExpense(db, expenseId)).teacherId) expense.category = 'salary';
+  const old = await readExpense(db, expenseId);
+  if (old.teacherId) expense.category = 'salary';
   await updateRows(db, 'Expense', [{ ...expense, id: expenseId }]);
+  if (expense.amount !== old.amount)
+    await addHistory(db, [historyEntry(old, 'expenseEdited', expense.amount)]);
 });
 
 /** Takes what `repeatSchema` does, and gives the new expenses' ids. */
@@ -78,5 +89,11 @@ export const repeatExpenses = defineWrite('owner', async (db, typed) => {
 });
 
 export const deleteExpenses = defineWrite('owner', async (db, expenseIds) => {
-  await db.run(`DELETE FROM Expense WHERE id IN ${jsonList('?')}`, [JSON.stringify(expenseIds)]);
+  const ids = [JSON.stringify(expenseIds)];
+  const expenses = await selectExpenses(db, `e.id IN ${jsonList('?')}`, ids);
+  await db.run(`DELETE FROM Expense WHERE id IN ${jsonList('?')}`, ids);
+  await addHistory(
+    db,
+    expenses.map((expense) => historyEntry(expense, 'expenseDeleted', 0)),
+  );
 });

@@ -44,6 +44,7 @@ const TABLES = Object.entries({
   PartialWaiver: { where: OF_DUES, key: 'id', values: 'feeMonthId classId amount' },
   ReleasedMoney: { where: OF_DUES, key: 'feeMonthId paymentId', values: 'amount' },
   Allocation: { where: OF_DUES, key: 'paymentId feeMonthId', values: 'amount' },
+  PaymentPromise: { where: `studentId ${THEIRS}`, key: 'studentId', values: 'date' },
 }).map(([name, { key, values, derived, ...table }]) => ({
   ...table,
   name,

@@ -133,9 +133,13 @@ async function keepingWaivers(db, waivedDues, takePayment) {
   }
 }
 
+async function readNames(db, studentIds) {
+  return (await readStudents(db, studentIds)).map(({ name }) => name);
+}
+
 /**
- * Corrects a receipt. Most changes keep its number. A new amount, or other
- * `studentIds`, cancels it and issues another. Gives the receipt as it then is.
+ * Corrects a receipt. Most changes keep its number. A new amount, or other `studentIds`, cancels
+ * it and issues another. Gives the receipt as it then is, and the `formerPayers` who are off it.
  */
 export const correctPayment = defineWrite(
   'owner',
@@ -150,16 +154,25 @@ export const correctPayment = defineWrite(
     const newIds = studentIds ?? oldIds;
     if (amount === old.amount && String(newIds) === String(oldIds)) {
       await updateDetails(db, await readReceiptPayments(db, receiptNo), details, reason);
-      return readReceipt(db, receiptNo);
+      return { ...(await readReceipt(db, receiptNo)), formerPayers: [] };
     }
 
     const { nextReceiptNo: replacedBy } = await readAcademy(db);
+    const formerIds = oldIds.filter((id) => !newIds.includes(id));
+    const entry = { replacedBy, after: amount, reason };
     const { waivedDues } = await cancelReceipt(db, receiptNo, {
+      ...entry,
       kind: 'paymentReplaced',
-      replacedBy,
-      after: amount,
-      reason,
+      ...(formerIds.length > 0 && { kind: 'paymentMovedOut', names: await readNames(db, newIds) }),
     });
+    const addedIds = newIds.filter((id) => !oldIds.includes(id));
+    const movedIn = { ...entry, kind: 'paymentMovedIn', receiptNo, before: old.amount };
+    const names = old.parts.map((part) => part.student.name);
+    await addHistory(
+      db,
+      addedIds.map((studentId) => ({ ...movedIn, studentId, names })),
+    );
+
     await db.run('UPDATE CancelledPayment SET replacedBy = ? WHERE date = ? AND receiptNo = ?', [
       replacedBy,
       old.date,
@@ -169,7 +182,10 @@ export const correctPayment = defineWrite(
       await applyCredit(db, oldIds);
       await createPayment(db, newIds, given);
     });
-    return readReceipt(db, replacedBy);
+    return {
+      ...(await readReceipt(db, replacedBy)),
+      formerPayers: await readStudents(db, formerIds),
+    };
   },
 );
 

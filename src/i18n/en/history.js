@@ -27,6 +27,14 @@ export default {
       paymentDeleted: 'Receipt {{number}} for {{amount}} ({{method}}, {{date}}) was cancelled.',
       paymentReplaced:
         'Receipt {{number}} for {{from}} was cancelled, and receipt {{next}} for {{to}} issued in its place.',
+      paymentMovedOut:
+        'Receipt {{number}} for {{from}} was cancelled, and receipt {{next}} for {{to}} issued to {{names}}.',
+      paymentMovedIn:
+        'Receipt {{next}} for {{to}} was issued in place of receipt {{number}}, which was for {{names}}.',
+      expenseEdited: 'An expense ({{method}}, {{date}}) was changed from {{from}} to {{to}}.',
+      expenseDeleted: 'An expense of {{amount}} ({{method}}, {{date}}) was deleted.',
+      registerMoved: 'The attendance of {{className}} was moved from {{date}} to {{toDate}}.',
+      registerDeleted: 'The attendance of {{className}} for {{date}} was deleted.',
       left: 'Marked as left on {{date}}.',
       restored: 'Restored as a student.',
       moved: 'Moved from {{className}} to {{toClassName}}.',

@@ -32,6 +32,7 @@ export default {
     replacedBy: 'Receipt {{number}} took its place.',
     studentDeleted: 'The student has been deleted.',
     changeStudent: 'Change student',
+    willOwe: '{{name}} will owe',
     willReissue: 'Receipt {{number}} will be cancelled, and receipt {{next}} issued in its place.',
     undoesWaiver: 'The waiver of the rest of {{months}} is undone too.',
     lastMethod: 'Last method used',

@@ -26,6 +26,13 @@ export default {
       paymentDeleted: '{{amount}} کی رسید {{number}} ({{method}}، {{date}}) منسوخ کی گئی۔',
       paymentReplaced:
         '{{from}} کی رسید {{number}} منسوخ کر کے اس کی جگہ {{to}} کی رسید {{next}} بنائی گئی۔',
+      paymentMovedOut:
+        '{{from}} کی رسید {{number}} منسوخ کر کے {{names}} کے نام {{to}} کی رسید {{next}} بنائی گئی۔',
+      paymentMovedIn: '{{names}} کی رسید {{number}} کی جگہ {{to}} کی رسید {{next}} بنائی گئی۔',
+      expenseEdited: 'ایک خرچ ({{method}}، {{date}}) کی رقم {{from}} سے {{to}} کی گئی۔',
+      expenseDeleted: '{{amount}} کا خرچ ({{method}}، {{date}}) حذف کیا گیا۔',
+      registerMoved: '{{className}} کی {{date}} کی حاضری {{toDate}} پر لے جائی گئی۔',
+      registerDeleted: '{{className}} کی {{date}} کی حاضری حذف کی گئی۔',
       left: '{{date}} سے نام خارج کیا گیا۔',
       restored: 'دوبارہ داخل کیا گیا۔',
       moved: '{{className}} سے {{toClassName}} میں بھیجا گیا۔',

@@ -32,6 +32,7 @@ export default {
     replacedBy: 'اس کی جگہ رسید {{number}} بنی۔',
     studentDeleted: 'طالب علم کو حذف کیا جا چکا ہے۔',
     changeStudent: 'طالب علم بدلیں',
+    willOwe: '{{name}} کا بقایا ہوگا',
     willReissue: 'رسید {{number}} منسوخ ہو جائے گی اور اس کی جگہ رسید {{next}} بنے گی۔',
     undoesWaiver: '{{months}} کے بقایا کی معافی بھی واپس ہو جائے گی۔',
     lastMethod: 'پچھلا طریقہ',

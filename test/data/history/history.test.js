@@ -1,8 +1,16 @@
 // The history, as the sentences that an owner reads.
+import {
+  deleteRegister,
+  moveRegister,
+  restoreRegister,
+  saveRegister,
+} from '../../../src/data/attendance/registers.js';
 import { moveToClass } from '../../../src/data/classes/classActions.js';
+import { deleteExpenses, saveExpense } from '../../../src/data/expenses/expenses.js';
 import { undoChanges } from '../../../src/data/fees/changeTracking.js';
 import { createCharge } from '../../../src/data/fees/dues.js';
 import { readAcademyHistory, readStudentHistory } from '../../../src/data/history/history.js';
+import { correctPayment } from '../../../src/data/payments/corrections.js';
 import { deleteStudent } from '../../../src/data/students/deleteStudent.js';
 import { describeHistory } from '../../../src/i18n/historyText.js';
 import { createLocale } from '../../../src/i18n/locale.js';
@@ -85,5 +93,43 @@ test('the academy’s history is paged by action, and a student’s holds only t
   expect(await gate.read(readStudentHistory, 1)).toMatchObject([
     { kind: 'waived' },
     { kind: 'edited' },
+  ]);
+});
+
+test('a payment corrected to another student names each in the other’s history', async () => {
+  const gate = await databaseAfter([...ALI, aStudent('Sana'), aPayment('Ali', 1500)]);
+  expect(await gate.write(correctPayment, 1, { studentIds: [2] })).toMatchObject({
+    formerPayers: [{ name: 'Ali', owes: 200_000 }],
+  });
+  expect(await historyOf(gate)).toEqual([
+    'Receipt 1 for Rs 1,500 was cancelled, and receipt 2 for Rs 1,500 issued to Sana.',
+    'Receipt 2 for Rs 1,500 was issued in place of receipt 1, which was for Ali.',
+  ]);
+  expect(await gate.read(readStudentHistory, 2)).toHaveLength(1);
+});
+
+test('an expense whose amount changes, or that is deleted, leaves a trace', async () => {
+  const gate = await databaseAfter(ALI);
+  const rent = { category: 'rent', amount: 9000, note: 'Upstairs' };
+  await gate.write(saveExpense, rent);
+  await gate.write(saveExpense, { ...rent, note: 'Hall' }, 1);
+  await gate.write(saveExpense, { ...rent, note: 'Hall', amount: 900 }, 1);
+  await gate.write(deleteExpenses, [1]);
+  expect(await historyOf(gate)).toEqual([
+    'An expense (Cash, 10 March 2027) was changed from Rs 9,000 to Rs 900. Rent · Hall',
+    'An expense of Rs 900 (Cash, 10 March 2027) was deleted. Rent · Hall',
+  ]);
+});
+
+test('so does a register that is moved, deleted or brought back', async () => {
+  const gate = await databaseAfter(ALI);
+  await gate.write(saveRegister, 1, '2027-03-10', { 1: 'absent' });
+  await gate.write(moveRegister, 1, '2027-03-10', { date: '2027-03-09' });
+  const marks = await gate.write(deleteRegister, 1, '2027-03-09');
+  await gate.write(restoreRegister, 1, '2027-03-09', marks);
+  expect(await historyOf(gate)).toEqual([
+    'The attendance of A was moved from 10 March 2027 to 9 March 2027.',
+    'The attendance of A for 9 March 2027 was deleted.',
+    'The change before this was undone.',
   ]);
 });

@@ -4,8 +4,10 @@ import path from 'node:path';
 import { describeLedgers, replayFile } from '../../../dev/replay/history.js';
 import { describeReminders } from '../../../dev/replay/messages.js';
 import { STEPS } from '../../../dev/replay/steps.js';
+import { undoChanges } from '../../../src/data/fees/changeTracking.js';
 import { readOpenDues } from '../../../src/data/fees/credit.js';
 import { deleteDue } from '../../../src/data/fees/dues.js';
+import { waiveDue } from '../../../src/data/fees/waivers.js';
 import {
   countDuePromises,
   readPromisedDay,
@@ -71,4 +73,13 @@ test('Home counts today’s promises and the missed, and not those to come', asy
   ]);
   expect(await gate.read(countDuePromises)).toEqual({ today: 1, missed: 1 });
   expect((await gate.read(readPromises)).map(({ name }) => name)).toEqual(['Omar', 'Ali', 'Sara']);
+});
+
+test('undoing the waiver that ended a promise brings the promise back', async () => {
+  const gate = await siblingDatabase([promise('Ali', '2027-03-20'), aPayment('Ali', 1500)]);
+  const [due] = await gate.read(readOpenDues, [1]);
+  const { undo } = await gate.write(waiveDue, due.id, {});
+  expect(await gate.read(readPromisedDay, 1)).toBeNull();
+  await gate.write(undoChanges, undo);
+  expect(await gate.read(readPromisedDay, 1)).toBe('2027-03-20');
 });

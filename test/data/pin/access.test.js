@@ -58,7 +58,7 @@ test('every route is classed as desk or owner', () => {
 });
 
 test('every write is classed, and only these are open to the desk', () => {
-  expect(() => defineWrite('desk', undefined, () => {})).toThrow('desk or owner');
+  expect(() => defineWrite(undefined, () => {})).toThrow('desk or owner');
   expect(
     JOBS.filter(([, job]) => job.access !== 'owner')
       .map(([name]) => name)
