@@ -55,10 +55,15 @@ module.exports = defineConfig([
     rules: { 'no-restricted-properties': ['error', ...HERMES_LACKS] },
   },
   {
- files: ['app/**', 'src/components/**', 'src/state/**'],
- rules: { 'no-restricted-syntax': ['error', { selector: ':function[params.0.name="db"]', message: 'Database jobs belong in src/data.' }] },
-},
-{
+    files: ['app/**', 'src/components/**', 'src/state/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: ':function[params.0.name="db"]', message: 'Database jobs belong in src/data.' },
+      ],
+    },
+  },
+  {
     files: ['*.js', 'scripts/**', 'dev/**', 'test/**'],
     languageOptions: { globals: globals.node },
   },

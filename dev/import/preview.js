@@ -63,7 +63,7 @@ export async function previewImportFile(file, today = dayOf(new Date())) {
   const rows = await parseImportRows(reading, academy);
   const found = findNewStudents(rows, academy, NO_CHOICES);
   const questions = [...reading.questions, ...found.questions];
-  const toMend = found.newStudents
+  const toFix = found.newStudents
     .flatMap((student) => student.rows)
     .filter((row) => row.unread.length > 0);
   return {
@@ -76,7 +76,7 @@ export async function previewImportFile(file, today = dayOf(new Date())) {
     remarks: [
       ...text.notes(reading),
       ...found.skipped.map((row) => `Skipped: ${text.place(row)}`),
-      ...toMend.map((row) => `To mend: ${text.place(row)}: ${text.faults(row.unread)}`),
+      ...toFix.map((row) => `To fix later: ${text.place(row)}: ${text.faults(row.unread)}`),
     ],
   };
 }

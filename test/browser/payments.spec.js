@@ -84,6 +84,21 @@ test('one of 150 who owe pays in full in 3 taps', async ({ page }) => {
   expect(await taps()).toBe(3);
 });
 
+test('one who owes pays in full by wallet in 4 taps', async ({ page }) => {
+  const earlier = aPayment('Ali Raza', 500, { method: 'wallet_a' });
+  await openApp(page, { database: await databaseAfter([...ALI, earlier, aStudent('Zainab')]) });
+  const taps = await countTaps(page);
+  await tap(page, 'Add payment');
+  await tap(page, /^Zainab/);
+  await tap(page, 'JazzCash', 'checkbox');
+  await tap(page, /^Save Rs 2,000/);
+  await expect(control(page, 'Payment saved', 'dialog')).toBeVisible();
+  expect(await taps()).toBe(4);
+  await tap(page, 'Done');
+  await tap(page, 'Collection', 'tab');
+  await expectFigure(page, 'JazzCash Rs 2,500');
+});
+
 test('a father pays for three children in 4 taps, with one receipt', async ({ page }) => {
   const children = ['Ali', 'Hira', 'Sana'].map((name) => aStudent(name, { phone: '0300-0000001' }));
   await openApp(page, { database: await databaseAfter([aClass(), ...children]) });

@@ -24,7 +24,7 @@ import { createImportRecord } from './imports.js';
 
 /** All that reading, matching and planning a spreadsheet need to know of the academy. */
 export async function readAcademyForImport(db) {
-  const { country, currency } = await readAcademy(db);
+  const { country, currency, feeDayFromJoining } = await readAcademy(db);
   const students = await db.all(
     `SELECT id, name, fatherName AS father, phone, phoneKey, rollNo AS roll,
        ${STUDENT_SQL.classNames} AS classes, coalesce(sources, '[]') AS sources
@@ -34,6 +34,7 @@ export async function readAcademyForImport(db) {
     today: db.today,
     country,
     currency,
+    feeDayFromJoining,
     classes: await readClasses(db),
     students: students.map(({ classes, sources, ...student }) => ({
       ...student,

@@ -1,5 +1,6 @@
 // All that an import will save. The preview shows this plan, and the save follows it.
 import { groupBy, sumBy } from '../../lib/lists.js';
+import { joiningFeeDay } from '../admission.js';
 import { dayInMonth, monthOf, shiftMonth } from '../days.js';
 import { studentPrice } from '../fees.js';
 import { tryParse } from '../inputs.js';
@@ -50,6 +51,11 @@ function termsFor({ classes, feeRows }, priceOf) {
   return pays > 0 ? { ...FULL_PRICE, agreedFee: pays } : FREE;
 }
 
+/** In the app's own export, a blank fee day means the academy's. */
+function joiningDayOf({ joined, feeRows: [{ exported }] }) {
+  return joined && !exported ? joiningFeeDay(joined) : null;
+}
+
 /** What the import adds to Home's figures. An advance pays the earliest due first. */
 function figuresOf(students, month) {
   const total = (pick) => sumBy(students, (student) => Math.max(0, pick(student)));
@@ -67,10 +73,11 @@ function figuresOf(students, month) {
 }
 
 /**
- * `academy` is `{ today, classes, placesLeft }`. The `students` are the new ones who fit, in file
+ * `academy` is what `readAcademyForImport` gives. The `students` are the new ones who fit, in file
  * order; leavers take no place. Each ledger opens with `thisMonth`'s fee and the `previous` balance.
  */
-export function planImport(newStudents, { today, classes, placesLeft }, choices) {
+export function planImport(newStudents, academy, choices) {
+  const { today, classes, placesLeft } = academy;
   const month = monthOf(today);
   const monthBefore = dayInMonth(shiftMonth(month, -1), 1);
   const noRoom = new Set(newStudents.filter(({ left }) => !left).slice(placesLeft));
@@ -90,7 +97,8 @@ export function planImport(newStudents, { today, classes, placesLeft }, choices)
     const previous = choices.includesThisMonth ? owes - thisMonth : owes;
     // Whoever owes for an earlier month had joined by then.
     const joinDate = joined ?? (previous > 0 ? monthBefore : today);
-    return { ...student, terms, monthlyFee, thisMonth, previous, joinDate };
+    const feeDay = student.feeDay || (academy.feeDayFromJoining ? joiningDayOf(student) : null);
+    return { ...student, feeDay, terms, monthlyFee, thisMonth, previous, joinDate };
   });
   const billFrom = choices.includesThisMonth ? shiftMonth(month, 1) : month;
   const figures = figuresOf(students, month);

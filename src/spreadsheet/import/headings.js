@@ -49,7 +49,7 @@ const HEADINGS = [
   ['phone', containing(PHONE), containing('name$ person address mail')],
   ['unused', containing(NOT_MONEY)],
   ['roll', exactly(ROLL)],
-  ['feeDay', exactly('(fee|due|feedue)(day|date) فیسکادن')],
+  ['feeDay', exactly('(fee|due|feedue)(day|date) فیسکادن فیسکیتاریخ')],
   ['paidUntil', containing('(paid|clear(ed)?)(up)?(till|until|to)(month)?$ تکادا')],
   ['left', containing('^(has|is|date)?left(on|date)?$ leaving ^dol$ اخراج ^خارج$')],
   ['joined', containing(JOINED), containing(`fee charge status class test form فیس ${MONEY}`)],

@@ -9,6 +9,7 @@ import { readImportFollowUp, undoImport } from '../../../src/data/import/imports
 import { deletePayment } from '../../../src/data/payments/corrections.js';
 import { createPayment } from '../../../src/data/payments/payments.js';
 import { readMonthFigures } from '../../../src/data/reports/figures.js';
+import { selectStudents } from '../../../src/data/students/studentList.js';
 import { updateStudentDetails } from '../../../src/data/students/students.js';
 import { findLedgerErrors } from '../../../src/db/ledgerChecks.js';
 import { createLocale } from '../../../src/i18n/locale.js';
@@ -36,6 +37,7 @@ import {
   pickedFile,
   workbookRows,
 } from '../../support/spreadsheets.js';
+import { tutorDatabase } from '../../support/tutor.js';
 
 const INCLUDED = { includesThisMonth: true };
 const NOT_INCLUDED = { includesThisMonth: false };
@@ -91,6 +93,18 @@ describe('importing', () => {
     await gate.write(catchUpBilling);
     return Promise.all([1, 2, 3, 4].map((id) => ledgerOf(gate, id)));
   }
+
+  test('a tutor’s students are due on their joining day, unless the file says otherwise', async () => {
+    const file = csvFile(
+      'Name,Joined,Fee,Fee day',
+      'Ali,31/1/2025,2000,',
+      'Sana,14/1/2025,2000,5',
+      'Omar,,2000,',
+    );
+    const gate = await importedInto(await tutorDatabase([]), file, NOT_INCLUDED);
+    const students = await gate.read(selectStudents, 'ORDER BY s.id');
+    expect(students.map(({ feeDay }) => feeDay)).toEqual([28, 5, null]);
+  });
 
   test('balances that include this month are split, and billing starts next month', async () => {
     expect(await ledgersInApril(INCLUDED)).toEqual([
