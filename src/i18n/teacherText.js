@@ -3,7 +3,7 @@ import { monthOf } from '../rules/days.js';
 import { isEmptyTerms, termsIn } from '../rules/teachers.js';
 
 /** "Rs 8,000 a month · 25% of Class 9 · Class 10", where Class 10 is taught for no share. */
-export function describeTerms({ salary, shares }, locale) {
+function describeTerms({ salary, shares }, locale) {
   const { t, money, isolate, joinDetails } = locale;
   const classes = shares
     .filter((share) => !share.classDeleted)

@@ -4,7 +4,7 @@ import { parseDay } from './days.js';
 import { parsedBy } from './inputs.js';
 import { Refusal } from './refusal.js';
 
-export function comingDayField(today) {
+function comingDayField(today) {
   return parsedBy((day) => {
     if (parseDay(day) < today) throw new Refusal('pastDate');
     return day;

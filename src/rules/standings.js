@@ -45,7 +45,7 @@ export function examTotals(tests) {
 }
 
 /** A Map from each student who sat something to their position, by exact percentage. */
-export function positionsAmong(totals) {
+function positionsAmong(totals) {
   const lead = (one, other) => other.marks * one.maxMarks - one.marks * other.maxMarks;
   const ordered = totals.filter(({ percent }) => percent !== null).sort(lead);
   const positions = new Map();

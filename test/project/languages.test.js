@@ -69,3 +69,16 @@ test('Urdu writes Western digits, and keeps an amount in its order', () => {
   expect(date('2027-01-07')).toBe('7 جنوری 2027');
   expect(timeSpan('16:00', '17:30')).toBe('شام 4:00 تا 5:30');
 });
+
+test.each([
+  ['GUIDE.md', english],
+  ['GUIDE.ur.md', urdu],
+])('%s names only labels that the app has', (file, texts) => {
+  const guide = fs.readFileSync(path.join(ROOT, 'docs', file), 'utf8');
+  const labels = [...guide.slice(guide.indexOf('## ')).matchAll(/\*\*(.+?)\*\*/g)].flatMap(
+    ([, steps]) => steps.split(/ [→←] /),
+  );
+  const known = new Set(texts.values());
+  expect(labels.length).toBeGreaterThan(50);
+  expect(labels.filter((label) => !known.has(label))).toEqual([]);
+});

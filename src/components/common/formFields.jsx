@@ -87,7 +87,7 @@ export function FormReason({ form }) {
   return <FormText form={form} name="reason" label={useLocale().t('common.reason')} />;
 }
 
-export function FormNote({ form }) {
+function FormNote({ form }) {
   return <FormText form={form} name="note" label={useLocale().t('common.note')} />;
 }
 

@@ -16,7 +16,7 @@ function discounted(gross, discount) {
 }
 
 /** A month's amount and its class parts as of today, or null for a student who is not billed. */
-export function priceOf(academy, student) {
+function priceOf(academy, student) {
   const active = academy.classes.filter((one) => one.active && student.classes.includes(one.name));
   const agreed = student.fee !== null;
   const billed = agreed
