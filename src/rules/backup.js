@@ -6,7 +6,7 @@ import { wholeBetween } from './inputs.js';
 import { Refusal } from './refusal.js';
 
 /** 2,000 students with three years of records and a photo each come to about 150 MB. */
-export const MAX_BACKUP_MB = 500;
+const MAX_BACKUP_MB = 500;
 
 export const BACKUP_DUE_AFTER = { days: 7, payments: 20 };
 

@@ -87,5 +87,3 @@ export async function saveCopyBeforeUpgrade(connection, report) {
   const snapshot = await checkSnapshot(fileStore, progressRange(report, 0.4, 1));
   if (snapshot.outline) await addCopy(snapshot, { reason: 'upgrade' }).then(thinCopies);
 }
-
-export { saveCopyBefore as saveCopy };

@@ -24,7 +24,7 @@ const teacherStep = fc.oneof(
       do: fc.constant('teacher'),
       teacher,
       salary: fc.constantFrom(undefined, undefined, 5000, 12_345),
-      shares: fc.record({ A: percent, B: percent }, { requiredKeys: [] }),
+      shares: fc.record({ Physics: percent, Maths: percent }, { requiredKeys: [] }),
     }),
   },
   fc.record({ do: fc.constant('payTeacher'), teacher, amount: fc.constantFrom(1, 960, 50_000, 0) }),
@@ -41,10 +41,12 @@ export function historiesWithTeachers() {
       fc.constantFrom(0, 0, -45),
     )
     .map(([history, insertions, lastShift]) => {
-      const steps = history.steps.flatMap((step, index, { length }) => [
+      let day;
+      const dated = history.steps.map((step) => ({ ...step, on: (day = step.on ?? day) }));
+      const steps = dated.flatMap((step, index, { length }) => [
         step,
         ...insertions
-          .filter(([place]) => index >= 5 && 5 + (place % (length - 5)) === index)
+          .filter(([place]) => 3 + (place % (length - 3)) === index)
           .map(([, shift, more]) => ({ ...more, on: shiftDay(step.on, shift) })),
       ]);
       const closing = { do: 'open', on: shiftDay(steps.at(-1).on, lastShift) };

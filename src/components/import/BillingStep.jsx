@@ -5,7 +5,7 @@ import { undoImport } from '@/data/import/imports.js';
 import { importText } from '@/i18n/importText.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { monthOf } from '@/rules/days.js';
-import { saveCopy } from '@/state/copies.js';
+import { saveCopyBefore } from '@/state/copies.js';
 import { runWrite } from '@/state/database.js';
 import { withProgress } from '@/state/progress.js';
 import {
@@ -26,7 +26,7 @@ import { StepFrame } from './StepFrame.jsx';
 export function BillingStep({ step, draft: { rows, choices, plan }, choose, onDone }) {
   const { t } = useLocale();
   const [save] = useAction(async () => {
-    await saveCopy('import');
+    await saveCopyBefore('import');
     const { id, count } = await withProgress('importing', (report) =>
       runWrite(saveImport, rows, choices, report),
     );

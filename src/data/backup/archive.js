@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { sumBy } from '../../lib/lists.js';
 import { checkBackupSize } from '../../rules/backup.js';
 import { Refusal } from '../../rules/refusal.js';
-import { createUnzipper, zipPieces } from './zip.js';
+import { openZip, zipPieces } from './zip.js';
 import { listEntries, startsAsZip, startsWithEntry } from './zipDirectory.js';
 
 const FORMAT = 1;
@@ -55,7 +55,7 @@ export async function openArchive(bytes) {
   checkBackupSize(sumBy(entries, ({ size }) => size));
   if (byName.get(MANIFEST).size > MAX_MANIFEST_BYTES) throw new Refusal('backupDamaged');
 
-  const unzip = createUnzipper(bytes);
+  const unzip = await openZip(bytes);
   const manifest = parseManifest(await unzip(byName.get(MANIFEST)));
   const photos = [...byName.values()].filter(({ name }) => PHOTO_ENTRY.test(name));
   if (!byName.has(RECORDS) || entries.length !== photos.length + 2)

@@ -23,7 +23,7 @@ export async function writeSnapshot(db, fileStore, report = ignoreProgress) {
 
 export const takeSnapshot = defineLongJob('desk', writeSnapshot);
 
-export function readSnapshot(fileStore, read) {
+function readSnapshot(fileStore, read) {
   return withConnection(fileStore.openDatabase(STAGING, SNAPSHOT), read);
 }
 

@@ -3,14 +3,13 @@
 import CRC32 from 'crc-32';
 import JSZip from 'jszip';
 import { sumBy } from '../../lib/lists.js';
-import { eachWithProgress, ignoreProgress } from '../../lib/progress.js';
+import { ignoreProgress } from '../../lib/progress.js';
 import { Refusal } from '../../rules/refusal.js';
 
-const PIECE_BYTES = 2 ** 18;
 const PIECES_A_REPORT = 16;
 
 // On a phone JSZip runs on microtasks, so nothing is drawn unless its stream is paused.
-function gather(stream, onPause) {
+function gather(stream, onPause, onError) {
   const pieces = [];
   let size = 0;
   return new Promise((resolve, reject) => {
@@ -23,7 +22,7 @@ function gather(stream, onPause) {
           .then(onPause)
           .then(() => stream.resume(), reject);
       })
-      .on('error', reject)
+      .on('error', (error) => resolve(Promise.reject(error).catch(onError)))
       .on('end', () => resolve(pieces))
       .resume();
   });
@@ -39,37 +38,25 @@ export function zipPieces(entries, report = ignoreProgress) {
   return gather(zip.generateInternalStream(options), (size) => report(Math.min(1, size / total)));
 }
 
-function splitIntoPieces(bytes) {
-  return Array.from({ length: Math.ceil(bytes.length / PIECE_BYTES) }, (_, index) =>
-    bytes.subarray(index * PIECE_BYTES, (index + 1) * PIECE_BYTES),
-  );
-}
-
-async function inflate(loading, { name, size }, report) {
-  // Only the file can be at fault here, unless memory has run out.
-  const refuse = (cause) => {
-    throw cause instanceof RangeError ? cause : new Refusal('backupDamaged', {}, { cause });
-  };
-  const stream = await loading
-    .then((zip) => zip.file(name).internalStream('uint8array'))
-    .catch(refuse);
-  return gather(stream, (done) => (done > size ? refuse() : report(done / size))).catch(refuse);
+// Only the file can be at fault here, unless memory has run out.
+function refuseAsDamaged(cause) {
+  throw cause instanceof RangeError ? cause : new Refusal('backupDamaged', {}, { cause });
 }
 
 /**
  * Gives `unzip(entry, report)`, which gives the pieces of one of the `listEntries` of `bytes` once
- * their checksum agrees. JSZip walks every byte before it opens a file, with no pause to draw in,
- * so it is asked only for the entries that another tool has deflated.
+ * their checksum agrees. JSZip's own check of them never pauses, so no progress could be drawn.
  */
-export function createUnzipper(bytes) {
-  let loading;
-  return async function unzip(entry, report = ignoreProgress) {
-    const pieces = entry.stored
-      ? splitIntoPieces(bytes.subarray(entry.start, entry.start + entry.size))
-      : await inflate((loading ??= JSZip.loadAsync(bytes)), entry, () => report(0));
-    let checksum = 0;
-    await eachWithProgress(pieces, report, (piece) => (checksum = CRC32.buf(piece, checksum)));
-    if (checksum !== entry.checksum) throw new Refusal('backupDamaged');
-    return pieces;
+export async function openZip(bytes) {
+  const zip = await JSZip.loadAsync(bytes).catch(refuseAsDamaged);
+  return async function unzip({ name, size, checksum }, report = ignoreProgress) {
+    const file = zip.file(name) ?? refuseAsDamaged();
+    let found = 0;
+    const stream = file
+      .internalStream('uint8array')
+      .on('data', (piece) => (found = CRC32.buf(piece, found)));
+    const onPause = (done) => (done > size ? refuseAsDamaged() : report(done / size));
+    const pieces = await gather(stream, onPause, refuseAsDamaged);
+    return found === checksum ? pieces : refuseAsDamaged();
   };
 }

@@ -1,5 +1,5 @@
 // Reads the directory at the end of a zip file, which JSZip keeps to itself: what each entry
-// unpacks to, where it is, and its checksum. The offsets are those of the ZIP specification.
+// unpacks to, and its checksum. The offsets are those of the ZIP specification.
 import { strFromU8 } from 'fflate';
 import { Refusal } from '../../rules/refusal.js';
 
@@ -40,7 +40,7 @@ export function startsWithEntry(bytes, name) {
   return textAt(bytes, LOCAL_HEADER.length, name.length) === name;
 }
 
-/** Each entry's `name`, unpacked `size`, `checksum`, `start`, and whether it is `stored` as it is. */
+/** Each entry's `name`, unpacked `size` and `checksum`. */
 export function listEntries(bytes) {
   const closing = findClosingRecord(bytes);
   const entries = [];
@@ -56,8 +56,6 @@ export function listEntries(bytes) {
       name,
       size: listed.long(24),
       checksum: listed.long(16) | 0,
-      start: local.end + local.short(26) + local.short(28),
-      stored: listed.short(10) === 0,
     });
     at = listed.end + listed.short(28) + listed.short(30) + listed.short(32);
   }

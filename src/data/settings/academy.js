@@ -46,7 +46,7 @@ export const updateAcademy = defineWrite('owner', async (db, typed) => {
 });
 
 /** Makes the next receipt number at least `next`. It never falls. */
-export async function raiseReceiptCounter(db, next) {
+async function raiseReceiptCounter(db, next) {
   await db.run('UPDATE Academy SET nextReceiptNo = $next WHERE nextReceiptNo < $next', { next });
 }
 

@@ -5,9 +5,9 @@ import { describeTeachers } from '../../../dev/replay/teachers.js';
 import { readClassFees } from '../../../src/data/reports/classFees.js';
 import { readMonthReport } from '../../../src/data/reports/monthReport.js';
 import { sumBy } from '../../../src/lib/lists.js';
+import { seededRuns } from '../../support/histories.js';
 import { historiesWithTeachers, referenceTeachers } from '../../support/teachers.js';
 
-const seed = Number(process.env.SEED ?? 2027);
 const FIGURES = ['due', 'paid', 'outstanding'];
 
 async function payIsAsOnPaper({ steps }, { gate, refused }) {
@@ -41,5 +41,5 @@ test('teachers earn what a clerk would work out, and the classes add up to the a
       await classesAddUpToTheAcademy(played);
       await played.gate.close();
     }),
-    { seed, numRuns: 60 },
+    seededRuns(60),
   ));

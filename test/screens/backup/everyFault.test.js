@@ -14,6 +14,7 @@ import { runAlone } from '../../../src/state/backupQueue.js';
 import { startDay } from '../../../src/state/clock.js';
 import { runRead, runWrite, useDatabase } from '../../../src/state/database.js';
 import { openRecords } from '../../../src/state/openRecords.js';
+import { loadPin } from '../../../src/state/pin.js';
 import { restoreCopy, resumeRestore } from '../../../src/state/restore.js';
 import { setDay } from '../../phone/app.js';
 import { freshDisk, onDisk } from '../../phone/disk.js';
@@ -35,6 +36,7 @@ let stopCopies, phone;
 
 async function start(day) {
   setDay(day);
+  await loadPin();
   await openRecords().then(resumeRestore);
   await unlessDamaged(startDay());
   stopCopies = startAutomaticCopies();

@@ -109,7 +109,7 @@ test('raising a fee offers to reprice this month, and a class with students is c
 
   await tap('Edit class');
   await tap('Delete class');
-  await expectText(/1 student is enrolled/);
+  await expectText(/1 student is in it/);
   await tap('Make it inactive');
   await expectText('Inactive');
 });
