@@ -4,6 +4,7 @@ import path from 'node:path';
 import JSZip from 'jszip';
 import { openNodeConnection } from '../../dev/nodeDatabase.js';
 import { replayFile } from '../../dev/replay/history.js';
+import { readSchemaText } from '../../src/data/backup/ownSchema.js';
 import { CONNECTION_SETTINGS } from '../../src/db/connection.js';
 import { MIGRATIONS, readSchemaVersion, upgradeSchema } from '../../src/db/migrate.js';
 import { everyRow } from '../support/academy.js';
@@ -109,3 +110,10 @@ test.each(fs.readdirSync(RELEASED).filter((name) => name.endsWith('.json')))(
     expect(readStart().equals(bytes)).toBe(true);
   },
 );
+
+test.each([1, 2])('the steps still make schema %i as it was released', async (version) => {
+  const released = openNodeConnection(fs.readFileSync(`${RELEASED}/schema-${version}.db`));
+  const made = openNodeConnection(path.join(folder, 'new.db'));
+  await upgradeSchema(made, { migrations: MIGRATIONS.slice(0, version) });
+  expect(await readSchemaText(made)).toBe(await readSchemaText(released));
+});
