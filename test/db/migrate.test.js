@@ -112,7 +112,8 @@ test.each(fs.readdirSync(RELEASED).filter((name) => name.endsWith('.json')))(
 );
 
 test.each([1, 2])('the steps still make schema %i as it was released', async (version) => {
-  const released = openNodeConnection(fs.readFileSync(`${RELEASED}/schema-${version}.db`));
+  fs.copyFileSync(`${RELEASED}/schema-${version}.db`, path.join(folder, 'released.db'));
+  const released = openNodeConnection(path.join(folder, 'released.db'));
   const made = openNodeConnection(path.join(folder, 'new.db'));
   await upgradeSchema(made, { migrations: MIGRATIONS.slice(0, version) });
   expect(await readSchemaText(made)).toBe(await readSchemaText(released));
