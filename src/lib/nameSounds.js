@@ -61,7 +61,7 @@ function isUrdu(word) {
 function readingsOf(word) {
   const sounds = isUrdu(word)
     ? word
-        .replace(/^ا/, '?')
+        .replace(/^ا|ا(?=للہ)/g, '?')
         .replace(/ہ$/, 'H')
         .replace(/[^?H]/g, (letter) => SOUND_OF.get(letter) ?? '')
     : word

@@ -7,7 +7,7 @@ import { monthOfHeading } from './dates.js';
 import { meaningOf } from './headings.js';
 
 const isTotal = ({ heading }) =>
-  /total|payable|net|(amount|fee) due|^due$|کل|قابل|واجب/i.test(heading);
+  /total|payable|net|(amount|fee) due|^due( amount| fee)?$|کل|قابل|واجب/i.test(heading);
 const isBroughtForward = ({ heading }) =>
   !meaningOf(heading) || /arr?ear|prev|old|open|last|سابق|پچھل/i.test(heading);
 const isFilled = ({ values }) => values.length > 0;

@@ -19,6 +19,7 @@ const REPEATABLE = ['unused', 'phone', 'notes', 'subjects', ...BALANCE_MEANINGS]
 const MONEY = [...BALANCE_MEANINGS, 'fee', 'agreedFee', 'advance'];
 const AMOUNT_CHOICES = ['unused', 'balance', 'paid', 'fee', 'agreedFee', 'discount', 'advance'];
 const NOTE_CHOICES = ['notes', 'month', 'balance'];
+
 const VALUES_SAMPLED = 60;
 // Below this a number is more likely a count than rupees.
 const SMALLEST_AMOUNT = 40 * MINOR;
@@ -33,7 +34,7 @@ function kindOfValue(cell, currency) {
   if (value >= SMALLEST_AMOUNT || refusal?.code === 'belowZero') return 'amount';
   if (/^(\d+ ?%|\d{1,7}\.\d+)$/.test(cell)) return 'amount';
   if (saysUnpaid(cell)) return 'unpaid';
-  if (saysPaid(cell)) return 'paid';
+  if (saysPaid(cell) || /^(paid|received)\b.*\d/i.test(cell)) return 'paid';
   if (parseDateCell(cell) ?? parseDateCell(cell, true)) return 'date';
   if (countMonths(cell) && cell.length < 30) return value ? 'count' : 'months';
   return /^(y|yes|true|ہاں)$/i.test(cell) ? 'yes' : 'text';
@@ -46,8 +47,14 @@ function dateMeanings(values) {
   return needs(false) ? ['joined', 'joinedMonthFirst'] : ['joinedMonthFirst'];
 }
 
+/** For a table with a column of payment dates: it has no other of payments, and no running balance. */
+function onlyDatesTellWhoPaid(headings) {
+  const payments = headings.filter((heading) => ['paid', 'month'].includes(meaningOf(heading)));
+  return payments.length === 1 && !/bal|remain|outstanding|last pa|بقای|باقی|آخری/i.test(headings);
+}
+
 /** One meaning if it is sure, and otherwise those to choose from, the likeliest first. */
-function likelyMeanings({ heading, values }, currency) {
+function likelyMeanings({ heading, values }, headings, currency) {
   const meaning = meaningOf(heading);
   if (['name', 'father', 'phone', 'roll', 'ref', 'serial'].includes(meaning)) return [meaning];
   const kinds = values.slice(0, VALUES_SAMPLED).map((cell) => kindOfValue(cell, currency));
@@ -67,6 +74,7 @@ function likelyMeanings({ heading, values }, currency) {
     return dateMeanings(values.filter((cell) => !/^\d{4}/.test(cell)));
   if (meaning === 'feeDay' && mostly('date')) return ['unused'];
   if (meaning === 'paid' && count('amount', 'paid', 'unpaid', 'yes', 'nothing')) return ['paid'];
+  if (meaning === 'paid' && mostly('date') && onlyDatesTellWhoPaid(headings)) return ['paid'];
   if (meaning === 'total' && count('amount')) return ['total'];
   const isOpen = [undefined, 'paid', 'total', 'joined'].includes(meaning);
   const marks = count('paid', 'unpaid', /fee|clear|فیس/i.test(heading) && 'yes');
@@ -88,7 +96,9 @@ export function describeColumns({ key, headings, stated, lines }, { ask, answers
     heading: headings[at] ?? '',
     values: [...new Set(lines.map(({ cells }) => cells[at]))].filter((cell) => !isBlank(cell)),
   })).filter(({ heading, values }) => heading || values.length > 0);
-  const guesses = new Map(columns.map((column) => [column, likelyMeanings(column, currency)]));
+  const guesses = new Map(
+    columns.map((column) => [column, likelyMeanings(column, headings, currency)]),
+  );
   const hasDues = [...guesses.values()].some(([guess]) => /^(balance|paid|month)$/.test(guess));
 
   // Of two columns with one meaning, the owner's choice keeps it, or else the better heading.

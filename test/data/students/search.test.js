@@ -19,7 +19,7 @@ const SPELLINGS = `
   Sheikh Shaikh شیخ; Rabia Rabiya Rabiah رابعہ; Sumaira Sumera Sumayra سمیرا; Ghulam Gulam غلام;
   Zubair Zubayr Zubeir زبیر; Ibrahim Ibraheem Ebrahim ابراہیم; Ismail Ismaeel Esmail اسماعیل; Talha Talhah طلحہ;
   Waqas Wakas Vaqas وقاص; Shoaib Shuaib Shoiab شعیب; Noman Nauman Nouman نعمان; Yahya Yahia Yehya یحییٰ;
-  Rizwan Rizvan رضوان; Tayyaba Tayyiba Taiba طیبہ; Faisal Faysal Feisal فیصل; Hira Hera حرا; Sana Sanaa ثنا ثناء`
+    Ubaid_Ullah Obaidullah عبیداللہ; Rizwan Rizvan رضوان; Tayyaba Tayyiba Taiba طیبہ; Faisal Faysal Feisal فیصل; Hira Hera حرا; Sana Sanaa ثنا ثناء`
   .split(';')
   .map((line) =>
     line
