@@ -9,27 +9,57 @@ function bindable(params = []) {
   return Object.fromEntries(Object.entries(params).map(([name, value]) => [`$${name}`, value]));
 }
 
+// Enough for the everyday screens. A pragma may act as it is prepared, so none is kept.
+const MOST_STATEMENTS_KEPT = 100;
+const REUSABLE = /^\s*(SELECT|WITH|INSERT|UPDATE|DELETE)\b/;
+
 /** @returns {import('./connection.js').Connection} with expo-sqlite's own handle as `database` */
 export function wrapExpoDatabase(database) {
-  // A statement that failed fails again when it is finalized. expo-sqlite's shorthands then throw
-  // only that second error, which in a browser does not say what went wrong.
-  async function execute(sql, params, take) {
-    const statement = await database.prepareAsync(sql);
-    const running = statement.executeAsync(bindable(params)).then(take);
-    await Promise.allSettled([running]);
-    const finalizing = statement.finalizeAsync();
-    await Promise.allSettled([finalizing]);
-    return (await Promise.all([running, finalizing]))[0];
+  // Prepared statements that are not running, the longest unused first. Using one again saves
+  // compiling it, triggers and all, and two of its five trips to SQLite's thread.
+  const idle = new Map();
+
+  function take(sql) {
+    const statement = idle.get(sql);
+    idle.delete(sql);
+    return statement;
   }
-  const all = (sql, params) => execute(sql, params, (result) => result.getAllAsync());
+
+  async function putAway(sql, statement) {
+    if (!REUSABLE.test(sql) || idle.has(sql)) return statement.finalizeAsync();
+    idle.set(sql, statement);
+    if (idle.size > MOST_STATEMENTS_KEPT) await take(idle.keys().next().value).finalizeAsync();
+  }
+
+  // Stepping to the end lets a write with RETURNING finish, and leaves the statement holding no lock.
+  async function runToEnd(statement, params) {
+    const result = await statement.executeAsync(bindable(params));
+    return { changes: result.changes, rows: await result.getAllAsync() };
+  }
+
+  async function execute(sql, params) {
+    const statement = take(sql) ?? (await database.prepareAsync(sql));
+    const result = await runToEnd(statement, params).catch(async (error) => {
+      // A statement that failed fails again as it is finalized, in a browser without saying why.
+      await Promise.allSettled([statement.finalizeAsync()]);
+      throw error;
+    });
+    await putAway(sql, statement);
+    return result;
+  }
+
+  async function close() {
+    await Promise.all([...idle.keys()].map((sql) => take(sql).finalizeAsync()));
+    await database.closeAsync();
+  }
+
   return {
     database,
-    all,
-    // Stepping to the end lets a write with RETURNING finish, and report any error, before we go on.
-    first: async (sql, params) => (await all(sql, params))[0] ?? null,
-    run: (sql, params) => execute(sql, params, ({ changes }) => changes),
+    all: async (sql, params) => (await execute(sql, params)).rows,
+    first: async (sql, params) => (await execute(sql, params)).rows[0] ?? null,
+    run: async (sql, params) => (await execute(sql, params)).changes,
     script: (sql) => database.execAsync(sql),
-    close: () => database.closeAsync(),
+    close,
   };
 }
 
