@@ -5,6 +5,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
+// A module is run when it is first used, so that start does not wait for zip, spreadsheet or PDF code.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 function standInsFor(build) {
   const wiring = require('./dev/wiring.json');
   return Object.entries({ ...wiring.local, ...wiring[build] }).map((pair) =>

@@ -4,7 +4,7 @@ import { useRouteDay } from '@/components/common/DayStepper.jsx';
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { startPayment } from '@/components/payments/PaymentSheet.jsx';
 import { NoStudents } from '@/components/students/NoStudents.jsx';
-import { StudentListItem } from '@/components/students/StudentListItem.jsx';
+import { STUDENT_ROW_HEIGHT, StudentListItem } from '@/components/students/StudentListItem.jsx';
 import { searchStudents } from '@/data/students/studentList.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useToday } from '@/state/database.js';
@@ -25,6 +25,7 @@ export default function ChoosePayerScreen() {
       }
     >
       <ReadList
+        rowHeight={STUDENT_ROW_HEIGHT}
         result={usePagedRead(searchStudents, { chip: 'payers', query })}
         itemsOf={({ students }) => students}
         empty={<NoStudents query={query} onClear={() => setQuery('')} />}

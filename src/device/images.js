@@ -1,7 +1,3 @@
 // On a phone the app's pictures are installed with it, so they are always at hand.
 
-export async function preloadImages() {}
-
-export function cachedImage(picture) {
-  return picture;
-}
+export function preloadImages() {}

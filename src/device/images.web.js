@@ -1,16 +1,15 @@
-// A browser fetches a picture when it is shown, so those needed offline are held in memory.
+// A browser fetches a picture when it is shown, so those needed offline are fetched ahead. It keeps
+// each in memory for as long as an image holds it.
+import { Image } from 'react-native';
 
 const held = new Map();
 
-async function hold(picture) {
-  const response = await fetch(picture.uri, { priority: 'low' });
-  held.set(picture, { uri: URL.createObjectURL(await response.blob()) });
+function hold(picture) {
+  const image = Object.assign(new Image(), { fetchPriority: 'low', src: picture.uri });
+  held.set(picture, image);
 }
 
+/** One that fails here is fetched again when it is shown. */
 export function preloadImages(pictures) {
-  return Promise.all(pictures.filter((picture) => !held.has(picture)).map(hold));
-}
-
-export function cachedImage(picture) {
-  return held.get(picture) ?? picture;
+  pictures.filter((picture) => !held.has(picture)).forEach(hold);
 }

@@ -1,7 +1,9 @@
 // How a screen shows records: it names a read, and is given the result again after every change.
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router/react-navigation';
 import { useContext, useEffect, useRef, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 import { ActiveContext } from '../lib/activeContext.js';
+import { keepUnchanged } from '../lib/keepUnchanged.js';
 import { useDatabase } from './database.js';
 import { logAppError } from './errorLog.js';
 
@@ -22,30 +24,81 @@ export function usePreview(job, ...args) {
   return { ...result, ready: result.current && !result.error };
 }
 
+// The last read made ahead: its `request`, the `reading`, and then its `outcome`.
+let prefetched = {};
+
+function requestFor(job, key) {
+  const { gate, revision } = useDatabase.getState();
+  return { gate, revision, job, key };
+}
+
+function findPrefetched(request) {
+  return shallow(prefetched.request, request) ? prefetched : {};
+}
+
+/**
+ * Starts the read of a screen or sheet that is about to open. If it ends first, that is drawn once,
+ * with its data. It never rejects: a failure is the screen's to log and show.
+ */
+export async function prefetchRead(job, ...args) {
+  const request = requestFor(job, JSON.stringify(args));
+  const ahead = { request, reading: request.gate?.read(job, ...args) };
+  prefetched = ahead;
+  const [{ value: data }] = await Promise.allSettled([ahead.reading]);
+  if (data !== undefined) ahead.outcome = { data, key: request.key };
+}
+
+// Changes and the screen's focus are listened to, not rendered: only a different result redraws.
 function useJobResult(method, job, args) {
-  const [focused, active] = [useIsFocused(), useContext(ActiveContext)];
-  const revision = useDatabase((state) => (focused && active ? state.revision : null));
-  const gate = useDatabase((state) => state.gate);
+  const navigation = useNavigation();
+  const active = useContext(ActiveContext);
   const key = JSON.stringify(args);
+  const [outcome, setOutcome] = useState(() => findPrefetched(requestFor(job, key)).outcome ?? {});
+  const shown = useRef(outcome);
   const asked = useRef(null);
-  const [outcome, setOutcome] = useState({});
 
   useEffect(() => {
-    if (!active) asked.current = null;
-    const last = asked.current;
-    if (!gate || revision === null) return;
-    if (last?.job === job && last.key === key && last.revision === revision) return;
-    const request = { job, key, revision };
-    asked.current = request;
-    const show = (result) => asked.current === request && setOutcome({ ...result, key });
-    gate[method](job, ...JSON.parse(key)).then(
-      (data) => show({ data }),
-      (error) => {
-        logAppError(error);
-        show({ error });
-      },
-    );
-  }, [active, gate, method, job, key, revision]);
+    if (!active) {
+      asked.current = null;
+      return undefined;
+    }
+
+    function show(request, result) {
+      if (asked.current !== request) return;
+      const next = keepUnchanged(shown.current, { ...result, key });
+      if (next !== shown.current) setOutcome((shown.current = next));
+    }
+
+    function refresh() {
+      const request = requestFor(job, key);
+      if (!request.gate || !navigation.isFocused() || shallow(asked.current, request)) return;
+      asked.current = request;
+      const reading =
+        findPrefetched(request).reading ?? request.gate[method](job, ...JSON.parse(key));
+      reading.then(
+        (data) => show(request, { data }),
+        (error) => {
+          logAppError(error);
+          show(request, { error });
+        },
+      );
+    }
+
+    // A save often closes the screen that made it. The wait spares that screen's read.
+    let timer;
+    function refreshSoon(state, before) {
+      if (state.revision === before.revision && state.gate === before.gate) return;
+      clearTimeout(timer);
+      timer = setTimeout(refresh);
+    }
+
+    refresh();
+    const stops = [useDatabase.subscribe(refreshSoon), navigation.addListener('focus', refresh)];
+    return () => {
+      stops.forEach((stop) => stop());
+      clearTimeout(timer);
+    };
+  }, [active, navigation, method, job, key]);
 
   return { data: outcome.data, error: outcome.error, current: outcome.key === key };
 }

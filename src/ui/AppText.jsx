@@ -1,13 +1,13 @@
 // All text and icons.
 import { Ionicons } from '@react-native-vector-icons/ionicons';
-import { Children, isValidElement } from 'react';
+import { Children, isValidElement, memo } from 'react';
 import { Platform, Text } from 'react-native';
 import { keepNumbersInOrder, scriptOf, splitAtUrdu } from '../lib/scripts.js';
 import { makeStyles, typeface, useTheme } from './theme.jsx';
 import { TONES, TYPE } from './tokens.js';
 
 /** `kind` is a key of TYPE and `tone` a colour of the palette. `grow` takes a row's spare width. */
-export function AppText({
+export const AppText = memo(function AppText({
   kind = 'body',
   tone,
   centered,
@@ -55,7 +55,7 @@ export function AppText({
         : inOrder}
     </Text>
   );
-}
+});
 
 /** Null if there is an element among the children. */
 function plainTextOf(children) {
@@ -70,13 +70,13 @@ export function Subheading(text) {
 }
 
 /** An Ionicons icon. Those named back or forward turn round in Urdu. */
-export function AppIcon({ name, size = 22, tone = 'secondary' }) {
+export const AppIcon = memo(function AppIcon({ name, size = 22, tone = 'secondary' }) {
   const { palette, rtl } = useTheme();
   const facing = rtl
     ? name.replace(/back|forward/, (way) => (way === 'back' ? 'forward' : 'back'))
     : name;
   return <Ionicons name={facing} size={size} color={palette[tone]} aria-hidden />;
-}
+});
 
 /** Latin letters and digits are in the phone's own sans face, whatever stands around them. */
 function facesOf(kind) {

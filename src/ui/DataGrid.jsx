@@ -1,7 +1,8 @@
 // A table that scrolls both ways, with its names and its headings always in view. The names stand
 // outside the part that scrolls sideways, so nothing depends on the direction of writing.
-import { memo, useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { Animated, Platform, ScrollView, View, useWindowDimensions } from 'react-native';
+import { sumBy } from '../lib/lists.js';
 import { GridCell, GridHeading, GridName } from './gridCells.jsx';
 import { makeStyles, useTheme } from './theme.jsx';
 import { GAP, TOUCH_TARGET } from './tokens.js';
@@ -23,9 +24,16 @@ const BATCH = 5;
 export function DataGrid({ label, corner, columns, rows, fromEnd }) {
   const styles = useStyles();
   const { rtl } = useTheme();
-  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const { width: screenWidth, fontScale } = useWindowDimensions();
+  const scale = Math.max(1, fontScale);
   const sizes = useMemo(() => sizesOf(columns, scale), [columns, scale]);
   const { drawn, space, pinned, onScroll, onLayout } = useRowsInView(rows, sizes.row.height);
+  // The columns out of view are drawn a moment after those in view.
+  const complete = useDeferredValue(true, false);
+  const span = useMemo(
+    () => columnsWithin(complete ? Infinity : screenWidth, sizes, fromEnd),
+    [complete, screenWidth, sizes, fromEnd],
+  );
   const across = useRef(null);
   const showEnd = (width) => across.current.scrollTo({ x: rtl ? -width : width, animated: false });
 
@@ -64,7 +72,7 @@ export function DataGrid({ label, corner, columns, rows, fromEnd }) {
         </Animated.View>
         <View style={space}>
           {drawn.map((row) => (
-            <GridCells key={row.key} cells={row.cells} sizes={sizes} />
+            <GridCells key={row.key} cells={row.cells} sizes={sizes} span={span} />
           ))}
         </View>
       </ScrollView>
@@ -85,6 +93,20 @@ function sizesOf(columns, scale) {
     names: { width: nameWidth },
     letters: nameWidth / (LETTER_WIDTH * scale),
     columns: columns.map(({ width = TOUCH_TARGET }) => ({ width: width * scale, flexGrow: 1 })),
+  };
+}
+
+/** The columns `from` and `to` that show on a screen of this width, and a style for the `gap` before. */
+function columnsWithin(screenWidth, { names, columns }, fromEnd) {
+  let room = screenWidth - names.width;
+  let count = 0;
+  for (; count < columns.length && room > 0; count += 1)
+    room -= columns.at(fromEnd ? -1 - count : count).width;
+  const from = fromEnd ? columns.length - count : 0;
+  return {
+    from,
+    to: from + count,
+    gap: { paddingStart: sumBy(columns.slice(0, from), ({ width }) => width) },
   };
 }
 
@@ -112,12 +134,14 @@ function useRowsInView(rows, rowHeight) {
   };
 }
 
-const GridCells = memo(function GridCells({ cells, sizes }) {
+const GridCells = memo(function GridCells({ cells, sizes, span: { from, to, gap } }) {
   return (
-    <View style={[useStyles().row, sizes.row]}>
-      {cells.map((cell, index) => (
-        <GridCell key={index} {...cell} size={sizes.columns[index]} />
-      ))}
+    <View style={[useStyles().row, sizes.row, gap]}>
+      {cells.map(
+        (cell, index) =>
+          index >= from &&
+          index < to && <GridCell key={index} {...cell} size={sizes.columns[index]} />,
+      )}
     </View>
   );
 });

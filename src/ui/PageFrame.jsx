@@ -35,19 +35,14 @@ export function PageFrame({
 }) {
   const { t } = useLocale();
   const styles = useStyles();
-  const navigation = useNavigation();
+
   const insets = useSafeAreaInsets();
   const underStatusBar = { paddingTop: insets.top };
   const overHomeBar = { height: tab ? 0 : insets.bottom };
 
-  usePreventRemove(unsaved, async ({ data }) => {
-    if (!(await confirmDiscard(t))) return;
-    onDiscard?.();
-    navigation.dispatch(data.action);
-  });
-
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      {unsaved && <AskBeforeLeaving onDiscard={onDiscard} />}
       <View style={[styles.header, underStatusBar]}>
         <HStack gap="xs" style={[styles.bar, tab && styles.barWithoutBack]}>
           {!tab && (
@@ -87,6 +82,18 @@ export function PageFrame({
       <View style={[overHomeBar, footer && styles.raised]} />
     </KeyboardAvoidingView>
   );
+}
+
+// Apart from the frame, because whatever uses this hook is redrawn at each move between screens.
+function AskBeforeLeaving({ onDiscard }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  usePreventRemove(true, async ({ data }) => {
+    if (!(await confirmDiscard(t))) return;
+    onDiscard?.();
+    navigation.dispatch(data.action);
+  });
+  return null;
 }
 
 /** The body of a screen that is not a long list. */

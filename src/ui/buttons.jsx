@@ -1,4 +1,5 @@
 // Things to press. Each is at least 48 dp and dims under the thumb.
+import { memo } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { AppIcon, AppText } from './AppText.jsx';
 import { acceptTap } from './TapShield.jsx';
@@ -65,13 +66,13 @@ export function AppButton({ title, icon, kind = 'solid', busy, disabled, style, 
   );
 }
 
-export function IconOnlyButton({ icon, tone = 'brand', ...touch }) {
+export const IconOnlyButton = memo(function IconOnlyButton({ icon, tone = 'brand', ...touch }) {
   return (
     <Touchable style={plain.square} {...touch}>
       <AppIcon name={icon} size={24} tone={tone} />
     </Touchable>
   );
-}
+});
 
 export function DeleteButton(button) {
   return <AppButton kind="warning" icon="trash-outline" {...button} />;

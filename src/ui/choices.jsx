@@ -1,10 +1,14 @@
 // Ways to choose. Each takes `options` as `{ value, label }`, the chosen `value` and `onChange`.
+import { useDeferredValue } from 'react';
 import { ScrollView, Switch, View } from 'react-native';
 import { AppText } from './AppText.jsx';
 import { IconOnlyButton, Touchable } from './buttons.jsx';
 import { HStack, VStack } from './layout.jsx';
 import { makeStyles, useTheme } from './theme.jsx';
 import { GAP, RADIUS, TOUCH_TARGET } from './tokens.js';
+
+// More than fit on a line. Any others are drawn a moment after the rest of the screen.
+const FIRST_CHIPS = 8;
 
 function ChoiceChip({ label, chosen, role, onPress }) {
   const styles = useStyles();
@@ -21,6 +25,7 @@ function ChoiceChip({ label, chosen, role, onPress }) {
 
 /** One of several, on a line that scrolls to the edges of the page. */
 export function ChipRow({ label, options, value, onChange }) {
+  const drawn = Math.max(FIRST_CHIPS, useDeferredValue(options.length, FIRST_CHIPS));
   const styles = useStyles();
   return (
     <ScrollView
@@ -32,7 +37,8 @@ export function ChipRow({ label, options, value, onChange }) {
       style={styles.bleed}
       contentContainerStyle={styles.chipRow}
     >
-      {options.map((option) => (
+      {' '}
+      {options.slice(0, drawn).map((option) => (
         <ChoiceChip
           key={option.value}
           role="radio"

@@ -1,4 +1,5 @@
 // The three kinds of box in a DataGrid: a heading, a name and a cell.
+import { memo } from 'react';
 import { View } from 'react-native';
 import { scriptOf } from '../lib/scripts.js';
 import { AppText } from './AppText.jsx';
@@ -6,7 +7,7 @@ import { Touchable } from './buttons.jsx';
 import { makeStyles } from './theme.jsx';
 import { GAP } from './tokens.js';
 
-export function GridHeading({ title, detail, marked, corner, size }) {
+export const GridHeading = memo(function GridHeading({ title, detail, marked, corner, size }) {
   const styles = useStyles();
   return (
     <View style={[styles.heading, corner && styles.inset, marked && styles.marked, size]}>
@@ -20,7 +21,7 @@ export function GridHeading({ title, detail, marked, corner, size }) {
       ) : null}
     </View>
   );
-}
+});
 
 /** A name as one line or two. The second is filled first, since names differ most at their ends. */
 function nameLines(name, letters) {
@@ -32,7 +33,11 @@ function nameLines(name, letters) {
 }
 
 /** About so many `letters` fit on a line. */
-export function GridName({ row: { title, detail, tone, onPress }, size, letters }) {
+export const GridName = memo(function GridName({
+  row: { title, detail, tone, onPress },
+  size,
+  letters,
+}) {
   const styles = useStyles();
   const tight = (text) => (scriptOf(text) === 'latin' ? styles.tight : styles.tightUrdu);
   return (
@@ -49,9 +54,9 @@ export function GridName({ row: { title, detail, tone, onPress }, size, letters 
       ) : null}
     </GridBox>
   );
-}
+});
 
-export function GridCell({ text, detail, tone, size, ...box }) {
+export const GridCell = memo(function GridCell({ text, detail, tone, size, ...box }) {
   const styles = useStyles();
   return (
     <GridBox style={[styles.box, styles.cell, styles[tone], size]} {...box}>
@@ -65,7 +70,7 @@ export function GridCell({ text, detail, tone, size, ...box }) {
       ) : null}
     </GridBox>
   );
-}
+});
 
 function GridBox({ label, onPress, ...view }) {
   if (onPress) return <Touchable label={label} onPress={onPress} {...view} />;

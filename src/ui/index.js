@@ -14,3 +14,4 @@ export * from './PageFrame.jsx';
 export * from './sheets.jsx';
 export * from './indicators.jsx';
 export * from './tokens.js';
+export * from './Picture';

@@ -1,5 +1,5 @@
 // Things that only tell: tags, bars, figures, notices and empty states.
-import { Children } from 'react';
+import { Children, memo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useLocale } from '../i18n/useLocale.js';
 import { AppIcon, AppText } from './AppText.jsx';
@@ -9,7 +9,7 @@ import { makeStyles, useTheme } from './theme.jsx';
 import { GAP, RADIUS, TONES } from './tokens.js';
 
 /** A status, as a word on its tint. */
-export function StatusTag({ tone, children }) {
+export const StatusTag = memo(function StatusTag({ tone, children }) {
   const styles = useStyles();
   return (
     <View style={[styles.tag, styles[tone]]}>
@@ -18,7 +18,7 @@ export function StatusTag({ tone, children }) {
       </AppText>
     </View>
   );
-}
+});
 
 function fillFor(percent) {
   if (percent >= 70) return 'good';

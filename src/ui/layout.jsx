@@ -1,5 +1,5 @@
 // Rows, columns and cards, so that screens need few styles of their own.
-import { Children, Fragment } from 'react';
+import { Children, Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Subheading } from './AppText.jsx';
 import { makeStyles } from './theme.jsx';
@@ -52,9 +52,9 @@ export function ListGroup({ children, ...view }) {
   );
 }
 
-export function Separator() {
+export const Separator = memo(function Separator() {
   return <View style={useStyles().line} />;
-}
+});
 
 /** A heading over its content. */
 export function TitledSection({ title, children }) {

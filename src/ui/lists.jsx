@@ -1,6 +1,6 @@
 // Rows, and the virtualised list that draws them as one card.
-import { isValidElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { isValidElement, memo } from 'react';
+import { Dimensions, FlatList, View } from 'react-native';
 import { AppIcon, AppText } from './AppText.jsx';
 import { Touchable } from './buttons.jsx';
 import { VStack } from './layout.jsx';
@@ -89,7 +89,13 @@ export function ListItemFrame({ index, count, children }) {
   );
 }
 
-/** The props that every long list shares. `header` scrolls with the rows. */
+// The least that a screen's bars take of its height, and a list's header again.
+const BARS_HEIGHT = 140;
+
+/**
+ * The props that every long list shares. `header` scrolls with the rows. `rowHeight` is a row's
+ * least height, from which only a screenful is drawn at first.
+ */
 export function useListProps({
   items,
   keyOf = (item) => item.id,
@@ -98,7 +104,9 @@ export function useListProps({
   empty,
   more,
   floating,
+  rowHeight = 60,
 }) {
+  const room = Dimensions.get('window').height - BARS_HEIGHT * (header ? 2 : 1);
   const styles = useStyles();
   return {
     data: items,
@@ -116,8 +124,8 @@ export function useListProps({
     ListEmptyComponent: empty,
     onEndReached: more && (() => more(items.length)),
     onEndReachedThreshold: 1,
-    initialNumToRender: 10,
-    windowSize: 5,
+    initialNumToRender: Math.max(1, Math.ceil(room / rowHeight)),
+    windowSize: 3,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [styles.content, floating && styles.underFloating],
   };
@@ -132,14 +140,21 @@ export function VirtualList({ renderRow, list, ...shared }) {
     <FlatList
       {...useListProps(shared)}
       renderItem={({ item, index }) => (
-        <ListItemFrame index={index} count={shared.items.length}>
-          {renderRow(item, index)}
-        </ListItemFrame>
+        <VirtualRow item={item} index={index} count={shared.items.length} renderRow={renderRow} />
       )}
       {...list}
     />
   );
 }
+
+// A list asks for all its rows again whenever it draws a few more.
+const VirtualRow = memo(function VirtualRow({ item, index, count, renderRow }) {
+  return (
+    <ListItemFrame index={index} count={count}>
+      {renderRow(item, index)}
+    </ListItemFrame>
+  );
+});
 
 const useStyles = makeStyles((palette) => ({
   line: {

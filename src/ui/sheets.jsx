@@ -1,6 +1,6 @@
 // The bottom sheet. It is drawn in the app's own tree, not a modal, so that dialogs, the share
 // sheet and the camera can open over it at any moment.
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { useLocale } from '../i18n/useLocale.js';
@@ -20,16 +20,23 @@ const BACKDROP = { accessible: false, focusable: false, tabIndex: -1 };
 export function SheetHost({ sheet: { key, Content, props, closing } }) {
   const { t } = useLocale();
   const drawer = useRef(null);
-  const [unsaved, setUnsaved] = useState(false);
+  const unsaved = useRef(false);
+  const controls = useMemo(
+    () => ({
+      setUnsaved: (value) => void (unsaved.current = value),
+      async dismiss() {
+        if (!unsaved.current || (await confirmDiscard(t))) closeSheet();
+      },
+    }),
+    [t],
+  );
+  const { dismiss } = controls;
 
   useEffect(() => {
     if (closing) drawer.current.hide();
     else drawer.current.show();
   }, [closing]);
 
-  async function dismiss() {
-    if (!unsaved || (await confirmDiscard(t))) closeSheet();
-  }
   useBackKey(dismiss);
 
   return (
@@ -46,7 +53,7 @@ export function SheetHost({ sheet: { key, Content, props, closing } }) {
       backdropProps={BACKDROP}
       containerStyle={useStyles().drawer}
     >
-      <SheetContext value={{ dismiss, setUnsaved }}>
+      <SheetContext value={controls}>
         <Content {...props} />
       </SheetContext>
     </ActionSheet>

@@ -46,12 +46,12 @@ function HomeSections({ home }) {
     <>
       {home.hasStudents ? collected : <FirstSteps hasClasses={home.hasClasses} />}
       <QuickTiles />
-      <FeesDueToday />
+      <FeesDueToday students={home.feesDueToday} />
       {home.hasStudents && <TodaysLessons />}
       {home.hasClasses && <TodaysClasses classes={home.classes} />}
       <UnsavedSheetsLine />
 
-      <DuePromises />
+      <DuePromises {...home.duePromises} />
       <BackupNotice />
       {!home.hasStudents && collected}
       {showsTotals && <ThisMonth {...home} />}

@@ -1,5 +1,6 @@
 // A class on a given day: whether its register is taken, and the way to it.
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useLocale } from '@/i18n/useLocale.js';
 import { registerDraftName, useHasDraft } from '@/state/sheetDrafts.js';
 import { ListItem, StatusTag } from '@/ui/index.js';
@@ -8,7 +9,7 @@ export function goToRegister(classId, date) {
   router.push({ pathname: '/register', params: { classId, date } });
 }
 
-export function RegisterLink({ classGroup, date }) {
+export const RegisterLink = memo(function RegisterLink({ classGroup, date }) {
   const { t, joinDetails, timeSpan } = useLocale();
   return (
     <ListItem
@@ -21,7 +22,7 @@ export function RegisterLink({ classGroup, date }) {
       onPress={() => goToRegister(classGroup.id, date)}
     />
   );
-}
+});
 
 function RegisterStatus({ classGroup, date }) {
   const { t } = useLocale();

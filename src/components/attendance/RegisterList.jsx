@@ -1,5 +1,6 @@
 // A register's students, from edge to edge so that names have room. Those who were not in the
 // class that day come last, under a heading.
+import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 import { ClassStudentRow, NoClassStudents } from '@/components/classes/ClassStudentRow.jsx';
 import { runAction } from '@/components/common/actions.js';
@@ -57,7 +58,7 @@ export function RegisterList({ classId, students, draft }) {
   );
 }
 
-function StudentMarkRow({ student, draft }) {
+const StudentMarkRow = memo(function StudentMarkRow({ student, draft }) {
   const mark = useDraftRow(draft, student.id, student.mark);
   const change = (value) => runAction(() => draft.change({ [student.id]: value }));
   const onClear = mark && (() => change(null));
@@ -70,7 +71,7 @@ function StudentMarkRow({ student, draft }) {
       <MarkButtons student={student} value={mark} onChange={change} />
     </ClassStudentRow>
   );
-}
+});
 
 function StudentMarkSheet({ student, onClear }) {
   const { t, joinDetails } = useLocale();

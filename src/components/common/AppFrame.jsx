@@ -42,7 +42,7 @@ function PhoneColumn({ children }) {
   const { palette, rtl } = useTheme();
   const styles = useStyles();
   const direction = rtl ? 'rtl' : 'ltr';
-  useDirection(rtl);
+
   usePinPrompt();
   useAutoLock();
   useEffect(() => void runAction(() => setBackgroundColorAsync(palette.page)), [palette.page]);
@@ -50,6 +50,7 @@ function PhoneColumn({ children }) {
   return (
     <GestureHandlerRootView style={styles.window}>
       <StatusBar style="light" />
+      <PhoneDirection rtl={rtl} />
       <View
         dir={direction}
         role="main"
@@ -64,6 +65,12 @@ function PhoneColumn({ children }) {
       </View>
     </GestureHandlerRootView>
   );
+}
+
+// Apart from the column, because it follows every sheet, and redrawing the column redraws the app.
+function PhoneDirection({ rtl }) {
+  useDirection(rtl);
+  return null;
 }
 
 const useStyles = makeStyles((palette, rtl) => ({

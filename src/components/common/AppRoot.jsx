@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { DatabaseErrorScreen } from '@/components/backup/DatabaseErrorScreen.jsx';
 import { useAutomaticCopies } from '@/components/backup/useAutomaticCopies.js';
 import { unlessDamaged } from '@/data/backup/damage.js';
+import { readHome } from '@/data/home/home.js';
 import { runAlone } from '@/state/backupQueue.js';
 import { startDay } from '@/state/clock.js';
 import { useDatabase } from '@/state/database.js';
@@ -16,6 +17,7 @@ import { loadPreferences } from '@/state/preferences.js';
 import { loadEntitlement } from '@/state/pro.js';
 import { useProgress } from '@/state/progress.js';
 import { resumeRestore } from '@/state/restore.js';
+import { prefetchRead } from '@/state/useRead.js';
 import { FONTS } from '@/ui/index.js';
 import { AppFrame } from './AppFrame.jsx';
 import { runAction } from './actions.js';
@@ -29,6 +31,7 @@ async function startUp() {
   await runAction(resumeRestore);
   // Damage that billing meets is repaired as soon as the app has started, and billed after that.
   await runAction(() => unlessDamaged(startDay()));
+  if (useDatabase.getState().academy) await prefetchRead(readHome);
 }
 
 export function AppRoot({ children }) {

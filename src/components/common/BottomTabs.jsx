@@ -1,4 +1,5 @@
 // The tab bar.
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '@/i18n/useLocale.js';
 import { AppIcon, AppText, Touchable, makeStyles } from '@/ui/index.js';
@@ -13,36 +14,43 @@ export const TAB_ICONS = {
 };
 
 export function BottomTabs({ state, navigation, insets }) {
-  const { t } = useLocale();
   const styles = useStyles();
   const overHomeBar = { paddingBottom: insets.bottom };
   return (
     <View role="tablist" style={[styles.bar, overHomeBar]}>
-      {state.routes.map(({ key, name }, index) => {
-        const chosen = index === state.index;
-        const tone = chosen ? 'brand' : 'secondary';
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-selected={chosen}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <AppIcon
-              name={chosen ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-              tone={tone}
-              size={23}
-            />
-            <AppText kind="label" tone={tone} lines={1} centered>
-              {t(`tabs.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton
+          key={key}
+          name={name}
+          chosen={index === state.index}
+          navigate={navigation.navigate}
+        />
+      ))}
     </View>
   );
 }
+
+const TabButton = memo(function TabButton({ name, chosen, navigate }) {
+  const { t } = useLocale();
+  const tone = chosen ? 'brand' : 'secondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={chosen}
+      onPress={() => navigate(name)}
+      style={useStyles().tab}
+    >
+      <AppIcon
+        name={chosen ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+        tone={tone}
+        size={23}
+      />
+      <AppText kind="label" tone={tone} lines={1} centered>
+        {t(`tabs.${name}`)}
+      </AppText>
+    </Touchable>
+  );
+});
 
 const useStyles = makeStyles((palette) => ({
   bar: {

@@ -1,5 +1,7 @@
 // The kit's inputs, joined to a form. Each takes the `form`, the field's `name` and a `label`.
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
+import { shallow } from 'zustand/shallow';
 import { useLocale } from '@/i18n/useLocale.js';
 import { issueToRefusal } from '@/rules/inputs.js';
 import { PAYMENT_METHODS } from '@/rules/payments.js';
@@ -24,16 +26,22 @@ export function useFormField({ form, name, ...props }) {
   return [{ value: field.value, onChange: field.onChange, error, ...props }, field.ref];
 }
 
-export function FormText(props) {
+/** For fields that use only their form's `control`. They follow their own values, so the form's redraws pass them by. */
+export function memoFields(Fields) {
+  const compared = ({ form, ...props }) => ({ control: form.control, ...props });
+  return memo(Fields, (before, after) => shallow(compared(before), compared(after)));
+}
+
+export const FormText = memoFields(function FormText(props) {
   const [entry, ref] = useFormField(props);
   return <TextField ref={ref} {...entry} />;
-}
+});
 
 export function FormNumber(props) {
   return <FormText digits inputMode="numeric" {...props} />;
 }
 
-export function FormAmount(props) {
+export const FormAmount = memoFields(function FormAmount(props) {
   const { t } = useLocale();
   const currency = <AppText tone="secondary">{useAcademy().currency}</AppText>;
   return (
@@ -45,14 +53,14 @@ export function FormAmount(props) {
       {...props}
     />
   );
-}
+});
 
 export function FormPicker(props) {
   return <PickerField {...useFormField(props)[0]} />;
 }
 
 /** Today or earlier, unless `anyDay`. A blank is today, even if midnight passes before Save. */
-export function FormDay({ anyDay, ...props }) {
+export const FormDay = memoFields(function FormDay({ anyDay, ...props }) {
   const { t, shortDay } = useLocale();
   const today = useToday();
   const [entry] = useFormField({ name: 'date', label: t('common.date'), ...props });
@@ -65,7 +73,7 @@ export function FormDay({ anyDay, ...props }) {
       latest={anyDay ? undefined : today}
     />
   );
-}
+});
 
 export function FormTime(props) {
   const [entry] = useFormField(props);

@@ -1,10 +1,11 @@
 // Home's three quick jobs.
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { goToNewStudent } from '@/components/pro/paywall.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { HStack, QuickTile } from '@/ui/index.js';
 
-export function QuickTiles() {
+export const QuickTiles = memo(function QuickTiles() {
   const { t } = useLocale();
   return (
     <HStack even>
@@ -21,4 +22,4 @@ export function QuickTiles() {
       <QuickTile icon="person-add-outline" title={t('students.add')} onPress={goToNewStudent} />
     </HStack>
   );
-}
+});

@@ -1,6 +1,6 @@
 // How and when a payment was made: its method, any transaction number, its date and a note.
 import { StyleSheet } from 'react-native';
-import { FormDay, FormText, useFormField } from '@/components/common/formFields.jsx';
+import { FormDay, FormText, memoFields, useFormField } from '@/components/common/formFields.jsx';
 import { readReceiptsByTransaction } from '@/data/payments/receipts.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { PAYMENT_METHODS } from '@/rules/payments.js';
@@ -9,7 +9,7 @@ import { getLocale } from '@/state/locale.js';
 import { ChipGroup, HStack, PickerField, VStack, showDialog } from '@/ui/index.js';
 
 /** `usualMethod` is the last one used other than cash, which is offered as a chip. */
-export function PaymentDetailFields({ form, usualMethod }) {
+export const PaymentDetailFields = memoFields(function PaymentDetailFields({ form, usualMethod }) {
   const { t, method: methodName } = useLocale();
   const [method] = useFormField({ form, name: 'method', label: t('payments.method') });
   const optionOf = (value) => ({ value, label: methodName(value) });
@@ -45,7 +45,7 @@ export function PaymentDetailFields({ form, usualMethod }) {
       </HStack>
     </>
   );
-}
+});
 
 /** False if another receipt has this transaction number, and the owner then backs out. */
 export async function confirmTransactionNo({ method, transactionNo }, ownReceiptNo) {

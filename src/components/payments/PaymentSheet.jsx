@@ -6,6 +6,7 @@ import { FormAmount, SubmitButton } from '@/components/common/formFields.jsx';
 import { NOT_SAVED, useSchemaForm } from '@/components/common/useSchemaForm.js';
 import { StudentAvatar } from '@/components/students/StudentAvatar.jsx';
 import { createPayment } from '@/data/payments/payments.js';
+import { readReceipt } from '@/data/payments/receipts.js';
 import { readFamilyDues } from '@/data/students/families.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { sumBy } from '@/lib/lists.js';
@@ -14,7 +15,7 @@ import { tryParse } from '@/rules/inputs.js';
 import { formatAmount, parseAmount } from '@/rules/money.js';
 import { paymentSchema, withRestWaived, withTransactionNo } from '@/rules/payments.js';
 import { runWrite, useToday } from '@/state/database.js';
-import { useRead } from '@/state/useRead.js';
+import { prefetchRead, useRead } from '@/state/useRead.js';
 import { AppText, ListGroup, ListItem, SheetFrame, openSheet, toggleItem } from '@/ui/index.js';
 import { AllocationList } from './AllocationList.jsx';
 import { PaymentDetailFields, confirmTransactionNo } from './PaymentDetailFields.jsx';
@@ -22,6 +23,7 @@ import { ReceiptSheet } from './ReceiptSheet.jsx';
 
 /** `options` are the `date` to open on, if not today, and `onSaved`. */
 export function startPayment(studentId, options) {
+  prefetchRead(readFamilyDues, studentId);
   openSheet(PaymentSheet, { studentId, ...options });
 }
 
@@ -62,7 +64,9 @@ function PaymentFields({ family, dues, usualMethod, date = '', onSaved }) {
     },
     async save(typed) {
       if (!(await confirmTransactionNo(typed))) return NOT_SAVED;
-      return runWrite(createPayment, payerIds, { ...typed, waiveRest });
+      const receiptNo = await runWrite(createPayment, payerIds, { ...typed, waiveRest });
+      await prefetchRead(readReceipt, receiptNo);
+      return receiptNo;
     },
     after(receiptNo) {
       openSheet(ReceiptSheet, { receiptNo, justSaved: true });

@@ -1,16 +1,13 @@
 // Home's line for the students whose own fee day is today, which leads to their payments.
 import { startPayment } from '@/components/payments/PaymentSheet.jsx';
-import { readFeesDueToday } from '@/data/students/feesDueToday.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { sumBy } from '@/lib/lists.js';
-import { useRead } from '@/state/useRead.js';
 import { AttentionRow, ListGroup, SheetFrame, openSheet } from '@/ui/index.js';
 import { StudentListItem } from './StudentListItem.jsx';
 
-export function FeesDueToday() {
+export function FeesDueToday({ students }) {
   const { t, money, who, isolate } = useLocale();
-  const { data: students } = useRead(readFeesDueToday);
-  if (!students?.length) return null;
+  if (students.length === 0) return null;
   return (
     <AttentionRow
       tone="info"

@@ -1,6 +1,12 @@
 // The student form's fields: what every admission needs first, and the rarest on a tap.
 import { useEffect, useState } from 'react';
-import { FormAmount, FormDay, FormNumber, FormText } from '@/components/common/formFields.jsx';
+import {
+  FormAmount,
+  FormDay,
+  FormNumber,
+  FormText,
+  memoFields,
+} from '@/components/common/formFields.jsx';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useAcademy } from '@/state/database.js';
 import { takeRecoveredValues } from '@/state/studentPhotos.js';
@@ -10,7 +16,7 @@ import { PhoneField } from './PhoneField.jsx';
 import { PictureField } from './PictureField.jsx';
 
 /** There is no `studentId` while a student is being admitted. */
-export function StudentFields({ form, classes, studentId }) {
+export const StudentFields = memoFields(function StudentFields({ form, classes, studentId }) {
   const { t } = useLocale();
   const admitting = !studentId;
   const [recovered] = useState(takeRecoveredValues);
@@ -65,7 +71,7 @@ export function StudentFields({ form, classes, studentId }) {
       )}
     </ScrollBody>
   );
-}
+});
 
 function RarerFields({ form, studentId }) {
   const { t } = useLocale();

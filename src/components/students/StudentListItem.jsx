@@ -1,5 +1,6 @@
 // A student's row: who they are, and where their account stands.
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '@/i18n/useLocale.js';
 import { balanceStatus } from '@/rules/fees.js';
@@ -14,6 +15,9 @@ export const STATUS_TONES = {
   overdue: 'bad',
   waived: 'info',
 };
+
+/** With both lines of details. */
+export const STUDENT_ROW_HEIGHT = 77;
 
 export function goToStudent(studentId) {
   router.push(`/student/${studentId}`);
@@ -34,7 +38,9 @@ export function StudentListItem({ student, onPress, ticked, detail, trail }) {
 }
 
 /** What tells namesakes apart. Each part is its own text, so a long one is cut at its own end. */
-function StudentDetails({ student: { rollNo, fatherName, status, feeDay, classNames = [] } }) {
+const StudentDetails = memo(function StudentDetails({
+  student: { rollNo, fatherName, status, feeDay, classNames = [] },
+}) {
   const { t, list } = useLocale();
   return (
     <>
@@ -47,7 +53,7 @@ function StudentDetails({ student: { rollNo, fatherName, status, feeDay, classNa
       />
     </>
   );
-}
+});
 
 function DetailLine({ text, uncut }) {
   const line = (part, style) => (
@@ -65,10 +71,10 @@ function DetailLine({ text, uncut }) {
   );
 }
 
-function BalanceStatus({ student }) {
+const BalanceStatus = memo(function BalanceStatus({ student }) {
   const status = student.credit > 0 ? 'advance' : balanceStatus(student);
   return <AmountAndStatus amount={student.owes || student.credit || null} status={status} />;
-}
+});
 
 /** A bold amount over its status. */
 export function AmountAndStatus({ amount, status, tone = STATUS_TONES[status] }) {

@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
+import { shallow } from 'zustand/shallow';
 import { goToPhoneField } from '@/components/messages/PhoneHint.jsx';
 import { useReminderButton } from '@/components/messages/useMessageButton.js';
 import { startPayment } from '@/components/payments/PaymentSheet.jsx';
@@ -15,20 +16,27 @@ import {
   makeStyles,
   useListProps,
 } from '@/ui/index.js';
-import { StudentListItem, goToStudent } from './StudentListItem.jsx';
+import { STUDENT_ROW_HEIGHT, StudentListItem, goToStudent } from './StudentListItem.jsx';
 
 const ACTION_WIDTH = 96;
 const REACH = 2 * ACTION_WIDTH;
 
 /** Takes VirtualList's props. */
-export function SwipeableStudents(list) {
+export function SwipeableStudents({ items, ...list }) {
   const { rtl } = useLocale();
   // Only the row being swiped has its actions drawn, which keeps the others cheap.
   const [swiped, setSwiped] = useState(null);
-  const count = list.items.length;
+  const rows = items.map((student, index) => ({
+    id: student.id,
+    student,
+    index,
+    count: items.length,
+    open: swiped === String(student.id),
+  }));
   return (
     <SwipeListView
-      {...useListProps(list)}
+      {...useListProps({ ...list, items: rows, rowHeight: STUDENT_ROW_HEIGHT })}
+      shouldItemUpdate={(before, after) => !shallow(before, after)}
       style={useStyles().list}
       // The library knows only left and right, so Urdu asks for the other side.
       leftOpenValue={REACH}
@@ -41,13 +49,11 @@ export function SwipeableStudents(list) {
       closeOnRowBeginSwipe
       swipeGestureBegan={setSwiped}
       onRowDidClose={(closed) => setSwiped((open) => (open === closed ? null : open))}
-      renderItem={({ item, index }) => (
-        <SwipeRow student={item} index={index} count={count} onPress={() => goToStudent(item.id)} />
-      )}
-      renderHiddenItem={({ item }, rows) => (
+      renderItem={({ item }) => <SwipeRow {...item} onPress={() => goToStudent(item.id)} />}
+      renderHiddenItem={({ item }, drawn) => (
         <SwipeActions
-          student={swiped === String(item.id) && item}
-          onUsed={() => rows[item.id].closeRow()}
+          student={item.open && item.student}
+          onUsed={() => drawn[item.id].closeRow()}
         />
       )}
     />

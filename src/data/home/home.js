@@ -3,8 +3,10 @@ import { monthOf } from '../../rules/days.js';
 import { readClassesOn } from '../attendance/registers.js';
 import { IS_LISTED_CLASS } from '../classes/classes.js';
 import { IS_OVERDUE } from '../fees/overdue.js';
+import { countDuePromises } from '../messages/promises.js';
 import { paymentsAndRefundsSql } from '../payments/paymentsAndRefunds.js';
 import { readMonthFigures } from '../reports/figures.js';
+import { readFeesDueToday } from '../students/feesDueToday.js';
 
 async function readTotals(db) {
   const day = await db.first(
@@ -27,6 +29,8 @@ export async function readHome(db) {
     hasStudents: Boolean(hasStudents),
     hasClasses: Boolean(hasClasses),
     classes: await readClassesOn(db, db.today, { timetabledOnly: true }),
+    feesDueToday: await readFeesDueToday(db),
+    duePromises: await countDuePromises(db),
     ...(!db.locked && (await readTotals(db))),
   };
 }
