@@ -40,7 +40,8 @@ export function OverlayHost({ children }) {
   );
 }
 
-function ChoiceDialog({ question: { title, body, content, choices, dismiss, answer } }) {
+function ChoiceDialog({ question }) {
+  const { title, body, content, choices, dismiss, dismissKind, answer } = question;
   const { t } = useLocale();
   const styles = useStyles();
   useBackKey(() => answer());
@@ -50,6 +51,7 @@ function ChoiceDialog({ question: { title, body, content, choices, dismiss, answ
         <Subheading>{title}</Subheading>
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
           contentContainerStyle={styles.body}
           tabIndex={0}
         >
@@ -61,7 +63,7 @@ function ChoiceDialog({ question: { title, body, content, choices, dismiss, answ
             <AppButton key={choice.title} onPress={() => answer(value)} {...choice} />
           ))}
           <AppButton
-            kind={choices.length ? 'quiet' : 'solid'}
+            kind={dismissKind ?? (choices.length ? 'quiet' : 'solid')}
             title={dismiss ?? t(choices.length ? 'common.cancel' : 'common.ok')}
             onPress={answer}
           />
@@ -120,7 +122,9 @@ const useStyles = makeStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  body: { gap: GAP.md },
+  // With room for a field's focus ring.
+  scroller: { marginHorizontal: -GAP.xs },
+  body: { gap: GAP.md, paddingHorizontal: GAP.xs },
 
   snackbar: {
     position: 'absolute',

@@ -27,8 +27,8 @@ export function closeAllOverlays() {
 
 /**
  * Asks in a dialog, and gives the `value` of the choice made, or undefined for none. `choices` are
- * `{ title, value, kind }`. `body` is text, `content` any element, and `dismiss` names the way out.
- * It also closes, with no choice, when the promise `closesWith` settles.
+ * `{ title, value, kind }`. `body` is text, `content` any element, and `dismiss` names the way out,
+ * a button of `dismissKind`. It also closes, with no choice, when the promise `closesWith` settles.
  */
 export function showDialog({ choices = [], closesWith, ...text }) {
   Keyboard.dismiss();

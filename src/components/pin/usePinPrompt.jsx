@@ -13,6 +13,7 @@ export function usePinPrompt() {
     showDialog({
       title: t('pin.needed'),
       dismiss: t('common.cancel'),
+      dismissKind: 'outline',
       content: <PinForm />,
       closesWith: prompt.closed,
     }).then(closePinPrompt);
