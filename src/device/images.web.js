@@ -1,11 +1,13 @@
 // A browser fetches a picture when it is shown, so those needed offline are fetched ahead. It keeps
 // each in memory for as long as an image holds it.
-import { Image } from 'react-native';
 
 const held = new Map();
 
 function hold(picture) {
-  const image = Object.assign(new Image(), { fetchPriority: 'low', src: picture.uri });
+  const image = Object.assign(document.createElement('img'), {
+    fetchPriority: 'low',
+    src: picture.uri,
+  });
   held.set(picture, image);
 }
 
