@@ -24,8 +24,8 @@ export function usePreview(job, ...args) {
   return { ...result, ready: result.current && !result.error };
 }
 
-// The last read made ahead: its `request`, the `reading`, and then its `outcome`.
-let prefetched = {};
+// Each job's last read made ahead: its `request`, the `reading`, and then its `outcome`.
+const prefetched = new Map();
 
 function requestFor(job, key) {
   const { gate, revision } = useDatabase.getState();
@@ -33,7 +33,8 @@ function requestFor(job, key) {
 }
 
 function findPrefetched(request) {
-  return shallow(prefetched.request, request) ? prefetched : {};
+  const ahead = prefetched.get(request.job);
+  return shallow(ahead?.request, request) ? ahead : {};
 }
 
 /**
@@ -43,7 +44,7 @@ function findPrefetched(request) {
 export async function prefetchRead(job, ...args) {
   const request = requestFor(job, JSON.stringify(args));
   const ahead = { request, reading: request.gate?.read(job, ...args) };
-  prefetched = ahead;
+  prefetched.set(job, ahead);
   const [{ value: data }] = await Promise.allSettled([ahead.reading]);
   if (data !== undefined) ahead.outcome = { data, key: request.key };
 }

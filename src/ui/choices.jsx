@@ -25,7 +25,7 @@ function ChoiceChip({ label, chosen, role, onPress }) {
 
 /** One of several, on a line that scrolls to the edges of the page. */
 export function ChipRow({ label, options, value, onChange }) {
-  const drawn = Math.max(FIRST_CHIPS, useDeferredValue(options.length, FIRST_CHIPS));
+  const drawn = useDeferredValue(Math.max(FIRST_CHIPS, options.length), FIRST_CHIPS);
   const styles = useStyles();
   return (
     <ScrollView

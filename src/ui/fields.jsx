@@ -49,13 +49,13 @@ export function InputBox({
 
   // Only iOS selects in time by itself. A browser does so a moment later, and Android again at the
   // next layout, by when the first key may have been typed.
-  function selectAll() {
+  function selectWholeText() {
     if (Platform.OS === 'web') field.current.select();
     if (Platform.OS === 'android') field.current.setSelection(0, (input.value ?? '').length);
   }
 
   function gainFocus() {
-    if (selectTextOnFocus) selectAll();
+    if (selectTextOnFocus) selectWholeText();
     setFocused(true);
     onFocus?.();
   }

@@ -6,7 +6,7 @@ import { useLocale } from '@/i18n/useLocale.js';
 import { BACKUP_DUE_AFTER, needsBackup } from '@/rules/backup.js';
 import { useBackupLog } from '@/state/backupLog.js';
 import { useToday } from '@/state/database.js';
-import { useRead } from '@/state/useRead.js';
+import { prefetchRead, useRead } from '@/state/useRead.js';
 import { AppIcon, AppText, AttentionRow, HStack, Surface, VStack } from '@/ui/index.js';
 import { backUpNow } from './backupActions.jsx';
 import { showPaymentsToEnter } from './paymentsToEnter.jsx';
@@ -49,6 +49,12 @@ export function LastBackupCard({ children }) {
       {children}
     </Surface>
   );
+}
+
+/** So that the line is on Home from the first, and does not push the figures down. */
+export function prefetchBackupNotice() {
+  const { fromReceiptNo = 1 } = useBackupLog.getState().lastCopy ?? {};
+  return prefetchRead(readPaymentsSinceBackup, { fromReceiptNo, most: BACKUP_DUE_AFTER.payments });
 }
 
 /** One line, about whatever is most pressing. */

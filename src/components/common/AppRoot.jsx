@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { DatabaseErrorScreen } from '@/components/backup/DatabaseErrorScreen.jsx';
+import { prefetchBackupNotice } from '@/components/backup/lastBackup.jsx';
 import { useAutomaticCopies } from '@/components/backup/useAutomaticCopies.js';
 import { unlessDamaged } from '@/data/backup/damage.js';
 import { readHome } from '@/data/home/home.js';
@@ -31,7 +32,8 @@ async function startUp() {
   await runAction(resumeRestore);
   // Damage that billing meets is repaired as soon as the app has started, and billed after that.
   await runAction(() => unlessDamaged(startDay()));
-  if (useDatabase.getState().academy) await prefetchRead(readHome);
+  if (useDatabase.getState().academy)
+    await Promise.all([prefetchRead(readHome), prefetchBackupNotice()]);
 }
 
 export function AppRoot({ children }) {
