@@ -25,9 +25,9 @@ const SHEET_ICONS = {
   payments: 'wallet-outline',
   expenses: 'receipt-outline',
   attendance: 'checkmark-done-outline',
-  marks: 'ribbon-outline',
-  exams: 'trophy-outline',
-  teachers: 'school-outline',
+  marks: 'school-outline',
+  exams: 'ribbon-outline',
+  teachers: 'easel-outline',
 };
 
 export default function ExportScreen() {

@@ -22,7 +22,7 @@ import {
 } from '@/ui/index.js';
 
 export default function SettingsScreen() {
-  const { t, joinDetails } = useLocale();
+  const { t } = useLocale();
   const academy = useAcademy();
   return (
     <PageFrame title={t('more.settings')}>
@@ -49,10 +49,7 @@ export default function SettingsScreen() {
           <ListItem
             icon="business-outline"
             title={t('academy.title')}
-            detail={joinDetails(
-              academy.name,
-              t('academy.summary', { feeDay: academy.feeDay, count: academy.graceDays }),
-            )}
+            detail={t('academy.summary', { feeDay: academy.feeDay, count: academy.graceDays })}
             onPress={() => router.push('/settings/academy')}
           />
           <AccountsRow />

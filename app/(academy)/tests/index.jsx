@@ -8,7 +8,14 @@ import { goToNewTest } from '@/components/exams/testRoutes.js';
 import { readClassesToTest } from '@/data/classes/classes.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { AppButton, FloatingAddButton, ListGroup, ListItem, PageFrame } from '@/ui/index.js';
+import {
+  AppButton,
+  FloatingAddButton,
+  ListGroup,
+  ListItem,
+  PageFrame,
+  ScrollBody,
+} from '@/ui/index.js';
 
 export default function TestsScreen() {
   const { t } = useLocale();
@@ -18,7 +25,9 @@ export default function TestsScreen() {
   if (classes?.length === 0) {
     return (
       <PageFrame title={t('more.tests')}>
-        <NoClasses />
+        <ScrollBody>
+          <NoClasses />
+        </ScrollBody>
       </PageFrame>
     );
   }

@@ -65,7 +65,10 @@ export function ClassStudentsTab({ classGroup, students, former, header, tickedI
           <VStack grow>
             <StudentListItem
               student={student}
-              detail={joinDetails(student.rollNo, student.fatherName)}
+              detail={joinDetails(
+                student.rollNo && t('student.roll', { rollNo: student.rollNo }),
+                student.fatherName,
+              )}
               onPress={() => goToStudent(student.id)}
             />
           </VStack>

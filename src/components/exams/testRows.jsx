@@ -31,7 +31,10 @@ export function TestRow({ test, withClass }) {
   return (
     <ListItem
       title={title}
-      detail={joinDetails(withClass && className, shortDay(date), t('tests.outOf', { maxMarks }))}
+      detail={joinDetails(
+        (withClass && className) || t('tests.outOf', { maxMarks }),
+        shortDay(date),
+      )}
       trail={
         <MarksTag drafted={drafted} done={entered > 0}>
           {enteredText(test, t)}
@@ -51,9 +54,9 @@ export function ExamRow({ exam, classId }) {
   const marked = tests.some(({ entered }) => entered > 0);
   return (
     <ListItem
-      icon="ribbon-outline"
       title={exam.name}
       detail={joinDetails(
+        t('exams.one'),
         t('exams.subjectCount', { count: subjectsOf(tests).length }),
         shortDay(exam.firstDate),
       )}

@@ -1,19 +1,20 @@
 // A month's Collected, less its expenses.
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '@/i18n/useLocale.js';
-import { FigureRow, Separator, Surface, VStack } from '@/ui/index.js';
+import { FigureRow, GAP, Separator, Surface, VStack } from '@/ui/index.js';
 
 export function NetSummary({ figures }) {
   const { t, money } = useLocale();
   return (
-    <Surface>
+    <Surface style={styles.card}>
       <VStack>
         <FigureRow
           label={t('figures.collected')}
           value={money(figures.collected)}
           onPress={() => router.push(`/collected?month=${figures.month}`)}
         />
-        <FigureRow label={t('expenses.less')} value={money(figures.expenses)} />
+        <FigureRow label={t('figures.expenses')} value={money(-figures.expenses)} />
       </VStack>
       <Separator />
       <FigureRow
@@ -25,3 +26,6 @@ export function NetSummary({ figures }) {
     </Surface>
   );
 }
+
+// The first row is a button, and brings its own space above.
+const styles = StyleSheet.create({ card: { paddingTop: 0, gap: GAP.md } });

@@ -45,7 +45,7 @@ export function NewStudentRow({ student, onPress }) {
   return (
     <ListItem
       title={name}
-      detail={joinDetails(roll, father, list(classes))}
+      detail={joinDetails(list(classes), father, roll && t('student.roll', { rollNo: roll }))}
       trail={trail}
       onPress={onPress}
     />

@@ -2,7 +2,16 @@
 import { StyleSheet } from 'react-native';
 import { goToClassFees } from '@/components/reports/ClassFeesRow.jsx';
 import { useLocale } from '@/i18n/useLocale.js';
-import { AppText, EmptyMessage, GAP, HStack, Touchable, VStack, VirtualList } from '@/ui/index.js';
+import {
+  AppText,
+  EmptyMessage,
+  GAP,
+  HStack,
+  ListItem,
+  Touchable,
+  VStack,
+  VirtualList,
+} from '@/ui/index.js';
 
 export function EarningsTab({ teacher, header }) {
   const { t } = useLocale();
@@ -25,7 +34,20 @@ export function EarningsTab({ teacher, header }) {
 
 function MonthEarnings({ month, salary, shares, earned }) {
   const locale = useLocale();
-  const { t, money } = locale;
+  const { t, money, joinDetails } = locale;
+  const working = ({ percent, feesPaid }) =>
+    t('teachers.percentOfPaid', { percent: locale.percent(percent), amount: money(feesPaid) });
+  if (shares.length + (salary > 0 ? 1 : 0) === 1) {
+    const [share] = shares;
+    return (
+      <ListItem
+        title={locale.month(month)}
+        detail={share ? joinDetails(share.className, working(share)) : t('expenses.kinds.salary')}
+        trail={<AppText kind="strong">{money(earned)}</AppText>}
+        onPress={share && (() => goToClassFees(share.classId, month))}
+      />
+    );
+  }
   return (
     <VStack gap="xs" style={styles.month}>
       <HStack>
@@ -37,14 +59,7 @@ function MonthEarnings({ month, salary, shares, earned }) {
       {salary > 0 && <EarningLine title={t('expenses.kinds.salary')} amount={salary} />}
       {shares.map((share) => (
         <Touchable key={share.classId} onPress={() => goToClassFees(share.classId, month)}>
-          <EarningLine
-            title={share.className}
-            detail={t('teachers.percentOfPaid', {
-              percent: locale.percent(share.percent),
-              amount: money(share.feesPaid),
-            })}
-            amount={share.earned}
-          />
+          <EarningLine title={share.className} detail={working(share)} amount={share.earned} />
         </Touchable>
       ))}
     </VStack>

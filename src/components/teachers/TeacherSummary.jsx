@@ -1,4 +1,5 @@
 // The top of a teacher's page: their terms, and what they earned less what was paid out.
+import { StyleSheet } from 'react-native';
 import { TextButton } from '@/components/common/TextButton.jsx';
 import { usePdfButton } from '@/components/common/usePdfButton.js';
 import { readTeacherStatement } from '@/data/teachers/accounts.js';
@@ -6,7 +7,7 @@ import { describeRemaining, describeTermsAhead } from '@/i18n/teacherText.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { teacherStatementPdf } from '@/pdf/teacherStatement.js';
 import { useToday } from '@/state/database.js';
-import { AppText, FigureRow, Separator, Surface, VStack } from '@/ui/index.js';
+import { AppText, FigureRow, GAP, Separator, Surface, VStack } from '@/ui/index.js';
 
 const STATEMENT_PDF = { read: readTeacherStatement, render: teacherStatementPdf };
 
@@ -15,7 +16,7 @@ export function TeacherSummary({ teacher }) {
   const { t, money } = locale;
   const { earned, paid, remaining } = teacher;
   return (
-    <Surface>
+    <Surface style={styles.card}>
       <VStack>
         {describeTermsAhead(teacher, useToday(), locale).map((line, index) => (
           <AppText key={line} kind={index ? 'secondary' : 'body'}>
@@ -36,3 +37,5 @@ export function TeacherSummary({ teacher }) {
     </Surface>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingBottom: GAP.xs } });

@@ -8,7 +8,7 @@ export default {
     addFirst: 'Add your first class',
     edit: 'Edit class',
     none: 'No classes yet',
-    noneHint: 'A class sets the days, the time and the monthly fee.',
+    noneHint: 'A class sets the days, time and fee.',
     noneForTutor: 'You need one only to teach a group together.',
     name: 'Class name',
     fee: 'Monthly fee',
