@@ -1,4 +1,5 @@
 // A believable academy of any size, the same for the same seed, made by the app's own operations.
+import { markHoliday } from '../../src/data/attendance/holidays.js';
 import { saveRegister } from '../../src/data/attendance/registers.js';
 import { createClassGroup } from '../../src/data/classes/classes.js';
 import { createTest, saveTestMarks } from '../../src/data/exams/tests.js';
@@ -19,11 +20,24 @@ import { WAS_ABSENT } from '../../src/rules/marks.js';
 import { MINOR } from '../../src/rules/money.js';
 import { createSampleExams, saveSampleLetterhead } from './exams.js';
 import { fillSampleMessages } from './messages.js';
-import { ACADEMY, BOYS, CHAPTER, COURSES, FATHERS, GIRLS, NOTES, SURNAMES } from './names.js';
+import {
+  ACADEMY,
+  BOYS,
+  CARETAKER,
+  CHAPTER,
+  COURSES,
+  FATHERS,
+  GIRLS,
+  NOTES,
+  SURNAMES,
+} from './names.js';
 import { seededRandom } from './random.js';
 import { createSampleTeachers, paySampleTeachers } from './teachers.js';
 
 const CLASS_SIZE = 28;
+// One for each of COURSES.
+const COURSE_FEES = [2000, 2500, 3000, 1500, 1500, 3000, 3000];
+const PUBLIC_HOLIDAYS = ['02-05', '03-23', '05-01', '08-14', '11-09', '12-25'];
 const METHODS = ['cash', 'cash', 'cash', 'cash', 'wallet_a', 'wallet_b', 'bank'];
 
 /** Fills an empty database with `students` active students and `months` of history up to today. */
@@ -43,6 +57,7 @@ export const fillSampleAcademy = defineWrite(
     await createSampleTeachers(term);
     term.students = await createSampleStudents(term, students + Math.round(students / 25));
 
+    const leavingDay = [first, shiftDay(db.today, -6)].sort().at(-1);
     for (; gate.today <= db.today; gate.today = shiftDay(gate.today, 1)) {
       const day = Number(gate.today.slice(8));
       await catchUpBilling(gate);
@@ -50,21 +65,18 @@ export const fillSampleAcademy = defineWrite(
       if (day === 3) await paySampleTeachers(term);
       for (const student of term.payingOn.get(day) ?? []) await collectFrom(term, student);
       await takeRegisters(term);
+      if (gate.today === leavingDay) await loseStudents(term);
       if (day === 24) await createSampleTests(term);
     }
     gate.today = db.today;
     await createSampleExams(term);
     await saveSampleLetterhead(gate, language);
-    await markLeft(
-      gate,
-      term.students.slice(students).map(({ id }) => id),
-      { waiveLastMonth: true },
-    );
+
     await fillSampleMessages(gate);
   },
 );
 
-async function createSampleClasses({ gate, random, language, size }) {
+async function createSampleClasses({ gate, language, size }) {
   const classes = [];
   for (let index = 0; index < Math.max(2, Math.round(size / CLASS_SIZE)); index += 1) {
     const batch = Math.floor(index / COURSES.length);
@@ -74,7 +86,7 @@ async function createSampleClasses({ gate, random, language, size }) {
       days: DEFAULT_TIMETABLE.days,
       startTime: `${hour}:00`,
       endTime: `${hour + 1}:00`,
-      monthlyFee: random.pick([1500, 2000, 2500, 3000]),
+      monthlyFee: COURSE_FEES[index % COURSES.length],
     };
     classes.push({ ...classGroup, id: await createClassGroup(gate, classGroup), tests: 0 });
   }
@@ -106,6 +118,7 @@ async function createSampleStudents({ gate, random, language, classes }, count) 
       ],
       discountType,
       discountValue,
+      agreedFee: !discountType && index % 20 === 7 ? 1800 : undefined,
       joinDate: gate.today,
       ability: 22 + random.upTo(20),
     };
@@ -129,12 +142,31 @@ async function startMonth(term) {
     salary: 100,
     bills: 90 + random.upTo(90),
   })) {
-    await saveExpense(gate, { category, amount: each * size });
+    const note = category === 'salary' ? CARETAKER[term.language] : undefined;
+    await saveExpense(gate, { category, amount: each * size, note });
   }
   if (gate.today.slice(5, 7) === '11') {
     const ids = term.classes[0].students.map(({ id }) => id);
     await createCharge(gate, ids, { name: NOTES[term.language], amount: 400 });
   }
+}
+
+/** Those admitted beyond the academy's size leave. */
+async function loseStudents({ gate, students, size }) {
+  const leavers = students.slice(size);
+  await markLeft(
+    gate,
+    leavers.map(({ id }) => id),
+    { waiveLastMonth: true },
+  );
+  for (const student of leavers) student.left = true;
+}
+
+/** `valueOf` each of these students who has not left, by id. */
+function sheetOf(students, valueOf) {
+  return Object.fromEntries(
+    students.filter(({ left }) => !left).map((student) => [student.id, valueOf(student)]),
+  );
 }
 
 async function collectFrom({ gate, random }, student) {
@@ -150,17 +182,20 @@ async function collectFrom({ gate, random }, student) {
 }
 
 async function takeRegisters({ gate, random, classes, lastDay }) {
+  if (gate.today < lastDay && PUBLIC_HOLIDAYS.includes(gate.today.slice(5))) {
+    await markHoliday(gate, { first: gate.today, last: null, classIds: [] });
+    return;
+  }
+  // One student has stopped coming in the last week.
+  const missing = gate.today > shiftDay(lastDay, -6) && classes[0].students[2];
   const held = classes.filter(({ days }) => days.includes(weekdayOf(gate.today)));
-  const markOne = () =>
-    random.happens(0.88) ? 'present' : random.pick(['absent', 'absent', 'leave']);
+  function markOf(student) {
+    if (student === missing) return 'absent';
+    return random.happens(0.88) ? 'present' : random.pick(['absent', 'absent', 'leave']);
+  }
   // On the last day only the first class has met so far.
   for (const { id, students } of gate.today === lastDay ? held.slice(0, 1) : held) {
-    await saveRegister(
-      gate,
-      id,
-      gate.today,
-      Object.fromEntries(students.map((student) => [student.id, markOne()])),
-    );
+    await saveRegister(gate, id, gate.today, sheetOf(students, markOf));
   }
 }
 
@@ -176,10 +211,6 @@ async function createSampleTests({ gate, random, classes, language }) {
       date: gate.today,
       maxMarks: 50,
     });
-    await saveTestMarks(
-      gate,
-      testId,
-      Object.fromEntries(classGroup.students.map((student) => [student.id, scoreOf(student)])),
-    );
+    await saveTestMarks(gate, testId, sheetOf(classGroup.students, scoreOf));
   }
 }

@@ -25,7 +25,7 @@ export const COURSES = pairs(
   'Class 9, Class 10, FSc Physics, Spoken English, Class 8, FSc Chemistry, FSc Maths',
   'جماعت نہم، جماعت دہم، ایف ایس سی فزکس، انگریزی بول چال، جماعت ہشتم، ایف ایس سی کیمسٹری، ایف ایس سی ریاضی',
 );
-export const [ACADEMY, CHAPTER, NOTES] = pairs(
-  'Roshni Science Academy, Chapter, Notes',
-  'روشنی سائنس اکیڈمی، باب، نوٹس',
+export const [ACADEMY, CHAPTER, NOTES, CARETAKER] = pairs(
+  'Roshni Science Academy, Chapter, Notes, Caretaker',
+  'روشنی سائنس اکیڈمی، باب، نوٹس، چوکیدار',
 );
