@@ -24,7 +24,7 @@ export function setDay(page, day) {
   return page.clock.setSystemTime(new Date(`${day}T15:00:00+05:00`));
 }
 
-/** `database` is a gate to start from. It also takes `language`, `theme` and `pro`. */
+/** `database` is a gate to start from, or a SQLite file's bytes. It also takes `language`, `theme` and `pro`. */
 export async function openApp(
   page,
   { database, today = database?.today ?? TODAY, path = '/', ...profile } = {},
@@ -32,7 +32,7 @@ export async function openApp(
   const databaseUrl = database && '/prepared.db';
   if (database)
     await page.route(`**${databaseUrl}`, (route) =>
-      route.fulfill({ body: database.connection.database.serialize() }),
+      route.fulfill({ body: database.connection?.database.serialize() ?? database }),
     );
   await prepareProfile(page, { databaseUrl, ...profile });
   await setDay(page, today);
