@@ -1,9 +1,13 @@
 // The dues list: everyone who owes, in one class or all, to read here or share as a PDF.
 import { useState } from 'react';
 import { ClassChips } from '@/components/classes/ClassChips.jsx';
+import { PdfButton } from '@/components/common/PdfButton.jsx';
 import { ReadList } from '@/components/common/ReadResult.jsx';
-import { usePdfButton } from '@/components/common/usePdfButton.js';
-import { StudentListItem, goToStudent } from '@/components/students/StudentListItem.jsx';
+import {
+  STUDENT_ROW_HEIGHT,
+  StudentListItem,
+  goToStudent,
+} from '@/components/students/StudentListItem.jsx';
 import { readClasses } from '@/data/classes/classes.js';
 import { readDuesList } from '@/data/reports/duesList.js';
 import { useLocale } from '@/i18n/useLocale.js';
@@ -20,11 +24,13 @@ import {
   goBack,
 } from '@/ui/index.js';
 
+const DUES_LIST_PDF = { read: readDuesList, render: duesListPdf };
+
 export default function DuesListScreen() {
   const { t } = useLocale();
   const [classId, setClassId] = useState();
   const result = usePagedRead(readDuesList, { classId });
-  const share = usePdfButton({ read: readDuesList, render: duesListPdf }, { classId });
+
   const count = result.data?.count ?? 0;
   const nextStep = classId
     ? { title: t('classes.all'), onPress: setClassId }
@@ -33,12 +39,11 @@ export default function DuesListScreen() {
     <PageFrame
       title={t('more.duesList')}
       detail={count > 0 && t('students.count', { count })}
-      pinned={
-        <ClassChips classes={useRead(readClasses).data} value={classId} onChange={setClassId} />
-      }
-      footer={count > 0 && <AppButton {...share} title={t('pdf.share')} />}
+      pinned={<ClassFilter value={classId} onChange={setClassId} />}
+      footer={count > 0 && <PdfButton pdf={DUES_LIST_PDF} which={{ classId }} />}
     >
       <ReadList
+        rowHeight={STUDENT_ROW_HEIGHT}
         result={result}
         itemsOf={({ students }) => students}
         header={count > 0 && <DuesTotals {...result.data} />}
@@ -53,6 +58,11 @@ export default function DuesListScreen() {
       />
     </PageFrame>
   );
+}
+
+// Apart from the screen, so that reading the classes does not redraw the list.
+function ClassFilter(chips) {
+  return <ClassChips classes={useRead(readClasses).data} {...chips} />;
 }
 
 function DuesTotals({ owe, overdue, className }) {

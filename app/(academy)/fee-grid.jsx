@@ -1,8 +1,8 @@
 // A class's fee sheet for twelve months.
 import { useLocalSearchParams } from 'expo-router';
 import { FeeGrid } from '@/components/classes/FeeGrid.jsx';
+import { PdfButton } from '@/components/common/PdfButton.jsx';
 import { ReadResult } from '@/components/common/ReadResult.jsx';
-import { usePdfButton } from '@/components/common/usePdfButton.js';
 import { useRouteMonth } from '@/components/common/useRouteMonth.js';
 import { readFeeGrid } from '@/data/classes/feeGrid.js';
 import { useLocale } from '@/i18n/useLocale.js';
@@ -10,14 +10,7 @@ import { feeGridPdf } from '@/pdf/feeGrid.js';
 import { monthOf, shiftMonth } from '@/rules/days.js';
 import { useToday } from '@/state/database.js';
 import { useRead } from '@/state/useRead.js';
-import {
-  AppButton,
-  AppText,
-  ArrowStepper,
-  EmptyMessage,
-  GridControls,
-  PageFrame,
-} from '@/ui/index.js';
+import { AppText, ArrowStepper, EmptyMessage, GridControls, PageFrame } from '@/ui/index.js';
 
 const FEE_GRID_PDF = { read: readFeeGrid, render: feeGridPdf };
 
@@ -26,13 +19,13 @@ export default function FeeGridScreen() {
   const classId = Number(useLocalSearchParams().classId);
   const [lastMonth, setLastMonth] = useRouteMonth();
   const result = useRead(readFeeGrid, { classId, lastMonth });
-  const share = usePdfButton(FEE_GRID_PDF, { classId, lastMonth });
+
   const billed = result.data?.students.some(({ fees }) => fees.some(Boolean));
   return (
     <PageFrame
       title={t('grids.fees')}
       detail={result.data?.classGroup.name}
-      footer={billed && <AppButton title={t('pdf.share')} {...share} />}
+      footer={billed && <PdfButton pdf={FEE_GRID_PDF} which={{ classId, lastMonth }} />}
     >
       <GridControls>
         <YearStepper value={lastMonth} onChange={setLastMonth} />

@@ -7,7 +7,7 @@ import { ExamMarksTab } from '@/components/exams/ExamMarksTab.jsx';
 import { ExamResultsGrid } from '@/components/exams/ExamResultsGrid.jsx';
 import { ResultsFooter } from '@/components/exams/ResultsFooter.jsx';
 import { confirmUnmarked } from '@/components/exams/examQuestions.jsx';
-import { RESULT_SHEET_PDF, useExamCardsButton } from '@/components/exams/resultPdfs.js';
+import { EXAM_CARDS_PDF, RESULT_SHEET_PDF } from '@/components/exams/resultPdfs.js';
 import { goToMarks } from '@/components/exams/testRoutes.js';
 import { readExamResults } from '@/data/exams/examResults.js';
 import { readExam } from '@/data/exams/exams.js';
@@ -36,7 +36,7 @@ function ExamPage({ exam, openedOn }) {
   const [next] = testsToMark(testsOfClass(exam, which.classId));
   const tab = chosenTab ?? (next ? 'marks' : 'results');
   const results = useRead(readExamResults, which);
-  const cards = useExamCardsButton(which);
+  const before = () => confirmUnmarked(which);
   const [from, to] = [exam.firstDate, exam.date].map(shortDay);
 
   function chooseClass(classId) {
@@ -51,13 +51,13 @@ function ExamPage({ exam, openedOn }) {
   ) : (
     students.length > 0 && (
       <ResultsFooter
-        cards={cards}
+        cards={{ pdf: EXAM_CARDS_PDF, which, before }}
         about={[exam.name, classGroup?.name]}
         pdf={RESULT_SHEET_PDF}
         which={which}
         topic={{ kind: 'result', examId: exam.id }}
         studentIds={students.map(({ id }) => id)}
-        before={() => confirmUnmarked(which)}
+        before={before}
       />
     )
   );

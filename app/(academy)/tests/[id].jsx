@@ -2,7 +2,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { NoClassStudents } from '@/components/classes/ClassStudentRow.jsx';
 import { ReadPage } from '@/components/common/ReadResult.jsx';
-import { usePdfButton } from '@/components/common/usePdfButton.js';
 import { RankingRow } from '@/components/exams/RankingRow.jsx';
 import { ResultsFooter } from '@/components/exams/ResultsFooter.jsx';
 import { RANKING_PDF, TEST_CARDS_PDF } from '@/components/exams/resultPdfs.js';
@@ -45,7 +44,7 @@ function RankingList({ test, students, average }) {
   const marked = students.filter(({ absent }) => absent !== null);
   const studentIds = marked.map(({ id }) => id);
   const unreachable = marked.filter((student) => !messagePhone(student));
-  const cards = usePdfButton(TEST_CARDS_PDF, { testId: test.id, studentIds });
+  const cards = { pdf: TEST_CARDS_PDF, which: { testId: test.id, studentIds } };
   return (
     <PageFrame
       {...testHeading(test, locale)}

@@ -1,4 +1,5 @@
 // An exam's result sheet on screen. A name opens that student's result.
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOpenedIds } from '@/components/messages/MessageButton.jsx';
 import { scoreText, subjectScoreText } from '@/i18n/resultText.js';
@@ -12,11 +13,16 @@ function widthFor(texts) {
   return Math.min(140, 14 + 7.5 * Math.max(7, ...texts.map(({ length }) => length)));
 }
 
-export function ExamResultsGrid({ exam, classes, subjects, students }) {
+export function ExamResultsGrid(sheet) {
+  const openedIds = useOpenedIds({ kind: 'result', examId: sheet.exam.id }, sheet.students);
+  return <ResultsTable {...sheet} openedIds={openedIds} />;
+}
+
+const ResultsTable = memo(function ResultsTable({ exam, classes, subjects, students, openedIds }) {
   const locale = useLocale();
   const { t, joinDetails, percent } = locale;
   const several = classes.length > 1;
-  const openedIds = useOpenedIds({ kind: 'result', examId: exam.id }, students);
+
   if (students.length === 0)
     return (
       <EmptyMessage
@@ -85,6 +91,6 @@ export function ExamResultsGrid({ exam, classes, subjects, students }) {
       />
     </VStack>
   );
-}
+});
 
 const styles = StyleSheet.create({ grid: { marginTop: GAP.sm } });

@@ -1,4 +1,5 @@
 // A student's line in a ranking, with icons that send their result and share their card.
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { usePdfButton } from '@/components/common/usePdfButton.js';
 import { useMessageButton } from '@/components/messages/useMessageButton.js';
@@ -18,7 +19,7 @@ import {
 import { TEST_CARDS_PDF } from './resultPdfs.js';
 import { RankBadge, ScoreTrail } from './scores.jsx';
 
-export function RankingRow({ student, test, opened }) {
+export const RankingRow = memo(function RankingRow({ student, test, opened }) {
   const { t, joinDetails } = useLocale();
   const narrow = useIsNarrow();
   const detail = joinDetails(
@@ -48,7 +49,7 @@ export function RankingRow({ student, test, opened }) {
       )}
     </HStack>
   );
-}
+});
 
 function ResultActions({ student, testId, opened }) {
   const { t } = useLocale();

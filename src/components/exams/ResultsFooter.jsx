@@ -1,4 +1,5 @@
 // The ways to share a ranking or an exam's results: one sheet, a message to each parent, or cards.
+import { PdfButton } from '@/components/common/PdfButton.jsx';
 import { useAction } from '@/components/common/actions.js';
 import { usePdfButton } from '@/components/common/usePdfButton.js';
 import { startRound } from '@/components/messages/RoundButton.jsx';
@@ -6,14 +7,14 @@ import { useLocale } from '@/i18n/useLocale.js';
 import { AppButton, FieldFrame, HStack, SheetFrame, closeSheet, openSheet } from '@/ui/index.js';
 
 /**
- * `cards` are the props of the cards' button. `pdf` and `which` name the sheet, `topic` and
+ * `cards` are the props of the cards' PdfButton. `pdf` and `which` name the sheet, `topic` and
  * `studentIds` the messages, and `before` may stop either.
  */
-export function ResultsFooter({ cards: { onPress, busy }, ...sharing }) {
+export function ResultsFooter({ cards, ...sharing }) {
   const { t } = useLocale();
   return (
     <HStack even>
-      <AppButton kind="outline" title={t('resultCards.wholeClass')} busy={busy} onPress={onPress} />
+      <PdfButton kind="outline" icon={null} title={t('resultCards.wholeClass')} {...cards} />
       <AppButton title={t('exams.share')} onPress={() => openSheet(ShareResultsSheet, sharing)} />
     </HStack>
   );

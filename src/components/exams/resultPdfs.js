@@ -15,7 +15,7 @@ const CARDS = { proFeature: 'resultCards', photosOf: cardPhotos };
 export const RANKING_PDF = { read: readRanking, render: rankingPdf };
 export const TEST_CARDS_PDF = { ...CARDS, read: readResultCards, render: resultCardsPdf };
 export const RESULT_SHEET_PDF = { read: readExamResults, render: resultSheetPdf };
-const EXAM_CARDS_PDF = { ...CARDS, read: readExamCards, render: examCardsPdf };
+export const EXAM_CARDS_PDF = { ...CARDS, read: readExamCards, render: examCardsPdf };
 
 /** `which` has the `examId`, and may narrow it by `classId` and `studentId`. */
 export function useExamCardsButton(which) {

@@ -1,5 +1,6 @@
 // The rows of a test and of an exam, each with how far its marks have come.
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useLocale } from '@/i18n/useLocale.js';
 import { subjectsOf, testsOfClass, testsToMark } from '@/rules/exams.js';
 import { useDrafts } from '@/state/drafts.js';
@@ -24,7 +25,7 @@ function enteredText({ entered, students }, t) {
     : t('tests.entered', { students: entered });
 }
 
-export function TestRow({ test, withClass }) {
+export const TestRow = memo(function TestRow({ test, withClass }) {
   const { t, shortDay, joinDetails } = useLocale();
   const { id, title, className, date, maxMarks, entered } = test;
   const drafted = useMarksDrafted([test]);
@@ -43,10 +44,10 @@ export function TestRow({ test, withClass }) {
       onPress={() => (entered && !drafted ? router.push(`/tests/${id}`) : goToMarks(id))}
     />
   );
-}
+});
 
 /** With a `classId` it tells of that class, and opens on it. */
-export function ExamRow({ exam, classId }) {
+export const ExamRow = memo(function ExamRow({ exam, classId }) {
   const { t, shortDay, joinDetails } = useLocale();
   const tests = testsOfClass(exam, classId);
   const { length: waiting } = testsToMark(tests);
@@ -70,4 +71,4 @@ export function ExamRow({ exam, classId }) {
       onPress={() => router.push({ pathname: '/exams/[id]', params: { id: exam.id, classId } })}
     />
   );
-}
+});

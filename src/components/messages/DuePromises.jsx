@@ -1,13 +1,12 @@
 // Home's line for the promises that fall today or have been missed. With none it draws nothing.
 import { router } from 'expo-router';
-import { countDuePromises } from '@/data/messages/promises.js';
+import { memo } from 'react';
 import { useLocale } from '@/i18n/useLocale.js';
-import { useRead } from '@/state/useRead.js';
 import { AttentionRow } from '@/ui/index.js';
 
-export function DuePromises() {
+export const DuePromises = memo(function DuePromises({ today, missed }) {
   const { t, joinDetails } = useLocale();
-  const { today = 0, missed = 0 } = useRead(countDuePromises).data ?? {};
+
   if (today + missed === 0) return null;
   const counts = joinDetails(
     today > 0 && t('promises.countToday', { students: today }),
@@ -21,4 +20,4 @@ export function DuePromises() {
       onPress={() => router.push('/promises')}
     />
   );
-}
+});

@@ -5,9 +5,12 @@ import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
 import { useMessageButton } from './useMessageButton.js';
 
+const NO_IDS = [];
+
 /** The ids of those `students` for whom the message on this `topic` has been opened. */
 export function useOpenedIds(topic, students) {
-  return useRead(readOpenedIds, { ...topic, studentIds: students.map(({ id }) => id) }).data ?? [];
+  const { data } = useRead(readOpenedIds, { ...topic, studentIds: students.map(({ id }) => id) });
+  return data?.length ? data : NO_IDS;
 }
 
 export function MessageButton({ title, topic, student, opened }) {

@@ -1,21 +1,14 @@
 // A month's report: the academy's money, then a line for each class.
 import { useState } from 'react';
 import { MonthStepper } from '@/components/common/MonthStepper.jsx';
+import { PdfButton } from '@/components/common/PdfButton.jsx';
 import { ReadResult } from '@/components/common/ReadResult.jsx';
-import { usePdfButton } from '@/components/common/usePdfButton.js';
 import { useRouteMonth } from '@/components/common/useRouteMonth.js';
 import { readMonthReport } from '@/data/reports/monthReport.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { monthReportPdf } from '@/pdf/monthReport.js';
 import { useRead } from '@/state/useRead.js';
-import {
-  AppButton,
-  ListGroup,
-  PageFrame,
-  Subheading,
-  UnderlinedTabs,
-  VirtualList,
-} from '@/ui/index.js';
+import { ListGroup, PageFrame, Subheading, UnderlinedTabs, VirtualList } from '@/ui/index.js';
 import { ClassAttendanceRow } from './ClassAttendanceRow.jsx';
 import { ClassFeesRow, goToClassFees } from './ClassFeesRow.jsx';
 import { MoneySummary } from './MoneySummary.jsx';
@@ -38,7 +31,7 @@ export function MonthReport() {
     <PageFrame
       title={t('more.reports')}
       pinned={<MonthStepper value={month} onChange={setMonth} />}
-      footer={<AppButton {...usePdfButton(REPORT_PDF, month)} title={t('pdf.share')} />}
+      footer={<PdfButton pdf={REPORT_PDF} which={month} />}
     >
       <ReadResult result={useRead(readMonthReport, month)}>
         {(report) => <ReportBody report={report} onMonth={setMonth} />}
