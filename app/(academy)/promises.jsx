@@ -1,4 +1,5 @@
 // Promises to pay: today's, the missed and the coming, each with a reminder and a payment at hand.
+import { StyleSheet } from 'react-native';
 import { ReadList } from '@/components/common/ReadResult.jsx';
 import { TextButton } from '@/components/common/TextButton.jsx';
 import { OwingRow } from '@/components/messages/OwingRow.jsx';
@@ -9,7 +10,7 @@ import { goToStudent } from '@/components/students/StudentListItem.jsx';
 import { readPromises } from '@/data/messages/promises.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { useRead } from '@/state/useRead.js';
-import { AppButton, EmptyMessage, HStack, PageFrame, goBack } from '@/ui/index.js';
+import { AppButton, EmptyMessage, GAP, HStack, PageFrame, goBack } from '@/ui/index.js';
 
 export default function PromisesScreen() {
   const { t } = useLocale();
@@ -37,7 +38,7 @@ function PromiseRow({ student }) {
   return (
     <>
       <OwingRow student={student} onPress={() => goToStudent(student.id)} />
-      <HStack even gap="none">
+      <HStack wrap spread gap="none" style={styles.actions}>
         <TextButton
           {...useReminderButton([student])}
           title={t('messages.remind')}
@@ -54,3 +55,5 @@ function PromiseRow({ student }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ actions: { paddingHorizontal: GAP.sm } });

@@ -152,7 +152,7 @@ test('each figure in Reports opens the list behind it', async ({ page, outbox })
     await expect(control(page, row).first()).toBeVisible();
     await tap(page, 'Back');
   }
-  await tap(page, /^February 2027, Collected/);
+  await tap(page, /^Feb 2027, Collected/);
   await expectFigure(page, 'Outstanding Rs 1,500');
   await tap(page, 'Share PDF');
   expect((await outbox.nextPdf()).text).toMatch(

@@ -1,5 +1,7 @@
 // The student's ledger, newest month first.
+import { StyleSheet } from 'react-native';
 import { ReadList } from '@/components/common/ReadResult.jsx';
+import { TextButton } from '@/components/common/TextButton.jsx';
 import { AmountAndStatus } from '@/components/students/StudentListItem.jsx';
 import { readLedger } from '@/data/fees/ledger.js';
 import { useLocale } from '@/i18n/useLocale.js';
@@ -7,7 +9,7 @@ import { groupBy } from '@/lib/lists.js';
 import { monthOf, shiftMonth } from '@/rules/days.js';
 import { useToday } from '@/state/database.js';
 import { useRead } from '@/state/useRead.js';
-import { AppButton, EmptyMessage, HStack, ListItem, openSheet } from '@/ui/index.js';
+import { EmptyMessage, GAP, HStack, ListItem, openSheet } from '@/ui/index.js';
 import { AddChargeSheet } from './AddChargeSheet.jsx';
 import { DueSheet, formatPartialWaiver } from './DueSheet.jsx';
 import { PastDueSheet } from './PastDueSheet.jsx';
@@ -37,10 +39,10 @@ export function StudentFeesTab({ student, header }) {
       header={
         <>
           {header}
-          <HStack even>
-            <AppButton kind="outline" title={t('fees.addPastDue')} onPress={createPastDue} />
-            <AppButton
-              kind="outline"
+          <HStack wrap spread gap="none" style={styles.adding}>
+            <TextButton icon="add" title={t('fees.addPastDue')} onPress={createPastDue} />
+            <TextButton
+              icon="add"
               title={t('charge.add')}
               onPress={() => openSheet(AddChargeSheet, { students: [student] })}
             />
@@ -83,3 +85,5 @@ function DueRow({ due }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ adding: { marginVertical: -GAP.sm } });

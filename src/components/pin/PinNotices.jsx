@@ -22,6 +22,15 @@ export function useLockActions() {
     : [];
 }
 
+// Backing out leaves nothing undone, so it needs no message.
+async function offerUnlock() {
+  try {
+    await requireUnlock();
+  } catch (error) {
+    if (error.code !== 'pinNeeded') throw error;
+  }
+}
+
 /** Stands in place of the academy's totals while they are locked. */
 export function LockedTotals() {
   return (
@@ -29,20 +38,20 @@ export function LockedTotals() {
       <ListItem
         icon="lock-closed-outline"
         title={useLocale().t('pin.showTotals')}
-        onPress={() => runAction(requireUnlock)}
+        onPress={() => runAction(offerUnlock)}
       />
     </ListGroup>
   );
 }
 
 export function PinResetNotice() {
-  const { t, date } = useLocale();
+  const { t, dayAndMonth } = useLocale();
   const requestedAt = usePin((state) => state.stored.resetRequestedAt);
   const [cancel] = useAction(async () => {
     await cancelPinReset();
     showSnackbar(t('pin.resetCancelled'));
   });
   if (!requestedAt) return null;
-  const text = `${t('pin.willClear', { date: date(dayOf(pinResetTime(requestedAt))) })} ${t('pin.tapToStop')}`;
+  const text = t('pin.stopClearing', { date: dayAndMonth(dayOf(pinResetTime(requestedAt))) });
   return <AttentionRow tone="bad" icon="key-outline" text={text} onPress={cancel} />;
 }

@@ -75,7 +75,7 @@ function NewPinSheet() {
     >
       {(form) => (
         <>
-          <AppText>{t('pin.explained', { minutes: LOCK_AFTER_MINUTES })}</AppText>
+          <AppText>{t('pin.explained')}</AppText>
           <HStack even>
             <FormNumber
               secureTextEntry
@@ -85,6 +85,7 @@ function NewPinSheet() {
             />
             <FormNumber secureTextEntry form={form} name="again" label={t('pin.again')} />
           </HStack>
+          <AppText kind="secondary">{t('pin.locks', { minutes: LOCK_AFTER_MINUTES })}</AppText>
         </>
       )}
     </FormSheet>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@/i18n/useLocale.js';
 import { ActiveContext } from '@/lib/activeContext.js';
 import { useLocked } from '@/state/pin.js';
-import { PageFrame, ScrollBody, closeAllOverlays } from '@/ui/index.js';
+import { EmptyMessage, PageFrame, ScrollBody, closeAllOverlays } from '@/ui/index.js';
 import { PinForm } from './PinForm.jsx';
 import { DESK_ROUTES } from './routeAccess.js';
 
@@ -38,7 +38,10 @@ function LockedPage({ wasOpen }) {
   }, [focused, wasOpen]);
   return (
     <PageFrame title={t('pin.needed')}>
-      <ScrollBody>{focused && <PinForm />}</ScrollBody>
+      <ScrollBody>
+        <EmptyMessage icon="lock-closed-outline" title={t('pin.ownerOnly')} />
+        {focused && <PinForm />}
+      </ScrollBody>
     </PageFrame>
   );
 }

@@ -41,10 +41,10 @@ function MonthBars({ month, bars, chosen, onPress }) {
   const amounts = bars.map(
     ({ series, amount }) => `${locale.t(`figures.${series}`)} ${locale.money(amount)}`,
   );
-  const name = locale.monthName(month);
+  const name = locale.rtl ? locale.monthName(month) : locale.monthName(month).slice(0, 3);
   return (
     <Touchable
-      label={locale.list([locale.month(month), ...amounts])}
+      label={locale.list([`${name} ${month.slice(0, 4)}`, ...amounts])}
       onPress={onPress}
       style={styles.month}
     >
@@ -55,7 +55,7 @@ function MonthBars({ month, bars, chosen, onPress }) {
         })}
       </View>
       <AppText kind="label" tone={chosen ? 'text' : 'secondary'} centered lines={1}>
-        {locale.rtl ? name : name.slice(0, 3)}
+        {name}
       </AppText>
     </Touchable>
   );

@@ -38,7 +38,7 @@ export default {
       students: 'Students',
       classes: 'Classes',
       payments: 'Payments',
-      registers: 'Registers',
+      registers: 'Lessons',
       tests: 'Tests',
       expenses: 'Expenses',
     },
@@ -63,7 +63,7 @@ export default {
       'Attendance and anything else entered after this will be missing. The damaged file is kept.',
     missingPhotos_one: '{{count}} of its photos is missing.',
     missingPhotos_other: '{{count}} of its photos are missing.',
-    lastReceiptHint: 'A slip can be put right in Settings.',
+    lastReceiptHint: 'A mistake can be corrected in Settings.',
     copy: 'In the copy',
   },
   daily: {
@@ -79,7 +79,7 @@ export default {
   },
   copies: {
     title: 'Copies on this phone',
-    hint: 'A copy is kept for each day on which something changed: the last 7, then fewer, within {{most}} MB. You can go back to any of them. They are lost with the phone.',
+    hint: 'One is kept each day, within {{most}} MB, so that you can go back. They are lost with the phone.',
     before: {
       restore: 'Before a restore',
       import: 'Before an import',
@@ -92,8 +92,8 @@ export default {
     counts: {
       students_one: '{{count}} student',
       students_other: '{{count}} students',
-      registers_one: '{{count}} register',
-      registers_other: '{{count}} registers',
+      registers_one: '{{count}} lesson’s attendance',
+      registers_other: '{{count}} lessons’ attendance',
       tests_one: '{{count}} test',
       tests_other: '{{count}} tests',
       expenses_one: '{{count}} expense',

@@ -146,7 +146,7 @@ export default {
     },
     forAll: 'Answer the other {{others}} like this too',
     classesHint:
-      'Each class gets the fee that most of it pay. The rest keep theirs as an agreed fee.',
+      'Each class gets its most common fee. Anyone who pays another keeps it as an agreed fee.',
     bySection: 'A class for each section',
     keepWhole: '{{name}} is one class',
     feesWrong: 'Check the fee of these classes',

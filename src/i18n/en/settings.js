@@ -1,7 +1,7 @@
 // English: the first run and Settings.
 export default {
   onboarding: {
-    promise: 'Fees, attendance and results,\nall on this phone.',
+    promise: 'Fees, attendance and results, all\u00A0on\u00A0this phone.',
     begin: 'Get started',
     kind: 'Set up for',
     academy: 'An academy',

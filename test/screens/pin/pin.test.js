@@ -69,6 +69,15 @@ test('locked, Home hides its totals and a payment is taken, but deleting one ask
   await expectGone('Total');
 });
 
+test('backing out of unlocking the totals says nothing', async () => {
+  await openLocked();
+  await tap('Unlock to see totals');
+  await tap('Cancel');
+  await tap('Add payment');
+  await expectText('Who is paying?');
+  await expectGone('This needs the owner’s PIN.');
+});
+
 test('no link opens an owner’s screen', async () => {
   await openLocked();
   await expectText('Unlock to see totals');
@@ -128,7 +137,7 @@ test('with no code, a request shows on Home, clears the PIN after three days, an
   await tap(/^No code/);
   await closeApp();
   await openApp({ today: '2027-03-12' });
-  await expectText(/It goes on 13 March 2027/);
+  await expectText(/will be cleared on 13 March/);
   await expectText('Unlock to see totals');
   await closeApp();
   await openApp({ today: '2027-03-14', path: '/history' });
@@ -140,7 +149,7 @@ test('the owner can stop such a request', async () => {
   await tap('Forgot the PIN?');
   await tap(/^No code/);
   await tap('Back');
-  await tap(/Tap to stop that/);
+  await tap(/Tap to keep it/);
   await fill({ [PIN]: '2468' });
   await expectText('The PIN stays');
   await closeApp();
