@@ -2,7 +2,12 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 export async function seriousFindings(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  // Loading axe takes longer than running it, so it is loaded once for each page.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, '')}`);
@@ -12,7 +17,8 @@ export async function seriousFindings(page) {
 export function enlargeText(page, scale) {
   return page.evaluate((by) => {
     window.enlarged ??= new WeakSet();
-    for (const rule of document.getElementById('react-native-stylesheet').sheet.cssRules) {
+    const rules = document.getElementById('react-native-stylesheet').sheet.cssRules;
+    for (const rule of [...rules, ...document.querySelectorAll('input, textarea')]) {
       if (window.enlarged.has(rule)) continue;
       window.enlarged.add(rule);
       for (const size of ['fontSize', 'lineHeight']) {
@@ -50,4 +56,21 @@ export function visibleWords(page) {
     }
     return words;
   });
+}
+
+/** Waits until nothing has been drawn for a moment, so that a preview or a sheet has arrived. */
+export function untilStill(page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        let timer;
+        const observer = new MutationObserver(restart);
+        function restart() {
+          clearTimeout(timer);
+          timer = setTimeout(() => resolve(observer.disconnect()), 250);
+        }
+        observer.observe(document.body, { subtree: true, childList: true, characterData: true });
+        restart();
+      }),
+  );
 }
