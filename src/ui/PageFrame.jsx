@@ -11,6 +11,9 @@ import { confirmDiscard } from './overlays.js';
 import { makeStyles } from './theme.jsx';
 import { GAP } from './tokens.js';
 
+const TITLE_LETTERS = 26;
+const LETTERS_PER_ACTION = 4;
+
 /** Goes back, or Home from a screen that a link opened. */
 export function goBack() {
   if (router.canGoBack()) router.back();
@@ -37,6 +40,8 @@ export function PageFrame({
   const styles = useStyles();
 
   const insets = useSafeAreaInsets();
+  // A long name is set smaller, on two lines, since the page shows it nowhere else.
+  const long = title?.length > TITLE_LETTERS - LETTERS_PER_ACTION * actions.length;
   const underStatusBar = { paddingTop: insets.top };
   const overHomeBar = { height: tab ? 0 : insets.bottom };
 
@@ -54,7 +59,12 @@ export function PageFrame({
             />
           )}
           <VStack grow>
-            <AppText kind="figure" tone="onFill" role="heading" lines={1}>
+            <AppText
+              kind={long ? 'heading' : 'figure'}
+              tone="onFill"
+              role="heading"
+              lines={long ? 2 : 1}
+            >
               {title}
             </AppText>
             {detail ? (

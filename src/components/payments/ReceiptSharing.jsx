@@ -27,6 +27,7 @@ export function ReceiptSharing({ receiptNo, students, studentId }) {
         <AppButton {...pdf} title={t('pdf.shareReceipt')} />
         <AppButton
           {...message}
+          kind="outline"
           icon={opened ? 'checkmark-circle' : message.icon}
           title={t('messages.sendReceipt')}
         />

@@ -44,13 +44,13 @@ const StudentDetails = memo(function StudentDetails({
   const { t, list } = useLocale();
   return (
     <>
-      <DetailLine text={list(classNames)} uncut={rollNo && t('student.roll', { rollNo })} />
       <DetailLine
-        text={fatherName}
+        text={list(classNames)}
         uncut={
           status === 'left' ? t('status.left') : feeDay && t('student.ownFeeDay', { day: feeDay })
         }
       />
+      <DetailLine text={fatherName} uncut={rollNo && t('student.roll', { rollNo })} />
     </>
   );
 });

@@ -37,7 +37,6 @@ export function StudentSummary({ student }) {
       monthlyFee !== null && t('classes.feeAMonth', { amount: money(monthlyFee) }),
       feeDay && t('student.ownFeeDay', { day: feeDay }),
     ),
-    student.notes,
   ];
   return (
     <Surface style={styles.card}>
@@ -59,7 +58,12 @@ export function StudentSummary({ student }) {
         </VStack>
         {phones.length > 0 && <CallButton student={student} />}
       </HStack>
-      <HStack wrap gap="md" style={styles.balance}>
+      {student.notes ? (
+        <AppText kind="secondary" style={styles.below}>
+          {student.notes}
+        </AppText>
+      ) : null}
+      <HStack wrap gap="md" style={styles.below}>
         <AmountOwed student={student} />
         <AppButton
           icon="cash-outline"
@@ -101,6 +105,6 @@ function AmountOwed({ student }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: GAP.xs },
-  balance: { marginTop: GAP.sm },
+  below: { marginTop: GAP.sm },
   pay: { flexGrow: 1 },
 });

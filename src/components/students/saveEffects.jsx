@@ -44,6 +44,7 @@ export function AdmissionEffect({ form }) {
   const today = useToday();
   const typed = useFields(form, [...PRICED_BY, 'firstFee', 'admissionFee', 'feeDay']);
   const { data } = usePreview(admitNewStudent, { ...typed, name: '?', chargeName: '?' });
+  const named = useWatch({ control: form.control, name: 'name', compute: Boolean });
   if (!data) return null;
   const { dues, monthlyFee, billFrom } = data;
   const unbilled = monthlyFee === null;
@@ -52,7 +53,7 @@ export function AdmissionEffect({ form }) {
       tone={unbilled ? 'warn' : 'text'}
       sentences={[
         dues.length > 0 && t('admission.willBill', { bill: formatBill(dues, locale) }),
-        unbilled && t('admission.noFee'),
+        unbilled && named && t('admission.noFee'),
         !unbilled && billFrom > monthOf(today) && t('fees.startsIn', { month: month(billFrom) }),
         !unbilled && data.feeDay && t('admission.dueOn', { day: data.feeDay }),
       ]}

@@ -18,6 +18,7 @@ const expectBilled = (studentId, lines) =>
 
 test('the monthly fee follows the classes and discount, and typing over it makes it agreed', async () => {
   await openForm([aClass(), aClass('B', 1000)]);
+  await fill({ Name: 'Hira' });
   await expectText('No monthly fee will be billed.');
   await tap('A · Rs 2,000', 'checkbox');
   await tap('B · Rs 1,000', 'checkbox');
@@ -99,6 +100,7 @@ test('the roll number follows the class until one is typed, and is no change to 
   await expectField('Roll number', 'B-10');
   await fill({ 'Roll number': '40' });
   await tap(/^B/, 'checkbox');
+  await fill({ Name: 'Hira' });
   await expectText('No monthly fee will be billed.');
   await expectField('Roll number', '40');
 });
