@@ -9,10 +9,14 @@
  * @property {() => Promise<void>} close
  */
 
-/** Every connection starts with these. FULL makes a saved payment survive a flat battery. */
+/**
+ * Every connection starts with these. FULL makes a saved payment survive a flat battery. The cache
+ * may grow to 16 MB: one class's fees in a large academy lie on more pages than the usual 2 MB hold.
+ */
 export const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16000;
   PRAGMA foreign_keys = ON;`;
 
 /** Runs `work` so that either all of it is stored or none. Without `commit`, none is. */

@@ -7,8 +7,14 @@ import { HStack, VStack } from './layout.jsx';
 import { makeStyles, useTheme } from './theme.jsx';
 import { GAP, RADIUS, TOUCH_TARGET } from './tokens.js';
 
-// More than fit on a line. Any others are drawn a moment after the rest of the screen.
-const FIRST_CHIPS = 8;
+// More chips than fit on a line, and than fit on a screen under other fields.
+const FIRST_IN_ROW = 8;
+const FIRST_IN_GROUP = 16;
+
+/** Of many `options`, those after the `first` few are drawn a moment later than the screen. */
+function useDrawnOptions(options, first) {
+  return options.slice(0, useDeferredValue(Math.max(first, options.length), first));
+}
 
 function ChoiceChip({ label, chosen, role, onPress }) {
   const styles = useStyles();
@@ -25,7 +31,7 @@ function ChoiceChip({ label, chosen, role, onPress }) {
 
 /** One of several, on a line that scrolls to the edges of the page. */
 export function ChipRow({ label, options, value, onChange }) {
-  const drawn = useDeferredValue(Math.max(FIRST_CHIPS, options.length), FIRST_CHIPS);
+  const drawn = useDrawnOptions(options, FIRST_IN_ROW);
   const styles = useStyles();
   return (
     <ScrollView
@@ -38,7 +44,7 @@ export function ChipRow({ label, options, value, onChange }) {
       contentContainerStyle={styles.chipRow}
     >
       {' '}
-      {options.slice(0, drawn).map((option) => (
+      {drawn.map((option) => (
         <ChoiceChip
           key={option.value}
           role="radio"
@@ -60,7 +66,8 @@ export function toggleItem(list, one) {
 export function ChipGroup({ label, options, value, onChange }) {
   return (
     <View role="group" aria-label={label} style={useStyles().chipSet}>
-      {options.map((option) => (
+      {' '}
+      {useDrawnOptions(options, FIRST_IN_GROUP).map((option) => (
         <ChoiceChip
           key={option.value}
           role="checkbox"

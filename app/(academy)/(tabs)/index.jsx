@@ -32,10 +32,16 @@ export default function HomeScreen() {
       <ScrollBody>
         <ClockNotice />
         <PinResetNotice />
-        <ReadResult result={useRead(readHome)}>{(home) => <HomeSections home={home} />}</ReadResult>
+        <HomeBody />
       </ScrollBody>
       <AdSlot pro={usePro()} />
     </PageFrame>
+  );
+}
+
+function HomeBody() {
+  return (
+    <ReadResult result={useRead(readHome)}>{(home) => <HomeSections home={home} />}</ReadResult>
   );
 }
 

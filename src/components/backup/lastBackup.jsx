@@ -1,5 +1,6 @@
 // When a backup last left the phone, as a sentence and as a card, and Home's line about backups.
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useAction } from '@/components/common/actions.js';
 import { readPaymentsSinceBackup } from '@/data/backup/contents.js';
 import { useLocale } from '@/i18n/useLocale.js';
@@ -58,7 +59,7 @@ export function prefetchBackupNotice() {
 }
 
 /** One line, about whatever is most pressing. */
-export function BackupNotice() {
+export const BackupNotice = memo(function BackupNotice() {
   const { t } = useLocale();
   const sentence = useLastBackupText();
   const problem = useBackupLog((log) => log.problem);
@@ -88,4 +89,4 @@ export function BackupNotice() {
       onPress={() => attempt(backUpNow)}
     />
   ) : null;
-}
+});
