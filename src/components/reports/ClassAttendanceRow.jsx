@@ -16,6 +16,7 @@ import {
   PercentBar,
   SheetFrame,
   Touchable,
+  VStack,
   closeSheet,
   openSheet,
 } from '@/ui/index.js';
@@ -26,7 +27,6 @@ export function ClassAttendanceRow({ classGroup, month }) {
 
   return (
     <Touchable
-      label={`${classGroup.name} ${locale.percent(rate)}`}
       onPress={() => openSheet(MonthRegistersSheet, { classGroup, month })}
       style={styles.line}
     >
@@ -36,7 +36,9 @@ export function ClassAttendanceRow({ classGroup, month }) {
         </AppText>
         <AppText kind="strong">{locale.percent(rate)}</AppText>
       </HStack>
-      <PercentBar label={classGroup.name} percent={rate ?? 0} />
+      <VStack aria-hidden>
+        <PercentBar label={classGroup.name} percent={rate ?? 0} />
+      </VStack>
       <AppText kind="secondary">{formatAttendanceCounts(classGroup, locale)}</AppText>
     </Touchable>
   );

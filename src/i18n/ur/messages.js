@@ -92,7 +92,7 @@ export default {
       holiday: 'چھٹی',
       time: 'نیا وقت',
       test: 'ٹیسٹ',
-      other: 'دوسری بات',
+      other: 'دیگر',
     },
     for: 'کن کے لیے',
     everyone: 'سب',

@@ -82,11 +82,13 @@ async function addMoney({ write, today }, title) {
 }
 
 /** Both students' fees are due today. */
-export function awkwardTutor(language) {
+export async function awkwardTutor(language) {
   const { name } = LONG[language];
-  return tutorDatabase(
+  const gate = await tutorDatabase(
     [1, 2].map((n) => aTutoredStudent(`${name} ${n}`, { fee: 125_000, feeDay: 10 })),
   );
+  await gate.write(updateAcademy, { name });
+  return gate;
 }
 
 /** It has a column to ask about, a problem row, namesakes, and a student on two rows. */

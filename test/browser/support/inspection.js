@@ -41,7 +41,10 @@ export function visibleWords(page) {
       const element = node.parentElement;
       if (element.closest('[aria-hidden=true], select, textarea') || !element.checkVisibility())
         continue;
-      const mayRunOn = getComputedStyle(element).textOverflow === 'ellipsis' || slides(element);
+      // In a line of two scripts the Urdu is in spans, and it is the line that is cut short.
+      const mayRunOn =
+        getComputedStyle(element.closest(':not(span)')).textOverflow === 'ellipsis' ||
+        slides(element);
       for (const { 0: word, index } of node.data.matchAll(/[^ \n\-–/]+/g)) {
         const range = new Range();
         range.setStart(node, index);

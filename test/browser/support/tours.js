@@ -268,7 +268,7 @@ export const TOURS = {
         'import.choose',
         'import.meanings.balance',
         'import.next',
-        { RowSheet: 'import.fix' },
+        { RowSheet: 'import.row' },
         'import.leaveOut',
         { QuestionSheet: 'import.answer' },
         'import.choices.another',
