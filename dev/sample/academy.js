@@ -133,8 +133,10 @@ async function createSampleStudents({ gate, random, language, classes }, count) 
 async function startMonth(term) {
   const { gate, random, size, students } = term;
   const payDay = () => 1 + random.upTo(random.happens(0.7) ? 10 : 28);
+  // A few have paid nothing since the month before last.
+  const lately = monthOf(gate.today) >= shiftMonth(monthOf(term.lastDay), -1);
   term.payingOn = groupBy(
-    students.filter(() => random.happens(0.88)),
+    students.filter((_, index) => random.happens(0.88) && !(lately && index % 16 === 5)),
     payDay,
   );
   for (const [category, each] of Object.entries({
