@@ -40,7 +40,8 @@ export function internationalPhone(typed, country) {
 
 /** `phoneKey` is a valid number in international form. */
 export function isLandline(phoneKey) {
-  return !isMobileNumber(phoneKey);
+  // Every Pakistani mobile starts so. Parsing each of a long list of them takes a cheap phone too long.
+  return !phoneKey.startsWith('+923') && !isMobileNumber(phoneKey);
 }
 
 /**

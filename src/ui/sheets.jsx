@@ -3,6 +3,7 @@
 import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useLocale } from '../i18n/useLocale.js';
 import { AppText, Subheading } from './AppText.jsx';
 import { acceptTap } from './TapShield.jsx';
@@ -40,23 +41,26 @@ export function SheetHost({ sheet: { key, Content, props, closing } }) {
   useBackKey(dismiss);
 
   return (
-    <ActionSheet
-      ref={drawer}
-      isModal={false}
-      closeOnPressBack={false}
-      closeOnTouchBackdrop={false}
-      onTouchBackdrop={(event) => acceptTap(event) && dismiss()}
-      onClose={() =>
-        useOverlays.setState(({ sheet }) => ({ sheet: sheet?.key === key ? null : sheet }))
-      }
-      defaultOverlayOpacity={0.4}
-      backdropProps={BACKDROP}
-      containerStyle={useStyles().drawer}
-    >
-      <SheetContext value={controls}>
-        <Content {...props} />
-      </SheetContext>
-    </ActionSheet>
+    // Only sheets use gestures. At the app's root, this would load Reanimated before Home is drawn.
+    <GestureHandlerRootView>
+      <ActionSheet
+        ref={drawer}
+        isModal={false}
+        closeOnPressBack={false}
+        closeOnTouchBackdrop={false}
+        onTouchBackdrop={(event) => acceptTap(event) && dismiss()}
+        onClose={() =>
+          useOverlays.setState(({ sheet }) => ({ sheet: sheet?.key === key ? null : sheet }))
+        }
+        defaultOverlayOpacity={0.4}
+        backdropProps={BACKDROP}
+        containerStyle={useStyles().drawer}
+      >
+        <SheetContext value={controls}>
+          <Content {...props} />
+        </SheetContext>
+      </ActionSheet>
+    </GestureHandlerRootView>
   );
 }
 

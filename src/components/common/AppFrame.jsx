@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Platform, View, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
 import { useAutoLock } from '@/components/pin/useAutoLock.js';
 import { usePinPrompt } from '@/components/pin/usePinPrompt.jsx';
 import { applySystemTheme } from '@/device/systemTheme';
@@ -48,7 +48,7 @@ function PhoneColumn({ children }) {
   useEffect(() => void runAction(() => setBackgroundColorAsync(palette.page)), [palette.page]);
   useEffect(() => void hideAsync(), []);
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <View style={styles.window}>
       <StatusBar style="light" />
       <PhoneDirection rtl={rtl} />
       <View
@@ -63,7 +63,7 @@ function PhoneColumn({ children }) {
           </OverlayHost>
         </LocaleProvider>
       </View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

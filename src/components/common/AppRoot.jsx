@@ -22,6 +22,7 @@ import { prefetchRead } from '@/state/useRead.js';
 import { FONTS } from '@/ui/index.js';
 import { AppFrame } from './AppFrame.jsx';
 import { runAction } from './actions.js';
+import { usePreloadForHome } from './preloading.js';
 import { useInterruptedPick } from './useInterruptedPick.js';
 
 preventAutoHideAsync();
@@ -44,6 +45,7 @@ export function AppRoot({ children }) {
   const showsProgress = useProgress(({ step }) => !started && step !== null);
 
   useEffect(() => void runAlone(startUp).then(() => setStarted(true)), []);
+  usePreloadForHome();
   useEffect(() => void (fontFailure && logAppError(fontFailure)), [fontFailure]);
 
   if (!(started || showsProgress) || !(fontsLoaded || fontFailure)) return null;
