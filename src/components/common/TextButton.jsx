@@ -7,7 +7,7 @@ export function TextButton({ title, about, icon, tone = 'brand', busy, disabled,
   const { palette } = useTheme();
   return (
     <Touchable
-      label={about ? `${title}: ${about}` : title}
+      label={about ? `${title}: ${about}` : undefined}
       disabled={disabled || busy}
       aria-busy={busy}
       style={styles.action}
