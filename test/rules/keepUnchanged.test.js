@@ -1,5 +1,5 @@
 // A screen's new data shares what it can with the last, and is never wrong for it.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { keepUnchanged } from '../../src/lib/keepUnchanged.js';
 
 const list = (owes) => ({
