@@ -2,5 +2,5 @@
 
 export function Picture({ source, style, onError }) {
   const cropped = { objectFit: 'cover', flexShrink: 0, ...style };
-  return <img alt="" draggable={false} src={source.uri} style={cropped} onError={onError} />;
+  return <img alt="" draggable={false} src={source?.uri} style={cropped} onError={onError} />;
 }

@@ -79,9 +79,9 @@ export function DeleteButton(button) {
 }
 
 /** The gold button that floats over a list. */
-export function FloatingAddButton(button) {
+export const FloatingAddButton = memo(function FloatingAddButton(button) {
   return <AppButton kind="gold" icon="add" style={plain.floating} {...button} />;
-}
+});
 
 /** A solid tile with a gold icon over its title. */
 export function QuickTile({ title, icon, ...touch }) {

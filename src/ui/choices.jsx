@@ -1,5 +1,5 @@
 // Ways to choose. Each takes `options` as `{ value, label }`, the chosen `value` and `onChange`.
-import { useDeferredValue } from 'react';
+import { memo, useCallback, useDeferredValue } from 'react';
 import { ScrollView, Switch, View } from 'react-native';
 import { AppText } from './AppText.jsx';
 import { IconOnlyButton, Touchable } from './buttons.jsx';
@@ -16,10 +16,15 @@ function useDrawnOptions(options, first) {
   return options.slice(0, useDeferredValue(Math.max(first, options.length), first));
 }
 
-function ChoiceChip({ label, chosen, role, onPress }) {
+const ChoiceChip = memo(function ChoiceChip({ label, value, chosen, role, onChoose }) {
   const styles = useStyles();
   return (
-    <Touchable role={role} aria-checked={chosen} onPress={onPress} style={styles.chipTarget}>
+    <Touchable
+      role={role}
+      aria-checked={chosen}
+      onPress={() => onChoose(value)}
+      style={styles.chipTarget}
+    >
       <View style={[styles.chip, chosen && styles.chipChosen]}>
         <AppText kind="small" tone={chosen ? 'onFill' : 'text'} centered lines={1}>
           {label}
@@ -27,7 +32,7 @@ function ChoiceChip({ label, chosen, role, onPress }) {
       </View>
     </Touchable>
   );
-}
+});
 
 /** One of several, on a line that scrolls to the edges of the page. */
 export function ChipRow({ label, options, value, onChange }) {
@@ -49,8 +54,9 @@ export function ChipRow({ label, options, value, onChange }) {
           key={option.value}
           role="radio"
           label={option.label}
+          value={option.value}
           chosen={option.value === value}
-          onPress={() => onChange(option.value)}
+          onChoose={onChange}
         />
       ))}
     </ScrollView>
@@ -64,6 +70,7 @@ export function toggleItem(list, one) {
 
 /** Any of several. `value` is a list. */
 export function ChipGroup({ label, options, value, onChange }) {
+  const toggle = useCallback((one) => onChange(toggleItem(value, one)), [onChange, value]);
   return (
     <View role="group" aria-label={label} style={useStyles().chipSet}>
       {' '}
@@ -72,8 +79,9 @@ export function ChipGroup({ label, options, value, onChange }) {
           key={option.value}
           role="checkbox"
           label={option.label}
+          value={option.value}
           chosen={value.includes(option.value)}
-          onPress={() => onChange(toggleItem(value, option.value))}
+          onChoose={toggle}
         />
       ))}
     </View>

@@ -89,12 +89,12 @@ export function ListItemFrame({ index, count, children }) {
   );
 }
 
-// The least that a screen's bars take of its height, and a list's header again.
+// The least that a screen's bars take of its height, and a list's header or controls again.
 const BARS_HEIGHT = 140;
 
 /**
  * The props that every long list shares. `header` scrolls with the rows. `rowHeight` is a row's
- * least height, from which only a screenful is drawn at first.
+ * least height. From it, and whether the list is `underControls`, only a screenful is drawn at first.
  */
 export function useListProps({
   items,
@@ -105,8 +105,9 @@ export function useListProps({
   more,
   floating,
   rowHeight = 60,
+  underControls = Boolean(header),
 }) {
-  const room = Dimensions.get('window').height - BARS_HEIGHT * (header ? 2 : 1);
+  const room = Dimensions.get('window').height - BARS_HEIGHT * (underControls ? 2 : 1);
   const styles = useStyles();
   return {
     data: items,

@@ -20,6 +20,10 @@ import {
 
 const CHIPS = ['all', 'pending', 'paid', 'overdue', 'left'];
 
+function chooseChip(chip) {
+  router.setParams({ chip });
+}
+
 export default function StudentListScreen() {
   const { t } = useLocale();
   const params = useLocalSearchParams();
@@ -30,7 +34,6 @@ export default function StudentListScreen() {
   const setQuery = (typed) => setSearch({ query: typed, visit: params.visit });
   const result = usePagedRead(searchStudentsAndReceipts, { chip, query });
   const counts = result.data?.counts;
-  const chooseChip = (chosen) => router.setParams({ chip: chosen });
 
   const empty =
     counts && counts.all + counts.left > 0 ? (
@@ -74,6 +77,7 @@ export default function StudentListScreen() {
         {({ students, receipts }) => (
           <SwipeableStudents
             floating
+            underControls
             items={students}
             more={result.more}
             header={receipts.length > 0 && <ReceiptsFound receipts={receipts} />}
