@@ -281,7 +281,7 @@ export const TOURS = {
         'import.next',
         'import.withBalances.later',
         'import.import_other',
-        'common.undo',
+        'tabs.index',
       ],
       ['/import', 'import.undo', CANCEL],
     ],
