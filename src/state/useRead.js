@@ -64,23 +64,23 @@ function useJobResult(method, job, args) {
       return undefined;
     }
 
-    function show(request, result) {
+    function showResult(request, result) {
       if (asked.current !== request) return;
       const next = keepUnchanged(shown.current, { ...result, key });
       if (next !== shown.current) setOutcome((shown.current = next));
     }
 
-    function refresh() {
+    function readIfStale() {
       const request = requestFor(job, key);
       if (!request.gate || !navigation.isFocused() || shallow(asked.current, request)) return;
       asked.current = request;
       const reading =
         findPrefetched(request).reading ?? request.gate[method](job, ...JSON.parse(key));
       reading.then(
-        (data) => show(request, { data }),
+        (data) => showResult(request, { data }),
         (error) => {
           logAppError(error);
-          show(request, { error });
+          showResult(request, { error });
         },
       );
     }
@@ -90,11 +90,14 @@ function useJobResult(method, job, args) {
     function refreshSoon(state, before) {
       if (state.revision === before.revision && state.gate === before.gate) return;
       clearTimeout(timer);
-      timer = setTimeout(refresh);
+      timer = setTimeout(readIfStale);
     }
 
-    refresh();
-    const stops = [useDatabase.subscribe(refreshSoon), navigation.addListener('focus', refresh)];
+    readIfStale();
+    const stops = [
+      useDatabase.subscribe(refreshSoon),
+      navigation.addListener('focus', readIfStale),
+    ];
     return () => {
       stops.forEach((stop) => stop());
       clearTimeout(timer);
