@@ -48,7 +48,6 @@ export function ChipRow({ label, options, value, onChange }) {
       style={styles.bleed}
       contentContainerStyle={styles.chipRow}
     >
-      {' '}
       {drawn.map((option) => (
         <ChoiceChip
           key={option.value}
@@ -73,7 +72,6 @@ export function ChipGroup({ label, options, value, onChange }) {
   const toggle = useCallback((one) => onChange(toggleItem(value, one)), [onChange, value]);
   return (
     <View role="group" aria-label={label} style={useStyles().chipSet}>
-      {' '}
       {useDrawnOptions(options, FIRST_IN_GROUP).map((option) => (
         <ChoiceChip
           key={option.value}
