@@ -92,8 +92,15 @@ export function find(name, role = 'button') {
   return screen.findByRole(role, { name });
 }
 
+/** A phone throws on text outside a `Text`, such as a stray space or 0. The test renderer does not. */
+function strayTexts(node) {
+  if (typeof node === 'string') return [node];
+  return !node || /Text/.test(node.type) ? [] : (node.children ?? []).flatMap(strayTexts);
+}
+
 export async function tap(name, role = 'button', place = screen) {
   const target = await place.findByRole(role, { name, disabled: false });
+  expect([screen.toJSON()].flat().flatMap(strayTexts)).toEqual([]);
   await act(async () => void fireEvent.press(target));
 }
 
