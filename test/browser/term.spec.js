@@ -230,7 +230,9 @@ for (const language of ['en', 'ur']) {
       const backup = await downloadFile(page, t('backup.now'));
       const newPhone = await browser.newPage();
       const owner = ownerAt(newPhone, language);
-      await openApp(newPhone, { today: '2027-05-31' });
+      // No language has been chosen on it, so it takes the backup's.
+      await setDay(newPhone, '2027-05-31');
+      await newPhone.goto('/');
       await pickFile(newPhone, 'Restore a backup', backup);
       await control(newPhone, 'Restore').tap();
       await owner.press('common.done');
