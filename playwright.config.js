@@ -9,7 +9,7 @@ module.exports = defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

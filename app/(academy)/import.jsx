@@ -50,7 +50,7 @@ export default function ImportScreen() {
       </ReadPage>
     );
   }
-  const { undoable, toMend = [] } = followUp.data ?? {};
+  const { undoable, toFix = [] } = followUp.data ?? {};
   const header = (
     <>
       <EmptyMessage icon="grid-outline" title={t('import.intro')} detail={t('import.introHint')}>
@@ -63,14 +63,14 @@ export default function ImportScreen() {
       </EmptyMessage>
       <BlankSpreadsheetRow />
       {undoable && <LastImport undoable={undoable} />}
-      {toMend.length > 0 && <Subheading>{t('import.toMend')}</Subheading>}
+      {toFix.length > 0 && <Subheading>{t('import.toFix')}</Subheading>}
     </>
   );
   return (
     <PageFrame title={title}>
       <ReadList
         result={followUp}
-        itemsOf={(data) => data.toMend}
+        itemsOf={(data) => data.toFix}
         keyOf={({ studentId, field }) => `${studentId} ${field}`}
         header={header}
         empty={null}

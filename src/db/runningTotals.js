@@ -108,6 +108,6 @@ export async function hasWrongTotal(db, version, report) {
 }
 
 /** For a database whose triggers have yet to be made, as they would count each change again. */
-export function mendTotals(db, version, report) {
+export function repairTotals(db, version, report) {
   return eachWithProgress(totalsOf(version), report, ({ mend }) => db.script(mend));
 }

@@ -69,7 +69,7 @@ export function runWrite(job, ...args) {
 }
 
 /** Gives what a write would give, and saves nothing. */
-export function runPreview(job, ...args) {
+export function previewWrite(job, ...args) {
   return useDatabase.getState().gate.preview(job, ...args);
 }
 

@@ -17,7 +17,7 @@ import { useLeaveDeleted } from '@/components/exams/useLeaveDeleted.js';
 import { createExam, deleteExam, readExamForm, updateExam } from '@/data/exams/exams.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { examFormValues, examSchema, repeatedExam } from '@/rules/exams.js';
-import { runPreview, runWrite, useToday } from '@/state/database.js';
+import { previewWrite, runWrite, useToday } from '@/state/database.js';
 import { useRead } from '@/state/useRead.js';
 import {
   AppButton,
@@ -106,7 +106,7 @@ function ExamChanges({ classes, exam, leave }) {
     schema: examSchema,
     initial: examFormValues(exam),
     async save(typed) {
-      const lost = marksLostWith(await runPreview(updateExam, exam.id, typed));
+      const lost = marksLostWith(await previewWrite(updateExam, exam.id, typed));
       const agreed =
         !lost ||
         (await showDialog({ ...lost, title: t('exams.removeTitle'), choices: [yesDelete] }));

@@ -4,7 +4,7 @@ import { formatFeeChange, newDues } from '@/components/students/feeText.js';
 import { updateClassGroup } from '@/data/classes/classes.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { sumBy } from '@/lib/lists.js';
-import { runPreview } from '@/state/database.js';
+import { previewWrite } from '@/state/database.js';
 import { getLocale } from '@/state/locale.js';
 import { showDialog } from '@/ui/index.js';
 
@@ -19,7 +19,7 @@ function FeeChanges({ students }) {
 /** Whether to go on, having named anyone whom this change to the class bills at once. */
 export async function confirmClassBilling(classId, typed) {
   const { t, money } = getLocale();
-  const { students } = await runPreview(updateClassGroup, classId, typed);
+  const { students } = await previewWrite(updateClassGroup, classId, typed);
   const billed = students.filter((student) => newDues(student).length > 0);
   if (billed.length === 0) return true;
   const amount = money(sumBy(billed.flatMap(newDues), (due) => due.amount));
@@ -38,7 +38,7 @@ export async function offerInactive({ id, active }, count) {
     body: t('refused.classHasStudents', { count }),
   };
   if (!active) return showDialog(refusal);
-  const { students } = await runPreview(updateClassGroup, id, { active: false });
+  const { students } = await previewWrite(updateClassGroup, id, { active: false });
   return showDialog({
     ...refusal,
     body: `${refusal.body} ${t('classes.inactiveInstead')}`,

@@ -9,7 +9,7 @@ import { typedDateSchema } from '@/rules/clock.js';
 import { parseInput } from '@/rules/inputs.js';
 import { Refusal } from '@/rules/refusal.js';
 import { confirmPhoneDate } from '@/state/clock.js';
-import { runPreview, useDatabase, useToday } from '@/state/database.js';
+import { previewWrite, useDatabase, useToday } from '@/state/database.js';
 import { AppText, HStack, closeSheet, openSheet, showDialog } from '@/ui/index.js';
 
 export function askAboutDate() {
@@ -19,7 +19,9 @@ export function askAboutDate() {
 /** Gives the options for `confirmDate`, or undefined if the owner backs out. */
 async function askWhatToBill({ t, money, month }, today) {
   const options = [{}, { fromThisMonth: true }];
-  const [all, latest] = await Promise.all(options.map((option) => runPreview(confirmDate, option)));
+  const [all, latest] = await Promise.all(
+    options.map((option) => previewWrite(confirmDate, option)),
+  );
   if (all.count === latest.count) return options[0];
   return showDialog({
     title: t('clock.billTitle'),

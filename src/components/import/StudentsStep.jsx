@@ -18,7 +18,7 @@ import { RowSheet, WhichRowSheet } from './RowSheet.jsx';
 import { StepFrame } from './StepFrame.jsx';
 import { NewStudentRow, QuestionRow, SourceRow } from './previewRows.jsx';
 
-const EXPLAINED = ['toMend', 'alreadyHere', 'skipped'];
+const EXPLAINED = ['toFix', 'alreadyHere', 'skipped'];
 
 export function StudentsStep({
   step,
@@ -32,7 +32,7 @@ export function StudentsStep({
   const groups = {
     toCheck: [...found.problems, ...found.questions],
     toAdd: plan.students,
-    toMend: plan.students.flatMap(({ rows }) => rows.filter(({ unread }) => unread.length > 0)),
+    toFix: plan.students.flatMap(({ rows }) => rows.filter(({ unread }) => unread.length > 0)),
     noRoom: plan.noRoom,
     alreadyHere: found.alreadyHere,
     skipped: found.skipped,

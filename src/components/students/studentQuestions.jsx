@@ -3,7 +3,7 @@ import { BalanceAfter, LedgerChanges } from '@/components/fees/LedgerChanges.jsx
 import { admitNewStudent, readTwins, waiveFeesBeforeJoining } from '@/data/students/admission.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { monthOf, shiftMonth } from '@/rules/days.js';
-import { runPreview, runRead, runWrite } from '@/state/database.js';
+import { previewWrite, runRead, runWrite } from '@/state/database.js';
 import { getLocale } from '@/state/locale.js';
 import { ListGroup, ListItem, showDialog } from '@/ui/index.js';
 import { goToStudent } from './StudentListItem.jsx';
@@ -65,7 +65,7 @@ export async function askFirstMonth(typed, today) {
   if (joined >= current) return joined;
   const choices = [];
   for (const billFrom of [joined, current, shiftMonth(current, 1)]) {
-    const { dues, monthlyFee } = await runPreview(admitNewStudent, { ...typed, billFrom });
+    const { dues, monthlyFee } = await previewWrite(admitNewStudent, { ...typed, billFrom });
     if (monthlyFee === null) return joined;
     choices.push({
       value: billFrom,
@@ -85,7 +85,7 @@ export async function offerJoiningWaiver(studentId, fees) {
   if (fees.length === 0) return [];
   const { t } = getLocale();
   const ids = fees.map(({ id }) => id);
-  const { students } = await runPreview(waiveFeesBeforeJoining, studentId, ids);
+  const { students } = await previewWrite(waiveFeesBeforeJoining, studentId, ids);
   const agreed = await showDialog({
     title: t('beforeJoining.title', { count: ids.length }),
     content: (

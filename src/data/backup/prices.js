@@ -4,7 +4,7 @@ import { SCHEMA_VERSION } from '../../db/migrate.js';
 import { savePrices } from '../fees/feePlans.js';
 
 /** Gives the ids of those whose price changed. Today's pricing can read only today's schema. */
-export async function mendPrices(db, version, which = 'true') {
+export async function repairPrices(db, version, which = 'true') {
   if (version < SCHEMA_VERSION) return [];
   const students = await db.all(`SELECT id FROM Student WHERE ${which}`);
   return (
@@ -16,6 +16,6 @@ export async function mendPrices(db, version, which = 'true') {
 }
 
 export async function hasWrongPrice(db, version) {
-  const tryMending = () => mendPrices(db, version, `status = 'active'`);
+  const tryMending = () => repairPrices(db, version, `status = 'active'`);
   return (await inTransaction(db, tryMending, { commit: false })).length > 0;
 }

@@ -4,14 +4,14 @@ import { inTransaction } from '../../db/connection.js';
 import { withConnection } from '../../db/fileStore.js';
 import { defineLongJob } from '../../db/jobs.js';
 import { readSchemaVersion } from '../../db/migrate.js';
-import { holdsOnlyTotals, mendTotals } from '../../db/runningTotals.js';
+import { holdsOnlyTotals, repairTotals } from '../../db/runningTotals.js';
 import { readColumns } from '../../db/tableChecks.js';
 import { ignoreProgress, progressRange } from '../../lib/progress.js';
 import { checkDatabase } from './checks.js';
 import { copyTable } from './copyTable.js';
 import { damagedUnless, unlessDamaged } from './damage.js';
 import { readOwnSchema } from './ownSchema.js';
-import { mendPrices } from './prices.js';
+import { repairPrices } from './prices.js';
 import { hasUnreadableValue } from './values.js';
 
 /** Whether a table of our own schema can be made again from the others. */
@@ -47,9 +47,9 @@ async function fillFrom(source, target, fileStore, report) {
   await create('table');
   await copyRecords(source, target, tables, progressRange(report, 0, 0.7));
   await create('index', 'view');
-  await mendTotals(target, version, progressRange(report, 0.75, 1));
+  await repairTotals(target, version, progressRange(report, 0.75, 1));
   await create('trigger');
-  await mendPrices(target, version);
+  await repairPrices(target, version);
   const { application_id: stamp } = await source.first('PRAGMA application_id');
   await target.script(`PRAGMA user_version = ${version}; PRAGMA application_id = ${stamp}`);
 }

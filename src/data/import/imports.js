@@ -67,14 +67,14 @@ function readCellsToMend(db) {
   );
 }
 
-/** The latest import as `undoable`, if it can still be undone, and all that is left `toMend`. */
+/** The latest import as `undoable`, if it can still be undone, and all that is left `toFix`. */
 export async function readImportFollowUp(db) {
   const last = await db.first(
     `SELECT id, date, count(*) AS count FROM Import JOIN ImportedStudent ON importId = id
      GROUP BY id ORDER BY id DESC LIMIT 1`,
   );
   const undoable = last && (await canUndoImport(db, last.id)) ? last : null;
-  return { undoable, toMend: await readCellsToMend(db) };
+  return { undoable, toFix: await readCellsToMend(db) };
 }
 
 /** Removes the import's students, and its classes if no one else is in them. No receipt number is reused. */

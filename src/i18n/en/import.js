@@ -88,13 +88,13 @@ export default {
     groups: {
       toCheck: 'To check',
       toAdd: 'To add',
-      toMend: 'To fix later',
+      toFix: 'To fix later',
       alreadyHere: 'Already here',
       noRoom: 'No room',
       skipped: 'Skipped',
     },
     groupHints: {
-      toMend: 'They are still added. What could not be read is kept in their notes.',
+      toFix: 'They are still added. What could not be read is kept in their notes.',
       alreadyHere: 'Their classes, fees and balances stay as they are.',
       skipped: 'Totals, expenses and hidden rows are not added. Tap one that is a student.',
     },
@@ -193,7 +193,7 @@ export default {
     undoBody:
       'Their balances and advances go too, and so do the new classes that no one else is in.',
     undone: 'Import undone',
-    toMend: 'Details to fix',
+    toFix: 'Details to fix',
   },
   refused: {
     importTooLarge:

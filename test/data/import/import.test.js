@@ -343,10 +343,10 @@ describe('importing', () => {
       { notes: '0300123\nAug 2026\nAddress: House 4' },
       { phone: '0300-0000001', phone2: '0321-0000002', notes: null },
     ]);
-    const toMend = async () => (await gate.read(readImportFollowUp)).toMend.map(({ text }) => text);
-    expect(await toMend()).toEqual(['0300123', 'Aug 2026']);
+    const toFix = async () => (await gate.read(readImportFollowUp)).toFix.map(({ text }) => text);
+    expect(await toFix()).toEqual(['0300123', 'Aug 2026']);
     await gate.write(updateStudentDetails, 1, { phone: '0300-1234567' });
-    expect(await toMend()).toEqual(['Aug 2026']);
+    expect(await toFix()).toEqual(['Aug 2026']);
   });
 });
 
