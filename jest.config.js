@@ -31,8 +31,8 @@ const LOCAL_VERSIONS = Object.entries(wiring.local).map(([own, local]) => [
 const SRC_ALIAS = ['^@/(.*)$', '<rootDir>/src/$1'];
 
 const common = {
-// hucre's files end in .mjs, which neither Jest nor its Expo preset transforms unasked.
-transform: { '\\.mjs$': 'babel-jest' },
+  // hucre's files end in .mjs, which neither Jest nor its Expo preset transforms unasked.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSPILED.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
@@ -56,7 +56,8 @@ module.exports = {
   projects: [
     {
       ...common,
-      displayName: 'node', transform: { '\\.m?jsx?$': 'babel-jest' },
+      displayName: 'node',
+      transform: { '\\.m?jsx?$': 'babel-jest' },
       testMatch: ['<rootDir>/test/{rules,db,data,pdf,spreadsheet,project}/**/*.test.js'],
     },
     phone('android'),

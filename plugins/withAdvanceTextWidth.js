@@ -10,7 +10,11 @@ module.exports = function withAdvanceTextWidth(appConfig) {
   return withAndroidStyles(appConfig, (config) => {
     for (const item of [
       { parent: TEXT_STYLE, name: 'android:useBoundsForWidth', value: 'false', targetApi: '35' },
-      { parent: getAppThemeGroup(), name: 'android:textViewStyle', value: `@style/${TEXT_STYLE.name}` },
+      {
+        parent: getAppThemeGroup(),
+        name: 'android:textViewStyle',
+        value: `@style/${TEXT_STYLE.name}`,
+      },
     ])
       config.modResults = assignStylesValue(config.modResults, { add: true, ...item });
     return config;

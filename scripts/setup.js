@@ -25,7 +25,7 @@ function lockHash() {
 const locked = fs.existsSync(lockfile);
 if (!locked || !fs.existsSync(stamp) || fs.readFileSync(stamp, 'utf8') !== lockHash()) {
   npm(locked ? 'ci' : 'install', '--include=dev', '--ignore-scripts', '--no-audit', '--no-fund');
-    npm('run', 'postinstall');
+  npm('run', 'postinstall');
   fs.writeFileSync(stamp, lockHash());
 }
 
