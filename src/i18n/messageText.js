@@ -27,11 +27,11 @@ function resultValues(result, locale) {
   if (!result) return { test: '', marks: '', position: '', subjects: '' };
   const { title, className, position, sat, subjects } = result;
   // A position means something only among classmates.
-  const ranked = position && className && sat > 1;
+  const hasPosition = position && className && sat > 1;
   return {
     test: title,
     marks: marksNamed(result, locale),
-    position: ranked ? locale.t('templates.position', { position, sat }) : '',
+    position: hasPosition ? locale.t('templates.position', { position, sat }) : '',
     subjects: subjects
       .map((subject) => `${subject.title}: ${marksNamed(subject, locale)}`)
       .join('\n'),

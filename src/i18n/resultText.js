@@ -2,8 +2,8 @@
 import { formatMarks, marksOutOf } from '../rules/marks.js';
 
 /** "2 of 28". */
-export function positionAmong(rank, sat, { t }) {
-  return rank ? t('pdf.rankAmong', { rank, sat }) : '—';
+export function positionAmong(position, sat, { t }) {
+  return position ? t('pdf.positionAmong', { position, sat }) : '—';
 }
 
 /** "40/50", or "Absent" for null. */

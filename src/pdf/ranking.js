@@ -20,10 +20,10 @@ export function rankingPdf({ test, students, average }, pdfContext) {
   ];
   const rows = students
     .filter(({ absent }) => absent !== null)
-    .map(({ rank, rollNo, name, fatherName, marks }) => ({
-      kind: isTopPosition(rank) && 'top',
+    .map(({ position, rollNo, name, fatherName, marks }) => ({
+      kind: isTopPosition(position) && 'top',
       cells: [
-        markup`<b>${rank ?? '—'}</b>`,
+        markup`<b>${position ?? '—'}</b>`,
         joinDetails(rollNo),
         isolate(name),
         joinDetails(fatherName),

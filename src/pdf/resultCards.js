@@ -14,7 +14,7 @@ const ROOMY_A4 = { ...A4, fontSize: 12 };
 function oneTest({ student, results: [result] }, { average, bands }, pdfContext) {
   const { locale } = pdfContext;
   const { t, isolate, date, percent } = locale;
-  const { marks, maxMarks, rank, sat, className } = result;
+  const { marks, maxMarks, position, sat, className } = result;
   const about = [
     [t('pdf.test'), isolate(fullTestTitle(result))],
     [t('common.date'), date(result.date)],
@@ -23,7 +23,7 @@ function oneTest({ student, results: [result] }, { average, bands }, pdfContext)
     [t('tests.marks'), scoreText(marks, maxMarks, locale), MAIN],
     [t('pdf.percentage'), percent(marksPercent(marks, maxMarks)), MAIN],
     [t('exams.grade'), gradeText(gradeOf(marksPercent(marks, maxMarks), bands), locale), MAIN],
-    [t('exams.position'), positionAmong(rank, sat, locale), MAIN],
+    [t('exams.position'), positionAmong(position, sat, locale), MAIN],
   ];
   const ofClass = average && [
     [t('tests.average', classWording(result)), scoreText(average.marks, maxMarks, locale)],
@@ -56,7 +56,7 @@ function testsOfPeriod({ student, results }, { bands }, pdfContext) {
       result.className && isolate(result.className),
       date(result.date),
       ...scoreCells(result),
-      positionAmong(result.rank, result.sat, locale),
+      positionAmong(result.position, result.sat, locale),
     ],
   }));
   const taken = results.filter(({ absent }) => !absent);

@@ -72,10 +72,10 @@ export function classAverage(students, maxMarks) {
   };
 }
 
-/** Ranked students, then blanks, then absentees. Ties keep the order that they came in. */
-export function inRankOrder(students) {
+/** Those with a position, then blanks, then absentees. Ties keep the order that they came in. */
+export function inPositionOrder(students) {
   const last = students.length + 1;
-  const place = ({ rank, absent }) => rank ?? last + Number(Boolean(absent));
+  const place = ({ position, absent }) => position ?? last + Number(Boolean(absent));
   return [...students].sort((one, other) => place(one) - place(other));
 }
 

@@ -195,7 +195,7 @@ for (const language of ['en', 'ur']) {
           );
           await expectFigure(
             page,
-            `${t('exams.inClass')} ${t('pdf.rankAmong', { rank: position, sat: 4 })}`,
+            `${t('exams.inClass')} ${t('pdf.positionAmong', { position, sat: 4 })}`,
           );
           await press('common.close');
         }

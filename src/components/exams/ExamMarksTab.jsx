@@ -28,7 +28,7 @@ export function ExamMarksTab({ exam, classId }) {
       <VStack gap="xs">
         <FigureRow
           label={t('exams.sheetsDone')}
-          value={t('pdf.rankAmong', { rank: done, sat: tests.length })}
+          value={t('exams.sheetCount', { done, sheets: tests.length })}
         />
         <PercentBar
           fill="good"

@@ -17,7 +17,7 @@ import {
   useTheme,
 } from '@/ui/index.js';
 import { TEST_CARDS_PDF } from './resultPdfs.js';
-import { RankBadge, ScoreTrail } from './scores.jsx';
+import { PositionBadge, ScoreTrail } from './scores.jsx';
 
 export const RankingRow = memo(function RankingRow({ student, test, opened }) {
   const { t, joinDetails } = useLocale();
@@ -30,7 +30,7 @@ export const RankingRow = memo(function RankingRow({ student, test, opened }) {
   return (
     <HStack gap="none">
       <Touchable onPress={() => goToStudent(student.id)} style={styles.result}>
-        <RankBadge rank={student.rank} />
+        <PositionBadge position={student.position} />
         <VStack grow align="start">
           <AppText kind="strong" lines={2}>
             {student.name}

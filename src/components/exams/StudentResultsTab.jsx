@@ -8,7 +8,7 @@ import { AppButton, EmptyMessage, ListItem, openSheet } from '@/ui/index.js';
 import { ExamResultSheet } from './ExamResultSheet.jsx';
 import { ProgressChart } from './ProgressChart.jsx';
 import { startResultCard } from './ResultCardSheet.jsx';
-import { RankBadge, ScoreTrail } from './scores.jsx';
+import { PositionBadge, ScoreTrail } from './scores.jsx';
 
 export function StudentResultsTab({ student, header }) {
   const { t, joinDetails, shortDay } = useLocale();
@@ -40,7 +40,7 @@ export function StudentResultsTab({ student, header }) {
         <ListItem
           title={result.title}
           detail={joinDetails(shortDay(result.date), result.className)}
-          lead={<RankBadge rank={result.position} />}
+          lead={<PositionBadge position={result.position} />}
           trail={<ScoreTrail result={result} maxMarks={result.maxMarks} />}
           onPress={() =>
             result.examId

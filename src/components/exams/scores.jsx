@@ -1,22 +1,22 @@
-// A rank and a score, as a ranking and a student's results show them.
+// A position and a score, as a ranking and a student's results show them.
 import { View } from 'react-native';
 import { useLocale } from '@/i18n/useLocale.js';
 import { isTopPosition, marksOutOf, marksPercent } from '@/rules/marks.js';
 import { AppText, HStack, RADIUS, StatusTag, VStack, makeStyles } from '@/ui/index.js';
 
-/** Gold for the first three, and a dash for the unranked. */
-export function RankBadge({ rank }) {
+/** Gold for the first three, and a dash for those with none. */
+export function PositionBadge({ position }) {
   const { t } = useLocale();
   const styles = useStyles();
-  const leading = isTopPosition(rank);
+  const leading = isTopPosition(position);
   return (
     <View
       role="img"
-      aria-label={rank ? t('tests.rank', { rank }) : t('tests.unranked')}
+      aria-label={position ? t('tests.position', { position }) : t('tests.noPosition')}
       style={[styles.badge, leading && styles.leading]}
     >
       <AppText kind="strong" tone={leading ? 'onGold' : 'secondary'} centered>
-        {rank ?? '—'}
+        {position ?? '—'}
       </AppText>
     </View>
   );

@@ -8,7 +8,7 @@ import { readResults } from './tests.js';
 
 async function readTestSummary(db, testId, studentId) {
   const result = requireRecord((await readResults(db, [studentId], { testId }))[0]);
-  const { date, className, marks, maxMarks, rank, sat } = result;
+  const { date, className, marks, maxMarks, position, sat } = result;
   const percent = marksPercent(marks, maxMarks);
   const grade = gradeOf(percent, await readGradeBands(db));
   return {
@@ -20,7 +20,7 @@ async function readTestSummary(db, testId, studentId) {
     maxMarks,
     percent,
     grade,
-    position: rank,
+    position,
     sat,
   };
 }

@@ -26,12 +26,9 @@ export async function readStudentResults(db, studentId) {
       grade: gradeOf(percent, bands),
     };
   });
-  const tests = (await readResults(db, [studentId], { singleOnly: true })).map(
-    ({ rank, ...result }) => ({
-      ...result,
-      percent: marksPercent(result.marks, result.maxMarks),
-      position: rank,
-    }),
-  );
+  const tests = (await readResults(db, [studentId], { singleOnly: true })).map((result) => ({
+    ...result,
+    percent: marksPercent(result.marks, result.maxMarks),
+  }));
   return newestFirst([...exams, ...tests]);
 }

@@ -8,7 +8,7 @@ import {
   WAS_ABSENT,
   classAverage,
   formatMarks,
-  inRankOrder,
+  inPositionOrder,
   newTestsSchema,
   parseMarks,
   testSchema,
@@ -30,10 +30,10 @@ export const STUDENTS_ON_TEST_DAY = `
     sum(until IS NULL), 0
   ) FROM EnrollmentSpan WHERE classId = t.classId`;
 
-/** The marks of whole tests, each with its `rank`, which ties share. */
-function rankedMarks(testIds) {
+/** The marks of whole tests, each with its `position`, which ties share. */
+function marksWithPositions(testIds) {
   return `
-    SELECT *, iif(absent, NULL, rank() OVER (PARTITION BY testId ORDER BY marks DESC)) AS rank
+    SELECT *, iif(absent, NULL, rank() OVER (PARTITION BY testId ORDER BY marks DESC)) AS position
     FROM Mark WHERE testId IN ${testIds}`;
 }
 
@@ -129,11 +129,11 @@ export const deleteTest = defineWrite('owner', async (db, testId) => {
   return { tests: [test], examId: emptied ? test.examId : null };
 });
 
-/** The test and its students in roll order, each with `marks`, `absent` and `rank`, or nulls. */
+/** The test and its students in roll order, each with `marks`, `absent` and `position`, or nulls. */
 export async function readMarksSheet(db, testId) {
   const test = await readTest(db, testId);
   const students = await db.all(
-    `SELECT ${CLASS_STUDENT_COLUMNS}, s.leftDate, r.marks, r.absent, r.rank ${classStudentsSql(rankedMarks('($testId)'))}`,
+    `SELECT ${CLASS_STUDENT_COLUMNS}, s.leftDate, r.marks, r.absent, r.position ${classStudentsSql(marksWithPositions('($testId)'))}`,
     { testId, classId: test.classId, date: test.date },
   );
   return { test, students };
@@ -145,7 +145,11 @@ export async function readRanking(db, testId) {
   const listed = students.filter(
     ({ absent, apart, leftDate }) => absent !== null || (!apart && leftDate !== test.date),
   );
-  return { test, students: inRankOrder(listed), average: classAverage(students, test.maxMarks) };
+  return {
+    test,
+    students: inPositionOrder(listed),
+    average: classAverage(students, test.maxMarks),
+  };
 }
 
 /** `typed` gives text or WAS_ABSENT by student id. A blank clears a mark; others are untouched. */
@@ -196,7 +200,7 @@ export function readResults(
     `SELECT m.*, t.title, t.date, t.maxMarks, t.classId, t.examId, c.name AS className,
        (SELECT name FROM Exam WHERE id = t.examId) AS examName,
        (SELECT count(marks) FROM Mark WHERE testId = t.id) AS sat
-     FROM (${rankedMarks(wanted)}) AS m
+     FROM (${marksWithPositions(wanted)}) AS m
      CROSS JOIN Test t ON t.id = m.testId CROSS JOIN ClassGroup c ON c.id = t.classId
      WHERE ${theirs} ORDER BY t.date DESC, t.id DESC`,
     { ids: JSON.stringify(studentIds), testId, first, last },

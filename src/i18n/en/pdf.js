@@ -36,7 +36,7 @@ export default {
     roll: 'Roll no.',
     transactionNo: 'Transaction no.',
     resultSheet: 'Result sheet',
-    rankAmong: '{{rank}} of {{sat}}',
+    positionAmong: '{{position}} of {{sat}}',
     missedTests: 'A missed test is not counted in the total.',
     remarks: 'Teacher’s remarks',
     recentAttendance: 'Attendance in the last 30 days',

@@ -36,7 +36,7 @@ export default {
     roll: 'رول نمبر',
     transactionNo: 'ٹرانزیکشن نمبر',
     resultSheet: 'رزلٹ شیٹ',
-    rankAmong: '{{sat}} میں سے {{rank}}',
+    positionAmong: '{{sat}} میں سے {{position}}',
     missedTests: 'جس ٹیسٹ میں غیر حاضری ہو وہ کل نمبروں میں شامل نہیں۔',
     remarks: 'استاد کی رائے',
     recentAttendance: 'پچھلے 30 دن کی حاضری',

@@ -29,7 +29,9 @@ beforeEach(async () => {
 });
 
 async function ranks() {
-  return (await gate.read(readRanking, 1)).students.map(({ name, rank }) => `${name} ${rank}`);
+  return (await gate.read(readRanking, 1)).students.map(
+    ({ name, position }) => `${name} ${position}`,
+  );
 }
 
 describe('a ranking', () => {
@@ -47,7 +49,7 @@ describe('a ranking', () => {
       highest: 4000,
     });
     expect(await gate.read(readResults, [5])).toMatchObject([
-      { title: 'Algebra', marks: 0, rank: 3, sat: 3 },
+      { title: 'Algebra', marks: 0, position: 3, sat: 3 },
     ]);
   });
 
@@ -88,5 +90,5 @@ test('a sheet and a ranking list the students of the test’s day', async () => 
   expect((await gate.read(readMarksSheet, 2)).students).toMatchObject([{ name: 'Ali', apart: 1 }]);
   expect((await gate.read(readRanking, 2)).students).toEqual([]);
   await gate.write(saveTestMarks, 2, { 1: '10' });
-  expect((await gate.read(readRanking, 2)).students).toMatchObject([{ name: 'Ali', rank: 1 }]);
+  expect((await gate.read(readRanking, 2)).students).toMatchObject([{ name: 'Ali', position: 1 }]);
 });
