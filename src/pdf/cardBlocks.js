@@ -11,7 +11,7 @@ export function cardPhotos({ cards }) {
 }
 
 /** The student's details and any `more`, beside their photo if they have one. */
-export function cardHolder(student, { locale, photos }, more = []) {
+export function cardStudent(student, { locale, photos }, more = []) {
   const photo = photos?.[student.photoUri];
   return markup`
     <div class="holder">

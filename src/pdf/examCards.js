@@ -5,7 +5,7 @@ import { classesOf } from '../rules/exams.js';
 import { gradeOf } from '../rules/grades.js';
 import { classAverage, formatMarks, marksPercent } from '../rules/marks.js';
 import { MAIN, figureBoxes, pdfTable } from './blocks.js';
-import { CARD_SHEET, cardHolder, cardRemark, recentAttendance } from './cardBlocks.js';
+import { CARD_SHEET, cardStudent, cardRemark, recentAttendance } from './cardBlocks.js';
 import { A4, onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
 
@@ -92,7 +92,7 @@ export function examCardsPdf({ exam, cards, bands }, pdfContext) {
     const attendance = recentAttendance(counts, locale);
     const hasEarlier = progress.some(({ examId }) => examId !== exam.id);
     return [
-      cardHolder({ ...student, classNames: [result.className] }, pdfContext),
+      cardStudent({ ...student, classNames: [result.className] }, pdfContext),
       subjectsTable(result, { averages, bands }, pdfContext),
       totalBoxes(result, severalClasses, locale),
       hasEarlier

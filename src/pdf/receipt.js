@@ -57,7 +57,7 @@ export function receiptPdf(receipt, pdfContext) {
   ];
   const columns = [
     { title: t('pdf.paidFor') },
-    { title: t('pdf.standing'), width: 30 },
+    { title: t('pdf.status'), width: 30 },
     { title: t('common.amount'), width: 22, figure: true },
   ];
   const rows = parts.flatMap((part) => (family ? childRows : paidRows)(part, locale));

@@ -4,7 +4,7 @@ import { sumBy } from '../lib/lists.js';
 import { gradeOf } from '../rules/grades.js';
 import { fullTestTitle, marksPercent } from '../rules/marks.js';
 import { MAIN, figureBoxes, pdfTable } from './blocks.js';
-import { CARD_SHEET, cardHolder, cardRemark, recentAttendance } from './cardBlocks.js';
+import { CARD_SHEET, cardStudent, cardRemark, recentAttendance } from './cardBlocks.js';
 import { A4, onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
 
@@ -30,7 +30,7 @@ function oneTest({ student, results: [result] }, { average, bands }, pdfContext)
     [t('tests.highest', classWording(result)), scoreText(average.highest, maxMarks, locale)],
   ];
   return markup`
-    ${cardHolder({ ...student, classNames: [className] }, pdfContext, about)}
+    ${cardStudent({ ...student, classNames: [className] }, pdfContext, about)}
     ${figureBoxes(own)}${ofClass && figureBoxes(ofClass)}`;
 }
 
@@ -68,7 +68,7 @@ function testsOfPeriod({ student, results }, { bands }, pdfContext) {
       MAIN,
     ]);
   return markup`
-    ${cardHolder(student, pdfContext)}
+    ${cardStudent(student, pdfContext)}
     ${pdfTable(pdfContext, columns, rows)}
     ${
       taken.length > 1 && [

@@ -5,11 +5,14 @@ import { MAIN, detailsGrid, figureBoxes, pdfTable, studentDetails } from './bloc
 import { DENSE_A4, onLetterhead } from './letterhead.js';
 import { markup } from './markup.js';
 
-function particulars({ kind, due, move }, { t, joinDetails, dueName, method }) {
+function describeLine({ kind, due, payment }, { t, joinDetails, dueName, method }) {
   if (kind === 'waiver') return joinDetails(t('status.waived'), dueName(due));
-  if (kind === 'refund') return joinDetails(t('refund.one'), method(move.method));
+  if (kind === 'refund') return joinDetails(t('refund.one'), method(payment.method));
   if (kind === 'payment')
-    return joinDetails(t('payments.receipt', { number: move.receiptNo }), method(move.method));
+    return joinDetails(
+      t('payments.receipt', { number: payment.receiptNo }),
+      method(payment.method),
+    );
   return joinDetails(
     due.name || due.carried ? dueName(due) : t('pdf.feeFor', { month: dueName(due) }),
   );
@@ -44,7 +47,7 @@ export function statementPdf({ student, lines }, pdfContext) {
   ];
   const columns = [
     { title: t('common.date'), width: 20 },
-    { title: t('pdf.particulars') },
+    { title: t('pdf.details') },
     { title: t('pdf.billed'), width: 16, figure: true },
     { title: t('status.paid'), width: 16, figure: true },
     { title: t('pdf.balance'), width: 20, figure: true },
@@ -52,9 +55,9 @@ export function statementPdf({ student, lines }, pdfContext) {
   const rows = lines.map((line) => ({
     cells: [
       line.kind !== 'waiver' && date(line.date),
-      particulars(line, locale),
+      describeLine(line, locale),
       line.due && money(line.billed),
-      line.move && money(line.paid),
+      line.payment && money(line.paid),
       running(line.balance),
     ],
   }));

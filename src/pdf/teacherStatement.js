@@ -53,7 +53,7 @@ function payoutsTable({ payouts, paid }, pdfContext) {
   const { t, money, date, method, joinDetails } = pdfContext.locale;
   const columns = [
     { title: t('common.date'), width: 30 },
-    { title: t('pdf.particulars') },
+    { title: t('pdf.details') },
     { title: t('common.amount'), width: 17, figure: true },
   ];
   const rows = payouts.map((payout) => ({

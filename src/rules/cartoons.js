@@ -19,23 +19,23 @@ const WHOLE_ACADEMY = 'all';
  * Gives a function that hands out the default least used in a new student's classes, and among
  * those the least used in the academy.
  */
-export function cartoonDealer(uses) {
-  const tallies = new Map();
-  function tallyOf(classId) {
-    if (!tallies.has(classId))
-      tallies.set(
+export function createCartoonPicker(uses) {
+  const usesByClass = new Map();
+  function usesIn(classId) {
+    if (!usesByClass.has(classId))
+      usesByClass.set(
         classId,
         EVERY_CARTOON.map(() => 0),
       );
-    return tallies.get(classId);
+    return usesByClass.get(classId);
   }
   function countUse({ classId, avatarIndex, count = 1 }) {
-    tallyOf(classId)[avatarIndex] += count;
-    tallyOf(WHOLE_ACADEMY)[avatarIndex] += count;
+    usesIn(classId)[avatarIndex] += count;
+    usesIn(WHOLE_ACADEMY)[avatarIndex] += count;
   }
   function leastUsed(cartoons, classIds) {
-    const theirs = classIds.map(tallyOf);
-    const counts = cartoons.map((index) => sumBy(theirs, (tally) => tally[index]));
+    const theirs = classIds.map(usesIn);
+    const counts = cartoons.map((index) => sumBy(theirs, (inClass) => inClass[index]));
     const least = Math.min(...counts);
     return cartoons.filter((_, at) => counts[at] === least);
   }

@@ -10,8 +10,8 @@ export function placesLeft(activeCount, pro) {
 export class PurchaseError extends Error {
   /** @param {'cancelled' | 'refused' | 'unreachable' | 'offline' | 'unavailable'} reason */
   constructor(reason, options) {
-    super(`Billing: ${reason}`, options);
-    this.name = 'BillingFailure';
+    super(`The purchase failed: ${reason}`, options);
+    this.name = 'PurchaseError';
     this.reason = reason;
   }
 }

@@ -6,18 +6,18 @@ function linesOfDue(due) {
   return [billed, { ...billed, kind: 'waiver', billed: due.paid - due.amount }];
 }
 
-function lineOfMove(move) {
-  const kind = move.refundId ? 'refund' : 'payment';
-  return { kind, move, date: move.date, billed: 0, paid: move.amount };
+function lineOfPayment(payment) {
+  const kind = payment.refundId ? 'refund' : 'payment';
+  return { kind, payment, date: payment.date, billed: 0, paid: payment.amount };
 }
 
 /**
- * `dues` and `moves` arrive oldest first. A waiver is a negative `billed` under its due, a refund a
- * negative `paid`, and an advance a negative `balance`.
+ * `dues` and `payments`, refunds among them, arrive oldest first. A waiver is a negative `billed`
+ * under its due, a refund a negative `paid`, and an advance a negative `balance`.
  */
-export function statementLines(dues, moves) {
+export function statementLines(dues, payments) {
   let balance = 0;
-  return [...dues.flatMap(linesOfDue), ...moves.map(lineOfMove)]
+  return [...dues.flatMap(linesOfDue), ...payments.map(lineOfPayment)]
     .sort((one, other) => Number(one.date > other.date) - Number(one.date < other.date))
     .map((line) => ({ ...line, balance: (balance += line.billed - line.paid) }));
 }

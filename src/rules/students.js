@@ -35,7 +35,7 @@ const DISCOUNT = ['discountType', 'discountValue'];
 const DISCOUNT_UNIT = { none: 0, flat: MINOR, percent: 1 };
 
 function discountAtMost(type, most) {
-  return (entry) => entry.discountType !== type || entry.discountValue <= most;
+  return (student) => student.discountType !== type || student.discountValue <= most;
 }
 
 /** A student with any `extra` fields of a form's own. A flat discount comes out in minor units. */
@@ -62,14 +62,14 @@ function studentWith(extra) {
     }),
     crossFieldRule(
       DISCOUNT,
-      (e) => e.discountType === 'none' || e.discountValue > 0,
+      ({ discountType, discountValue }) => discountType === 'none' || discountValue > 0,
       'discountMissing',
     ),
     crossFieldRule(DISCOUNT, discountAtMost('percent', 100), 'discountOver100'),
     crossFieldRule(DISCOUNT, discountAtMost('flat', LARGEST_AMOUNT / MINOR), 'amountTooLarge', {
       amount: LARGEST_AMOUNT,
     }),
-    v.transform((entry) => ({ ...entry, ...storedDiscount(entry) })),
+    v.transform((student) => ({ ...student, ...storedDiscount(student) })),
   );
 }
 

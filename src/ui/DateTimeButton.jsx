@@ -34,8 +34,8 @@ export function DateTimeButton({
       DateTimePickerAndroid.open({ ...picker, onValueChange: (event, moment) => choose(moment) });
       return;
     }
-    let startedDay = picker.value;
-    const wheel = <Wheel {...picker} onTurn={(moment) => (startedDay = moment)} />;
+    let turnedTo = picker.value;
+    const wheel = <Wheel {...picker} onTurn={(moment) => (turnedTo = moment)} />;
     if (
       await showDialog({
         title: label,
@@ -43,7 +43,7 @@ export function DateTimeButton({
         choices: [{ title: t('common.done'), value: true }],
       })
     ) {
-      choose(startedDay);
+      choose(turnedTo);
     }
   }
 
@@ -56,9 +56,9 @@ export function DateTimeButton({
 
 function Wheel({ value, onTurn, ...picker }) {
   const [moment, setMoment] = useState(value);
-  function turn(event, startedDay) {
-    setMoment(startedDay);
-    onTurn(startedDay);
+  function turn(event, turnedTo) {
+    setMoment(turnedTo);
+    onTurn(turnedTo);
   }
   return (
     <DateTimePicker

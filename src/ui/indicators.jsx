@@ -69,19 +69,19 @@ export function FigureText({ label, value, tone, kind = 'strong', onPress }) {
   );
 }
 
-/** Tallies side by side. One that has no room drops below, so that no amount breaks in two. */
+/** Figures side by side. One that has no room drops below, so that no amount breaks in two. */
 export function FigureGroup({ children }) {
   const styles = useStyles();
   return (
-    <HStack wrap style={styles.tallies}>
-      {Children.map(children, (tally) => (
-        <View style={styles.share}>{tally}</View>
+    <HStack wrap style={styles.figures}>
+      {Children.map(children, (figure) => (
+        <View style={styles.share}>{figure}</View>
       ))}
     </HStack>
   );
 }
 
-/** A tally on one line, with the value at its end. */
+/** A figure on one line, with the value at its end. */
 export function FigureRow({ label, value, tone, kind = 'strong', onPress }) {
   return (
     <AccessibleGroup name={`${label} ${value}`} onPress={onPress}>
@@ -138,8 +138,8 @@ export function AttentionRow({ tone = 'warn', icon = NOTICE_ICONS[tone], text, .
 export function EmptyMessage({ icon, title, detail, children }) {
   const styles = useStyles();
   return (
-    <VStack gap="sm" align="centre" style={styles.nothing}>
-      <View style={[styles.halo, styles.brand]}>
+    <VStack gap="sm" align="center" style={styles.empty}>
+      <View style={[styles.iconCircle, styles.brand]}>
         <AppIcon name={icon} size={32} tone="brand" />
       </View>
       <AppText kind="heading" centered>
@@ -163,7 +163,7 @@ export function LoadingIndicator() {
     <ActivityIndicator
       aria-label={t('common.waiting')}
       color={useTheme().palette.brand}
-      style={useStyles().nothing}
+      style={useStyles().empty}
     />
   );
 }
@@ -178,7 +178,7 @@ const useStyles = makeStyles((palette) => ({
     overflow: 'hidden',
   },
   bar: { height: 8, borderRadius: RADIUS.pill },
-  tallies: { columnGap: GAP.lg },
+  figures: { columnGap: GAP.lg },
   share: { flexGrow: 1 },
   notice: { padding: GAP.md, gap: GAP.sm, borderRadius: RADIUS.sm },
   attention: {
@@ -189,7 +189,7 @@ const useStyles = makeStyles((palette) => ({
     paddingVertical: GAP.xs,
     borderRadius: RADIUS.md,
   },
-  nothing: { padding: GAP.xl },
-  halo: { padding: GAP.lg, borderRadius: RADIUS.pill },
+  empty: { padding: GAP.xl },
+  iconCircle: { padding: GAP.lg, borderRadius: RADIUS.pill },
   nextSteps: { marginTop: GAP.xs, minWidth: 200 },
 }));

@@ -26,7 +26,7 @@ export function HStack({ gap = 'sm', wrap, spread, even, grow, style, children }
   );
 }
 
-/** A column. `align` is 'start', 'centre' or 'end'; without it, children fill the width. */
+/** A column. `align` is 'start', 'center' or 'end'; without it, children fill the width. */
 export function VStack({ gap, align, grow, style, ...view }) {
   return <View style={[gaps[gap], plain[align], grow && plain.grow, style]} {...view} />;
 }
@@ -77,7 +77,7 @@ const plain = StyleSheet.create({
   top: { alignItems: 'stretch' },
   grow: { flex: 1, minWidth: 0 },
   start: { alignItems: 'flex-start' },
-  centre: { alignItems: 'center' },
+  center: { alignItems: 'center' },
   end: { alignItems: 'flex-end' },
   padded: { paddingHorizontal: GAP.lg, paddingVertical: GAP.md, gap: GAP.sm },
 });

@@ -20,7 +20,7 @@ const BACKDROP = { accessible: false, focusable: false, tabIndex: -1 };
 
 export function SheetHost({ sheet: { key, Content, props, closing } }) {
   const { t } = useLocale();
-  const drawer = useRef(null);
+  const actionSheet = useRef(null);
   const unsaved = useRef(false);
   const controls = useMemo(
     () => ({
@@ -34,8 +34,8 @@ export function SheetHost({ sheet: { key, Content, props, closing } }) {
   const { dismiss } = controls;
 
   useEffect(() => {
-    if (closing) drawer.current.hide();
-    else drawer.current.show();
+    if (closing) actionSheet.current.hide();
+    else actionSheet.current.show();
   }, [closing]);
 
   useBackKey(dismiss);
@@ -44,7 +44,7 @@ export function SheetHost({ sheet: { key, Content, props, closing } }) {
     // Only sheets use gestures. At the app's root, this would load Reanimated before Home is drawn.
     <GestureHandlerRootView>
       <ActionSheet
-        ref={drawer}
+        ref={actionSheet}
         isModal={false}
         closeOnPressBack={false}
         closeOnTouchBackdrop={false}
@@ -54,7 +54,7 @@ export function SheetHost({ sheet: { key, Content, props, closing } }) {
         }
         defaultOverlayOpacity={0.4}
         backdropProps={BACKDROP}
-        containerStyle={useStyles().drawer}
+        containerStyle={useStyles().container}
       >
         <SheetContext value={controls}>
           <Content {...props} />
@@ -108,7 +108,7 @@ export function ActionList({ actions }) {
 }
 
 const useStyles = makeStyles((palette) => ({
-  drawer: {
+  container: {
     backgroundColor: palette.card,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -29,7 +29,7 @@ export default function StudentDetailScreen() {
   const result = useRead(readStudentWithFamily, Number(useLocalSearchParams().id));
   return (
     <ReadPage result={result} title={t('student.one')}>
-      {(file) => <StudentPage {...file} />}
+      {(records) => <StudentPage {...records} />}
     </ReadPage>
   );
 }

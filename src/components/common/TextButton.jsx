@@ -2,7 +2,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppIcon, AppText, GAP, Touchable, useTheme } from '@/ui/index.js';
 
-/** `about` tells a screen reader whose row it is on. The rest is Touch's. */
+/** `about` tells a screen reader whose row it is on. The rest is Touchable's. */
 export function TextButton({ title, about, icon, tone = 'brand', busy, disabled, ...touch }) {
   const { palette } = useTheme();
   return (

@@ -4,7 +4,7 @@ import { logAppError } from '@/state/errorLog.js';
 import { getLocale } from '@/state/locale.js';
 import { showDialog, showSnackbar } from '@/ui/index.js';
 
-/** Tells the owner, in their language.  */
+/** Tells the owner, in their language. */
 function showErrorDialog(error) {
   const { t, errorText } = getLocale();
   logAppError(error);

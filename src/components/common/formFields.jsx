@@ -33,8 +33,8 @@ export function memoFields(Fields) {
 }
 
 export const FormText = memoFields(function FormText(props) {
-  const [entry, ref] = useFormField(props);
-  return <TextField ref={ref} {...entry} />;
+  const [field, ref] = useFormField(props);
+  return <TextField ref={ref} {...field} />;
 });
 
 export function FormNumber(props) {
@@ -63,11 +63,11 @@ export function FormPicker(props) {
 export const FormDay = memoFields(function FormDay({ anyDay, ...props }) {
   const { t, shortDay } = useLocale();
   const today = useToday();
-  const [entry] = useFormField({ name: 'date', label: t('common.date'), ...props });
-  const day = entry.value || today;
+  const [field] = useFormField({ name: 'date', label: t('common.date'), ...props });
+  const day = field.value || today;
   return (
     <DateTimeField
-      {...entry}
+      {...field}
       value={day}
       shown={shortDay(day)}
       latest={anyDay ? undefined : today}
@@ -76,8 +76,8 @@ export const FormDay = memoFields(function FormDay({ anyDay, ...props }) {
 });
 
 export function FormTime(props) {
-  const [entry] = useFormField(props);
-  return <DateTimeField mode="time" shown={useLocale().time(entry.value)} {...entry} />;
+  const [field] = useFormField(props);
+  return <DateTimeField mode="time" shown={useLocale().time(field.value)} {...field} />;
 }
 
 /** Segments, or with `several`, chips. */

@@ -7,7 +7,6 @@ import { IconOnlyButton } from '@/ui/index.js';
 
 /** react-hook-form's field array, with the translated `error` of the list as a whole. */
 export function useFormRows({ control }, name) {
-  'use no memo';
   const { errorText } = useLocale();
   const issue = useFormState({ control, name }).errors[name];
   const message = issue?.root?.message ?? issue?.message;

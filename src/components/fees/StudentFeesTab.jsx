@@ -29,7 +29,7 @@ export function StudentFeesTab({ student, header }) {
   const { t, month } = useLocale();
   const today = useToday();
   const result = useRead(readLedger, student.id);
-  const createPastDue = () =>
+  const addPastDue = () =>
     openSheet(PastDueSheet, { student, month: latestMonthWithoutFee(result.data ?? [], today) });
   const startsLater = student.status === 'active' && student.monthlyFee !== null;
   return (
@@ -40,7 +40,7 @@ export function StudentFeesTab({ student, header }) {
         <>
           {header}
           <HStack wrap spread gap="none" style={styles.adding}>
-            <TextButton icon="add" title={t('fees.addPastDue')} onPress={createPastDue} />
+            <TextButton icon="add" title={t('fees.addPastDue')} onPress={addPastDue} />
             <TextButton
               icon="add"
               title={t('charge.add')}

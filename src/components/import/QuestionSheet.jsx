@@ -1,4 +1,4 @@
-// Asks what a spreadsheet leaves open  about a row, such as whether it is a namesake or has left.
+// Asks what a spreadsheet leaves open about a row, such as whether it is a namesake or has left.
 import { useState } from 'react';
 import { importText } from '@/i18n/importText.js';
 import { useLocale } from '@/i18n/useLocale.js';

@@ -49,7 +49,7 @@ export function RoundEnd({ title, round, progress: { parents, withoutPhone, open
       onPress: () => goToPhoneField(student),
     })),
   ];
-  const tally = t('round.tally', { opened, skipped });
+  const counts = t('round.counts', { opened, skipped });
   const footer = (
     <HStack even>
       {parents.length > 0 && (
@@ -63,7 +63,7 @@ export function RoundEnd({ title, round, progress: { parents, withoutPhone, open
     </HStack>
   );
   return (
-    <PageFrame title={title} detail={tally} footer={footer}>
+    <PageFrame title={title} detail={counts} footer={footer}>
       <VirtualList
         items={leftOut}
         keyOf={({ student }) => student.id}

@@ -139,8 +139,8 @@ function TurnCard({ progress: { parents, turn, opened, skipped }, onStop }) {
         fill="gold"
         percent={divideHalfUp((opened + skipped) * 100, parents.length)}
       />
-      <HStack spread wrap style={styles.tally}>
-        <AppText kind="secondary">{t('round.tally', { opened, skipped })}</AppText>
+      <HStack spread wrap style={styles.counts}>
+        <AppText kind="secondary">{t('round.counts', { opened, skipped })}</AppText>
         {parents[turn].state !== 'waiting' && <RoundStateTag state={parents[turn].state} />}
       </HStack>
     </Surface>
@@ -155,5 +155,5 @@ export function RoundStateTag({ state }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, gap: 0 },
-  tally: { minHeight: 44, alignContent: 'center' },
+  counts: { minHeight: 44, alignContent: 'center' },
 });

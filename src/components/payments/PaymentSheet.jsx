@@ -135,17 +135,17 @@ function PaymentFields({ family, dues, usualMethod, date = '', onSaved }) {
 function FamilyChecklist({ family, payerIds, onChange }) {
   const { t, money, list } = useLocale();
   const [student] = family;
-  const crossFieldRule = payerIds.length > 1;
+  const forFamily = payerIds.length > 1;
   return (
     <ListGroup>
       <ListItem
         title={t('family.payForAll')}
         detail={list(family.map(({ name }) => name))}
         trail={<AppText kind="strong">{money(owedBy(family))}</AppText>}
-        ticked={crossFieldRule}
-        onPress={() => onChange(crossFieldRule ? [student.id] : family.map(({ id }) => id))}
+        ticked={forFamily}
+        onPress={() => onChange(forFamily ? [student.id] : family.map(({ id }) => id))}
       />
-      {crossFieldRule &&
+      {forFamily &&
         family.map((sibling) => (
           <ListItem
             key={sibling.id}

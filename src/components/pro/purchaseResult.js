@@ -14,7 +14,7 @@ export async function purchaseResult(request) {
   }
 }
 
-/** Welcomes the owner if `request` brings Pro. Otherwise gives the setback, unless they cancelled. */
+/** Welcomes the owner if `request` brings Pro. Otherwise gives the reason, unless they cancelled. */
 export async function tryForPro(request) {
   const { answer, failure = 'nothingFound' } = await purchaseResult(request);
   if (!answer?.active) return failure === 'cancelled' ? null : failure;

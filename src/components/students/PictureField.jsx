@@ -48,7 +48,7 @@ export function PictureField({ form, studentId }) {
       <HStack even grow>
         {sources.map(([source, icon, onPress]) => (
           <Touchable key={source} onPress={onPress}>
-            <VStack align="centre">
+            <VStack align="center">
               <AppIcon name={icon} tone="brand" size={24} />
               <AppText kind="label" tone="brand">
                 {t(`student.${source}`)}

@@ -1,4 +1,4 @@
-// Taking students who are already on the books into a class.
+// Taking existing students into a class.
 import { defineWrite } from '../../db/jobs.js';
 import { requireRecord } from '../../rules/refusal.js';
 import { trackChanges } from '../fees/changeTracking.js';

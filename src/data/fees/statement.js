@@ -6,6 +6,6 @@ import { readLedger } from './ledger.js';
 
 export async function readStatement(db, studentId) {
   const student = await readStudent(db, studentId);
-  const moves = (await readPaymentsAndRefunds(db, studentId)).reverse();
-  return { student, lines: statementLines(await readLedger(db, studentId), moves) };
+  const payments = (await readPaymentsAndRefunds(db, studentId)).reverse();
+  return { student, lines: statementLines(await readLedger(db, studentId), payments) };
 }

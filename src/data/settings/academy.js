@@ -46,11 +46,9 @@ export const updateAcademy = defineWrite('owner', async (db, typed) => {
 });
 
 /** Makes the next receipt number at least `next`. It never falls. */
-async function raiseReceiptCounter(db, next) {
+export const raiseReceiptNumber = defineWrite('owner', async (db, next) => {
   await db.run('UPDATE Academy SET nextReceiptNo = $next WHERE nextReceiptNo < $next', { next });
-}
-
-export const raiseReceiptNumber = defineWrite('owner', raiseReceiptCounter);
+});
 
 async function updatePhoneKeys(db, country) {
   const students = await db.all('SELECT id, phone, phone2 FROM Student');

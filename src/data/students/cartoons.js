@@ -1,10 +1,10 @@
 // The cartoons in use, so that a new student's seldom repeats a classmate's.
-import { cartoonDealer } from '../../rules/cartoons.js';
+import { createCartoonPicker } from '../../rules/cartoons.js';
 import { NO_CLASS_ID } from '../../rules/classes.js';
 
-/** See `cartoonDealer`. */
-export async function readCartoonDealer(db) {
-  return cartoonDealer(
+/** See `createCartoonPicker`. */
+export async function readCartoonPicker(db) {
+  return createCartoonPicker(
     await db.all(
       `SELECT coalesce(classId, ${NO_CLASS_ID}) AS classId, avatarIndex, count(*) AS count
        FROM Student LEFT JOIN Enrollment ON studentId = id
@@ -15,5 +15,5 @@ export async function readCartoonDealer(db) {
 
 /** The one that the next student admitted to these classes would get. */
 export async function readDefaultCartoon(db, classIds) {
-  return (await readCartoonDealer(db))(classIds);
+  return (await readCartoonPicker(db))(classIds);
 }

@@ -1,4 +1,4 @@
-// Admitting, changing and deleting students.
+// Adding students and changing their details.
 import { v4 as uuid } from 'uuid';
 import { insertRows, updateRows } from '../../db/bulk.js';
 import { defineWrite, requireOwner } from '../../db/jobs.js';
@@ -19,7 +19,7 @@ import { selectDues } from '../fees/dueChanges.js';
 import { createCharge } from '../fees/dues.js';
 import { savePrices, updateFeePlans } from '../fees/feePlans.js';
 import { readAcademy } from '../settings/academy.js';
-import { readCartoonDealer } from './cartoons.js';
+import { readCartoonPicker } from './cartoons.js';
 import { readStudent } from './studentList.js';
 
 /** How many more active students this tier allows. */
@@ -73,7 +73,7 @@ export const createStudents = defineWrite('desk', async (db, typedList) => {
   const { taken } = await db.first(
     `SELECT coalesce(max(seq), 0) AS taken FROM sqlite_sequence WHERE name = 'Student'`,
   );
-  const dealCartoon = await readCartoonDealer(db);
+  const pickCartoon = await readCartoonPicker(db);
   const numbered = admissions.map((admission, index) => ({ ...admission, id: taken + index + 1 }));
 
   await insertRows(
@@ -83,7 +83,7 @@ export const createStudents = defineWrite('desk', async (db, typedList) => {
       ...withKeys(student, country),
       id,
       uuid: uuid(),
-      avatarIndex: student.avatarIndex ?? dealCartoon(classIds),
+      avatarIndex: student.avatarIndex ?? pickCartoon(classIds),
       status: left ? 'left' : 'active',
       leftDate: left ? db.today : null,
     })),

@@ -43,7 +43,7 @@ export default {
       notice: 'Notice to parents',
     },
     turn: 'Parent {{turn}} of {{parents}}',
-    tally: '{{opened}} opened, {{skipped}} skipped',
+    counts: '{{opened}} opened, {{skipped}} skipped',
     open: 'Open in {{channel}}',
     openAgain: 'Open again in {{channel}}',
     previous: 'Previous',

@@ -43,7 +43,7 @@ export default {
       notice: 'والدین کے لیے اعلان',
     },
     turn: '{{parents}} میں سے پیغام {{turn}}',
-    tally: 'کھولے گئے: {{opened}}، چھوڑے گئے: {{skipped}}',
+    counts: 'کھولے گئے: {{opened}}، چھوڑے گئے: {{skipped}}',
     open: '{{channel}} میں کھولیں',
     openAgain: '{{channel}} میں دوبارہ کھولیں',
     previous: 'پچھلا',
