@@ -1,47 +1,24 @@
-// Saving an imported spreadsheet, and taking the records out again.
-import { exportRecords } from '../../../src/data/export/records.js';
+// Saving an imported spreadsheet.
 import { catchUpBilling } from '../../../src/data/fees/clock.js';
-import { createCharge } from '../../../src/data/fees/dues.js';
 import { readLedger } from '../../../src/data/fees/ledger.js';
-import { readAcademyHistory } from '../../../src/data/history/history.js';
-import { readAcademyForImport, saveImport } from '../../../src/data/import/importStudents.js';
-import { readImportFollowUp, undoImport } from '../../../src/data/import/imports.js';
-import { deletePayment } from '../../../src/data/payments/corrections.js';
-import { createPayment } from '../../../src/data/payments/payments.js';
+import { readImportFollowUp } from '../../../src/data/import/imports.js';
 import { readMonthFigures } from '../../../src/data/reports/figures.js';
 import { selectStudents } from '../../../src/data/students/studentList.js';
 import { updateStudentDetails } from '../../../src/data/students/students.js';
-import { findLedgerErrors } from '../../../src/db/ledgerChecks.js';
 import { createLocale } from '../../../src/i18n/locale.js';
 import { sumBy } from '../../../src/lib/lists.js';
-import { NO_CHOICES, findNewStudents } from '../../../src/rules/import/newStudents.js';
-import { planImport } from '../../../src/rules/import/plan.js';
-import { blankSpreadsheet, recordsWorkbook } from '../../../src/spreadsheet/export/workbook.js';
 import { parseRow } from '../../../src/spreadsheet/import/cells.js';
-import { openSpreadsheet } from '../../../src/spreadsheet/import/file.js';
-import { readLayouts } from '../../../src/spreadsheet/import/layouts.js';
-import { parseImportRows } from '../../../src/spreadsheet/import/rows.js';
-import {
-  TODAY,
-  aClass,
-  aPayment,
-  aStudent,
-  databaseAfter,
-  everyRow,
-  sampleDatabase,
-} from '../../support/academy.js';
-import {
-  csvFile,
-  importCase,
-  longCsvFile,
-  pickedFile,
-  workbookRows,
-} from '../../support/spreadsheets.js';
+import { TODAY, aClass, aStudent, databaseAfter, everyRow } from '../../support/academy.js';
+import { csvFile, importCase, longCsvFile } from '../../support/spreadsheets.js';
 import { tutorDatabase } from '../../support/tutor.js';
+import {
+  INCLUDED,
+  NOT_INCLUDED,
+  PAID_TODAY,
+  importedInto,
+  previewIn,
+} from '../../support/imports.js';
 
-const INCLUDED = { includesThisMonth: true };
-const NOT_INCLUDED = { includesThisMonth: false };
-const PAID_TODAY = { advanceMethod: 'bank', advanceDate: TODAY };
 const localeIn = (language) =>
   createLocale(language, {
     currency: 'Rs',
@@ -50,32 +27,9 @@ const localeIn = (language) =>
     today: TODAY,
   });
 
-async function previewIn(gate, file, given) {
-  const choices = { ...NO_CHOICES, ...given };
-  const academy = await gate.read(readAcademyForImport);
-  const rows = await parseImportRows(readLayouts(await openSpreadsheet(file), academy), academy);
-  const found = findNewStudents(rows, academy, choices);
-  const save = (report) => gate.write(saveImport, rows, choices, report);
-  return { ...found, ...planImport(found.newStudents, academy, choices), rows, academy, save };
-}
-
-async function importedInto(gate, file, choices) {
-  await (await previewIn(gate, file, choices)).save();
-  expect(await gate.read(findLedgerErrors)).toEqual([]);
-  return gate;
-}
-
 async function ledgerOf(gate, studentId) {
   const dues = await gate.read(readLedger, studentId);
   return dues.map((due) => `${localeIn('en').dueName(due)} ${due.paid / 100}/${due.amount / 100}`);
-}
-
-async function exportOf(gate, language = 'en') {
-  const { name, bytes } = await recordsWorkbook(
-    (add) => gate.longJob(exportRecords, add),
-    localeIn(language),
-  );
-  return pickedFile(name, bytes);
 }
 
 describe('importing', () => {
@@ -347,200 +301,5 @@ describe('importing', () => {
     expect(await toFix()).toEqual(['0300123', 'Aug 2026']);
     await gate.write(updateStudentDetails, 1, { phone: '0300-1234567' });
     expect(await toFix()).toEqual(['Aug 2026']);
-  });
-});
-
-describe('undoing an import', () => {
-  const file = csvFile('Name,Class,Fee,Balance,Advance', 'Sana,IX,1500,3000,', 'Omar,A,2000,,2500');
-
-  async function afterImport() {
-    const gate = await databaseAfter([aClass(), aStudent('Ali'), aPayment('Ali', 500)]);
-    const before = await gate.read(readMonthFigures, '2027-03');
-    const { id } = await (await previewIn(gate, file, { ...NOT_INCLUDED, ...PAID_TODAY })).save();
-    return { gate, id, before };
-  }
-
-  test('takes out its students, money and classes, so that the file can come in again', async () => {
-    const { gate, id, before } = await afterImport();
-    await gate.write(undoImport, id);
-    expect(await gate.read(readMonthFigures, '2027-03')).toEqual(before);
-    expect(await gate.read(readAcademyForImport)).toMatchObject({
-      students: [{ name: 'Ali' }],
-      classes: [{ name: 'A', headcount: 1 }],
-    });
-    const history = (await gate.read(readAcademyHistory)).flat();
-    expect(history).toMatchObject([
-      { kind: 'importUndone', count: 2, receipts: [2] },
-      { kind: 'imported', count: 2 },
-    ]);
-    await importedInto(gate, file, { ...INCLUDED, ...PAID_TODAY });
-    expect((await gate.read(everyRow)).Receipt.map(({ receiptNo }) => receiptNo)).toEqual([1, 3]);
-  });
-
-  test('is still offered after a new month and another student’s payment', async () => {
-    const { gate, id } = await afterImport();
-    gate.today = '2027-04-02';
-    await gate.write(createPayment, [1], { amount: '100' });
-    expect((await gate.read(readImportFollowUp)).undoable).toEqual({ id, date: TODAY, count: 2 });
-  });
-
-  test.each([
-    ['a payment', (gate) => gate.write(createPayment, [2], { amount: '100' })],
-    ['a charge', (gate) => gate.write(createCharge, [2], { name: 'Notes', amount: '100' })],
-    ['a cancelled advance', (gate) => gate.write(deletePayment, 2)],
-    [
-      'attendance',
-      (gate) => gate.connection.run('INSERT INTO AttendanceRecord VALUES (20270310, 1, 3, 1)'),
-    ],
-  ])('is refused once one of them has %s', async (_, record) => {
-    const { gate, id } = await afterImport();
-    await record(gate);
-    expect((await gate.read(readImportFollowUp)).undoable).toBeNull();
-    await expect(gate.write(undoImport, id)).rejects.toMatchObject({ code: 'importInUse' });
-  });
-});
-
-describe('exporting', () => {
-  test.each(['en', 'ur'])(
-    'an export in %s gives an empty app the same students and balances',
-    async (language) => {
-      const gate = await sampleDatabase({ students: 150, months: 2, language });
-      await gate.write(updateStudentDetails, 1, {
-        name: 'Student',
-        agreedFee: '777',
-        discountType: 'none',
-        feeDay: '12',
-        phone2: '0321-0000002',
-      });
-      await gate.write(updateStudentDetails, 2, {
-        name: 'Total',
-        fatherName: 'N/A',
-        notes: 'left <b> & _x0041_ \u0007\n"',
-      });
-      const copy = await importedInto(await databaseAfter([]), await exportOf(gate, language), {
-        ...INCLUDED,
-        ...PAID_TODAY,
-      });
-      async function studentsIn(source) {
-        const [students] = Object.values(await workbookRows(await exportOf(source)));
-        return students.map((row) => row.map((cell) => String(cell).split('\n').sort()));
-      }
-      expect(await studentsIn(copy)).toEqual(await studentsIn(gate));
-      expect(await previewIn(gate, await exportOf(gate, language))).toMatchObject({
-        newStudents: [],
-        questions: [],
-      });
-    },
-  );
-
-  test('charges, waivers, refunds and a family’s receipt are there, as numbers and dates', async () => {
-    const family = { phone: '0300-0000001' };
-    const gate = await databaseAfter([
-      aClass(),
-      aStudent('=1+1', family),
-      aStudent('Sana', family),
-      aStudent('Omar'),
-      { do: 'charge', student: 'Sana', name: 'Notes', amount: 400 },
-      { do: 'waive', student: 'Omar', month: '2027-03' },
-      aPayment('Sana', 5000, { family: true, method: 'wallet_a' }),
-      { do: 'refund', student: 'Sana', amount: 100 },
-      aPayment('Omar', 300),
-      { do: 'deleteReceipt', receipt: 2 },
-    ]);
-    await gate.write(createPayment, [3], { amount: '50', method: 'bank', transactionNo: '0012' });
-    const sheets = await workbookRows(await exportOf(gate));
-    const rowsOf = (name) => sheets[name].slice(1);
-    const [march, today] = [new Date('2027-03-01'), new Date(TODAY)];
-    expect(rowsOf('Students')[1].filter((cell) => cell !== null)).toEqual([
-      2,
-      'Sana',
-      '0300-0000001',
-      'A',
-      today,
-      2000,
-      'Active',
-      0,
-      500,
-    ]);
-    expect(rowsOf('Fees').slice(2)).toEqual([
-      [2, 'Sana', march, 'Notes', 400, 400, null, 0, 'Paid'],
-      [3, 'Omar', march, 'Monthly fee', 2000, 0, 2000, 0, 'Waived'],
-    ]);
-    expect(rowsOf('Payments')).toEqual([
-      [today, 1, 1, '=1+1', 'Family payment', 2000, 'JazzCash', null, null, null],
-      [today, 1, 2, 'Sana', 'Family payment', 3000, 'JazzCash', null, null, null],
-      [today, 2, 3, 'Omar', 'Cancelled', null, 'Cash', null, 300, null],
-      [today, 3, 3, 'Omar', 'Payment', 50, localeIn('en').method('bank'), '0012', null, null],
-      [today, null, 2, 'Sana', 'Refund', -100, 'Cash', null, null, null],
-    ]);
-  });
-
-  test('an export imports with more students than any other file may have', async () => {
-    const students = Array.from({ length: 10_001 }, (_, at) => ({
-      id: at + 1,
-      name: 'Ali',
-      status: 'active',
-      classNames: [],
-    }));
-    const { name, bytes } = await recordsWorkbook(
-      (add) => add('students', students),
-      localeIn('en'),
-    );
-    const preview = await previewIn(await databaseAfter([]), pickedFile(name, bytes));
-    expect([preview.students.length, preview.questions]).toEqual([10_001, []]);
-  });
-
-  test('exams and teachers get their sheets once they are used', async () => {
-    const steps = [aClass(), aStudent('Ali'), aPayment('Ali', 2000)];
-    const sheetsAfter = async (more) =>
-      workbookRows(await exportOf(await databaseAfter([...steps, ...more])));
-    expect(Object.keys(await sheetsAfter([]))).toEqual(['Students', 'Fees', 'Payments']);
-    const sheets = await sheetsAfter([
-      {
-        do: 'examPaper',
-        exam: 'Midterm',
-        class: 'A',
-        subject: 'Maths',
-        max: 50,
-        marks: { Ali: 40.5 },
-      },
-      { do: 'teacher', teacher: 'Asif', salary: 5000, shares: { A: 40 } },
-      { do: 'payTeacher', teacher: 'Asif', amount: 1000 },
-    ]);
-    expect(sheets.Exams[1]).toEqual(['Midterm', 'A', 1, 'Ali', 40.5, 50, 0.81, 'A+', 1, 1, null]);
-    expect(sheets.Teachers[1]).toEqual(['Asif', 5800, 1000, 4800]);
-    expect(sheets['Teachers by month'].slice(1).map((row) => row.slice(2))).toEqual([
-      ['Salary', null, null, 5000],
-      ['A', 2000, 0.4, 800],
-    ]);
-    expect(sheets.Expenses[1].slice(1, 5)).toEqual(['Salary', 1000, 'Cash', 'Asif']);
-  });
-
-  test('every attendance mark, test mark and expense is counted', async () => {
-    const gate = await sampleDatabase({ students: 10, months: 3 });
-    const { AttendanceRecord, Mark, Expense } = await gate.read(everyRow);
-    const sheets = await workbookRows(await exportOf(gate));
-    const [expenses, attendance, marks] = ['Expenses', 'Attendance', 'Marks'].map((name) =>
-      sheets[name].slice(1),
-    );
-    const counted = attendance
-      .flatMap((row) => row.slice(4, 7))
-      .reduce((sum, count) => sum + count);
-    expect([expenses.length, counted, marks.length]).toEqual([
-      Expense.length,
-      AttendanceRecord.length,
-      Mark.length,
-    ]);
-  });
-
-  test.each(['en', 'ur'])('every heading of the %s template is understood', async (language) => {
-    const { name, bytes } = blankSpreadsheet(localeIn(language));
-    const { layouts } = readLayouts(await openSpreadsheet(pickedFile(name, bytes)), {
-      today: TODAY,
-    });
-    const meanings = layouts[0].columns.map(({ meaning }) => meaning);
-    expect(meanings.join(' ')).toBe(
-      'name father phone roll classes joined fee discount status balance advance',
-    );
   });
 });
