@@ -39,7 +39,7 @@ export function openGate(connection, { context, beforeWrite }) {
       const work = async () => {
         if (!job.setsClock) await beforeWrite(db);
         // A preview saves nothing, so the PIN is not asked for until Save.
-        return job(commit ? db : { ...db, locked: false }, ...args);
+        return job(commit ? db : { ...db, locked: false, previewing: true }, ...args);
       };
       const result = await inTransaction(connection, () => session.run(work), { commit });
       if (commit && session.changed) listeners.forEach((listener) => listener());

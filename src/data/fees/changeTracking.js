@@ -53,9 +53,12 @@ const TABLES = Object.entries({
   columns: [key, values, derived ?? []].flat().join(' ').split(' '),
 }));
 
+// A preview is never undone, so it compares only what a sheet shows.
+const SHOWN = TABLES.filter(({ name }) => name === 'FeeMonth' || name === 'FeePlan');
+
 /** Each table's rows for these students, as lines of JSON, which are cheap to compare. */
 function readSnapshot(db, studentIds) {
-  const tables = TABLES.map(
+  const tables = (db.previewing ? SHOWN : TABLES).map(
     ({ name, columns, where }) =>
       `(SELECT group_concat(json_array(${columns}), char(10)) FROM ${name} WHERE ${where}) AS ${name}`,
   );

@@ -200,6 +200,10 @@ test('a payment does what its preview showed', () =>
     expect(preview).toMatchObject(saved);
   }));
 
+function withoutUndo(outcome) {
+  return JSON.parse(JSON.stringify(outcome, (key, value) => (key === 'undo' ? undefined : value)));
+}
+
 test('a sheet’s preview stores nothing and equals its save, which the history can put in words', async () => {
   const saved = new Set();
   const locales = ['en', 'ur'].map((language) =>
@@ -212,7 +216,9 @@ test('a sheet’s preview stores nothing and equals its save, which the history 
       const before = await storedText(gate);
       const preview = await outcomeOf(gate.preview(...write));
       expect(await storedText(gate)).toBe(before);
-      expect(await outcomeOf(gate.write(...write))).toEqual(preview);
+      const outcome = await outcomeOf(gate.write(...write));
+      // Only the save keeps the rows that Undo needs.
+      expect(withoutUndo(outcome)).toEqual(withoutUndo(preview));
       await expectSoundLedger(gate);
       if (!preview.refusal) saved.add(kind);
     }
