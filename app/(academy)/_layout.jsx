@@ -1,13 +1,13 @@
 // Every screen that needs an academy: the tabs, and the task screens that open over them.
 import { Stack } from 'expo-router';
 import { BackgroundTasks } from '@/components/common/BackgroundTasks.jsx';
-import { usePreloadForLater } from '@/components/common/preloading.js';
+import { usePreloading } from '@/components/common/usePreloading.js';
 import { guardRoute } from '@/components/pin/RouteGuard.jsx';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function AcademyLayout() {
-  usePreloadForLater();
+  usePreloading();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} screenLayout={guardRoute} />
