@@ -49,6 +49,13 @@ export function createLocale(language, { currency = '', walletA, walletB, today 
   const longDay = (day) =>
     (day === today ? t('calendar.today') : weekday(day)) + t('common.comma') + briefDate(day);
 
+  /** "23 – 28 December", or "28 December – 2 January" with the last day's year once that differs. */
+  function daySpan(first, last) {
+    if (first === last) return shortDay(first);
+    const from = monthOf(first) === monthOf(last) ? Number(first.slice(8)) : dayAndMonth(first);
+    return t('calendar.span', { from, to: briefDate(last) });
+  }
+
   function clock(time) {
     const hour = Number(time.slice(0, 2));
     const part = t(`calendar.dayParts.${[4, 12, 16, 20, 24].findIndex((end) => hour < end)}`);
@@ -90,6 +97,7 @@ export function createLocale(language, { currency = '', walletA, walletB, today 
     dayAndMonth,
     date,
     shortDay,
+    daySpan,
     timeSpan,
     balance,
     errorText,

@@ -82,3 +82,10 @@ test.each([
   expect(labels.length).toBeGreaterThan(50);
   expect(labels.filter((label) => !known.has(label))).toEqual([]);
 });
+
+test('a span of days gives its month and year once', () => {
+  const { daySpan } = createLocale('en', { today: '2027-03-10' });
+  expect(daySpan('2026-12-23', '2026-12-28')).toBe('23 – 28 December 2026');
+  expect(daySpan('2027-02-26', '2027-03-02')).toBe('26 February – 2 March');
+  expect(daySpan('2027-03-10', '2027-03-10')).toBe('Today');
+});

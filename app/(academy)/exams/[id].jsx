@@ -27,7 +27,7 @@ export default function ExamScreen() {
 }
 
 function ExamPage({ exam, openedOn }) {
-  const { t, shortDay } = useLocale();
+  const { t, daySpan } = useLocale();
   const [chosenTab, setTab] = useState(null);
   const [chosenClassId, setClassId] = useState(openedOn);
   const classes = classesOf(exam.tests);
@@ -37,7 +37,6 @@ function ExamPage({ exam, openedOn }) {
   const tab = chosenTab ?? (next ? 'marks' : 'results');
   const results = useRead(readExamResults, which);
   const before = () => confirmUnmarked(which);
-  const [from, to] = [exam.firstDate, exam.date].map(shortDay);
 
   function chooseClass(classId) {
     setTab(tab);
@@ -65,7 +64,7 @@ function ExamPage({ exam, openedOn }) {
   return (
     <PageFrame
       title={exam.name}
-      detail={from === to ? from : t('calendar.span', { from, to })}
+      detail={daySpan(exam.firstDate, exam.date)}
       actions={[
         {
           icon: 'options-outline',
