@@ -1,4 +1,5 @@
 // The browser tests: the optimised web build, at phone size, in Chromium.
+const { availableParallelism } = require('node:os');
 const { defineConfig } = require('@playwright/test');
 const { chromiumOptions } = require('./dev/chromium.js');
 
@@ -9,7 +10,7 @@ module.exports = defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  workers: Math.max(2, availableParallelism() - 1),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
