@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../i18n/useLocale.js';
 import { AppText } from './AppText.jsx';
+import { DetailLine } from './DetailLine.jsx';
 import { IconOnlyButton } from './buttons.jsx';
 import { HStack, VStack } from './layout.jsx';
 import { confirmDiscard } from './overlays.js';
@@ -67,11 +68,7 @@ export function PageFrame({
             >
               {title}
             </AppText>
-            {detail ? (
-              <AppText kind="secondary" tone="onFillSoft" lines={1}>
-                {detail}
-              </AppText>
-            ) : null}
+            <DetailLine text={detail} tone="onFillSoft" />
           </VStack>
           {actions.map((action) => (
             <IconOnlyButton key={action.label} tone="onFill" {...action} />

@@ -8,6 +8,7 @@ export * from './lists.jsx';
 export * from './theme.jsx';
 export * from './DataGrid.jsx';
 export * from './DateTimeButton';
+export * from './DetailLine.jsx';
 export * from './OverlayHost.jsx';
 export * from './overlays.js';
 export * from './PageFrame.jsx';

@@ -2,6 +2,7 @@
 import { isValidElement, memo } from 'react';
 import { Dimensions, FlatList, View } from 'react-native';
 import { AppIcon, AppText } from './AppText.jsx';
+import { DetailLine } from './DetailLine.jsx';
 import { Touchable } from './buttons.jsx';
 import { VStack } from './layout.jsx';
 import { makeStyles } from './theme.jsx';
@@ -39,13 +40,7 @@ export function ListItem({
         <AppText kind="strong" tone={tone} lines={2} struck={struck}>
           {title}
         </AppText>
-        {isValidElement(detail) || !detail ? (
-          detail || null
-        ) : (
-          <AppText kind="secondary" lines={lead ? 1 : undefined}>
-            {detail}
-          </AppText>
-        )}
+        {detailElement(detail, Boolean(lead))}
       </VStack>
       {trail === undefined && onPress && !tickable ? (
         <AppIcon name="chevron-forward" size={18} />
@@ -71,6 +66,11 @@ export function ListItem({
       {content}
     </Touchable>
   );
+}
+
+function detailElement(detail, oneLine) {
+  if (!detail || isValidElement(detail)) return detail || null;
+  return oneLine ? <DetailLine text={detail} /> : <AppText kind="secondary">{detail}</AppText>;
 }
 
 /** A row that is one choice of several, inside a `radiogroup`. */

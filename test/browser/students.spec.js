@@ -64,3 +64,29 @@ test('a student is admitted into a class at a bargained fee in five taps', async
   await expect(control(page, 'March 2027 Rs 2,200 Pending')).toBeVisible();
   expect(await taps()).toBe(5);
 });
+
+for (const [language, father] of [
+  ['ur', 'Muhammad Naveed Akhtar Abbasi Qureshi'],
+  ['en', 'محمد نوید اختر عباسی قریشی صدیقی ہاشمی'],
+]) {
+  test(`a father’s name in the other script is cut at its end, not its start (${language})`, async ({
+    page,
+  }) => {
+    const database = await databaseAfter([aClass(), aStudent('Ali', { father, roll: '13' })]);
+    await openApp(page, { database, path: '/class/1', language });
+    const text = control(page, /^Ali/).getByText(father).last();
+
+    const inView = await text.evaluate((element, name) => {
+      const line = element.closest('div').getBoundingClientRect();
+      const node = [...element.childNodes].find(({ data }) => data?.includes(name));
+      return [0, name.length - 1].map((letter) => {
+        const range = new Range();
+        range.setStart(node, node.data.indexOf(name) + letter);
+        range.setEnd(node, range.startOffset + 1);
+        const { left, right } = range.getBoundingClientRect();
+        return left >= line.left - 1 && right <= line.right + 1;
+      });
+    }, father);
+    expect(inView).toEqual([true, false]);
+  });
+}

@@ -7,6 +7,7 @@ import { URDU_LETTER } from '@/lib/scripts.js';
 import {
   AppButton,
   AppText,
+  DetailLine,
   EmptyMessage,
   GAP,
   HStack,
@@ -71,11 +72,7 @@ function StudentName({ student: { name, status, rollNo, fatherName } }) {
   return (
     <VStack grow>
       {nameText}
-      {detail ? (
-        <AppText kind="secondary" lines={1} style={styles.detail}>
-          {detail}
-        </AppText>
-      ) : null}
+      <DetailLine text={detail} style={styles.detail} />
     </VStack>
   );
 }

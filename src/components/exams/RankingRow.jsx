@@ -7,6 +7,7 @@ import { goToStudent } from '@/components/students/StudentListItem.jsx';
 import { useLocale } from '@/i18n/useLocale.js';
 import {
   AppText,
+  DetailLine,
   GAP,
   HStack,
   IconOnlyButton,
@@ -35,11 +36,7 @@ export const RankingRow = memo(function RankingRow({ student, test, opened }) {
           <AppText kind="strong" lines={2}>
             {student.name}
           </AppText>
-          {detail ? (
-            <AppText kind="secondary" lines={1}>
-              {detail}
-            </AppText>
-          ) : null}
+          <DetailLine text={detail} />
           {narrow && score}
         </VStack>
         {!narrow && score}

@@ -1,10 +1,9 @@
 // A student's row: who they are, and where their account stands.
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { useLocale } from '@/i18n/useLocale.js';
 import { balanceStatus } from '@/rules/fees.js';
-import { AppText, HStack, ListItem, StatusTag, VStack } from '@/ui/index.js';
+import { AppText, DetailLine, ListItem, StatusTag, VStack } from '@/ui/index.js';
 import { StudentAvatar } from './StudentAvatar.jsx';
 
 export const STATUS_TONES = {
@@ -37,39 +36,21 @@ export function StudentListItem({ student, onPress, ticked, detail, trail }) {
   );
 }
 
-/** What tells namesakes apart. Each part is its own text, so a long one is cut at its own end. */
+/** What tells namesakes apart. */
 const StudentDetails = memo(function StudentDetails({
   student: { rollNo, fatherName, status, feeDay, classNames = [] },
 }) {
-  const { t, list } = useLocale();
+  const { t, list, joinDetails } = useLocale();
+  const note =
+    status === 'left' ? t('status.left') : feeDay && t('student.ownFeeDay', { day: feeDay });
+  const roll = rollNo && t('student.roll', { rollNo });
   return (
     <>
-      <DetailLine
-        text={list(classNames)}
-        uncut={
-          status === 'left' ? t('status.left') : feeDay && t('student.ownFeeDay', { day: feeDay })
-        }
-      />
-      <DetailLine text={fatherName} uncut={rollNo && t('student.roll', { rollNo })} />
+      <DetailLine keepsEnd text={joinDetails(list(classNames), note)} />
+      <DetailLine keepsEnd text={joinDetails(fatherName, roll)} />
     </>
   );
 });
-
-function DetailLine({ text, uncut }) {
-  const line = (part, style) => (
-    <AppText kind="secondary" lines={1} style={style}>
-      {part}
-    </AppText>
-  );
-  if (!text || !uncut) return text || uncut ? line(text || uncut) : null;
-  return (
-    <HStack gap="xs">
-      {line(text)}
-      {line('·', styles.uncut)}
-      {line(uncut, styles.uncut)}
-    </HStack>
-  );
-}
 
 const BalanceStatus = memo(function BalanceStatus({ student }) {
   const status = student.credit > 0 ? 'advance' : balanceStatus(student);
@@ -90,5 +71,3 @@ export function AmountAndStatus({ amount, status, tone = STATUS_TONES[status] })
     </VStack>
   );
 }
-
-const styles = StyleSheet.create({ uncut: { flexShrink: 0, maxWidth: '70%' } });
