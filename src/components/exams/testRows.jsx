@@ -48,7 +48,7 @@ export const TestRow = memo(function TestRow({ test, withClass }) {
 
 /** With a `classId` it tells of that class, and opens on it. */
 export const ExamRow = memo(function ExamRow({ exam, classId }) {
-  const { t, shortDay, joinDetails } = useLocale();
+  const { t, daySpan, joinDetails } = useLocale();
   const tests = testsOfClass(exam, classId);
   const { length: waiting } = testsToMark(tests);
   const drafted = useMarksDrafted(tests);
@@ -59,7 +59,7 @@ export const ExamRow = memo(function ExamRow({ exam, classId }) {
       detail={joinDetails(
         t('exams.one'),
         t('exams.subjectCount', { count: subjectsOf(tests).length }),
-        shortDay(exam.firstDate),
+        daySpan(exam.firstDate, exam.date),
       )}
       trail={
         <MarksTag drafted={drafted} done={marked && !waiting}>
