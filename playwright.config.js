@@ -20,6 +20,8 @@ module.exports = defineConfig({
     viewport: { width: 360, height: 740 },
     hasTouch: true,
     timezoneId: 'Asia/Karachi',
+    // On a busy machine a sliding sheet can stall for two frames, pass for still, and be tapped amiss.
+    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: chromiumOptions,
     screenshot: 'only-on-failure',
   },

@@ -1,4 +1,4 @@
-// Moving between screens, with the browser's own history in step.
+// Moving between screens and sheets.
 import { aClass, aStudent, databaseAfter } from '../support/academy.js';
 import { control, expect, openApp, tap, test } from './support/app.js';
 
@@ -21,4 +21,13 @@ test('a screen opened straight after Back stays open when the browser is slow to
   await expect(control(page, 'Due', 'heading')).toBeVisible();
   await page.goBack();
   await expect(control(page, 'Add student')).toBeVisible();
+});
+
+test('with animations on, a sheet slides fully into view and out again', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openApp(page, { database: await databaseAfter([aClass(), aStudent('Ali')]), path: '/pay' });
+  await tap(page, /^Ali/);
+  await expect(control(page, 'Save Rs 2,000 cash')).toBeInViewport({ ratio: 1 });
+  await page.keyboard.press('Escape');
+  await expect(page.getByText('This pays')).toHaveCount(0);
 });
