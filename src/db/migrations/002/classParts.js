@@ -18,19 +18,26 @@ function countPart(part, sign) {
 }
 
 // Splits `fees` (id, studentId, month, amount) over the active classes joined by that month.
+// A student's classes are added up once for each period between two joinings, not for each fee.
 function partsOf(fees) {
   return `
+WITH Joined AS MATERIALIZED (
+  SELECT studentId, classId, substr(since, 1, 7) AS month, monthlyFee AS fee
+  FROM Enrollment CROSS JOIN ClassGroup c ON c.id = classId AND c.active
+), Period AS (
+  SELECT studentId, month AS fromMonth,
+    lead(month) OVER (PARTITION BY studentId ORDER BY month) AS beforeMonth
+  FROM Joined GROUP BY studentId, month
+), Weight AS MATERIALIZED (
+  SELECT p.*, classId, fee, sum(fee) OVER (own ORDER BY classId) AS upTo, sum(fee) OVER own AS total
+  FROM Period p JOIN Joined j ON j.studentId = p.studentId AND j.month <= fromMonth
+  WINDOW own AS (PARTITION BY p.studentId, fromMonth)
+)
 SELECT id, classId, earlier, through - earlier FROM (
   SELECT id, classId, ${share('amount', 'upTo - fee', 'total')} AS earlier,
     ${share('amount', 'upTo', 'total')} AS through
-  FROM (
-    SELECT f.id, f.amount, c.id AS classId, c.monthlyFee AS fee,
-      sum(c.monthlyFee) OVER (PARTITION BY f.id ORDER BY c.id) AS upTo,
-      sum(c.monthlyFee) OVER (PARTITION BY f.id) AS total
-    FROM (${fees}) AS f
-    CROSS JOIN Enrollment e ON e.studentId = f.studentId AND substr(e.since, 1, 7) <= f.month
-    CROSS JOIN ClassGroup c ON c.id = e.classId AND c.active
-  )
+  FROM (${fees}) AS f CROSS JOIN Weight w ON w.studentId = f.studentId
+  WHERE month >= fromMonth AND (beforeMonth IS NULL OR month < beforeMonth)
 ) WHERE through > earlier`;
 }
 
