@@ -15,19 +15,28 @@ export function marksDraftName(test) {
   return `marks/${test.uuid}`;
 }
 
+function createSheetDraft(name) {
+  const changes = () => useDrafts.getState()[name] ?? NO_CHANGES;
+  let saved = NO_CHANGES;
+  return {
+    name,
+    changes,
+    resumed: changes() !== NO_CHANGES,
+    isChanged: () => changes() !== NO_CHANGES,
+    change: (rows) => saveDraft(name, { ...changes(), ...rows }),
+    discard: () => deleteDraft(name),
+    // A saved sheet closes before it is read again, so until then it goes on showing these rows.
+    markSaved() {
+      saved = changes();
+      return deleteDraft(name);
+    },
+    selectShown: (drafts) => drafts[name] ?? saved,
+  };
+}
+
 /** The same object for as long as `name` is the same. It is `resumed` if changes were waiting. */
 export function useSheetDraft(name) {
-  return useMemo(() => {
-    const changes = () => useDrafts.getState()[name] ?? NO_CHANGES;
-    return {
-      name,
-      changes,
-      resumed: changes() !== NO_CHANGES,
-      isChanged: () => changes() !== NO_CHANGES,
-      change: (rows) => saveDraft(name, { ...changes(), ...rows }),
-      discard: () => deleteDraft(name),
-    };
-  }, [name]);
+  return useMemo(() => createSheetDraft(name), [name]);
 }
 
 /** A row's value: its change if there is one, else what is `stored`. */
@@ -35,13 +44,13 @@ export function draftValue(changes, id, stored) {
   return id in changes ? changes[id] : stored;
 }
 
-export function useDraftChanges({ name }) {
-  return useDrafts((drafts) => drafts[name] ?? NO_CHANGES);
+export function useDraftChanges(draft) {
+  return useDrafts(draft.selectShown);
 }
 
 /** Redraws its component only when this one row changes. */
-export function useDraftRow({ name }, id, stored) {
-  return useDrafts((drafts) => draftValue(drafts[name] ?? NO_CHANGES, id, stored));
+export function useDraftRow(draft, id, stored) {
+  return useDrafts((drafts) => draftValue(draft.selectShown(drafts), id, stored));
 }
 
 export function useHasDraft(name) {

@@ -142,3 +142,19 @@ test('a double tap on Back goes back once, and on an arrow steps twice', async (
   await doubleTap(page, control(page, 'Previous day'));
   await expect(page.getByText('Monday, 8 March')).toBeVisible();
 });
+
+test('a saved register never flashes its old marks as it closes', async ({ page }) => {
+  await openApp(page, { database: await databaseAfter(CLASS), path: '/register?classId=1' });
+  await mark(page, 'Hira', 'Absent');
+  const absent = control(control(page, 'Hira', 'radiogroup'), 'Absent', 'radio');
+  await expect(absent).toBeChecked();
+  await absent.evaluate((button) => {
+    window.flashed = false;
+    new MutationObserver(() => (window.flashed = true)).observe(button, {
+      attributeFilter: ['aria-checked'],
+    });
+  });
+  await tap(page, 'Save');
+  await expect(control(page, 'Notify absentees', 'heading')).toBeVisible();
+  expect(await page.evaluate(() => window.flashed)).toBe(false);
+});

@@ -16,7 +16,7 @@ export async function saveDraftedSheet({ draft, save, undo, done }) {
     saved = draft.changes();
     results.unshift(await save());
   }
-  await draft.discard();
+  await draft.markSaved();
   const text = done ?? getLocale().t('common.saved');
   async function undoAll() {
     for (const result of results) await undo(result);
