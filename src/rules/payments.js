@@ -1,7 +1,7 @@
 // What a payment or a refund accepts.
 import * as v from 'valibot';
 import { amountField, checkLength, oneOf, parsedBy, pastDayField, reasonField } from './inputs.js';
-import { cleanText, westernDigits } from './text.js';
+import { plainDigits } from './text.js';
 
 export const PAYMENT_METHODS = ['cash', 'wallet_a', 'wallet_b', 'bank'];
 
@@ -20,7 +20,7 @@ export function paymentCorrectionSchema(today) {
 
 /** Spaces, dashes and letter case differ between a wallet's screens, so they are dropped. */
 export function normalizeTransactionNo(typed) {
-  return westernDigits(cleanText(typed)).replace(/[\s-]/g, '').toUpperCase();
+  return plainDigits(typed).toUpperCase();
 }
 
 /** Adds a wallet's or a bank's transaction number to a payment's schema. Cash has none. */

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import * as v from 'valibot';
 import { crossFieldRule, parsedBy } from './inputs.js';
 import { Refusal } from './refusal.js';
-import { cleanText, westernDigits } from './text.js';
+import { plainDigits } from './text.js';
 
 export const PIN_LENGTH = 4;
 export const RECOVERY_CODE_LENGTH = 12;
@@ -12,11 +12,6 @@ export const RESET_AFTER_DAYS = 3;
 
 // By the number of wrong tries in a row. The last holds from then on.
 const WAIT_SECONDS = [0, 0, 0, 30, 60, 120, 300, 600, 900];
-
-/** A PIN or a recovery code as typed, in Western digits and without separators. */
-export function plainDigits(typed) {
-  return westernDigits(cleanText(typed)).replace(/[\s-]/g, '');
-}
 
 export const newPinSchema = v.pipe(
   v.object({

@@ -18,6 +18,11 @@ export function cleanText(text) {
     .trim();
 }
 
+/** A PIN, a code or a reference as typed, in Western digits and without spaces or dashes. */
+export function plainDigits(typed) {
+  return westernDigits(cleanText(typed)).replace(/[\s-]/g, '');
+}
+
 /** The form in which text is searched, sorted and compared. */
 export function normalizeText(text) {
   return westernDigits(cleanText(text))

@@ -4,14 +4,9 @@ import { create } from 'zustand';
 import { matchesHash, randomDigits, saltedHashOf } from '../device/secrets.js';
 import { readStored, saveStored } from '../device/storage.js';
 import { parseInput } from '../rules/inputs.js';
-import {
-  RECOVERY_CODE_LENGTH,
-  newPinSchema,
-  pinResetTime,
-  pinWaitLeft,
-  plainDigits,
-} from '../rules/pin.js';
+import { RECOVERY_CODE_LENGTH, newPinSchema, pinResetTime, pinWaitLeft } from '../rules/pin.js';
 import { Refusal } from '../rules/refusal.js';
+import { plainDigits } from '../rules/text.js';
 import { logAppError } from './errorLog.js';
 
 const PIN = 'pin';

@@ -3,14 +3,9 @@ import { useState } from 'react';
 import { runAction, useAction } from '@/components/common/actions.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { dayOf } from '@/rules/days.js';
-import {
-  PIN_LENGTH,
-  RECOVERY_CODE_LENGTH,
-  RESET_AFTER_DAYS,
-  pinResetTime,
-  plainDigits,
-} from '@/rules/pin.js';
+import { PIN_LENGTH, RECOVERY_CODE_LENGTH, RESET_AFTER_DAYS, pinResetTime } from '@/rules/pin.js';
 import { Refusal } from '@/rules/refusal.js';
+import { plainDigits } from '@/rules/text.js';
 import { clearPinWithCode, requestPinReset, unlockWithPin, usePin } from '@/state/pin.js';
 import { AppButton, Notice, TextField } from '@/ui/index.js';
 

@@ -5,7 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { OWNER_ROUTES } from '../../../src/components/pin/routeAccess.js';
 import { readStudent } from '../../../src/data/students/studentList.js';
-import { plainDigits } from '../../../src/rules/pin.js';
+import { plainDigits } from '../../../src/rules/text.js';
 import { backUp } from '../../../src/state/backup.js';
 import { runRead } from '../../../src/state/database.js';
 import {
