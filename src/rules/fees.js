@@ -3,6 +3,9 @@ import { sumBy } from '../lib/lists.js';
 import { dayInMonth, laterOf, monthOf } from './days.js';
 import { MINOR, shareOf, splitAmount } from './money.js';
 
+/** The discount of a student who has none. */
+export const FULL_PRICE = { discountType: 'none', discountValue: 0 };
+
 /** A month's fees less the discount. */
 export function applyDiscount(gross, { discountType, discountValue }) {
   if (discountType === 'percent') return shareOf(gross, 100 - discountValue, 100);

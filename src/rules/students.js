@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import { CARTOON_COUNT } from './cartoons.js';
 import { parseDay } from './days.js';
+import { FULL_PRICE } from './fees.js';
 import {
   LONGEST_NAME,
   checkLength,
@@ -75,7 +76,7 @@ function studentWith(extra) {
 
 /** A discount in whole units or per cent, as it is stored. An agreed fee takes its place. */
 function storedDiscount({ discountType, discountValue, agreedFee }) {
-  if (agreedFee) return { discountType: 'none', discountValue: 0 };
+  if (agreedFee) return FULL_PRICE;
   return { discountType, discountValue: discountValue * DISCOUNT_UNIT[discountType] };
 }
 

@@ -2,8 +2,7 @@
 import { STORED_MARKS } from '../../db/attendanceFormat.js';
 import { defineLongJob } from '../../db/jobs.js';
 import { eachWithProgress, ignoreProgress } from '../../lib/progress.js';
-import { studentPrice, withDueStatus } from '../../rules/fees.js';
-import { FULL_PRICE } from '../../rules/import/merging.js';
+import { FULL_PRICE, studentPrice, withDueStatus } from '../../rules/fees.js';
 import { readExamResults } from '../exams/examResults.js';
 import { selectExpenses } from '../expenses/expenses.js';
 import { IS_OVERDUE } from '../fees/overdue.js';

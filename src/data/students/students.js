@@ -4,7 +4,7 @@ import { insertRows, updateRows } from '../../db/bulk.js';
 import { defineWrite, requireOwner } from '../../db/jobs.js';
 import { searchKeysOf } from '../../lib/searchKeys.js';
 import { laterOf, monthOf, parseMonth, shiftMonth } from '../../rules/days.js';
-import { studentPrice } from '../../rules/fees.js';
+import { FULL_PRICE, studentPrice } from '../../rules/fees.js';
 import { parseInput } from '../../rules/inputs.js';
 import { internationalPhone } from '../../rules/phones.js';
 import { FREE_STUDENTS, placesLeft } from '../../rules/pro.js';
@@ -33,7 +33,7 @@ export async function readPlacesLeft(db) {
 /** Whether a new student is let off anything: part of their classes' fees, or some months. */
 function paysLess({ student, classIds, billFrom }, classesById) {
   const classes = classIds.map((id) => classesById.get(id));
-  const fullPrice = studentPrice({ discountValue: 0 }, classes).amount;
+  const fullPrice = studentPrice(FULL_PRICE, classes).amount;
   return studentPrice(student, classes).amount < fullPrice || billFrom > monthOf(student.joinDate);
 }
 

@@ -1,8 +1,6 @@
 // One student from all the rows about them, with a question wherever those rows disagree on money.
 import { sumBy } from '../../lib/lists.js';
-import { applyDiscount } from '../fees.js';
-
-export const FULL_PRICE = { discountType: 'none', discountValue: 0 };
+import { FULL_PRICE, applyDiscount } from '../fees.js';
 
 /** What a row says the student pays a month, taking `usualFee` where it gives no fee. */
 export function paidMonthly({ fee, agreedFee, discount }, usualFee = null) {

@@ -2,10 +2,10 @@
 import { groupBy, sumBy } from '../../lib/lists.js';
 import { joiningFeeDay } from '../admission.js';
 import { dayInMonth, monthOf, shiftMonth } from '../days.js';
-import { studentPrice } from '../fees.js';
+import { FULL_PRICE, studentPrice } from '../fees.js';
 import { tryParse } from '../inputs.js';
 import { formatAmount, parseAmount } from '../money.js';
-import { FULL_PRICE, paidMonthly } from './merging.js';
+import { paidMonthly } from './merging.js';
 
 const FREE = { discountType: 'percent', discountValue: 100, agreedFee: null };
 
