@@ -93,6 +93,8 @@ export function createLocale(language, { currency = '', walletA, walletB, today 
     isolate,
     money,
     monthName,
+    /** For a chart's axis. Urdu has no short forms. */
+    shortMonthName: (value) => (rtl ? monthName(value) : monthName(value).slice(0, 3)),
     month,
     dayAndMonth,
     date,

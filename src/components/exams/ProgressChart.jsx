@@ -8,7 +8,7 @@ const TALLEST = 88;
 
 /** `results` are newest first. With fewer than two there is no progress to draw. */
 export function ProgressChart({ results }) {
-  const { t, list, percent, monthName, rtl } = useLocale();
+  const { t, list, percent, shortMonthName } = useLocale();
   const styles = useStyles();
   const points = results
     .filter((result) => result.percent !== null)
@@ -43,7 +43,7 @@ export function ProgressChart({ results }) {
               <View style={[styles.bar, point.examId ? styles.exam : styles.test, tall]} />
               <Separator />
               <AppText kind="label" centered lines={1}>
-                {monthName(point.date).slice(0, rtl ? undefined : 3)}
+                {shortMonthName(point.date)}
               </AppText>
             </View>
           );

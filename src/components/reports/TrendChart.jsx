@@ -41,7 +41,7 @@ function MonthBars({ month, bars, chosen, onPress }) {
   const amounts = bars.map(
     ({ series, amount }) => `${locale.t(`figures.${series}`)} ${locale.money(amount)}`,
   );
-  const name = locale.rtl ? locale.monthName(month) : locale.monthName(month).slice(0, 3);
+  const name = locale.shortMonthName(month);
   return (
     <Touchable
       label={locale.list([`${name} ${month.slice(0, 4)}`, ...amounts])}
