@@ -1,6 +1,6 @@
 // Shares a month's attendance sheet, filled in or blank.
 import { StyleSheet } from 'react-native';
-import { usePdfButton } from '@/components/common/usePdfButton.js';
+import { PdfButton } from '@/components/common/PdfButton.jsx';
 import { readAttendanceGrid, readBlankAttendanceGrid } from '@/data/attendance/attendanceGrid.js';
 import { useLocale } from '@/i18n/useLocale.js';
 import { attendanceGridPdf } from '@/pdf/attendanceGrid.js';
@@ -13,7 +13,6 @@ const BLANK_PDF = { read: readBlankAttendanceGrid, render: attendanceGridPdf };
 /** The filled sheet is offered once any register is `taken`. */
 export function AttendancePdfButtons({ classId, month, taken }) {
   const { t } = useLocale();
-  const filled = usePdfButton(FILLED_PDF, { classId, month });
   return (
     <HStack wrap>
       <AppButton
@@ -23,29 +22,26 @@ export function AttendancePdfButtons({ classId, month, taken }) {
         title={t('grids.blank')}
         onPress={() => openSheet(BlankSheetMonths, { classId, month })}
       />
-      {taken && <AppButton title={t('pdf.share')} style={styles.button} {...filled} />}
+      {taken && <PdfButton pdf={FILLED_PDF} which={{ classId, month }} style={styles.button} />}
     </HStack>
   );
 }
 
 /** A blank sheet is often printed ahead, so the month after is offered too. */
-function BlankSheetMonths({ classId, month }) {
-  const { t } = useLocale();
+function BlankSheetMonths({ classId, month: first }) {
+  const locale = useLocale();
   return (
-    <SheetFrame title={t('grids.blank')} detail={t('grids.blankHint')}>
-      <BlankSheetButton classId={classId} month={month} />
-      <BlankSheetButton classId={classId} month={shiftMonth(month, 1)} />
+    <SheetFrame title={locale.t('grids.blank')} detail={locale.t('grids.blankHint')}>
+      {[first, shiftMonth(first, 1)].map((month) => (
+        <PdfButton
+          key={month}
+          kind="outline"
+          title={locale.month(month)}
+          pdf={BLANK_PDF}
+          which={{ classId, month }}
+        />
+      ))}
     </SheetFrame>
-  );
-}
-
-function BlankSheetButton(which) {
-  return (
-    <AppButton
-      kind="outline"
-      title={useLocale().month(which.month)}
-      {...usePdfButton(BLANK_PDF, which)}
-    />
   );
 }
 

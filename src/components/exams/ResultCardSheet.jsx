@@ -1,7 +1,7 @@
 // Chooses what a student's result card will hold: a recent exam, or the tests of a period.
 import { useState } from 'react';
+import { PdfButton } from '@/components/common/PdfButton.jsx';
 import { ReadResult } from '@/components/common/ReadResult.jsx';
-import { usePdfButton } from '@/components/common/usePdfButton.js';
 import { withPro } from '@/components/pro/paywall.js';
 import { readResults } from '@/data/exams/tests.js';
 import { useLocale } from '@/i18n/useLocale.js';
@@ -43,7 +43,7 @@ function PeriodChoice({ student, results }) {
   const startOfLast = (months) => dayInMonth(shiftMonth(monthOf(today), 1 - months), 1);
   const latest = laterOf(today, results[0]?.date ?? today);
   const [period, setPeriod] = useState({ first: startOfLast(USUAL_MONTHS), last: latest });
-  const share = usePdfButton(TEST_CARDS_PDF, { studentIds: [student.id], ...period });
+  const which = { studentIds: [student.id], ...period };
   const { length: count } = results.filter(
     ({ date }) => date >= period.first && date <= period.last,
   );
@@ -62,7 +62,7 @@ function PeriodChoice({ student, results }) {
     <SheetFrame
       title={t('pdf.resultCard')}
       detail={student.name}
-      footer={<AppButton {...share} title={t('pdf.share')} disabled={count === 0} />}
+      footer={<PdfButton pdf={TEST_CARDS_PDF} which={which} disabled={count === 0} />}
     >
       {exams.map(([{ examId, examName }]) => (
         <ExamCardButton key={examId} examId={examId} studentId={student.id} title={examName} />
