@@ -19,17 +19,11 @@ import {
   previewIn,
 } from '../../support/imports.js';
 
-const localeIn = (language) =>
-  createLocale(language, {
-    currency: 'Rs',
-    walletA: 'JazzCash',
-    walletB: 'Easypaisa',
-    today: TODAY,
-  });
+const { dueName } = createLocale('en');
 
 async function ledgerOf(gate, studentId) {
   const dues = await gate.read(readLedger, studentId);
-  return dues.map((due) => `${localeIn('en').dueName(due)} ${due.paid / 100}/${due.amount / 100}`);
+  return dues.map((due) => `${dueName(due)} ${due.paid / 100}/${due.amount / 100}`);
 }
 
 describe('importing', () => {
