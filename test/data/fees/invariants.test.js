@@ -200,8 +200,8 @@ test('a payment does what its preview showed', () =>
     expect(preview).toMatchObject(saved);
   }));
 
-function withoutUndo(outcome) {
-  return JSON.parse(JSON.stringify(outcome, (key, value) => (key === 'undo' ? undefined : value)));
+function withoutUndo({ result, refusal }) {
+  return { refusal, result: result?.undo ? { ...result, undo: undefined } : result };
 }
 
 test('a sheet’s preview stores nothing and equals its save, which the history can put in words', async () => {
