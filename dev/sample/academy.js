@@ -15,7 +15,14 @@ import { createStudents } from '../../src/data/students/students.js';
 import { defineWrite } from '../../src/db/jobs.js';
 import { groupBy, sumBy } from '../../src/lib/lists.js';
 import { DEFAULT_TIMETABLE } from '../../src/rules/classes.js';
-import { dayInMonth, monthOf, shiftDay, shiftMonth, weekdayOf } from '../../src/rules/days.js';
+import {
+  dayInMonth,
+  laterOf,
+  monthOf,
+  shiftDay,
+  shiftMonth,
+  weekdayOf,
+} from '../../src/rules/days.js';
 import { WAS_ABSENT } from '../../src/rules/marks.js';
 import { MINOR } from '../../src/rules/money.js';
 import { createSampleExams, saveSampleLetterhead } from './exams.js';
@@ -57,7 +64,7 @@ export const fillSampleAcademy = defineWrite(
     await createSampleTeachers(term);
     term.students = await createSampleStudents(term, students + Math.round(students / 25));
 
-    const leavingDay = [first, shiftDay(db.today, -6)].sort().at(-1);
+    const leavingDay = laterOf(first, shiftDay(db.today, -6));
     for (; gate.today <= db.today; gate.today = shiftDay(gate.today, 1)) {
       const day = Number(gate.today.slice(8));
       await catchUpBilling(gate);
